@@ -1,0 +1,4 @@
+import { companyDefinition } from './company';
+import { messageDefinition } from './message';
+
+export const companyRecords = { companies: companyDefinition, messages: messageDefinition };

@@ -1,0 +1,3 @@
+import { drawingDefinition } from './drawing';
+
+export const drawingRecords = { drawings: drawingDefinition };

@@ -1,0 +1,3 @@
+import { invoiceDefinition } from './invoice';
+
+export const moneyRecords = { invoices: invoiceDefinition };

@@ -1,0 +1,3 @@
+import { quoteDefinition } from './quote';
+
+export const quoteRecords = { quotes: quoteDefinition };

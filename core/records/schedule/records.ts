@@ -1,0 +1,3 @@
+import { bookingDefinition } from './booking';
+
+export const scheduleRecords = { bookings: bookingDefinition };

@@ -1,0 +1,3 @@
+import { scaffoldDefinition } from './scaffold';
+
+export const siteRecords = { scaffolds: scaffoldDefinition };

@@ -1,0 +1,3 @@
+import { userDefinition } from './user';
+
+export const staffRecords = { users: userDefinition };
