@@ -1,0 +1,3 @@
+import { buildInvoiceDocument } from './invoice';
+
+export const moneyDocuments = { invoice: buildInvoiceDocument };

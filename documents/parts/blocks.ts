@@ -1,0 +1,112 @@
+import { colors, tones, type Tone } from '@soleboard/core/brand/tokens';
+import type { Parties } from '@soleboard/core/records/parties';
+import { formatInstant } from '@soleboard/core/rules/calendar';
+import { joinParts } from '@soleboard/core/rules/text';
+import { chunk } from 'lodash-es';
+import type { Column, Content } from 'pdfmake/interfaces';
+import { CONTENT_WIDTH, pointSizes } from './page';
+
+const COLUMN_GAP = 12;
+
+export function buildHeading(text: string): Content {
+  return { text, bold: true, fontSize: pointSizes.heading, headlineLevel: 1, margin: [0, 16, 0, 6] };
+}
+
+/** Prints `text` exactly as typed, with its line breaks and indentation. */
+export function buildTypedText(text: string): Content {
+  return { stack: text.split(/\r\n?|\n/).map((line) => ({ text: line || ' ', preserveLeadingSpaces: true })) };
+}
+
+/** A tinted box for a result or a warning. */
+export function buildNotice(tone: Tone, title: string, detail?: string): Content {
+  const stack: Content[] = [
+    { text: title, bold: true, fontSize: pointSizes.heading, color: tones[tone].color },
+    ...(detail ? [detail] : []),
+  ];
+  return {
+    table: { widths: ['*'], body: [[{ stack, fillColor: tones[tone].tint, margin: [10, 7, 10, 6] }]] },
+    layout: 'noBorders',
+    margin: [0, 8, 0, 8],
+  };
+}
+
+/** The client, the site, and a column of labelled `details` such as dates. */
+export function buildPartiesBlock(
+  { client, job }: Parties,
+  details: [label: string, value: string][],
+  clientLabel: string = 'Client',
+): Content {
+  const columns: Column[] = [];
+  if (client)
+    columns.push({
+      stack: [
+        { text: clientLabel, style: 'label' },
+        { text: client.name, bold: true },
+        joinParts([client.address, client.postcode], '\n'),
+      ],
+    });
+  if (job)
+    columns.push({
+      stack: [
+        { text: 'Site', style: 'label' },
+        { text: job.siteAddress, bold: true },
+        joinParts([job.town, job.postcode], ' '),
+      ],
+    });
+  columns.push({
+    width: 180,
+    stack: details.map(([label, value]) => ({
+      columnGap: 8,
+      columns: [
+        { text: label, color: colors.secondary, width: 'auto' },
+        { text: value, bold: true, alignment: 'right' },
+      ],
+    })),
+  });
+  return { columns, columnGap: 20, margin: [0, 0, 0, 14] };
+}
+
+function buildGrid(cells: Content[], columnCount: number): Content[] {
+  const width = (CONTENT_WIDTH - COLUMN_GAP * (columnCount - 1)) / columnCount;
+  return chunk(cells, columnCount).map((row) => ({
+    unbreakable: true,
+    columnGap: COLUMN_GAP,
+    margin: [0, 0, 0, 10],
+    columns: row.map((cell) => ({ width, stack: [cell] })),
+  }));
+}
+
+export function buildPhotoGrid(photos: readonly { key: string; caption?: string }[]): Content[] {
+  const width = (CONTENT_WIDTH - COLUMN_GAP) / 2;
+  const cells = photos.map(({ key, caption = '' }): Content => [
+    { image: key, fit: [width, width * 0.75] },
+    { text: caption, style: 'muted', margin: [0, 3, 0, 0] },
+  ]);
+  return buildGrid(cells, 2);
+}
+
+export interface PrintedSignature {
+  name: string;
+  /** For example `Inspector` or `For the client`. */
+  capacity: string;
+  /** Null leaves a blank space to sign on paper. */
+  imageKey: string | null;
+  signedAt: string | null;
+}
+
+export function buildSignatures(signatures: readonly PrintedSignature[]): Content[] {
+  const cells = signatures.map(({ name, capacity, imageKey, signedAt }): Content => [
+    {
+      table: { widths: ['*'], heights: 48, body: [[imageKey ? { image: imageKey, fit: [150, 46] } : '']] },
+      layout: {
+        hLineWidth: (index) => (index === 1 ? 0.75 : 0),
+        vLineWidth: () => 0,
+        hLineColor: () => colors.fieldBorder,
+        paddingLeft: () => 0,
+      },
+    },
+    { text: name, bold: true, margin: [0, 4, 0, 0] },
+    { text: joinParts([capacity, signedAt && formatInstant(signedAt)], '\n'), style: 'muted' },
+  ]);
+  return buildGrid(cells, 3);
+}

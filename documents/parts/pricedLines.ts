@@ -1,0 +1,43 @@
+import { colors } from '@soleboard/core/brand/tokens';
+import type { Line } from '@soleboard/core/records/lines';
+import { formatPence } from '@soleboard/core/rules/money';
+import { joinParts } from '@soleboard/core/rules/text';
+import { calculateTotals, type PricedDocument } from '@soleboard/core/rules/totals';
+import { listTotalRows } from '@soleboard/core/rules/totalRows';
+import type { Content, TableCell } from 'pdfmake/interfaces';
+import { pointSizes } from './page';
+import { buildTable, type TableColumn } from './tables';
+
+/** The lines and totals of a quote or an invoice. VAT is hidden unless `showsVat`. */
+export function buildPricedLines(document: PricedDocument & { lines: readonly Line[] }, showsVat: boolean): Content[] {
+  const totals = calculateTotals(document);
+  const lines: readonly Line[] = document.lines;
+  const vatColumns: TableColumn[] = showsVat ? [{ title: 'VAT', width: 30, alignment: 'right' }] : [];
+  const table = buildTable(
+    [
+      { title: 'Description', width: '*' },
+      { title: 'Quantity', width: 62, alignment: 'right' },
+      { title: 'Price', width: 68, alignment: 'right' },
+      ...vatColumns,
+      { title: 'Amount', width: 76, alignment: 'right' },
+    ],
+    lines.map((line, index) => [
+      line.desc,
+      joinParts([String(line.qty), line.unit], ' '),
+      formatPence(line.unitPence),
+      ...(showsVat ? [`${line.vatRate ?? document.vatRate}%`] : []),
+      { text: formatPence(totals.linePence[index]), bold: true },
+    ]),
+  );
+  const totalRows = listTotalRows(document, showsVat).map(({ label, pence, isEmphasised }): TableCell[] => {
+    const style = isEmphasised ? { bold: true, fontSize: pointSizes.heading } : { color: colors.secondary };
+    return [
+      { text: label, alignment: 'right', ...style },
+      { text: formatPence(pence), alignment: 'right', ...style, color: colors.ink },
+    ];
+  });
+  return [
+    table,
+    { unbreakable: true, table: { widths: ['*', 100], body: totalRows }, layout: 'noBorders', margin: [0, 8, 6, 0] },
+  ];
+}
