@@ -1,0 +1,327 @@
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"company_id" uuid,
+	"user_id" uuid,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "companies" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"name" text NOT NULL,
+	"legal_name" text DEFAULT '' NOT NULL,
+	"address" text DEFAULT '' NOT NULL,
+	"postcode" text,
+	"phone" text,
+	"email" text,
+	"company_number" text DEFAULT '' NOT NULL,
+	"registered_in" text DEFAULT 'England and Wales' NOT NULL,
+	"registered_office" text DEFAULT '' NOT NULL,
+	"logo_key" text,
+	"vat_registered" boolean DEFAULT false NOT NULL,
+	"vat_number" text,
+	"rescue_plan" text DEFAULT '' NOT NULL,
+	"default_inspector_id" uuid,
+	"default_vat_rate" double precision DEFAULT 20 NOT NULL,
+	"terms_text" text DEFAULT '' NOT NULL,
+	"bank_account_name" text DEFAULT '' NOT NULL,
+	"bank_sort_code" text,
+	"bank_account_number" text,
+	"tax_reference" text DEFAULT '' NOT NULL,
+	"minimum_charge_pence" bigint DEFAULT 0 NOT NULL,
+	"default_included_weeks" bigint DEFAULT 6 NOT NULL,
+	"extra_hire_basis" text DEFAULT 'percent' NOT NULL,
+	"extra_hire_pence" bigint DEFAULT 0 NOT NULL,
+	"extra_hire_percent" double precision DEFAULT 5 NOT NULL,
+	"quote_validity_days" bigint DEFAULT 30 NOT NULL,
+	"payment_days" bigint DEFAULT 30 NOT NULL,
+	"first_quote_number" bigint DEFAULT 1 NOT NULL,
+	"first_invoice_number" bigint DEFAULT 1 NOT NULL,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "companies_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"to" text DEFAULT '' NOT NULL,
+	"subject" text DEFAULT '' NOT NULL,
+	"record_id" uuid,
+	"status" text DEFAULT 'queued' NOT NULL,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "messages_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "drawings" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"job_id" uuid NOT NULL,
+	"name" text DEFAULT '' NOT NULL,
+	"type" text NOT NULL,
+	"system" text DEFAULT 'tube' NOT NULL,
+	"params" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"check_results" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"load_list" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"pdf_key" text,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "drawings_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "clients" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"name" text NOT NULL,
+	"email" text,
+	"phone" text,
+	"is_private" boolean DEFAULT true NOT NULL,
+	"address" text DEFAULT '' NOT NULL,
+	"postcode" text,
+	"reverse_charge" boolean DEFAULT false NOT NULL,
+	"cis_rate" bigint,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "clients_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "jobs" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"client_id" uuid NOT NULL,
+	"site_address" text NOT NULL,
+	"postcode" text NOT NULL,
+	"town" text DEFAULT '' NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"description" text DEFAULT '' NOT NULL,
+	"site_contact_name" text DEFAULT '' NOT NULL,
+	"site_contact_phone" text,
+	"status" text DEFAULT 'enquiry' NOT NULL,
+	"inspector_id" uuid,
+	"hire_start" date,
+	"off_hire_date" date,
+	"included_weeks" bigint DEFAULT 0 NOT NULL,
+	"weekly_hire_rate" bigint DEFAULT 0 NOT NULL,
+	"number" bigint,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "jobs_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "invoices" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"job_id" uuid NOT NULL,
+	"lines" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"vat_rate" double precision DEFAULT 20 NOT NULL,
+	"reverse_charge" boolean DEFAULT false NOT NULL,
+	"cis_rate" bigint,
+	"due_date" date NOT NULL,
+	"quote_id" uuid,
+	"number" bigint,
+	"total_pence" bigint DEFAULT 0 NOT NULL,
+	"status" text DEFAULT 'unpaid' NOT NULL,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "invoices_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "quotes" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"job_id" uuid NOT NULL,
+	"lines" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"vat_rate" double precision DEFAULT 20 NOT NULL,
+	"reverse_charge" boolean DEFAULT false NOT NULL,
+	"cis_rate" bigint,
+	"photo_keys" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"signed_at" timestamp with time zone,
+	"parties" jsonb,
+	"pdf_key" text,
+	"voided_at" timestamp with time zone,
+	"voided_by" uuid,
+	"void_reason" text,
+	"number" bigint,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"accepted_at" timestamp with time zone,
+	"invoice_id" uuid,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "quotes_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"job_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"arrival_time" text NOT NULL,
+	"gang_user_ids" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"type" text NOT NULL,
+	"status" text DEFAULT 'planned' NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"done_at" timestamp with time zone,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "bookings_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "scaffolds" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"job_id" uuid NOT NULL,
+	"tag_code" text NOT NULL,
+	"description" text NOT NULL,
+	"load_class" bigint DEFAULT 3 NOT NULL,
+	"handed_over_at" timestamp with time zone,
+	"status" text DEFAULT 'building' NOT NULL,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "scaffolds_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"name" text NOT NULL,
+	"phone" text,
+	"role" text DEFAULT 'lead' NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"email" text,
+	"deactivated_at" timestamp with time zone,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "users_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"company_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"content_type" text NOT NULL,
+	"sha256" text NOT NULL,
+	"uploaded_by" uuid,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "media_company_id_key_pk" PRIMARY KEY("company_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "media_links" (
+	"company_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"collection" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	CONSTRAINT "media_links_pk" PRIMARY KEY("company_id","key","collection","record_id")
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"company_id" uuid NOT NULL,
+	"request_hash" text NOT NULL,
+	"response" jsonb NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "idempotency_keys_company_id_request_hash_pk" PRIMARY KEY("company_id","request_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "job_access" (
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"job_id" uuid NOT NULL,
+	"is_current" boolean NOT NULL,
+	CONSTRAINT "job_access_company_id_user_id_job_id_pk" PRIMARY KEY("company_id","user_id","job_id")
+);
+--> statement-breakpoint
+CREATE TABLE "number_counters" (
+	"company_id" uuid NOT NULL,
+	"series" text NOT NULL,
+	"last_number" bigint NOT NULL,
+	CONSTRAINT "number_counters_company_id_series_pk" PRIMARY KEY("company_id","series")
+);
+--> statement-breakpoint
+CREATE TABLE "revision_counters" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"revision" bigint NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "drawings" ADD CONSTRAINT "drawings_job_id_fk" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "jobs" ADD CONSTRAINT "jobs_client_id_fk" FOREIGN KEY ("company_id","client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "jobs" ADD CONSTRAINT "jobs_inspector_id_fk" FOREIGN KEY ("company_id","inspector_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_job_id_fk" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quotes" ADD CONSTRAINT "quotes_job_id_fk" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_job_id_fk" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scaffolds" ADD CONSTRAINT "scaffolds_job_id_fk" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_links" ADD CONSTRAINT "media_links_media_fk" FOREIGN KEY ("company_id","key") REFERENCES "public"."media"("company_id","key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_email_index" ON "sessions" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "companies_sync_index" ON "companies" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "companies_created_index" ON "companies" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "messages_sync_index" ON "messages" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "messages_created_index" ON "messages" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "drawings_sync_index" ON "drawings" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "drawings_created_index" ON "drawings" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "drawings_job_id_index" ON "drawings" USING btree ("company_id","job_id");--> statement-breakpoint
+CREATE INDEX "clients_sync_index" ON "clients" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "clients_created_index" ON "clients" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "jobs_sync_index" ON "jobs" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "jobs_created_index" ON "jobs" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "jobs_client_id_index" ON "jobs" USING btree ("company_id","client_id");--> statement-breakpoint
+CREATE INDEX "jobs_inspector_id_index" ON "jobs" USING btree ("company_id","inspector_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "jobs_number_unique" ON "jobs" USING btree ("company_id","number");--> statement-breakpoint
+CREATE INDEX "invoices_sync_index" ON "invoices" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "invoices_created_index" ON "invoices" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "invoices_job_id_index" ON "invoices" USING btree ("company_id","job_id");--> statement-breakpoint
+CREATE INDEX "quotes_sync_index" ON "quotes" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "quotes_created_index" ON "quotes" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "quotes_job_id_index" ON "quotes" USING btree ("company_id","job_id");--> statement-breakpoint
+CREATE INDEX "bookings_sync_index" ON "bookings" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "bookings_created_index" ON "bookings" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_job_id_index" ON "bookings" USING btree ("company_id","job_id");--> statement-breakpoint
+CREATE INDEX "scaffolds_sync_index" ON "scaffolds" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "scaffolds_created_index" ON "scaffolds" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "scaffolds_job_id_index" ON "scaffolds" USING btree ("company_id","job_id");--> statement-breakpoint
+CREATE INDEX "users_sync_index" ON "users" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "users_created_index" ON "users" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "users_login_unique" ON "users" USING btree ("email") WHERE active and deleted_at is null;--> statement-breakpoint
+CREATE INDEX "media_links_record_index" ON "media_links" USING btree ("company_id","record_id");--> statement-breakpoint
+CREATE INDEX "job_access_job_index" ON "job_access" USING btree ("company_id","job_id");

@@ -1,0 +1,4 @@
+import { defineRecordTable } from '../../database/recordTable';
+
+export const companies = defineRecordTable('companies');
+export const messages = defineRecordTable('messages');

@@ -1,0 +1,4 @@
+import type { ServerFeature } from '../feature';
+import './tables';
+
+export const drawingsFeature: ServerFeature = {};

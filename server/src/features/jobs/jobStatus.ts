@@ -1,0 +1,13 @@
+import { JOB_STATUSES, type JobStatus } from '@soleboard/core/records/jobs/job';
+import type { RecordTransaction } from '../../records/RecordTransaction';
+
+/** Moves the job to `status` unless it is already there or further along. */
+export async function advanceJobStatus(
+  transaction: RecordTransaction,
+  jobId: string,
+  status: JobStatus,
+): Promise<void> {
+  const job = await transaction.get('jobs', jobId);
+  if (JOB_STATUSES.indexOf(job.status) < JOB_STATUSES.indexOf(status))
+    await transaction.update('jobs', jobId, { status });
+}

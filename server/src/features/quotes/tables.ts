@@ -1,0 +1,3 @@
+import { defineRecordTable } from '../../database/recordTable';
+
+export const quotes = defineRecordTable('quotes');

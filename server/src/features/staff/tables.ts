@@ -1,0 +1,9 @@
+import { sql } from 'drizzle-orm';
+import { uniqueIndex } from 'drizzle-orm/pg-core';
+import { defineRecordTable } from '../../database/recordTable';
+
+export const users = defineRecordTable('users', (columns) => [
+  uniqueIndex('users_login_unique')
+    .on(columns.email)
+    .where(sql`active and deleted_at is null`),
+]);

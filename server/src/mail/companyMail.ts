@@ -1,0 +1,76 @@
+import type { RecordOf } from '@soleboard/core/records/registry';
+import { joinParts } from '@soleboard/core/rules/text';
+import { getRecordPdf, loadDocument, type Pdf } from '../pdf/recordPdf';
+import { CompanyRecords } from '../records/CompanyRecords';
+import { runRecordTransaction, type RecordTransaction } from '../records/RecordTransaction';
+import type { RecordAddress } from '../records/references';
+import type { Services } from '../services';
+import type { Task } from '../tasks/TaskQueue';
+import type { DocumentSource } from '../records/behaviour';
+import { renderMail, type MailContent } from './renderMail';
+
+export interface CompanyMail extends MailContent {
+  to: string;
+  /** The record whose screen shows the delivery status. */
+  recordId?: string;
+  /** A record's PDF as it stands at send time, or a fixed document. */
+  attachment?: (RecordAddress & { query?: Record<string, string> }) | DocumentSource;
+}
+
+interface CompanyMailData extends CompanyMail {
+  companyId: string;
+  messageId: string;
+}
+
+function loadAttachment(records: CompanyRecords, attachment: NonNullable<CompanyMail['attachment']>): Promise<Pdf> {
+  return 'collection' in attachment
+    ? getRecordPdf(records, attachment, attachment.query)
+    : loadDocument(records, attachment);
+}
+
+async function setMessageStatus(
+  services: Services,
+  data: CompanyMailData,
+  status: RecordOf<'messages'>['status'],
+): Promise<void> {
+  await runRecordTransaction(services, data, (transaction) =>
+    transaction.update('messages', data.messageId, { status }),
+  );
+}
+
+/** Returns where replies and notices for the company go: its own address, or else an owner's. */
+export async function getCompanyEmail(records: CompanyRecords): Promise<string | undefined> {
+  const { email } = await records.getCompany();
+  if (email) return email;
+  const owners = await records.list('users', { role: 'owner', active: true });
+  return owners.find((owner) => owner.email)?.email ?? undefined;
+}
+
+export const companyMailTask: Task<CompanyMailData> = {
+  name: 'company-mail',
+  retryLimit: 10,
+  async run(services, data) {
+    const records = new CompanyRecords(services, data.companyId);
+    const company = await records.getCompany();
+    const pdf = data.attachment && (await loadAttachment(records, data.attachment));
+    const footer = joinParts([company.legalName || company.name, company.address, company.postcode, company.phone]);
+    await services.mailer.send({
+      ...renderMail(company.name, { footer, ...data }),
+      to: data.to,
+      replyTo: await getCompanyEmail(records),
+      attachments: pdf && [{ filename: pdf.filename, content: pdf.bytes }],
+    });
+    await setMessageStatus(services, data, 'sent');
+  },
+  handleFailure: (services, data) => setMessageStatus(services, data, 'failed'),
+};
+
+/** Queues an e-mail in the company's name and returns its entry in the delivery log. */
+export async function queueCompanyMail(
+  transaction: RecordTransaction,
+  mail: CompanyMail,
+): Promise<RecordOf<'messages'>> {
+  const message = await transaction.insert('messages', { to: mail.to, subject: mail.subject, recordId: mail.recordId });
+  await transaction.enqueueTask(companyMailTask, { ...mail, companyId: transaction.companyId, messageId: message.id });
+  return message;
+}

@@ -1,0 +1,32 @@
+import nodemailer from 'nodemailer';
+
+export interface Mail {
+  to: string;
+  /** The display name on the server's own sending address. */
+  senderName: string;
+  replyTo?: string;
+  subject: string;
+  text: string;
+  html: string;
+  attachments?: { filename: string; content: Buffer }[];
+}
+
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+}
+
+/** `mailFrom` is an address, with or without a display name. */
+export function createSmtpMailer(smtpUrl: string, mailFrom: string): Mailer {
+  const transport = nodemailer.createTransport(smtpUrl);
+  const address = /<(.+)>/.exec(mailFrom)?.[1] ?? mailFrom;
+  return {
+    async send({ senderName, ...mail }) {
+      await transport.sendMail({
+        ...mail,
+        from: { name: senderName, address },
+        disableFileAccess: true,
+        disableUrlAccess: true,
+      });
+    },
+  };
+}

@@ -1,0 +1,20 @@
+import type { DocumentImages, DocumentRequest } from '@soleboard/documents/registry';
+import { Piscina } from 'piscina';
+
+export interface RenderJob {
+  request: DocumentRequest;
+  images: DocumentImages;
+}
+
+export type PdfRenderer = (job: RenderJob) => Promise<Uint8Array>;
+
+/** Renders on worker threads, so that a large drawing never blocks other requests. */
+export function createWorkerRenderer(workerUrl: URL): PdfRenderer {
+  const pool = new Piscina<RenderJob, Uint8Array>({
+    filename: workerUrl.href,
+    minThreads: 1,
+    maxThreads: 2,
+    idleTimeout: 60_000,
+  });
+  return (job) => pool.run(job);
+}
