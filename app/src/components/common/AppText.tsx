@@ -1,0 +1,41 @@
+import { colors, textStyles, tones, type Tone } from '@/theme';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof textStyles;
+  tone?: Tone;
+  color?: string;
+  align?: 'center' | 'right';
+  /** Uses tabular figures, for money. */
+  isNumeric?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  tone,
+  color = tone && tones[tone].color,
+  align,
+  isNumeric,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  return (
+    <Text
+      {...textProps}
+      style={[
+        styles.text,
+        textStyles[variant],
+        color !== undefined && { color },
+        align && { textAlign: align },
+        isNumeric && styles.numeric,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { color: colors.ink, flexShrink: 1 },
+  numeric: { fontVariant: ['tabular-nums'], flexShrink: 0 },
+});

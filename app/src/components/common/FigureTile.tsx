@@ -1,0 +1,50 @@
+import type { Action } from '@/hooks/useAction';
+import { colors, sizes, space, tones, type Tone } from '@/theme';
+import { useId, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Inline } from './Layout';
+
+interface FigureTileProps {
+  figure: string;
+  label: string;
+  detail: string;
+  icon: IconName;
+  tone: Tone;
+  onPress?: Action;
+}
+
+/** Sizes itself to share a wrapping row with other tiles. */
+export function FigureTile({ figure, label, detail, icon, tone, onPress }: FigureTileProps): ReactElement {
+  const gradientId = useId();
+  return (
+    <Card onPress={onPress} style={styles.tile}>
+      <View style={StyleSheet.absoluteFill} aria-hidden>
+        <Svg width="100%" height="100%">
+          <Defs>
+            <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0.1">
+              <Stop offset="0.45" stopColor={colors.card} />
+              <Stop offset="1" stopColor={tones[tone].tint} />
+            </LinearGradient>
+          </Defs>
+          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        </Svg>
+      </View>
+      <Inline isSpread gap="xs">
+        <AppText variant={figure.length > 8 ? 'title' : 'display'} tone={tone} numberOfLines={1}>
+          {figure}
+        </AppText>
+        <Icon name={icon} size={sizes.iconLarge} color={tones[tone].color} />
+      </Inline>
+      <AppText variant="strong">{label}</AppText>
+      <AppText variant="small">{detail}</AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexBasis: sizes.fieldColumn, padding: space.md, gap: 0 },
+});

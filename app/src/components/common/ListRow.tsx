@@ -1,0 +1,109 @@
+import type { Action } from '@/hooks/useAction';
+import { colors, sizes, space, type Tone } from '@/theme';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { Icon, IconTile, type IconName } from './Icon';
+import { Fill } from './Layout';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string | null;
+  icon?: IconName;
+  tone?: Tone;
+  leading?: ReactNode;
+  /** Replaces the chevron. Not for controls: use `action`. */
+  trailing?: ReactNode;
+  /** A control beside the row, outside its pressable area. */
+  action?: ReactNode;
+  onPress?: Action;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  action,
+  onPress,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon ? <IconTile name={icon} tone={tone} /> : leading}
+      <Fill>
+        <AppText variant="strong" numberOfLines={3}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="small" numberOfLines={4}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </Fill>
+      {trailing ?? (onPress && !action && <Icon name="chevron-right" color={colors.secondary} />)}
+    </>
+  );
+  return (
+    <View style={styles.container}>
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.row}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.row}>{content}</View>
+      )}
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </View>
+  );
+}
+
+/** A label on the left and its value on the right, for use inside a `Card`. */
+export function FactRow({
+  label,
+  value,
+  isEmphasised,
+}: {
+  label: string;
+  value: string;
+  isEmphasised?: boolean;
+}): ReactElement {
+  return (
+    <View style={styles.fact}>
+      <AppText
+        variant={isEmphasised ? 'title' : 'body'}
+        color={isEmphasised ? colors.ink : colors.secondary}
+        style={styles.factLabel}
+      >
+        {label}
+      </AppText>
+      <AppText
+        variant={isEmphasised ? 'title' : 'body'}
+        align="right"
+        isNumeric={value.includes('£')}
+        style={styles.factValue}
+      >
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexDirection: 'row', alignItems: 'center' },
+  row: {
+    flex: 1,
+    minHeight: sizes.touch,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    gap: space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  action: { paddingRight: space.sm },
+  fact: { flexDirection: 'row', gap: space.lg },
+  factLabel: { maxWidth: '60%' },
+  factValue: { flex: 1 },
+});

@@ -1,0 +1,57 @@
+import { useLayout } from '@/hooks/useLayout';
+import { sizes, space } from '@/theme';
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { TableHeader, TableRow, type TableProps } from './Table';
+
+interface RecordListProps<Item> extends TableProps<Item> {
+  /** Renders one item on a phone. The card handles its own press. */
+  renderCard(item: Item): ReactElement;
+  empty: ReactElement;
+  /** Scrolls with the list, above it. */
+  header?: ReactNode;
+}
+
+/** A virtualised list: cards on a phone and a table from the wide breakpoint. Use it in a `Screen` with `layout="fill"`. */
+export function RecordList<Item>({
+  columns,
+  items,
+  getKey,
+  onPress,
+  renderCard,
+  empty,
+  header,
+}: RecordListProps<Item>): ReactElement {
+  const { isWide, isDesk } = useLayout();
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={getKey}
+      initialNumToRender={12}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, isDesk && styles.deskContent]}
+      ListEmptyComponent={empty}
+      ListHeaderComponent={
+        <>
+          {header ? <View style={styles.header}>{header}</View> : null}
+          {isWide && items.length > 0 && <TableHeader columns={columns} />}
+        </>
+      }
+      renderItem={({ item, index }) =>
+        isWide ? (
+          <TableRow columns={columns} item={item} isLast={index === items.length - 1} onPress={onPress} />
+        ) : (
+          <View style={styles.card}>{renderCard(item)}</View>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, width: '100%', maxWidth: sizes.content, alignSelf: 'center', padding: space.lg },
+  deskContent: { paddingHorizontal: space.xxxl },
+  header: { gap: space.lg, marginBottom: space.lg },
+  card: { marginBottom: space.md },
+});

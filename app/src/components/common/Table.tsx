@@ -1,0 +1,121 @@
+import { colors, radii, sizes, space } from '@/theme';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+export interface TableColumn<Item> {
+  title: string;
+  /** A string is set in body text, semibold in the first column and in right-aligned ones. */
+  render(item: Item): ReactNode;
+  /** A fixed width. Without it the column takes `flex` shares of the rest. */
+  width?: number;
+  flex?: number;
+  isRightAligned?: boolean;
+  /** A last column of controls, kept outside the row's pressable area. It needs a `width`. */
+  isAction?: boolean;
+}
+
+export interface TableProps<Item> {
+  columns: readonly TableColumn<Item>[];
+  items: readonly Item[];
+  getKey(item: Item): string;
+  onPress?(item: Item): void;
+}
+
+function getCellStyle<Item>({ width, flex = 1, isRightAligned }: TableColumn<Item>): ViewStyle[] {
+  return [styles.cell, width ? { width } : { flex }, isRightAligned ? styles.rightAligned : {}];
+}
+
+export function TableHeader<Item>({ columns }: Pick<TableProps<Item>, 'columns'>): ReactElement {
+  return (
+    <View style={[styles.row, styles.header]}>
+      {columns.map((column) => (
+        <View key={column.title} style={getCellStyle(column)}>
+          {!column.isAction && (
+            <AppText variant="caption" tone="neutral">
+              {column.title}
+            </AppText>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function TableRow<Item>({
+  columns,
+  item,
+  isLast,
+  onPress,
+}: Pick<TableProps<Item>, 'columns' | 'onPress'> & { item: Item; isLast: boolean }): ReactElement {
+  const renderCell = (column: TableColumn<Item>): ReactElement => {
+    const content = column.render(item);
+    const isStrong = column === columns[0] || column.isRightAligned;
+    return (
+      <View key={column.title} style={getCellStyle(column)}>
+        {typeof content === 'string' ? (
+          <AppText variant={isStrong ? 'strong' : 'body'} isNumeric={column.isRightAligned} numberOfLines={2}>
+            {content}
+          </AppText>
+        ) : (
+          content
+        )}
+      </View>
+    );
+  };
+  const cells = columns.filter((column) => !column.isAction).map(renderCell);
+  return (
+    <View style={[styles.row, isLast && styles.lastRow]}>
+      {onPress ? (
+        <Touchable onPress={() => onPress(item)} style={styles.cells}>
+          {cells}
+        </Touchable>
+      ) : (
+        <View style={styles.cells}>{cells}</View>
+      )}
+      {columns.filter((column) => column.isAction).map(renderCell)}
+    </View>
+  );
+}
+
+/** A short table for wide screens. Long lists use `RecordList`, which is virtualised. */
+export function Table<Item>({ columns, items, getKey, onPress }: TableProps<Item>): ReactElement {
+  return (
+    <View>
+      <TableHeader columns={columns} />
+      {items.map((item, index) => (
+        <TableRow
+          key={getKey(item)}
+          columns={columns}
+          item={item}
+          isLast={index === items.length - 1}
+          onPress={onPress}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.sm,
+    backgroundColor: colors.card,
+    borderWidth: sizes.border,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+  },
+  header: {
+    minHeight: sizes.pointer,
+    backgroundColor: colors.page,
+    borderTopWidth: sizes.border,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  cells: { flex: 1, minHeight: sizes.wideHeader, flexDirection: 'row', alignItems: 'center' },
+  cell: { minWidth: 0, padding: space.sm },
+  rightAligned: { alignItems: 'flex-end' },
+});

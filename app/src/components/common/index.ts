@@ -1,0 +1,18 @@
+export { AppText } from './AppText';
+export { Button, IconButton, LinkButton } from './Button';
+export { Card, RowCard } from './Card';
+export { Chip } from './Chip';
+export { EmptyState, ErrorState, LoadingState } from './EmptyState';
+export { FigureTile } from './FigureTile';
+export { Icon, IconTile, type IconName } from './Icon';
+export { Columns, Fill, Inline, Stack } from './Layout';
+export { FactRow, ListRow } from './ListRow';
+export { Notice } from './Notice';
+export { RecordList } from './RecordList';
+export { FloatingSearchBar, SearchField } from './SearchField';
+export { Section } from './Section';
+export { StatusTag, type Status } from './StatusTag';
+export { Table, type TableColumn } from './Table';
+export { TabStrip } from './TabStrip';
+export { Touchable } from './Touchable';
+export { Wordmark } from './Wordmark';

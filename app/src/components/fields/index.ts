@@ -1,0 +1,11 @@
+export { ChoiceField, MultiChoiceField, type Option } from './ChoiceField';
+export { DateField, TimeField } from './DateField';
+export { DraftNotice } from './DraftNotice';
+export { FieldFrame } from './FieldFrame';
+export { MoneyField, NumberField } from './NumberField';
+export { PhotoStrip } from './PhotoStrip';
+export { PickerSheet, SelectField } from './SelectField';
+export { SignatureField, SignatureSheet } from './SignatureField';
+export { StepperField } from './StepperField';
+export { CheckboxField, SwitchField } from './SwitchField';
+export { TextField } from './TextField';

@@ -1,0 +1,29 @@
+import { useRecordMap, useRecords } from '@/hooks/useRecords';
+import { formatJobReference, joinParts } from '@soleboard/core/rules/text';
+import { useMemo, type ReactElement } from 'react';
+import { SelectField, type Option } from '../fields';
+
+/** Lists the open jobs, and `includedJobId` even if it is closed. */
+export function useJobOptions(includedJobId?: string | null): Option<string>[] {
+  const jobs = useRecords('jobs');
+  const clients = useRecordMap('clients');
+  return useMemo(
+    () =>
+      jobs
+        .filter((job) => job.status !== 'closed' || job.id === includedJobId)
+        .map((job) => ({
+          value: job.id,
+          label: job.siteAddress,
+          hint: joinParts([formatJobReference(job.number), clients.get(job.clientId)?.name, job.postcode]),
+        })),
+    [jobs, clients, includedJobId],
+  );
+}
+
+export function JobField(props: {
+  value: string | null | undefined;
+  onChange(jobId: string): void;
+  error?: string;
+}): ReactElement {
+  return <SelectField label="Job" placeholder="Choose a job" options={useJobOptions(props.value)} {...props} />;
+}

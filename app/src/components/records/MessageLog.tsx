@@ -1,0 +1,31 @@
+import { useRecordsWhere } from '@/hooks/useRecords';
+import type { RecordOf } from '@soleboard/core/records/registry';
+import { formatInstant } from '@soleboard/core/rules/calendar';
+import type { ReactElement } from 'react';
+import { ListRow, RowCard, Section, StatusTag, type Status } from '../common';
+
+export const messageStatuses: Record<RecordOf<'messages'>['status'], Status> = {
+  queued: { label: 'Sending', tone: 'warning', icon: 'clock-outline' },
+  sent: { label: 'Sent', tone: 'good', icon: 'check' },
+  failed: { label: 'Failed', tone: 'danger', icon: 'alert' },
+};
+
+/** The e-mails sent about one record, with their delivery status. It renders nothing if there are none. */
+export function MessageLog({ recordId }: { recordId: string }): ReactElement | null {
+  const messages = useRecordsWhere('messages', 'recordId', recordId);
+  if (messages.length === 0) return null;
+  return (
+    <Section title="E-mails">
+      <RowCard>
+        {messages.map((message) => (
+          <ListRow
+            key={message.id}
+            title={message.to}
+            subtitle={`${message.subject} · ${formatInstant(message.createdAt, 'D MMM, HH:mm')}`}
+            trailing={<StatusTag {...messageStatuses[message.status]} />}
+          />
+        ))}
+      </RowCard>
+    </Section>
+  );
+}

@@ -1,0 +1,5 @@
+export type DrawingsRoutes = {
+  NewDrawing: { jobId: string };
+  Drawing: { drawingId: string };
+  LoadList: { drawingId: string };
+};

@@ -1,0 +1,114 @@
+import {
+  AppText,
+  EmptyState,
+  FloatingSearchBar,
+  IconButton,
+  RecordList,
+  SearchField,
+  StatusTag,
+  TabStrip,
+  type TableColumn,
+} from '@/components/common';
+import { Screen } from '@/components/frame';
+import { jobStatuses } from '@/components/jobs/jobStatuses';
+import { useIsOffice } from '@/hooks/useAccount';
+import { useLayout } from '@/hooks/useLayout';
+import { useAppNavigation } from '@/navigation/hooks';
+import { JOB_STATUSES, type JobStatus } from '@soleboard/core/records/jobs/job';
+import { createSearchMatcher } from '@soleboard/core/rules/search';
+import { formatCount, formatJobReference, joinParts } from '@soleboard/core/rules/text';
+import { useMemo, useState, type ReactElement } from 'react';
+import { JobCard } from './JobCard';
+import { useJobRows, type JobRow } from './useJobRows';
+
+const columns: TableColumn<JobRow>[] = [
+  {
+    title: 'Site',
+    flex: 3,
+    render: ({ job }) => (
+      <>
+        <AppText variant="strong" numberOfLines={1}>
+          {job.siteAddress}
+        </AppText>
+        <AppText variant="small" numberOfLines={1}>
+          {joinParts([formatJobReference(job.number), joinParts([job.town, job.postcode], ' ')])}
+        </AppText>
+      </>
+    ),
+  },
+  { title: 'Client', flex: 2, render: ({ clientName }) => clientName },
+  { title: 'Status', flex: 1.5, render: ({ job }) => <StatusTag {...jobStatuses[job.status]} /> },
+];
+
+export function JobsScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const { isWide } = useLayout();
+  const isOffice = useIsOffice();
+  const rows = useJobRows();
+  const [query, setQuery] = useState('');
+  const [status, setStatus] = useState<JobStatus | 'all'>('all');
+
+  const matches = useMemo(() => {
+    const matchesQuery = createSearchMatcher(query);
+    return rows.filter((row) => (status === 'all' || row.job.status === status) && matchesQuery(row.searchText));
+  }, [rows, query, status]);
+
+  const openJob = ({ job }: JobRow): void => navigation.navigate('Job', { jobId: job.id });
+  const addAction = isOffice && {
+    label: 'Add job',
+    icon: 'plus' as const,
+    onPress: () => navigation.navigate('JobForm'),
+  };
+  const clientsAction = isOffice && {
+    label: 'Clients',
+    icon: 'account-multiple-outline' as const,
+    onPress: () => navigation.navigate('Clients'),
+  };
+  const searchProps = {
+    label: 'Search jobs',
+    placeholder: 'Client, address or postcode',
+    value: query,
+    onChange: setQuery,
+  };
+  const tabs = [
+    { value: 'all' as const, label: `All ${rows.length}` },
+    ...JOB_STATUSES.map((value) => ({ value, label: jobStatuses[value].label })),
+  ];
+  const emptyMessage = isOffice
+    ? 'Add a job to draw its scaffold, price it and book the gang.'
+    : 'Jobs appear here when the office books you on them.';
+
+  return (
+    <Screen
+      title="Jobs"
+      subtitle={formatCount(rows.length, 'job')}
+      layout="fill"
+      headerRight={
+        isWide ? <SearchField {...searchProps} isInHeader /> : clientsAction && <IconButton {...clientsAction} />
+      }
+      actions={isWide ? [clientsAction, addAction] : []}
+      top={<TabStrip tabs={tabs} value={status} onChange={setStatus} isOnPage />}
+      bottom={!isWide && <FloatingSearchBar {...searchProps} add={addAction} />}
+    >
+      <RecordList
+        items={matches}
+        columns={columns}
+        getKey={({ job }) => job.id}
+        onPress={openJob}
+        renderCard={(row) => <JobCard row={row} onPress={() => openJob(row)} />}
+        empty={
+          rows.length === 0 ? (
+            <EmptyState icon="briefcase-outline" title="No jobs yet" message={emptyMessage} action={addAction} />
+          ) : (
+            <EmptyState
+              icon="magnify"
+              tone="neutral"
+              title="No jobs match"
+              message="Try another status, or search by client, address or postcode."
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export type MoneyRoutes = {
+  Invoice: { invoiceId: string };
+};

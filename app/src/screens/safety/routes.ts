@@ -1,0 +1,3 @@
+export type SafetyRoutes = {
+  SafetyDoc: { safetyDocId: string };
+};

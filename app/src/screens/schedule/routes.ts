@@ -1,0 +1,3 @@
+export type ScheduleRoutes = {
+  Booking: { bookingId: string };
+};

@@ -1,0 +1,7 @@
+import type { DocumentAddress } from '@/services/documentService';
+
+export type SettingsRoutes = {
+  CompanySettings: undefined;
+  Sync: undefined;
+  Document: DocumentAddress;
+};

@@ -1,0 +1,3 @@
+export type SiteRoutes = {
+  Scaffold: { scaffoldId: string };
+};

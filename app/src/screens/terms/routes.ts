@@ -1,0 +1,3 @@
+export type TermsRoutes = {
+  HireTerms: { hireTermsId: string };
+};

@@ -1,0 +1,3 @@
+export type TimesheetsRoutes = {
+  Timesheet: { userId: string; weekStart: string };
+};

@@ -1,0 +1,3 @@
+export type TransferRoutes = {
+  Transfer: undefined;
+};

@@ -1,0 +1,3 @@
+import type { AppFeature } from '@/navigation/feature';
+
+export const walletFeature: AppFeature = {};

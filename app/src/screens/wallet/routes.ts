@@ -1,0 +1,3 @@
+export type WalletRoutes = {
+  WalletItem: { walletItemId?: string } | undefined;
+};

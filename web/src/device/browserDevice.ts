@@ -1,0 +1,47 @@
+import type { ConnectivityService, DeviceServices, Keystore } from '@/device/types';
+import { createCrashReporter } from './crashReporter';
+import { DateTimeInput } from './DateTimeInput';
+import { EmbeddedPage } from './EmbeddedPage';
+import { files } from './files';
+import { PdfView } from './PdfView';
+import { picker } from './picker';
+import { share } from './share';
+import { SignaturePad } from './SignaturePad';
+import { storage } from './storage';
+
+const TOKEN_KEY = 'soleboard.session';
+
+const keystore: Keystore = {
+  readToken: async () => localStorage.getItem(TOKEN_KEY),
+  async writeToken(token) {
+    localStorage.setItem(TOKEN_KEY, token);
+    // Asks the browser not to evict queued work when the disk runs low.
+    void navigator.storage?.persist();
+  },
+  clearToken: async () => localStorage.removeItem(TOKEN_KEY),
+};
+
+const connectivity: ConnectivityService = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    for (const type of ['online', 'offline', 'visibilitychange']) {
+      window.addEventListener(type, () => listener(navigator.onLine), { signal: controller.signal });
+    }
+    return () => controller.abort();
+  },
+};
+
+export const browserDevice: DeviceServices = {
+  serverUrl: location.origin,
+  storage,
+  keystore,
+  files,
+  picker,
+  share,
+  connectivity,
+  crashReporter: createCrashReporter(import.meta.env.VITE_SENTRY_DSN),
+  SignaturePad,
+  DateTimeInput,
+  PdfView,
+  EmbeddedPage,
+};

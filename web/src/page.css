@@ -1,0 +1,94 @@
+@font-face {
+  font-family: Inter-Regular;
+  font-display: swap;
+  src: url('@fontsource/inter/files/inter-latin-400-normal.woff2');
+}
+@font-face {
+  font-family: Inter-Regular;
+  font-display: swap;
+  src: url('@fontsource/inter/files/inter-latin-ext-400-normal.woff2');
+  unicode-range: U+0100-02BA, U+1E00-1EFF;
+}
+@font-face {
+  font-family: Inter-Medium;
+  font-display: swap;
+  src: url('@fontsource/inter/files/inter-latin-500-normal.woff2');
+}
+@font-face {
+  font-family: Inter-Medium;
+  font-display: swap;
+  src: url('@fontsource/inter/files/inter-latin-ext-500-normal.woff2');
+  unicode-range: U+0100-02BA, U+1E00-1EFF;
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  font-display: swap;
+  src: url('@fontsource/inter/files/inter-latin-600-normal.woff2');
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  font-display: swap;
+  src: url('@fontsource/inter/files/inter-latin-ext-600-normal.woff2');
+  unicode-range: U+0100-02BA, U+1E00-1EFF;
+}
+@font-face {
+  font-family: Inter-Bold;
+  font-display: swap;
+  src: url('@fontsource/inter/files/inter-latin-700-normal.woff2');
+}
+@font-face {
+  font-family: Inter-Bold;
+  font-display: swap;
+  src: url('@fontsource/inter/files/inter-latin-ext-700-normal.woff2');
+  unicode-range: U+0100-02BA, U+1E00-1EFF;
+}
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('../generated/icons.woff2');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+body {
+  overflow: hidden;
+  -webkit-font-smoothing: antialiased;
+}
+#root {
+  display: flex;
+}
+
+.date-time-input {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  box-sizing: border-box;
+  opacity: 0;
+  cursor: pointer;
+}
+:has(> .date-time-input:focus-visible) {
+  outline: auto;
+}
+
+.embedded-page {
+  flex: 1;
+  width: 100%;
+  min-height: 0;
+  border: 0;
+}
+
+.pdf-view {
+  flex: 1 1 0;
+  padding: 16px;
+  overflow: auto;
+}
+.pdf-view canvas {
+  display: block;
+  width: 100%;
+  margin: 0 auto 16px;
+  box-shadow: 0 1px 6px rgb(0 0 0 / 18%);
+}
