@@ -1,0 +1,21 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+
+export const chromiumArguments = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+  '--disable-quic',
+];
+
+/** Returns `CHROMIUM_PATH`, or the first Chromium on the `PATH`. */
+export function findChromium(): string {
+  if (existsSync('.env')) process.loadEnvFile('.env');
+  const directories = (process.env.PATH ?? '').split(delimiter);
+  const candidates = EXECUTABLE_NAMES.flatMap((name) => directories.map((directory) => join(directory, name)));
+  const path = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!path) throw new Error('Chromium is not on the PATH. Install it, or set CHROMIUM_PATH.');
+  return path;
+}

@@ -1,0 +1,3 @@
+import type { SampleStep } from './context';
+
+export const timesheetsSteps: SampleStep[] = [];
