@@ -41,18 +41,27 @@ export async function loadDocument(records: CompanyRecords, source: DocumentSour
   };
 }
 
-/** Returns the key of a signed record's PDF, rendering it first if needed. The first rendering to commit is kept. */
+/**
+ * Returns the key of a signed record's PDF, rendering it first if needed. The first rendering to commit is kept, unless
+ * the record changed while it rendered (a later signature, for example); then it is rendered again.
+ */
 export async function ensureStoredPdf(records: CompanyRecords, { collection, id }: RecordAddress): Promise<string> {
   const record = await records.get(collection, id);
   if (isSigned(record) && record.pdfKey) return record.pdfKey;
   const { bytes } = await loadDocument(records, await buildDocumentSource(records, collection, record, {}));
   const pdfKey = await storeMedia(records, { bytes, contentType: 'application/pdf' });
-  return runRecordTransaction(records.services, { companyId: records.companyId }, async (transaction) => {
-    const latest = await transaction.get(collection, id);
-    if (isSigned(latest) && latest.pdfKey) return latest.pdfKey;
-    await transaction.update(collection, id, { pdfKey });
-    return pdfKey;
-  });
+  const storedKey = await runRecordTransaction(
+    records.services,
+    { companyId: records.companyId },
+    async (transaction) => {
+      const latest = await transaction.get(collection, id);
+      if (isSigned(latest) && latest.pdfKey) return latest.pdfKey;
+      if (latest.syncRevision !== record.syncRevision) return null;
+      await transaction.update(collection, id, { pdfKey });
+      return pdfKey;
+    },
+  );
+  return storedKey ?? ensureStoredPdf(records, { collection, id });
 }
 
 /** A signed record gives its stored bytes. A void one gives a watermarked copy; its original stays under `pdfKey`. */

@@ -59,6 +59,8 @@ export interface RecordBehaviour<Name extends Collection> {
   restoredFields?: Patch<Name>;
   /** Replaces the default row filter for site roles, which is `buildJobScope` on `jobId`. */
   buildSiteFilter?(viewer: Viewer): SQL | undefined;
+  /** With `archivesWithJob`, matches the rows that stay on devices while their job is archived. */
+  buildArchiveExemption?(): SQL | undefined;
   /** Enables `GET /pdf` and `POST /email`. A signed record's document is rendered once and stored. */
   buildDocument?(
     records: CompanyRecords,

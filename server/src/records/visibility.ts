@@ -1,6 +1,6 @@
 import { canRead, getDefinition, type Collection, type RecordOf } from '@soleboard/core/records/registry';
 import { isOfficeRole } from '@soleboard/core/records/roles';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { User } from '../auth/sessions';
 import { findColumn, getTable } from '../database/recordTable';
@@ -42,17 +42,21 @@ export function buildVisibilityFilter(services: Services, collection: Collection
  * Returns the condition for rows that stay on devices, or undefined for all rows. A job with a scaffold still standing
  * is never archived, because a tag's state is derived from its inspections.
  */
-export function buildUnarchivedFilter(companyId: string, collection: Collection): SQL | undefined {
+export function buildUnarchivedFilter(services: Services, companyId: string, collection: Collection): SQL | undefined {
   if (!getDefinition(collection).archivesWithJob) return undefined;
   const jobs = getTable('jobs');
   const scaffolds = getTable('scaffolds');
-  return sql`not exists (
+  const isJobUnarchived = sql`not exists (
     select 1 from ${jobs}
     where ${jobs.companyId} = ${companyId} and ${jobs.id} = ${findColumn(collection, 'jobId')} and ${jobs.status} = 'closed'
       and not exists (
         select 1 from ${scaffolds}
         where ${scaffolds.companyId} = ${companyId} and ${scaffolds.jobId} = ${jobs.id}
           and ${scaffolds.status} <> 'struck' and ${scaffolds.deletedAt} is null))`;
+  return or(
+    isJobUnarchived,
+    ...listBehaviours(services, collection).map((behaviour) => behaviour.buildArchiveExemption?.()),
+  );
 }
 
 /** Throws 404 for a record that is missing, deleted or hidden from `viewer`. */

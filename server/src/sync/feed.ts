@@ -55,7 +55,7 @@ async function readChanges(
     where: and(
       inRange,
       buildVisibilityFilter(records.services, collection, { user }),
-      buildUnarchivedFilter(user.companyId, collection),
+      buildUnarchivedFilter(records.services, user.companyId, collection),
     ),
   });
   const updates = visibleRecords.map((record) => ({
