@@ -194,7 +194,12 @@ CREATE TABLE "bookings" (
 	"type" text NOT NULL,
 	"status" text DEFAULT 'planned' NOT NULL,
 	"note" text DEFAULT '' NOT NULL,
+	"early_start_consent" boolean DEFAULT false NOT NULL,
+	"early_start_method" text,
 	"done_at" timestamp with time zone,
+	"done_by" uuid,
+	"early_start_recorded_at" timestamp with time zone,
+	"early_start_recorded_by" uuid,
 	"deleted_at" timestamp with time zone,
 	CONSTRAINT "bookings_pk" PRIMARY KEY("company_id","id")
 );
@@ -216,6 +221,21 @@ CREATE TABLE "scaffolds" (
 	CONSTRAINT "scaffolds_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"user_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"sent_at" timestamp with time zone,
+	"expires_at" timestamp with time zone,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "invites_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -228,6 +248,7 @@ CREATE TABLE "users" (
 	"role" text DEFAULT 'lead' NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
 	"email" text,
+	"joined_at" timestamp with time zone,
 	"deactivated_at" timestamp with time zone,
 	"deleted_at" timestamp with time zone,
 	CONSTRAINT "users_pk" PRIMARY KEY("company_id","id")
@@ -292,6 +313,7 @@ ALTER TABLE "invoices" ADD CONSTRAINT "invoices_job_id_fk" FOREIGN KEY ("company
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_job_id_fk" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_job_id_fk" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scaffolds" ADD CONSTRAINT "scaffolds_job_id_fk" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_user_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_links" ADD CONSTRAINT "media_links_media_fk" FOREIGN KEY ("company_id","key") REFERENCES "public"."media"("company_id","key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_email_index" ON "sessions" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "companies_sync_index" ON "companies" USING btree ("company_id","sync_revision");--> statement-breakpoint
@@ -320,6 +342,10 @@ CREATE INDEX "bookings_job_id_index" ON "bookings" USING btree ("company_id","jo
 CREATE INDEX "scaffolds_sync_index" ON "scaffolds" USING btree ("company_id","sync_revision");--> statement-breakpoint
 CREATE INDEX "scaffolds_created_index" ON "scaffolds" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "scaffolds_job_id_index" ON "scaffolds" USING btree ("company_id","job_id");--> statement-breakpoint
+CREATE INDEX "invites_sync_index" ON "invites" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "invites_created_index" ON "invites" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "invites_user_id_index" ON "invites" USING btree ("company_id","user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "invites_email_unique" ON "invites" USING btree ("email","company_id") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "users_sync_index" ON "users" USING btree ("company_id","sync_revision");--> statement-breakpoint
 CREATE INDEX "users_created_index" ON "users" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_login_unique" ON "users" USING btree ("email") WHERE active and deleted_at is null;--> statement-breakpoint

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import pg from 'pg';
 import { createCompany, signIn } from '../../dev/ApiClient';
 
 export function createEmail(prefix = 'person') {
@@ -25,11 +24,7 @@ export async function createOwner(server, company = {}) {
 /** Returns an API client for a new member of `owner`'s company. */
 export async function createMember(server, owner, role, name = `Test ${role}`) {
   const email = createEmail(role);
-  const user = await owner.createRecord('users', { name, role });
-  const client = new pg.Client(server.environment.DATABASE_URL);
-  await client.connect();
-  await client.query('update users set email = $1 where id = $2', [email, user.id]);
-  await client.end();
+  await owner.send('POST', '/invites', { email, name, role });
   return signIn(server, email);
 }
 

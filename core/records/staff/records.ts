@@ -1,3 +1,4 @@
+import { inviteDefinition } from './invite';
 import { userDefinition } from './user';
 
-export const staffRecords = { users: userDefinition };
+export const staffRecords = { users: userDefinition, invites: inviteDefinition };

@@ -1,4 +1,8 @@
 import type { ServerFeature } from '../feature';
-import './tables';
+import { bookingBehaviour, gangMemberBehaviour } from './bookings';
+import { registerBookingRoutes } from './routes';
 
-export const scheduleFeature: ServerFeature = {};
+export const scheduleFeature: ServerFeature = {
+  registerRoutes: registerBookingRoutes,
+  behaviours: { bookings: bookingBehaviour, users: gangMemberBehaviour },
+};

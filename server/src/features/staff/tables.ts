@@ -7,3 +7,9 @@ export const users = defineRecordTable('users', (columns) => [
     .on(columns.email)
     .where(sql`active and deleted_at is null`),
 ]);
+
+export const invites = defineRecordTable('invites', (columns) => [
+  uniqueIndex('invites_email_unique')
+    .on(columns.email, columns.companyId)
+    .where(sql`deleted_at is null`),
+]);

@@ -1,0 +1,64 @@
+import { roleLabels } from '@soleboard/core/records/roles';
+import { INVITE_LIFETIME_DAYS } from '@soleboard/core/records/staff/invite';
+import { findActiveUser } from '../../auth/accounts';
+import { createRuleError } from '../../http/errors';
+import { queueCompanyMail } from '../../mail/companyMail';
+import type { Patch, RecordBehaviour } from '../../records/behaviour';
+import type { RecordTransaction } from '../../records/RecordTransaction';
+
+const DAY_MS = 86_400_000;
+
+interface InviteTarget {
+  id: string;
+  userId: string;
+  email: string;
+}
+
+/** Checks this company only, so that a refusal reveals nothing about another. */
+async function assertInvitable(transaction: RecordTransaction, { id, userId, email }: InviteTarget): Promise<void> {
+  const createConflict = (message: string): Error =>
+    createRuleError('alreadyInvited', message, { fields: { email: message } });
+  const user = await transaction.get('users', userId);
+  if (user.email) throw createConflict(`${user.name} already has a login.`);
+  if (!user.active) throw createConflict(`Reactivate ${user.name} first.`);
+
+  const [holder] = await transaction.list('users', { email });
+  if (holder?.active) throw createConflict(`${holder.name} already signs in with this address.`);
+  if (holder) throw createConflict(`This is ${holder.name}’s address. Reactivate them instead.`);
+
+  const others = (await transaction.list('invites')).filter((invite) => invite.id !== id);
+  if (others.some((invite) => invite.email === email || invite.userId === userId))
+    throw createConflict('They have already been invited. Send that invite again instead.');
+}
+
+/** Queues the invite's e-mail and returns its new dates. */
+export async function sendInvite(transaction: RecordTransaction, invite: InviteTarget): Promise<Patch<'invites'>> {
+  const company = await transaction.getCompany();
+  const user = await transaction.get('users', invite.userId);
+  // Only the recipient learns this: the delivery log holds no message body.
+  const isMemberElsewhere = await findActiveUser(transaction.executor, invite.email);
+  await queueCompanyMail(transaction, {
+    to: invite.email,
+    recordId: invite.id,
+    subject: `Join ${company.name} on Soleboard`,
+    paragraphs: [
+      `Hello ${user.name},`,
+      `${transaction.user?.name ?? company.name} has invited you to ${company.name}. Your role is ${roleLabels[user.role].toLowerCase()}.`,
+      isMemberElsewhere
+        ? 'This address already signs in to another company. To move, open Settings in Soleboard, choose “Leave this company”, then sign in again.'
+        : `Sign in with ${invite.email} to join. There is no password to set.`,
+      `The invite lasts ${INVITE_LIFETIME_DAYS} days.`,
+    ],
+    action: { label: 'Open Soleboard', url: `${transaction.services.settings.publicUrl}/app/` },
+  });
+  const expiresAt = new Date(Date.parse(transaction.now) + INVITE_LIFETIME_DAYS * DAY_MS).toISOString();
+  return { sentAt: transaction.now, expiresAt };
+}
+
+export const inviteBehaviour: RecordBehaviour<'invites'> = {
+  async prepareWrite(transaction, { id, input, previous }) {
+    if (previous?.email === input.email && previous.userId === input.userId) return {};
+    await assertInvitable(transaction, { id, ...input });
+    return sendInvite(transaction, { id, ...input });
+  },
+};
