@@ -132,6 +132,20 @@ CREATE TABLE "jobs" (
 	CONSTRAINT "jobs_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "cancelled_invoices" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"number" bigint NOT NULL,
+	"content" jsonb NOT NULL,
+	"earlier_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "cancelled_invoices_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "invoices" (
 	"id" uuid NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -144,13 +158,43 @@ CREATE TABLE "invoices" (
 	"vat_rate" double precision DEFAULT 20 NOT NULL,
 	"reverse_charge" boolean DEFAULT false NOT NULL,
 	"cis_rate" bigint,
+	"issue_date" date,
 	"due_date" date NOT NULL,
+	"supply_date" date,
+	"order_number" text DEFAULT '' NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"hire_weeks_from" date,
+	"hire_weeks_to" date,
 	"quote_id" uuid,
 	"number" bigint,
 	"total_pence" bigint DEFAULT 0 NOT NULL,
+	"paid_pence" bigint DEFAULT 0 NOT NULL,
 	"status" text DEFAULT 'unpaid' NOT NULL,
+	"parties" jsonb,
+	"payee" jsonb,
+	"sent_at" timestamp with time zone,
+	"earlier_versions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"reminders" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"deleted_at" timestamp with time zone,
-	CONSTRAINT "invoices_pk" PRIMARY KEY("company_id","id")
+	CONSTRAINT "invoices_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "invoices_not_overpaid" CHECK (paid_pence between 0 and total_pence)
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"invoice_id" uuid NOT NULL,
+	"amount_pence" bigint NOT NULL,
+	"cis_pence" bigint DEFAULT 0 NOT NULL,
+	"date" date NOT NULL,
+	"method" text DEFAULT '' NOT NULL,
+	"reference" text DEFAULT '' NOT NULL,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "payments_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "quotes" (
@@ -310,6 +354,7 @@ ALTER TABLE "drawings" ADD CONSTRAINT "drawings_job_id_fk" FOREIGN KEY ("company
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_client_id_fk" FOREIGN KEY ("company_id","client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_inspector_id_fk" FOREIGN KEY ("company_id","inspector_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_job_id_fk" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_invoice_id_fk" FOREIGN KEY ("company_id","invoice_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_job_id_fk" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_job_id_fk" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scaffolds" ADD CONSTRAINT "scaffolds_job_id_fk" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -330,9 +375,16 @@ CREATE INDEX "jobs_created_index" ON "jobs" USING btree ("company_id","created_a
 CREATE INDEX "jobs_client_id_index" ON "jobs" USING btree ("company_id","client_id");--> statement-breakpoint
 CREATE INDEX "jobs_inspector_id_index" ON "jobs" USING btree ("company_id","inspector_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "jobs_number_unique" ON "jobs" USING btree ("company_id","number");--> statement-breakpoint
+CREATE INDEX "cancelled_invoices_sync_index" ON "cancelled_invoices" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "cancelled_invoices_created_index" ON "cancelled_invoices" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "invoices_sync_index" ON "invoices" USING btree ("company_id","sync_revision");--> statement-breakpoint
 CREATE INDEX "invoices_created_index" ON "invoices" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "invoices_job_id_index" ON "invoices" USING btree ("company_id","job_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_number_unique" ON "invoices" USING btree ("company_id","number");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_quote_unique" ON "invoices" USING btree ("company_id","quote_id") WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX "payments_sync_index" ON "payments" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "payments_created_index" ON "payments" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "payments_invoice_id_index" ON "payments" USING btree ("company_id","invoice_id");--> statement-breakpoint
 CREATE INDEX "quotes_sync_index" ON "quotes" USING btree ("company_id","sync_revision");--> statement-breakpoint
 CREATE INDEX "quotes_created_index" ON "quotes" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "quotes_job_id_index" ON "quotes" USING btree ("company_id","job_id");--> statement-breakpoint

@@ -1,3 +1,8 @@
-import { invoiceDefinition } from './invoice';
+import { cancelledInvoiceDefinition, invoiceDefinition } from './invoice';
+import { paymentDefinition } from './payment';
 
-export const moneyRecords = { invoices: invoiceDefinition };
+export const moneyRecords = {
+  invoices: invoiceDefinition,
+  cancelledInvoices: cancelledInvoiceDefinition,
+  payments: paymentDefinition,
+};

@@ -1,0 +1,45 @@
+import type { Line } from '../../records/lines';
+import type { Parties } from '../../records/parties';
+import { getLondonDate, type CalendarDate } from '../calendar';
+
+interface TaxFields {
+  lines: Line[];
+  vatRate: number;
+  reverseCharge: boolean;
+  cisRate: number | null;
+}
+
+export interface MissingParticular {
+  label: string;
+  /** The record that holds the field. */
+  source: 'company' | 'client';
+}
+
+/** `issueDate` is null only on a new invoice that has not synced. */
+export function getIssueDate(invoice: { issueDate: CalendarDate | null; createdAt: string }): CalendarDate {
+  return invoice.issueDate ?? getLondonDate(invoice.createdAt);
+}
+
+/** Removes VAT if the company is unregistered, and the reverse charge and CIS if the client is private. */
+export function applyTaxStatus(
+  { lines, vatRate, reverseCharge, cisRate }: TaxFields,
+  { company, client }: Parties,
+): TaxFields {
+  const isBusiness = client?.isPrivate === false;
+  return {
+    lines: lines.map((line) => (!company.vatRegistered && line.vatRate ? { ...line, vatRate: null } : line)),
+    vatRate: company.vatRegistered ? vatRate : 0,
+    reverseCharge: company.vatRegistered && isBusiness && reverseCharge,
+    cisRate: isBusiness ? cisRate : null,
+  };
+}
+
+/** Lists what regulation 14 of the VAT Regulations 1995 requires and `parties` lacks. Empty if not VAT-registered. */
+export function listMissingParticulars({ company, client }: Parties): MissingParticular[] {
+  const missing: MissingParticular[] = [];
+  if (!company.vatRegistered) return missing;
+  if (!company.vatNumber) missing.push({ label: 'your VAT number', source: 'company' });
+  if (!company.address) missing.push({ label: 'your address', source: 'company' });
+  if (!client?.address) missing.push({ label: 'the client’s address', source: 'client' });
+  return missing;
+}
