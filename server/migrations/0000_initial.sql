@@ -205,11 +205,19 @@ CREATE TABLE "quotes" (
 	"updated_at" timestamp with time zone NOT NULL,
 	"created_by" uuid,
 	"job_id" uuid NOT NULL,
+	"summary" text DEFAULT '' NOT NULL,
 	"lines" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"vat_rate" double precision DEFAULT 20 NOT NULL,
 	"reverse_charge" boolean DEFAULT false NOT NULL,
 	"cis_rate" bigint,
+	"included_weeks" bigint DEFAULT 0 NOT NULL,
+	"weekly_hire_rate" bigint DEFAULT 0 NOT NULL,
+	"extra_hire_percent" double precision,
+	"valid_until" date,
+	"terms_text" text DEFAULT '' NOT NULL,
 	"photo_keys" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"photo_captions" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"drawings" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"signed_at" timestamp with time zone,
 	"parties" jsonb,
 	"pdf_key" text,
@@ -217,9 +225,20 @@ CREATE TABLE "quotes" (
 	"voided_by" uuid,
 	"void_reason" text,
 	"number" bigint,
+	"revision" bigint DEFAULT 1 NOT NULL,
 	"status" text DEFAULT 'draft' NOT NULL,
+	"total_pence" bigint DEFAULT 0 NOT NULL,
+	"accept_token" text,
+	"accept_url" text,
+	"sent_at" timestamp with time zone,
+	"opened_at" timestamp with time zone,
 	"accepted_at" timestamp with time zone,
+	"acceptance" jsonb,
+	"cancel_until" date,
+	"signed_pdf_key" text,
+	"late_signatures" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"invoice_id" uuid,
+	"history" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"deleted_at" timestamp with time zone,
 	CONSTRAINT "quotes_pk" PRIMARY KEY("company_id","id")
 );
@@ -302,6 +321,16 @@ CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
 	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "client_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"path_prefix" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"closed_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "media" (
@@ -401,5 +430,6 @@ CREATE UNIQUE INDEX "invites_email_unique" ON "invites" USING btree ("email","co
 CREATE INDEX "users_sync_index" ON "users" USING btree ("company_id","sync_revision");--> statement-breakpoint
 CREATE INDEX "users_created_index" ON "users" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_login_unique" ON "users" USING btree ("email") WHERE active and deleted_at is null;--> statement-breakpoint
+CREATE INDEX "client_links_record_index" ON "client_links" USING btree ("company_id","record_id");--> statement-breakpoint
 CREATE INDEX "media_links_record_index" ON "media_links" USING btree ("company_id","record_id");--> statement-breakpoint
 CREATE INDEX "job_access_job_index" ON "job_access" USING btree ("company_id","job_id");

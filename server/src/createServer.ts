@@ -5,6 +5,7 @@ import { features } from './features/registry';
 import { createApi, type Api } from './http/api';
 import { registerPlugins } from './http/plugins';
 import { registerSystemRoutes } from './http/systemRoutes';
+import { registerLinkRoutes } from './links/routes';
 import { companyMailTask } from './mail/companyMail';
 import { registerMediaRoutes } from './media/routes';
 import { registerPageAssets } from './pages/assets';
@@ -39,6 +40,7 @@ export async function createServer(dependencies: Dependencies): Promise<Api> {
   registerSyncRoutes(api);
   registerMediaRoutes(api);
   registerPageAssets(api);
+  registerLinkRoutes(api);
   for (const feature of features) feature.registerRoutes?.(api);
 
   const featureTasks = features.flatMap((feature) => feature.tasks ?? []);

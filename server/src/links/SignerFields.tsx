@@ -1,0 +1,61 @@
+import { mdiChevronDown, mdiDrawPen } from '@mdi/js';
+import { EARLY_START_WORDING } from '@soleboard/core/signing/cancellation';
+import { limits } from '@soleboard/core/rules/limits';
+import type { ReactElement } from 'react';
+import { PageIcon } from '../pages/PageIcon';
+import { PAD_SIZE } from './evidence';
+import { SIGNER_SCRIPT_PATH } from './routes';
+
+interface SignerFieldsProps {
+  name: string;
+  /** Offers the early-start request, for a private client. */
+  offersEarlyStart: boolean;
+  /** Set only when showing a refused form again. */
+  earlyStart?: boolean;
+  error?: string;
+}
+
+/** The fields that `signerFormSchema` reads. Place them in a `form` on a page that includes `signingStylesheet`. */
+export function SignerFields({ name, offersEarlyStart, earlyStart, error }: SignerFieldsProps): ReactElement {
+  return (
+    <>
+      {/* A disabled default button stops Enter in the name field from submitting the form. */}
+      <button type="submit" disabled hidden />
+      <label className="field">
+        Your name
+        <input
+          name="name"
+          defaultValue={name}
+          maxLength={limits.shortTextLength}
+          autoComplete="name"
+          autoFocus={Boolean(error)}
+          required
+        />
+      </label>
+      <details className="signature" data-signature hidden>
+        <summary>
+          <PageIcon path={mdiDrawPen} />
+          <strong className="grow">Draw your signature (optional)</strong>
+          <PageIcon path={mdiChevronDown} />
+        </summary>
+        <canvas role="img" aria-label="Signature pad" {...PAD_SIZE} />
+        <input type="hidden" name="strokes" />
+        <button type="button" className="button">
+          Clear
+        </button>
+      </details>
+      {error && (
+        <p className="notice danger" role="alert">
+          {error}
+        </p>
+      )}
+      {offersEarlyStart && (
+        <label className="check">
+          <input type="checkbox" name="earlyStart" defaultChecked={earlyStart} />
+          <span>{EARLY_START_WORDING}</span>
+        </label>
+      )}
+      <script type="module" src={SIGNER_SCRIPT_PATH} />
+    </>
+  );
+}
