@@ -79,9 +79,15 @@ CREATE TABLE "drawings" (
 	"type" text NOT NULL,
 	"system" text DEFAULT 'tube' NOT NULL,
 	"params" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"spares_percent" bigint DEFAULT 0 NOT NULL,
+	"extra_lines" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"number" bigint,
+	"revision" text DEFAULT 'A' NOT NULL,
 	"check_results" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"load_list" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"load_ticks" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"pdf_key" text,
+	"finals" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"deleted_at" timestamp with time zone,
 	CONSTRAINT "drawings_pk" PRIMARY KEY("company_id","id")
 );

@@ -7,6 +7,7 @@ import { getUser } from '../auth/authentication';
 import type { Api } from '../http/api';
 import { queueCompanyMail } from '../mail/companyMail';
 import { idParamsSchema, registerRecordAction } from '../records/actions';
+import { listBehaviours } from '../records/behaviour';
 import { CompanyRecords } from '../records/CompanyRecords';
 import { getVisibleRecord } from '../records/visibility';
 import { buildDocumentSource, getRecordPdf, hasDocument, type Pdf } from './recordPdf';
@@ -35,8 +36,10 @@ function registerCollectionRoutes(api: Api, collection: Collection): void {
     async (request, reply) => {
       const user = getUser(request);
       const records = new CompanyRecords(api.services, user.companyId);
-      const { id } = await getVisibleRecord(records, { user }, collection, request.params.id);
-      return sendPdf(reply, await getRecordPdf(records, { collection, id }, request.query));
+      const record = await getVisibleRecord(records, { user }, collection, request.params.id);
+      for (const behaviour of listBehaviours(api.services, collection))
+        await behaviour.prepareDocument?.(records, record, { viewer: { user }, query: request.query });
+      return sendPdf(reply, await getRecordPdf(records, { collection, id: record.id }, request.query));
     },
   );
 

@@ -61,6 +61,12 @@ export interface RecordBehaviour<Name extends Collection> {
   buildSiteFilter?(viewer: Viewer): SQL | undefined;
   /** With `archivesWithJob`, matches the rows that stay on devices while their job is archived. */
   buildArchiveExemption?(): SQL | undefined;
+  /** Runs before `buildDocument` for `GET /pdf` only. It is outside any transaction, so it may render and store a PDF. */
+  prepareDocument?(
+    records: CompanyRecords,
+    record: RecordOf<Name>,
+    request: { viewer: Viewer; query: Record<string, string> },
+  ): Promise<void>;
   /** Enables `GET /pdf` and `POST /email`. A signed record's document is rendered once and stored. */
   buildDocument?(
     records: CompanyRecords,

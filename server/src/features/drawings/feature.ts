@@ -1,4 +1,5 @@
 import type { ServerFeature } from '../feature';
 import './tables';
+import { registerViewerScript } from './viewerScript';
 
-export const drawingsFeature: ServerFeature = {};
+export const drawingsFeature: ServerFeature = { registerRoutes: registerViewerScript };
