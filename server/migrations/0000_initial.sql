@@ -273,6 +273,128 @@ CREATE TABLE "bookings" (
 	CONSTRAINT "bookings_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "alterations" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"scaffold_id" uuid NOT NULL,
+	"kind" text DEFAULT 'alteration' NOT NULL,
+	"date" timestamp with time zone NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"job_id" uuid,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "alterations_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "due_list_mails" (
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"last_date" date NOT NULL,
+	CONSTRAINT "due_list_mails_company_id_user_id_pk" PRIMARY KEY("company_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "handovers" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"scaffold_id" uuid NOT NULL,
+	"items" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"load_class" bigint NOT NULL,
+	"loaded_lift_count" bigint DEFAULT 1 NOT NULL,
+	"design_basis" text DEFAULT '' NOT NULL,
+	"ties" text DEFAULT '' NOT NULL,
+	"allows_sheeting" boolean DEFAULT false NOT NULL,
+	"restrictions" text DEFAULT '' NOT NULL,
+	"inspector_id" uuid,
+	"photo_keys" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"signature" text NOT NULL,
+	"client_name" text DEFAULT '' NOT NULL,
+	"client_signature" text,
+	"tag_fitted" boolean DEFAULT false NOT NULL,
+	"signed_at" timestamp with time zone,
+	"parties" jsonb,
+	"pdf_key" text,
+	"voided_at" timestamp with time zone,
+	"voided_by" uuid,
+	"void_reason" text,
+	"job_id" uuid,
+	"scaffold" jsonb,
+	"signer_name" text DEFAULT '' NOT NULL,
+	"signer_position" text DEFAULT '' NOT NULL,
+	"inspector_name" text DEFAULT '' NOT NULL,
+	"client_signed_at" timestamp with time zone,
+	"client_evidence" jsonb,
+	"countersign_url" text,
+	"original_pdf_key" text,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "handovers_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "inspections" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"scaffold_id" uuid NOT NULL,
+	"inspector_id" uuid,
+	"inspector_position" text DEFAULT '' NOT NULL,
+	"date" timestamp with time zone NOT NULL,
+	"reason" text DEFAULT 'weekly' NOT NULL,
+	"items" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"photo_keys" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"action_taken" text DEFAULT '' NOT NULL,
+	"action_needed" text DEFAULT '' NOT NULL,
+	"result" text NOT NULL,
+	"safe_explanation" text DEFAULT '' NOT NULL,
+	"signature" text NOT NULL,
+	"signed_at" timestamp with time zone,
+	"parties" jsonb,
+	"pdf_key" text,
+	"voided_at" timestamp with time zone,
+	"voided_by" uuid,
+	"void_reason" text,
+	"job_id" uuid,
+	"scaffold" jsonb,
+	"inspector_name" text DEFAULT '' NOT NULL,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "inspections_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"job_id" uuid NOT NULL,
+	"file_key" text NOT NULL,
+	"caption" text DEFAULT '' NOT NULL,
+	"added_at" timestamp with time zone,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "photos_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "reminder_preferences" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"is_email_enabled" boolean DEFAULT true NOT NULL,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "reminder_preferences_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "scaffolds" (
 	"id" uuid NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -281,11 +403,17 @@ CREATE TABLE "scaffolds" (
 	"updated_at" timestamp with time zone NOT NULL,
 	"created_by" uuid,
 	"job_id" uuid NOT NULL,
-	"tag_code" text NOT NULL,
+	"tag_code" text DEFAULT '' NOT NULL,
 	"description" text NOT NULL,
 	"load_class" bigint DEFAULT 3 NOT NULL,
+	"drawing_id" uuid,
 	"handed_over_at" timestamp with time zone,
+	"prior_inspection_date" date,
+	"tag_fitted" boolean DEFAULT false NOT NULL,
+	"struck_at" timestamp with time zone,
 	"status" text DEFAULT 'building' NOT NULL,
+	"marked_unsafe_at" timestamp with time zone,
+	"planned_alterations" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"deleted_at" timestamp with time zone,
 	CONSTRAINT "scaffolds_pk" PRIMARY KEY("company_id","id")
 );
@@ -392,7 +520,12 @@ ALTER TABLE "invoices" ADD CONSTRAINT "invoices_job_id_fk" FOREIGN KEY ("company
 ALTER TABLE "payments" ADD CONSTRAINT "payments_invoice_id_fk" FOREIGN KEY ("company_id","invoice_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_job_id_fk" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_job_id_fk" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alterations" ADD CONSTRAINT "alterations_scaffold_id_fk" FOREIGN KEY ("company_id","scaffold_id") REFERENCES "public"."scaffolds"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handovers" ADD CONSTRAINT "handovers_scaffold_id_fk" FOREIGN KEY ("company_id","scaffold_id") REFERENCES "public"."scaffolds"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspections" ADD CONSTRAINT "inspections_scaffold_id_fk" FOREIGN KEY ("company_id","scaffold_id") REFERENCES "public"."scaffolds"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_job_id_fk" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scaffolds" ADD CONSTRAINT "scaffolds_job_id_fk" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scaffolds" ADD CONSTRAINT "scaffolds_drawing_id_fk" FOREIGN KEY ("company_id","drawing_id") REFERENCES "public"."drawings"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_user_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_links" ADD CONSTRAINT "media_links_media_fk" FOREIGN KEY ("company_id","key") REFERENCES "public"."media"("company_id","key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_email_index" ON "sessions" USING btree ("email");--> statement-breakpoint
@@ -426,9 +559,28 @@ CREATE INDEX "quotes_job_id_index" ON "quotes" USING btree ("company_id","job_id
 CREATE INDEX "bookings_sync_index" ON "bookings" USING btree ("company_id","sync_revision");--> statement-breakpoint
 CREATE INDEX "bookings_created_index" ON "bookings" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_job_id_index" ON "bookings" USING btree ("company_id","job_id");--> statement-breakpoint
+CREATE INDEX "alterations_sync_index" ON "alterations" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "alterations_created_index" ON "alterations" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "alterations_scaffold_id_index" ON "alterations" USING btree ("company_id","scaffold_id");--> statement-breakpoint
+CREATE INDEX "alterations_job_id_index" ON "alterations" USING btree ("company_id","job_id");--> statement-breakpoint
+CREATE INDEX "handovers_sync_index" ON "handovers" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "handovers_created_index" ON "handovers" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "handovers_scaffold_id_index" ON "handovers" USING btree ("company_id","scaffold_id");--> statement-breakpoint
+CREATE INDEX "handovers_job_id_index" ON "handovers" USING btree ("company_id","job_id");--> statement-breakpoint
+CREATE INDEX "inspections_sync_index" ON "inspections" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "inspections_created_index" ON "inspections" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "inspections_scaffold_id_index" ON "inspections" USING btree ("company_id","scaffold_id");--> statement-breakpoint
+CREATE INDEX "inspections_job_id_index" ON "inspections" USING btree ("company_id","job_id");--> statement-breakpoint
+CREATE INDEX "photos_sync_index" ON "photos" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "photos_created_index" ON "photos" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "photos_job_id_index" ON "photos" USING btree ("company_id","job_id");--> statement-breakpoint
+CREATE INDEX "reminder_preferences_sync_index" ON "reminder_preferences" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "reminder_preferences_created_index" ON "reminder_preferences" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "scaffolds_sync_index" ON "scaffolds" USING btree ("company_id","sync_revision");--> statement-breakpoint
 CREATE INDEX "scaffolds_created_index" ON "scaffolds" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "scaffolds_job_id_index" ON "scaffolds" USING btree ("company_id","job_id");--> statement-breakpoint
+CREATE INDEX "scaffolds_drawing_id_index" ON "scaffolds" USING btree ("company_id","drawing_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "scaffolds_tag_code_unique" ON "scaffolds" USING btree (upper(regexp_replace("tag_code", '[^A-Za-z0-9]', '', 'g')));--> statement-breakpoint
 CREATE INDEX "invites_sync_index" ON "invites" USING btree ("company_id","sync_revision");--> statement-breakpoint
 CREATE INDEX "invites_created_index" ON "invites" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "invites_user_id_index" ON "invites" USING btree ("company_id","user_id");--> statement-breakpoint

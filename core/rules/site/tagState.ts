@@ -1,0 +1,135 @@
+/** The one rule for what a tag shows and when its scaffold is next inspected. */
+import { compact, maxBy, min, sortBy, uniqBy } from 'lodash-es';
+import type { RecordOf } from '../../records/registry';
+import type { AlterationKind } from '../../records/site/alteration';
+import type { ScaffoldStatus } from '../../records/site/scaffold';
+import { addDays, countDaysBetween, getLondonDate, getLondonInstant, type CalendarDate } from '../calendar';
+
+/** Work at Height Regulations 2005, regulation 12(4). */
+export const INSPECTION_INTERVAL_DAYS = 7;
+
+/** In order of precedence. Only `handedOver` and `safe` allow use. */
+export type TagState = 'struck' | 'unsafe' | 'building' | 'altered' | 'overdue' | 'handedOver' | 'safe';
+
+type Inspection = RecordOf<'inspections'>;
+
+export interface ScaffoldHistory {
+  scaffold: RecordOf<'scaffolds'>;
+  handovers: readonly RecordOf<'handovers'>[];
+  inspections: readonly Inspection[];
+  alterations: readonly RecordOf<'alterations'>[];
+  /** The bookings of the scaffold's job that the caller can see. */
+  bookings: readonly RecordOf<'bookings'>[];
+}
+
+/** An event that only a later inspection clears. */
+export interface InspectionTrigger {
+  kind: AlterationKind;
+  date: string;
+}
+
+export interface Tag {
+  state: TagState;
+  handedOverAt: string | null;
+  /** The report that decides the state. It is void only if it is unsafe. */
+  latestInspection: Inspection | null;
+  /** The uninspected event that decides the state. */
+  trigger: InspectionTrigger | null;
+  /** Null if the state is `struck` or `building`. */
+  dueDate: CalendarDate | null;
+  /** True from `dueDate` onwards. */
+  isDue: boolean;
+  overdueDayCount: number;
+}
+
+function getLondonIsoTime(date: CalendarDate, time: string = '00:00'): string {
+  return getLondonInstant(date, time).toISOString();
+}
+
+/** Only the first handover starts the clock, so that another certificate cannot replace an inspection. */
+function getHandoverTime({ scaffold, handovers }: ScaffoldHistory): string | null {
+  const isFromCertificate = handovers.some((handover) => handover.signedAt === scaffold.handedOverAt);
+  const certificateTimes = handovers.filter((handover) => !handover.voidedAt).map((handover) => handover.signedAt);
+  return min(compact([isFromCertificate ? null : scaffold.handedOverAt, ...certificateTimes])) ?? null;
+}
+
+/** Voiding withdraws a safe report but not an unsafe one. At equal times the unsafe report wins. */
+function findLatestInspection(inspections: readonly Inspection[]): Inspection | null {
+  const isUnsafe = (inspection: Inspection): boolean => inspection.result === 'unsafe';
+  const effective = inspections.filter((inspection) => !inspection.voidedAt || isUnsafe(inspection));
+  return sortBy(effective, ['date', isUnsafe]).pop() ?? null;
+}
+
+/**
+ * A booking that is not marked done takes effect when its day ends, because the work may finish at any hour. An
+ * inspection made for an alteration after the gang's arrival shows that it had finished.
+ */
+function listBookingTriggers({ scaffold, bookings, inspections }: ScaffoldHistory): InspectionTrigger[] {
+  const copies = scaffold.plannedAlterations.map((copy) => ({ ...copy, type: 'alter', status: 'planned' }) as const);
+  return uniqBy([...bookings, ...copies], 'id').flatMap((booking): InspectionTrigger[] => {
+    if (booking.type !== 'alter' || booking.status === 'cancelled') return [];
+    if (booking.status === 'done') return [{ kind: 'alteration', date: booking.doneAt ?? booking.updatedAt }];
+    const arrivedAt = getLondonIsoTime(booking.date, booking.arrivalTime);
+    const isInspected = inspections.some(
+      ({ reason, date, voidedAt }) => reason === 'alteration' && date > arrivedAt && !voidedAt,
+    );
+    return isInspected ? [] : [{ kind: 'alteration', date: getLondonIsoTime(addDays(booking.date, 1)) }];
+  });
+}
+
+/** `today` is London's date. The result does not depend on the order of any list in `history`. */
+export function deriveTag(history: ScaffoldHistory, today: CalendarDate): Tag {
+  const { scaffold, alterations } = history;
+  const handedOverAt = getHandoverTime(history);
+  const latestInspection = findLatestInspection(history.inspections);
+  const buildTag = (state: TagState, dueDate: CalendarDate | null, trigger: InspectionTrigger | null = null): Tag => ({
+    state,
+    handedOverAt,
+    latestInspection,
+    trigger,
+    dueDate,
+    isDue: dueDate !== null && dueDate <= today,
+    overdueDayCount: dueDate === null ? 0 : Math.max(0, countDaysBetween(dueDate, today)),
+  });
+  // A device's clock can be behind the one that dated the event.
+  const getEventDate = ({ date }: { date: string }): CalendarDate => [getLondonDate(date), today].sort()[0];
+
+  if (scaffold.struckAt) return buildTag('struck', null);
+
+  const closure = maxBy(
+    alterations.filter(({ kind, date }) => kind === 'unsafe' && (!latestInspection || date >= latestInspection.date)),
+    'date',
+  );
+  if (closure) return buildTag('unsafe', getEventDate(closure), closure);
+  if (latestInspection?.result === 'unsafe') return buildTag('unsafe', getEventDate(latestInspection));
+
+  if (!handedOverAt) return buildTag('building', null);
+
+  const priorInspectionTime = scaffold.priorInspectionDate && getLondonIsoTime(scaffold.priorInspectionDate);
+  const [checkedAt] = compact([handedOverAt, priorInspectionTime, latestInspection?.date]).sort().reverse();
+  const isUninspected = (trigger: InspectionTrigger): boolean => trigger.date >= checkedAt;
+  const bookingTriggers = listBookingTriggers(history).filter(isUninspected);
+  const activeTriggers = [
+    ...alterations.filter(isUninspected),
+    ...bookingTriggers.filter(({ date }) => getLondonDate(date) <= today),
+  ];
+  const [dueDate] = [
+    addDays(getLondonDate(checkedAt), INSPECTION_INTERVAL_DAYS),
+    ...activeTriggers.map(getEventDate),
+    ...bookingTriggers.map(({ date }) => getLondonDate(date)),
+  ].sort();
+
+  if (activeTriggers.length > 0) return buildTag('altered', dueDate, maxBy(activeTriggers, 'date'));
+  if (dueDate < today) return buildTag('overdue', dueDate);
+  return buildTag(latestInspection || priorInspectionTime ? 'safe' : 'handedOver', dueDate);
+}
+
+/** Returns the stored `status`, which does not depend on the date. */
+export function getScaffoldStatus({ state }: Tag): ScaffoldStatus {
+  return state === 'struck' || state === 'unsafe' || state === 'building' ? state : 'handedOver';
+}
+
+/** Orders unsafe scaffolds first, then by due date, with those not handed over last. */
+export function sortByUrgency<Item extends { tag: Tag }>(items: readonly Item[]): Item[] {
+  return sortBy(items, [({ tag }) => tag.state !== 'unsafe', ({ tag }) => tag.dueDate]);
+}

@@ -1,0 +1,36 @@
+import type { RecordOf } from '@soleboard/core/records/registry';
+import { canSignInspections } from '@soleboard/core/rules/site/inspectors';
+import { copyHandoverDetails, findHandoverError } from '@soleboard/core/rules/site/reports';
+import { maxBy } from 'lodash-es';
+import type { RecordBehaviour } from '../../records/behaviour';
+import type { RecordTransaction } from '../../records/RecordTransaction';
+import { assertNoFieldError, getWriter } from './assertions';
+import { refreshScaffold } from './tags';
+
+/** Copies a new certificate's load class and inspector to its scaffold and job, unless a later one has already synced. */
+async function applyHandover(transaction: RecordTransaction, handover: RecordOf<'handovers'>): Promise<void> {
+  const { scaffoldId, loadClass, tagFitted, inspectorId } = handover;
+  const certificates = await transaction.list('handovers', { scaffoldId, voidedAt: null });
+  if (maxBy(certificates, 'signedAt')?.signedAt !== handover.signedAt) return;
+  const { jobId } = await transaction.update('scaffolds', scaffoldId, { loadClass, tagFitted });
+  if (inspectorId && canSignInspections(await transaction.find('users', inspectorId)))
+    await transaction.update('jobs', jobId, { inspectorId });
+}
+
+export const handoverBehaviour: RecordBehaviour<'handovers'> = {
+  async prepareWrite(transaction, { input }) {
+    assertNoFieldError('incomplete', findHandoverError(input));
+    const inspector = input.inspectorId ? await transaction.find('users', input.inspectorId) : null;
+    return copyHandoverDetails(await transaction.get('scaffolds', input.scaffoldId), getWriter(transaction), inspector);
+  },
+
+  async prepareSigning(_transaction, handover, { signedAt }) {
+    return { clientSignedAt: handover.clientSignature ? signedAt : null };
+  },
+
+  async handleChange(transaction, { previous, current }) {
+    if (!current?.signedAt) return;
+    if (!previous?.signedAt) await applyHandover(transaction, current);
+    await refreshScaffold(transaction, current.scaffoldId);
+  },
+};
