@@ -1,3 +1,4 @@
+import { formatPence } from './money';
 import { calculateTotals, type PricedDocument } from './totals';
 
 export interface TotalRow {
@@ -24,4 +25,14 @@ export function listTotalRows(document: PricedDocument, showsVat: boolean): Tota
     addRow('To pay', totals.cashPence, true);
   }
   return rows;
+}
+
+/** Explains the CIS deduction, or returns null outside the scheme. */
+export function formatCisNote(document: PricedDocument): string | null {
+  if (document.cisRate === 0) return 'CIS: gross payment status, so nothing is to be deducted.';
+  if (!document.cisRate) return null;
+  const { subtotalPence, cisBasePence } = calculateTotals(document);
+  const materialsPence = subtotalPence - cisBasePence;
+  const exclusion = materialsPence > 0 ? ` Materials of ${formatPence(materialsPence)} are left out.` : '';
+  return `CIS is deducted at ${document.cisRate}% of ${formatPence(cisBasePence)}.${exclusion}`;
 }

@@ -32,6 +32,8 @@ export interface Totals {
   vatPence: number;
   reverseChargeVatPence: number;
   totalPence: number;
+  /** The part of `subtotalPence` that is not materials. */
+  cisBasePence: number;
   cisPence: number;
   /** `totalPence` less `cisPence`. */
   cashPence: number;
@@ -71,7 +73,8 @@ export function calculateTotals({ lines, vatRate, reverseCharge, cisRate }: Pric
   const vatPence = reverseCharge ? 0 : bandVatPence;
   const totalPence = subtotalPence + vatPence;
   const labourPence = sum(linePence.filter((_, index) => !lines[index].isMaterials));
-  const cisPence = calculatePercentage(Math.max(0, Math.min(labourPence, subtotalPence)), cisRate ?? 0);
+  const cisBasePence = Math.max(0, Math.min(labourPence, subtotalPence));
+  const cisPence = calculatePercentage(cisBasePence, cisRate ?? 0);
   return {
     linePence,
     subtotalPence,
@@ -79,6 +82,7 @@ export function calculateTotals({ lines, vatRate, reverseCharge, cisRate }: Pric
     vatPence,
     reverseChargeVatPence: bandVatPence - vatPence,
     totalPence,
+    cisBasePence,
     cisPence,
     cashPence: totalPence - cisPence,
   };

@@ -1,26 +1,118 @@
-import type { Parties } from '@soleboard/core/records/parties';
-import type { RecordOf } from '@soleboard/core/records/registry';
+import { colors, tones } from '@soleboard/core/brand/tokens';
+import type { InvoiceContent } from '@soleboard/core/records/money/invoice';
+import type { InputOf } from '@soleboard/core/records/registry';
 import { formatDate } from '@soleboard/core/rules/calendar';
-import { formatInvoiceReference } from '@soleboard/core/rules/text';
-import type { TDocumentDefinitions } from 'pdfmake/interfaces';
-import { buildPartiesBlock } from '../parts/blocks';
-import { buildA4Document } from '../parts/page';
-import { buildPricedLines } from '../parts/pricedLines';
+import { calculateBalance, type InvoiceBalance } from '@soleboard/core/rules/invoices/balance';
+import { listBalanceRows } from '@soleboard/core/rules/invoices/balanceRows';
+import { formatPaymentMethod, listBankDetails, listInvoiceFacts } from '@soleboard/core/rules/invoices/particulars';
+import { getReverseChargeNote } from '@soleboard/core/rules/lineText';
+import { formatPence } from '@soleboard/core/rules/money';
+import { formatInvoiceReference, formatQuoteReference, joinParts } from '@soleboard/core/rules/text';
+import { formatCisNote } from '@soleboard/core/rules/totalRows';
+import { sortBy } from 'lodash-es';
+import type { Content, TDocumentDefinitions } from 'pdfmake/interfaces';
+import { buildHeading, buildNotice, buildPartiesBlock, buildTypedText } from '../parts/blocks';
+import { buildA4Document, pointSizes } from '../parts/page';
+import { buildPricedLines, buildTotalRows } from '../parts/pricedLines';
+import { buildTable, type TableColumn } from '../parts/tables';
 
-export function buildInvoiceDocument({
-  invoice,
-  parties,
-}: {
-  invoice: RecordOf<'invoices'>;
-  parties: Parties;
-}): TDocumentDefinitions {
+export interface InvoiceData {
+  number: number | null;
+  content: InvoiceContent;
+  quoteNumber: number | null;
+  payments: InputOf<'payments'>[];
+  /** Set on a cancelled invoice or a replaced version. It is printed instead of the request for payment. */
+  withdrawal?: { title: string; detail: string };
+}
+
+function listDetails({ content, quoteNumber }: InvoiceData): [label: string, value: string][] {
+  const { parties, payee, cisRate } = content;
+  const details = listInvoiceFacts(content, parties);
+  if (quoteNumber !== null) details.push(['Quote', formatQuoteReference(quoteNumber)]);
+  if (parties.company.vatRegistered && parties.company.vatNumber)
+    details.push(['Our VAT no.', parties.company.vatNumber]);
+  if (cisRate !== null && payee.taxReference) details.push(['Our UTR', payee.taxReference]);
+  return details;
+}
+
+function buildTaxNotes(content: InvoiceContent): Content[] {
+  const cisNote = formatCisNote(content);
+  const reverseChargeNote = getReverseChargeNote(content);
+  const notes: Content[] = [];
+  if (cisNote) notes.push({ text: cisNote, style: 'muted', alignment: 'right', margin: [0, 2, 6, 4] });
+  if (reverseChargeNote) notes.push(buildNotice('info', 'VAT reverse charge', reverseChargeNote));
+  return notes;
+}
+
+function buildPayments(payments: InvoiceData['payments'], balance: InvoiceBalance): Content[] {
+  if (payments.length === 0) return [];
+  const hasCis = balance.cisWithheldPence > 0;
+  const cisColumns: TableColumn[] = hasCis ? [{ title: 'CIS withheld', width: 76, alignment: 'right' }] : [];
+  const table = buildTable(
+    [
+      { title: 'Date', width: 76 },
+      { title: 'Paid by', width: '*' },
+      ...cisColumns,
+      { title: 'Received', width: 76, alignment: 'right' },
+    ],
+    sortBy(payments, 'date').map((payment) => [
+      formatDate(payment.date),
+      joinParts([formatPaymentMethod(payment.method), payment.reference]),
+      ...(hasCis ? [formatPence(payment.cisPence)] : []),
+      { text: formatPence(payment.amountPence), bold: true },
+    ]),
+  );
+  return [buildHeading('Payments'), table, buildTotalRows(listBalanceRows(balance))];
+}
+
+function buildPaymentRequest({ number, content }: InvoiceData, balance: InvoiceBalance): Content {
+  if (balance.status === 'paid') return buildNotice('good', 'Paid in full', 'There is nothing left to pay. Thank you.');
+  const bankRows = listBankDetails(content.payee, content.parties, number).map(([label, value]): Content => ({
+    columns: [
+      { text: label, color: colors.secondary, width: 90 },
+      { text: value, bold: true },
+    ],
+  }));
+  const instructions: Content[] = [
+    { text: 'How to pay', bold: true, fontSize: pointSizes.heading, margin: [0, 0, 0, 4] },
+    ...(bankRows.length > 0 ? bankRows : [`Please quote ${formatInvoiceReference(number)} with your payment.`]),
+  ];
+  const amount: Content[] = [
+    { text: 'Amount to pay', style: 'label' },
+    { text: formatPence(balance.cashDuePence), bold: true, fontSize: pointSizes.title, color: tones.brand.color },
+    `by ${formatDate(content.dueDate)}`,
+  ];
+  return {
+    unbreakable: true,
+    table: {
+      widths: ['*', 200],
+      body: [
+        [
+          { stack: instructions, fillColor: colors.page, margin: [14, 12, 0, 12] },
+          { stack: amount, fillColor: colors.page, alignment: 'right', margin: [0, 14, 14, 12] },
+        ],
+      ],
+    },
+    layout: 'noBorders',
+    margin: [0, 14, 0, 0],
+  };
+}
+
+export function buildInvoiceDocument(data: InvoiceData): TDocumentDefinitions {
+  const { number, content, payments, withdrawal } = data;
+  const { parties, notes } = content;
+  const balance = calculateBalance(content, payments);
   return buildA4Document({
     company: parties.company,
     title: 'Invoice',
-    reference: formatInvoiceReference(invoice.number),
+    reference: formatInvoiceReference(number),
     content: [
-      buildPartiesBlock(parties, [['Due', formatDate(invoice.dueDate)]], 'Invoice to'),
-      ...buildPricedLines(invoice, parties.company.vatRegistered),
+      buildPartiesBlock(parties, listDetails(data), 'Invoice to'),
+      ...buildPricedLines(content, parties.company.vatRegistered),
+      ...buildTaxNotes(content),
+      ...buildPayments(payments, balance),
+      withdrawal ? buildNotice('danger', withdrawal.title, withdrawal.detail) : buildPaymentRequest(data, balance),
+      ...(notes.trim() ? [buildHeading('Notes'), buildTypedText(notes)] : []),
     ],
   });
 }

@@ -3,10 +3,21 @@ import type { Line } from '@soleboard/core/records/lines';
 import { formatPence } from '@soleboard/core/rules/money';
 import { joinParts } from '@soleboard/core/rules/text';
 import { calculateTotals, type PricedDocument } from '@soleboard/core/rules/totals';
-import { listTotalRows } from '@soleboard/core/rules/totalRows';
+import { listTotalRows, type TotalRow } from '@soleboard/core/rules/totalRows';
 import type { Content, TableCell } from 'pdfmake/interfaces';
 import { pointSizes } from './page';
 import { buildTable, type TableColumn } from './tables';
+
+export function buildTotalRows(rows: readonly TotalRow[]): Content {
+  const body = rows.map(({ label, pence, isEmphasised }): TableCell[] => {
+    const style = isEmphasised ? { bold: true, fontSize: pointSizes.heading } : { color: colors.secondary };
+    return [
+      { text: label, alignment: 'right', ...style },
+      { text: formatPence(pence), alignment: 'right', ...style, color: colors.ink },
+    ];
+  });
+  return { unbreakable: true, table: { widths: ['*', 100], body }, layout: 'noBorders', margin: [0, 8, 6, 0] };
+}
 
 /** The lines and totals of a quote or an invoice. VAT is hidden unless `showsVat`. */
 export function buildPricedLines(document: PricedDocument & { lines: readonly Line[] }, showsVat: boolean): Content[] {
@@ -29,15 +40,5 @@ export function buildPricedLines(document: PricedDocument & { lines: readonly Li
       { text: formatPence(totals.linePence[index]), bold: true },
     ]),
   );
-  const totalRows = listTotalRows(document, showsVat).map(({ label, pence, isEmphasised }): TableCell[] => {
-    const style = isEmphasised ? { bold: true, fontSize: pointSizes.heading } : { color: colors.secondary };
-    return [
-      { text: label, alignment: 'right', ...style },
-      { text: formatPence(pence), alignment: 'right', ...style, color: colors.ink },
-    ];
-  });
-  return [
-    table,
-    { unbreakable: true, table: { widths: ['*', 100], body: totalRows }, layout: 'noBorders', margin: [0, 8, 6, 0] },
-  ];
+  return [table, buildTotalRows(listTotalRows(document, showsVat))];
 }

@@ -22,6 +22,12 @@ export interface InvoiceBalance {
   status: 'unpaid' | 'part' | 'paid';
 }
 
+export const paymentStatusLabels: Record<InvoiceBalance['status'], string> = {
+  unpaid: 'Unpaid',
+  part: 'Part-paid',
+  paid: 'Paid',
+};
+
 function getPaymentStatus(totalPence: number, paidPence: number): InvoiceBalance['status'] {
   if (paidPence >= totalPence) return 'paid';
   return paidPence > 0 ? 'part' : 'unpaid';

@@ -1,6 +1,12 @@
+import { upperFirst } from 'lodash-es';
 import type { Line } from '../../records/lines';
+import type { InvoiceContent, Payee } from '../../records/money/invoice';
 import type { Parties } from '../../records/parties';
-import { getLondonDate, type CalendarDate } from '../calendar';
+import { formatDate, getLondonDate, type CalendarDate } from '../calendar';
+import { formatInvoiceReference } from '../text';
+import { formatDateRange } from './hireWeeks';
+
+export type Fact = [label: string, value: string];
 
 interface TaxFields {
   lines: Line[];
@@ -42,4 +48,31 @@ export function listMissingParticulars({ company, client }: Parties): MissingPar
   if (!company.address) missing.push({ label: 'your address', source: 'company' });
   if (!client?.address) missing.push({ label: 'the client’s address', source: 'client' });
   return missing;
+}
+
+/** The dates and references at the head of an invoice. */
+export function listInvoiceFacts(invoice: Omit<InvoiceContent, 'parties' | 'payee'>, { company }: Parties): Fact[] {
+  const { issueDate, supplyDate, dueDate, hireWeeksFrom, hireWeeksTo, orderNumber } = invoice;
+  const facts: Fact[] = [['Invoice date', formatDate(issueDate)]];
+  if (company.vatRegistered) facts.push(['Tax point', formatDate(supplyDate ?? issueDate)]);
+  facts.push(['Due date', formatDate(dueDate)]);
+  if (hireWeeksFrom && hireWeeksTo) facts.push(['Hire', formatDateRange(hireWeeksFrom, hireWeeksTo)]);
+  if (orderNumber) facts.push(['Order number', orderNumber]);
+  return facts;
+}
+
+/** Empty unless `payee` has both a sort code and an account number. */
+export function listBankDetails(payee: Payee, { company }: Parties, invoiceNumber: number | null): Fact[] {
+  if (!payee.bankSortCode || !payee.bankAccountNumber) return [];
+  return [
+    ['Account name', payee.bankAccountName || company.legalName || company.name],
+    ['Sort code', payee.bankSortCode],
+    ['Account number', payee.bankAccountNumber],
+    ['Reference', formatInvoiceReference(invoiceNumber)],
+  ];
+}
+
+/** `method` is free text and may be empty. */
+export function formatPaymentMethod(method: string): string {
+  return upperFirst(method) || 'Payment';
 }

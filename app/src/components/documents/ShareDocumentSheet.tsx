@@ -17,15 +17,27 @@ interface ShareDocumentSheetProps {
   address: DocumentAddress;
   /** The PDF, if the caller has already fetched it. */
   file?: SharedFile;
+  initialMessage?: string;
+  /** Called once the PDF has been handed to the share sheet or downloaded. Not called for e-mail. */
+  onFileShared?(): unknown;
   onClose(): void;
 }
 
 /** Sends a record's PDF by WhatsApp or by e-mail, addressed to the job's client by default. */
-export function ShareDocumentSheet({ address, file, onClose }: ShareDocumentSheetProps): ReactElement {
+export function ShareDocumentSheet({
+  address,
+  file,
+  initialMessage = '',
+  onFileShared,
+  onClose,
+}: ShareDocumentSheetProps): ReactElement {
   const record = useRecord(address.collection, address.id);
   const job = useRecord('jobs', address.collection === 'jobs' ? address.id : record && getJobId(record));
   const client = useRecord('clients', job?.clientId);
-  const form = useDraftForm({ schema: emailDocumentSchema, initialValues: { to: client?.email ?? '', message: '' } });
+  const form = useDraftForm({
+    schema: emailDocumentSchema,
+    initialValues: { to: client?.email ?? '', message: initialMessage },
+  });
 
   const sendByEmail = form.createSubmit(async (mail) => {
     const isDelivered = await waitForDelivery(await emailDocument(address, mail));
@@ -38,6 +50,7 @@ export function ShareDocumentSheet({ address, file, onClose }: ShareDocumentShee
     const outcome = await share.shareFile(file ?? (await fetchDocument(address)));
     if (outcome === 'cancelled') return;
     onClose();
+    await onFileShared?.();
     if (outcome === 'shared') return;
     showToast('PDF downloaded. Attach it in the WhatsApp chat.');
     await share.openUrl(buildWhatsAppUrl(client?.phone ?? null));

@@ -1,8 +1,19 @@
 import type { ServerFeature } from '../feature';
 import { invoiceBehaviour } from './invoiceBehaviour';
+import { buildCancelledInvoiceSource } from './invoiceSource';
+import { invoiceMailBehaviour } from './markInvoiceSent';
+import { offHireBehaviour } from './offHireBehaviour';
 import { paymentBehaviour } from './paymentBehaviour';
+import { registerMoneyRoutes } from './routes';
 import './tables';
 
 export const moneyFeature: ServerFeature = {
-  behaviours: { invoices: invoiceBehaviour, payments: paymentBehaviour },
+  registerRoutes: registerMoneyRoutes,
+  behaviours: {
+    invoices: invoiceBehaviour,
+    cancelledInvoices: { buildDocument: buildCancelledInvoiceSource },
+    payments: paymentBehaviour,
+    messages: invoiceMailBehaviour,
+    jobs: offHireBehaviour,
+  },
 };

@@ -5,6 +5,7 @@ import { createRuleError, parseOrRefuse } from '../../http/errors';
 import type { RecordBehaviour, Write } from '../../records/behaviour';
 import type { CompanyRecords } from '../../records/CompanyRecords';
 import { assertConvertible } from './convertQuote';
+import { buildInvoiceSource } from './invoiceSource';
 import { prepareInvoice } from './prepareInvoice';
 
 const quoteLinkSchema = z.object({ quoteId: fields.allowBlank(fields.id) });
@@ -40,11 +41,5 @@ export const invoiceBehaviour: RecordBehaviour<'invoices'> = {
     if (!current && previous?.quoteId) await transaction.update('quotes', previous.quoteId, { invoiceId: null });
   },
 
-  async buildDocument(records, invoice) {
-    return {
-      kind: 'invoice',
-      filename: `Invoice-${invoice.number}.pdf`,
-      data: { invoice, parties: await records.getParties(invoice.jobId) },
-    };
-  },
+  buildDocument: buildInvoiceSource,
 };

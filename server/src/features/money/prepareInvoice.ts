@@ -17,8 +17,19 @@ interface InvoiceWrite {
   refreshesDetails?: boolean;
 }
 
-async function copyDetails(records: CompanyRecords, jobId: string): Promise<Pick<InvoiceContent, 'parties' | 'payee'>> {
-  return { parties: await records.getParties(jobId), payee: payeeSchema.parse(await records.getCompany()) };
+/** VAT registration stays as it was when the invoice was raised, so that new details never change the VAT charged. */
+async function resolveDetails(
+  records: CompanyRecords,
+  { input, previous, refreshesDetails }: InvoiceWrite,
+): Promise<Pick<InvoiceContent, 'parties' | 'payee'>> {
+  if (previous?.parties && previous.payee && previous.jobId === input.jobId && !refreshesDetails)
+    return { parties: previous.parties, payee: previous.payee };
+  const parties = await records.getParties(input.jobId);
+  const { vatRegistered } = (previous?.parties ?? parties).company;
+  return {
+    parties: { ...parties, company: { ...parties.company, vatRegistered } },
+    payee: payeeSchema.parse(await records.getCompany()),
+  };
 }
 
 async function assertHireWeeksUninvoiced(records: CompanyRecords, { input, previous }: InvoiceWrite): Promise<void> {
@@ -36,12 +47,10 @@ async function assertHireWeeksUninvoiced(records: CompanyRecords, { input, previ
 
 /** Validates a new or edited invoice and returns its server-set fields. */
 export async function prepareInvoice(transaction: RecordTransaction, write: InvoiceWrite): Promise<Patch<'invoices'>> {
-  const { input, previous, refreshesDetails } = write;
+  const { input, previous } = write;
   await assertHireWeeksUninvoiced(transaction, write);
 
-  const previousContent = previous && invoiceContentSchema.parse(previous);
-  const keepsDetails = previousContent && previous.jobId === input.jobId && !refreshesDetails;
-  const { parties, payee } = keepsDetails ? previousContent : await copyDetails(transaction, input.jobId);
+  const { parties, payee } = await resolveDetails(transaction, write);
   // An invoice that is entered already overdue cannot have been issued today.
   const defaultIssueDate = input.dueDate < transaction.today ? input.dueDate : transaction.today;
   const issueDate = input.issueDate ?? previous?.issueDate ?? defaultIssueDate;
@@ -61,10 +70,11 @@ export async function prepareInvoice(transaction: RecordTransaction, write: Invo
   if (totalError) throw createRuleError('totalTooLow', totalError, { fields: { lines: totalError } });
   const patch = { ...content, totalPence: balance.totalPence, status: balance.status };
 
-  if (!previous || !previousContent) {
+  if (!previous) {
     const { firstInvoiceNumber } = await transaction.getCompany();
     return { ...patch, number: await transaction.takeNumber('invoices', firstInvoiceNumber) };
   }
+  const previousContent = invoiceContentSchema.parse(previous);
   if (isEqual(content, previousContent)) return patch;
   const earlierVersions = [...previous.earlierVersions, { ...previousContent, replacedAt: transaction.now }];
   return { ...patch, earlierVersions, sentAt: null };
