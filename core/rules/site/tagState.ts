@@ -31,6 +31,8 @@ export interface InspectionTrigger {
 export interface Tag {
   state: TagState;
   handedOverAt: string | null;
+  /** The latest handover certificate that is not void. Its restrictions are the ones in force. */
+  certificate: RecordOf<'handovers'> | null;
   /** The report that decides the state. It is void only if it is unsafe. */
   latestInspection: Inspection | null;
   /** The uninspected event that decides the state. */
@@ -46,10 +48,15 @@ function getLondonIsoTime(date: CalendarDate, time: string = '00:00'): string {
   return getLondonInstant(date, time).toISOString();
 }
 
+function listCertificates({ handovers }: ScaffoldHistory): RecordOf<'handovers'>[] {
+  return handovers.filter((handover) => !handover.voidedAt);
+}
+
 /** Only the first handover starts the clock, so that another certificate cannot replace an inspection. */
-function getHandoverTime({ scaffold, handovers }: ScaffoldHistory): string | null {
+function getHandoverTime(history: ScaffoldHistory): string | null {
+  const { scaffold, handovers } = history;
   const isFromCertificate = handovers.some((handover) => handover.signedAt === scaffold.handedOverAt);
-  const certificateTimes = handovers.filter((handover) => !handover.voidedAt).map((handover) => handover.signedAt);
+  const certificateTimes = listCertificates(history).map((handover) => handover.signedAt);
   return min(compact([isFromCertificate ? null : scaffold.handedOverAt, ...certificateTimes])) ?? null;
 }
 
@@ -85,6 +92,7 @@ export function deriveTag(history: ScaffoldHistory, today: CalendarDate): Tag {
   const buildTag = (state: TagState, dueDate: CalendarDate | null, trigger: InspectionTrigger | null = null): Tag => ({
     state,
     handedOverAt,
+    certificate: maxBy(listCertificates(history), 'signedAt') ?? null,
     latestInspection,
     trigger,
     dueDate,

@@ -1,4 +1,5 @@
 import { isOfficeRole } from '@soleboard/core/records/roles';
+import { createRegisterRequest } from '@soleboard/documents/site/requests';
 import { eq } from 'drizzle-orm';
 import { createForbiddenError } from '../../http/errors';
 import type { RecordBehaviour } from '../../records/behaviour';
@@ -6,10 +7,13 @@ import type { RecordTransaction } from '../../records/RecordTransaction';
 import type { ServerFeature } from '../feature';
 import { alterationBehaviour, alterBookingBehaviour } from './alterations';
 import { getWriter } from './assertions';
+import { registerCountersignRoutes } from './countersignRoutes';
+import { companyDueListTask, dueListTask } from './dueListMail';
 import { handoverBehaviour } from './handovers';
 import { inspectionBehaviour } from './inspections';
 import { scaffoldBehaviour } from './scaffolds';
 import { reminderPreferences } from './tables';
+import { registerTagRoutes } from './tagRoutes';
 
 function assertCanChangePhoto(transaction: RecordTransaction, photo: { createdBy: string | null } | null): void {
   const { id, role } = getWriter(transaction);
@@ -32,8 +36,24 @@ const reminderPreferenceBehaviour: RecordBehaviour<'reminderPreferences'> = {
   prepareDelete: assertOwnPreference,
 };
 
+/** A job's PDF is its inspection register. */
+const registerBehaviour: RecordBehaviour<'jobs'> = {
+  async buildDocument(records, job) {
+    return createRegisterRequest(
+      await records.list('inspections', { jobId: job.id }),
+      await records.getParties(job.id),
+    );
+  },
+};
+
 export const siteFeature: ServerFeature = {
+  tasks: [dueListTask, companyDueListTask],
+  registerRoutes(api) {
+    registerTagRoutes(api);
+    registerCountersignRoutes(api);
+  },
   behaviours: {
+    jobs: registerBehaviour,
     scaffolds: scaffoldBehaviour,
     handovers: handoverBehaviour,
     inspections: inspectionBehaviour,

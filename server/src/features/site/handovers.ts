@@ -1,6 +1,7 @@
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { canSignInspections } from '@soleboard/core/rules/site/inspectors';
 import { copyHandoverDetails, findHandoverError } from '@soleboard/core/rules/site/reports';
+import { createHandoverRequest } from '@soleboard/documents/site/requests';
 import { maxBy } from 'lodash-es';
 import type { RecordBehaviour } from '../../records/behaviour';
 import type { RecordTransaction } from '../../records/RecordTransaction';
@@ -26,6 +27,10 @@ export const handoverBehaviour: RecordBehaviour<'handovers'> = {
 
   async prepareSigning(_transaction, handover, { signedAt }) {
     return { clientSignedAt: handover.clientSignature ? signedAt : null };
+  },
+
+  async buildDocument(records, handover) {
+    return createHandoverRequest(handover, await records.getParties(handover.jobId));
   },
 
   async handleChange(transaction, { previous, current }) {

@@ -1,5 +1,6 @@
 import { isOfficeRole, roleLabels } from '@soleboard/core/records/roles';
 import { copyInspectionDetails, findInspectionError, isOpenDefect } from '@soleboard/core/rules/site/reports';
+import { createInspectionRequest } from '@soleboard/documents/site/requests';
 import type { RecordBehaviour, Write } from '../../records/behaviour';
 import { assertNoFieldError, getWriter } from './assertions';
 import { capAtNow, refreshScaffold } from './tags';
@@ -21,6 +22,10 @@ export const inspectionBehaviour: RecordBehaviour<'inspections'> = {
       inspectorPosition: input.inspectorPosition || roleLabels[inspector.role],
       date: capAtNow(transaction, input.date),
     };
+  },
+
+  async buildDocument(records, inspection) {
+    return createInspectionRequest(inspection, await records.getParties(inspection.jobId));
   },
 
   async handleChange(transaction, { current }) {

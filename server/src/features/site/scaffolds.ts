@@ -2,6 +2,7 @@ import type { InputOf } from '@soleboard/core/records/registry';
 import { scaffoldStatusSchema, type ScaffoldStatus } from '@soleboard/core/records/site/scaffold';
 import { findScaffoldDateError } from '@soleboard/core/rules/site/scaffoldDates';
 import { createTagCode } from '@soleboard/core/rules/site/tagCode';
+import { createTagRequest } from '@soleboard/documents/site/requests';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
@@ -66,6 +67,10 @@ export const scaffoldBehaviour: RecordBehaviour<'scaffolds'> = {
   async prepareDelete(transaction, scaffold) {
     for (const { id } of await transaction.list('alterations', { scaffoldId: scaffold.id }))
       await transaction.markDeleted('alterations', id);
+  },
+
+  async buildDocument(records, scaffold) {
+    return createTagRequest(scaffold, await records.getParties(scaffold.jobId), records.services.settings.publicUrl);
   },
 
   async handleChange(transaction, { previous, current }) {
