@@ -39,6 +39,9 @@ export interface Totals {
   cashPence: number;
 }
 
+/** Standard, reduced and zero. */
+export const UK_VAT_RATES: readonly number[] = [20, 5, 0];
+
 const QUANTITY_SCALE = 1000n;
 const PERCENT_SCALE = 10_000n;
 

@@ -40,14 +40,14 @@ export type InvoiceContent = z.output<typeof invoiceContentSchema>;
 /** Oldest first. Every edit adds one, because the server cannot know whether a downloaded PDF was sent. */
 const earlierVersionsSchema = z.array(invoiceContentSchema.extend({ replacedAt: fields.instant })).default([]);
 
-const reminderText = fields.longText.trim().min(1, 'Write the reminder.');
+export const reminderTextSchema = fields.longText.trim().min(1, 'Write the reminder.');
 
 /** Body of `POST /invoices/:id/remind`. */
 export const reminderRequestSchema = z.discriminatedUnion(
   'channel',
   [
-    z.object({ channel: z.literal('email'), to: fields.email, message: reminderText }),
-    z.object({ channel: z.literal('whatsApp'), message: reminderText }),
+    z.object({ channel: z.literal('email'), to: fields.email, message: reminderTextSchema }),
+    z.object({ channel: z.literal('whatsApp'), message: reminderTextSchema }),
   ],
   'Choose WhatsApp or e-mail.',
 );

@@ -30,7 +30,7 @@ export function countWholeWeeks(from: CalendarDate, to: CalendarDate): number {
 }
 
 /** Returns the first day after the included weeks. */
-export function getExtraHireStart(hireStart: CalendarDate, includedWeeks: number): CalendarDate {
+function getExtraHireStart(hireStart: CalendarDate, includedWeeks: number): CalendarDate {
   return addDays(hireStart, includedWeeks * DAYS_PER_WEEK);
 }
 
@@ -65,6 +65,24 @@ export function listUninvoicedHire(job: JobHire, invoices: readonly InvoicedHire
     }
   }
   return periods;
+}
+
+/** Returns the first date after `today` on which another whole week is complete, or null if the hire ends before it. */
+export function getNextHireDueDate(job: JobHire, today: CalendarDate): CalendarDate | null {
+  if (!job.hireStart) return null;
+  const start = getExtraHireStart(job.hireStart, job.includedWeeks);
+  const dueDate = addDays(start, (countWholeWeeks(start, today) + 1) * DAYS_PER_WEEK);
+  return job.offHireDate && job.offHireDate < dueDate ? null : dueDate;
+}
+
+/** True if the job's hire was edited so that `invoice` now covers an included week, or one not completed by off-hire. */
+export function coversUnchargeableWeek(invoice: InvoicedHire, job: JobHire): boolean {
+  if (!job.hireStart || !invoice.hireWeeksFrom || !invoice.hireWeeksTo) return false;
+  const start = getExtraHireStart(job.hireStart, job.includedWeeks);
+  if (coversHireWeek(invoice, invoice.hireWeeksFrom, addDays(start, -1))) return true;
+  if (!job.offHireDate) return false;
+  const end = addDays(start, countWholeWeeks(start, job.offHireDate) * DAYS_PER_WEEK);
+  return coversHireWeek(invoice, end, invoice.hireWeeksTo);
 }
 
 export function formatDateRange(from: CalendarDate, to: CalendarDate): string {

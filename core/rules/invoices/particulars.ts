@@ -40,6 +40,11 @@ export function applyTaxStatus(
   };
 }
 
+/** Returns `current` with the VAT registration of `printed`, so that new details never change the VAT charged. */
+export function refreshParties(printed: Parties | null | undefined, current: Parties): Parties {
+  return { ...current, company: { ...current.company, vatRegistered: (printed ?? current).company.vatRegistered } };
+}
+
 /** Lists what regulation 14 of the VAT Regulations 1995 requires and `parties` lacks. Empty if not VAT-registered. */
 export function listMissingParticulars({ company, client }: Parties): MissingParticular[] {
   const missing: MissingParticular[] = [];

@@ -2,7 +2,7 @@ import { invoiceContentSchema, payeeSchema, type InvoiceContent } from '@soleboa
 import type { InputOf, RecordOf } from '@soleboard/core/records/registry';
 import { calculateBalance, findTotalError } from '@soleboard/core/rules/invoices/balance';
 import { coversHireWeek } from '@soleboard/core/rules/invoices/hireWeeks';
-import { applyTaxStatus } from '@soleboard/core/rules/invoices/particulars';
+import { applyTaxStatus, refreshParties } from '@soleboard/core/rules/invoices/particulars';
 import { formatInvoiceReference } from '@soleboard/core/rules/text';
 import { isEqual } from 'lodash-es';
 import { createInvalidError, createRuleError } from '../../http/errors';
@@ -17,17 +17,14 @@ interface InvoiceWrite {
   refreshesDetails?: boolean;
 }
 
-/** VAT registration stays as it was when the invoice was raised, so that new details never change the VAT charged. */
 async function resolveDetails(
   records: CompanyRecords,
   { input, previous, refreshesDetails }: InvoiceWrite,
 ): Promise<Pick<InvoiceContent, 'parties' | 'payee'>> {
   if (previous?.parties && previous.payee && previous.jobId === input.jobId && !refreshesDetails)
     return { parties: previous.parties, payee: previous.payee };
-  const parties = await records.getParties(input.jobId);
-  const { vatRegistered } = (previous?.parties ?? parties).company;
   return {
-    parties: { ...parties, company: { ...parties.company, vatRegistered } },
+    parties: refreshParties(previous?.parties, await records.getParties(input.jobId)),
     payee: payeeSchema.parse(await records.getCompany()),
   };
 }

@@ -1,0 +1,54 @@
+import { AppText, Card, Columns, Notice, Section } from '@/components/common';
+import { useRecordsWhere } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useToday';
+import type { RecordOf } from '@soleboard/core/records/registry';
+import { formatDate, type CalendarDate } from '@soleboard/core/rules/calendar';
+import { coversUnchargeableWeek, getNextHireDueDate } from '@soleboard/core/rules/invoices/hireWeeks';
+import { formatPence } from '@soleboard/core/rules/money';
+import { formatCount, formatInvoiceReference } from '@soleboard/core/rules/text';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { HireSheet } from './HireSheet';
+
+function describeNextWeek(job: RecordOf<'jobs'>, today: CalendarDate): string {
+  if (!job.hireStart) return 'Hire starts at the first handover, or on a date that you set.';
+  if (job.weeklyHireRate === 0) return 'Set a weekly rate to invoice the weeks after those included.';
+  const nextDate = getNextHireDueDate(job, today);
+  return nextDate ? `The next extra week can be invoiced on ${formatDate(nextDate)}.` : 'No more weeks will be added.';
+}
+
+export function HireSection({ job }: { job: RecordOf<'jobs'> }): ReactElement {
+  const today = useToday();
+  const invoices = useRecordsWhere('invoices', 'jobId', job.id);
+  const [isEditing, setIsEditing] = useState(false);
+  const overbilledInvoice = invoices.find((invoice) => coversUnchargeableWeek(invoice, job));
+  const facts = [
+    ['Hire start', job.hireStart ? formatDate(job.hireStart) : 'Not started'],
+    ['Included', formatCount(job.includedWeeks, 'week')],
+    ['Weekly rate', job.weeklyHireRate > 0 ? formatPence(job.weeklyHireRate) : 'Not set'],
+    ['Off-hire date', job.offHireDate ? formatDate(job.offHireDate) : 'Not set'],
+  ];
+
+  return (
+    <Section title="Hire" link={{ label: 'Edit', accessibilityLabel: 'Edit hire', onPress: () => setIsEditing(true) }}>
+      <Card>
+        <Columns>
+          {facts.map(([label, value]) => (
+            <View key={label}>
+              <AppText variant="label">{label}</AppText>
+              <AppText variant="strong">{value}</AppText>
+            </View>
+          ))}
+        </Columns>
+        <AppText variant="small">{describeNextWeek(job, today)}</AppText>
+        {overbilledInvoice && (
+          <Notice
+            tone="warning"
+            message={`${formatInvoiceReference(overbilledInvoice.number)} charges for weeks outside these dates. Delete it and invoice the weeks again.`}
+          />
+        )}
+      </Card>
+      {isEditing && <HireSheet job={job} onClose={() => setIsEditing(false)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,85 @@
+import { Button, Notice } from '@/components/common';
+import { useUser } from '@/hooks/useAccount';
+import { useAppNavigation } from '@/navigation/hooks';
+import { queueAction } from '@/services/recordService';
+import { canWrite } from '@soleboard/core/records/registry';
+import { listBankDetails, listMissingParticulars } from '@soleboard/core/rules/invoices/particulars';
+import { joinParts } from '@soleboard/core/rules/text';
+import { isEqual } from 'lodash-es';
+import type { ReactElement } from 'react';
+import type { InvoiceView } from './useInvoiceView';
+
+function MissingDetailsNotice({ view }: { view: InvoiceView }): ReactElement | null {
+  const navigation = useAppNavigation();
+  const canEditCompany = canWrite('companies', useUser().role);
+  const { client, current, entry } = view;
+  const missing = listMissingParticulars(current.parties);
+  const lacksBankDetails =
+    entry.status !== 'paid' && listBankDetails(current.payee, current.parties, null).length === 0;
+  if (missing.length === 0 && !lacksBankDetails) return null;
+  const needsCompanyEdit = lacksBankDetails || missing.some(({ source }) => source === 'company');
+  const message = joinParts(
+    [
+      missing.length > 0 && `By law it must show ${missing.map(({ label }) => label).join(' and ')}.`,
+      lacksBankDetails && 'Add your bank details so the client knows where to pay.',
+      needsCompanyEdit && !canEditCompany && 'The owner can change company details in Settings.',
+    ],
+    ' ',
+  );
+  return (
+    <Notice
+      tone={missing.length > 0 ? 'warning' : 'info'}
+      title={missing.length > 0 ? 'Not a valid VAT invoice yet' : undefined}
+      message={message}
+    >
+      {needsCompanyEdit && canEditCompany && (
+        <Button variant="secondary" label="Company details" onPress={() => navigation.navigate('CompanySettings')} />
+      )}
+      {client && missing.some(({ source }) => source === 'client') && (
+        <Button
+          variant="secondary"
+          label="Edit client"
+          onPress={() => navigation.navigate('ClientForm', { clientId: client.id })}
+        />
+      )}
+    </Notice>
+  );
+}
+
+function ChangedDetailsNotice({ view }: { view: InvoiceView }): ReactElement | null {
+  const { entry, parties, payee, current } = view;
+  const isFinal = entry.status === 'paid' && listMissingParticulars(parties).length === 0;
+  if (isFinal || isEqual({ parties, payee }, current)) return null;
+  const refreshDetails = (): Promise<unknown> =>
+    queueAction('invoices', entry.invoice.id, {
+      action: 'refresh-details',
+      label: 'Invoice details updated',
+      preview: current,
+    });
+  return (
+    <Notice
+      tone="warning"
+      title="This invoice shows older details"
+      message="A name, address, VAT number or bank detail has changed since it was raised."
+    >
+      <Button variant="secondary" label="Use the new details" onPress={refreshDetails} />
+    </Notice>
+  );
+}
+
+export function InvoiceNotices({ view }: { view: InvoiceView }): ReactElement {
+  return (
+    <>
+      {view.entry.invoice.number === null && (
+        <Notice
+          tone="info"
+          icon="cloud-clock-outline"
+          title="Waiting for its number"
+          message="It is saved on this device. It gets its number and its PDF as soon as you have signal."
+        />
+      )}
+      <MissingDetailsNotice view={view} />
+      <ChangedDetailsNotice view={view} />
+    </>
+  );
+}

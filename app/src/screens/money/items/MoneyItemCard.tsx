@@ -1,0 +1,74 @@
+import { AppText, Button, Fill, Inline, RowCard, StatusTag, Touchable } from '@/components/common';
+import { space } from '@/theme';
+import { formatPence } from '@soleboard/core/rules/money';
+import { joinParts } from '@soleboard/core/rules/text';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { MoneyItem } from './moneyItems';
+import type { MoneyActions } from './useMoneyActions';
+
+export function ItemAmount({ item }: { item: MoneyItem }): ReactElement {
+  return (
+    <View>
+      <AppText variant="strong" align="right" isNumeric>
+        {formatPence(item.amountPence)}
+      </AppText>
+      {item.amountNote ? (
+        <AppText variant="small" align="right">
+          {item.amountNote}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+export function ItemHeading({ item, isOnJob }: { item: MoneyItem; isOnJob?: boolean }): ReactElement {
+  return (
+    <>
+      <AppText variant="strong" numberOfLines={2}>
+        {isOnJob ? item.reference : item.siteAddress}
+      </AppText>
+      <AppText variant="small" numberOfLines={2}>
+        {isOnJob ? item.description : joinParts([item.reference, item.clientName])}
+      </AppText>
+    </>
+  );
+}
+
+export function ItemButton({ item, actions }: { item: MoneyItem; actions: MoneyActions }): ReactElement | null {
+  const action = actions.getAction(item);
+  const subject = item.kind === 'hire' ? item.siteAddress : item.reference;
+  return action && <Button variant="secondary" {...action} accessibilityLabel={`${action.label}: ${subject}`} />;
+}
+
+export function MoneyItemCard({
+  item,
+  actions,
+  isOnJob,
+}: {
+  item: MoneyItem;
+  actions: MoneyActions;
+  isOnJob?: boolean;
+}): ReactElement {
+  return (
+    <RowCard>
+      <View>
+        <Touchable onPress={() => actions.openItem(item)} style={styles.heading}>
+          <Fill>
+            <ItemHeading item={item} isOnJob={isOnJob} />
+          </Fill>
+          <ItemAmount item={item} />
+        </Touchable>
+        <Inline isSpread style={styles.footer}>
+          <StatusTag {...item.status} />
+          <ItemButton item={item} actions={actions} />
+        </Inline>
+      </View>
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', gap: space.md, padding: space.md, paddingBottom: space.sm },
+  footer: { padding: space.md, paddingTop: 0 },
+});

@@ -1,0 +1,18 @@
+import { useRecordMap, useRecords } from '@/hooks/useRecords';
+import { useHireDue } from '../hire/useHireDue';
+import { memoizeLast } from '../memoizeLast';
+import { useLedger } from '../useLedger';
+import { buildMoneyLists, type MoneyLists } from './moneyLists';
+
+const getMoneyLists = memoizeLast(buildMoneyLists);
+
+export function useMoneyLists(): MoneyLists {
+  return getMoneyLists(
+    useLedger(),
+    useHireDue(),
+    useRecords('quotes'),
+    useRecords('cancelledInvoices'),
+    useRecordMap('jobs'),
+    useRecordMap('clients'),
+  );
+}

@@ -1,0 +1,11 @@
+import { useRecords } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useToday';
+import { buildLedger, type LedgerEntry } from '@soleboard/core/rules/invoices/ledger';
+import { memoizeLast } from './memoizeLast';
+
+const getLedger = memoizeLast(buildLedger);
+
+/** Returns every invoice with its balance, newest first. */
+export function useLedger(): readonly LedgerEntry[] {
+  return getLedger(useRecords('invoices'), useRecords('payments'), useToday());
+}
