@@ -1,5 +1,7 @@
 import type { BookingType } from '@soleboard/core/records/schedule/booking';
 import { addDays, getLondonInstant } from '@soleboard/core/rules/calendar';
+import { findCancellationPeriod } from '@soleboard/core/schedule/cancellationPeriod';
+import { filter } from 'lodash-es';
 import type { SampleStep } from './context';
 import type { SampleJobs } from './jobs';
 import { leadLogin, secondLeadLogin } from './logins';
@@ -46,16 +48,21 @@ const bookings: SampleBooking[] = [
 
 const addBookings: SampleStep = async ({ owner, jobs, today }) => {
   const userIds = new Map((await owner.listRecords('users')).map((user) => [user.name, user.id]));
+  const hireTerms = await owner.listRecords('hireTerms');
+  const quotes = await owner.listRecords('quotes');
   for (const { job, dayOffset, gang, ...values } of bookings) {
     const date = addDays(today, dayOffset);
+    const jobId = jobs[job].id;
+    const period = findCancellationPeriod(
+      { hireTerms: filter(hireTerms, { jobId }), quotes: filter(quotes, { jobId }) },
+      date,
+    );
     const booking = await owner.createRecord('bookings', {
       ...values,
       date,
-      jobId: jobs[job].id,
+      jobId,
       gangUserIds: gangs[gang].map((name) => userIds.get(name)),
-      // The server keeps the consent only for a booking that needs it.
-      earlyStartConsent: true,
-      earlyStartMethod: 'message',
+      ...(period?.needsConsent && { earlyStartConsent: true, earlyStartMethod: 'message' }),
     });
     if (dayOffset >= 0) continue;
     const doneAt = new Date(getLondonInstant(date, values.arrivalTime).getTime() + WORK_DURATION_MS);

@@ -1,1 +1,3 @@
-export const termsDocuments = {};
+import { buildHireTermsDocument } from './hireTerms';
+
+export const termsDocuments = { hireTerms: buildHireTermsDocument };

@@ -451,6 +451,53 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "hire_terms" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"job_id" uuid NOT NULL,
+	"method" text DEFAULT 'online' NOT NULL,
+	"template_name" text DEFAULT '' NOT NULL,
+	"terms_text" text DEFAULT '' NOT NULL,
+	"charges" jsonb,
+	"scan_keys" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"scan_pdf_key" text,
+	"signed_at" timestamp with time zone,
+	"parties" jsonb,
+	"pdf_key" text,
+	"voided_at" timestamp with time zone,
+	"voided_by" uuid,
+	"void_reason" text,
+	"sign_url" text,
+	"sent_at" timestamp with time zone,
+	"sent_to" text,
+	"evidence" jsonb,
+	"cancel_until" date,
+	"cancelled" boolean DEFAULT false NOT NULL,
+	"cancelled_on" date,
+	"cancelled_by" uuid,
+	"cancellation_note" text DEFAULT '' NOT NULL,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "hire_terms_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "terms_templates" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"name" text NOT NULL,
+	"audience" text DEFAULT 'all' NOT NULL,
+	"text" text NOT NULL,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "terms_templates_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -527,6 +574,7 @@ ALTER TABLE "photos" ADD CONSTRAINT "photos_job_id_fk" FOREIGN KEY ("company_id"
 ALTER TABLE "scaffolds" ADD CONSTRAINT "scaffolds_job_id_fk" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scaffolds" ADD CONSTRAINT "scaffolds_drawing_id_fk" FOREIGN KEY ("company_id","drawing_id") REFERENCES "public"."drawings"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_user_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hire_terms" ADD CONSTRAINT "hire_terms_job_id_fk" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_links" ADD CONSTRAINT "media_links_media_fk" FOREIGN KEY ("company_id","key") REFERENCES "public"."media"("company_id","key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_email_index" ON "sessions" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "companies_sync_index" ON "companies" USING btree ("company_id","sync_revision");--> statement-breakpoint
@@ -588,6 +636,11 @@ CREATE UNIQUE INDEX "invites_email_unique" ON "invites" USING btree ("email","co
 CREATE INDEX "users_sync_index" ON "users" USING btree ("company_id","sync_revision");--> statement-breakpoint
 CREATE INDEX "users_created_index" ON "users" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_login_unique" ON "users" USING btree ("email") WHERE active and deleted_at is null;--> statement-breakpoint
+CREATE INDEX "hire_terms_sync_index" ON "hire_terms" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "hire_terms_created_index" ON "hire_terms" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "hire_terms_job_id_index" ON "hire_terms" USING btree ("company_id","job_id");--> statement-breakpoint
+CREATE INDEX "terms_templates_sync_index" ON "terms_templates" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "terms_templates_created_index" ON "terms_templates" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "client_links_record_index" ON "client_links" USING btree ("company_id","record_id");--> statement-breakpoint
 CREATE INDEX "media_links_record_index" ON "media_links" USING btree ("company_id","record_id");--> statement-breakpoint
 CREATE INDEX "job_access_job_index" ON "job_access" USING btree ("company_id","job_id");

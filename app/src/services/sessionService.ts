@@ -126,12 +126,20 @@ async function requestCompany(values: object): Promise<RecordOf<'users'>> {
   }
 }
 
-export async function createCompany(values: object): Promise<void> {
+async function enterCompany(user: RecordOf<'users'>): Promise<void> {
   const { token, email } = useSessionStore.getState();
-  if (!token) throw new Error('Cannot create a company: session token is null');
-  const account = { email, user: await requestCompany(values) };
-  await storeAccount(account);
-  await openSession(token, account);
+  if (!token) throw new Error('Cannot enter a company: session token is null');
+  await storeAccount({ email, user });
+  await openSession(token, { email, user });
+}
+
+export async function createCompany(values: object): Promise<void> {
+  await enterCompany(await requestCompany(values));
+}
+
+/** Accepts the invite from `companyId`. */
+export async function joinCompany(companyId: string): Promise<void> {
+  await enterCompany((await api.post<{ user: RecordOf<'users'> }>('/auth/join', { companyId })).data.user);
 }
 
 /** Signing out of this device works offline; signing out everywhere needs the server. */

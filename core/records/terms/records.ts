@@ -1,1 +1,4 @@
-export const termsRecords = {};
+import { hireTermsDefinition } from './hireTerms';
+import { termsTemplateDefinition } from './termsTemplate';
+
+export const termsRecords = { termsTemplates: termsTemplateDefinition, hireTerms: hireTermsDefinition };

@@ -10,6 +10,7 @@ import { roleLabels } from '@soleboard/core/records/roles';
 import { joinParts } from '@soleboard/core/rules/text';
 import type { ReactElement } from 'react';
 import { confirmSignOut } from '../auth/confirmSignOut';
+import { confirmLeaveCompany } from '../staff/confirmLeaveCompany';
 
 async function confirmSignOutEverywhere(): Promise<void> {
   const message = 'Every phone and browser signed in as you will need a new link. Use this if a device is lost.';
@@ -85,6 +86,12 @@ export function SettingsScreen(): ReactElement {
               subtitle="End your sign-in on every phone and browser"
               icon="cellphone-remove"
               onPress={confirmSignOutEverywhere}
+            />
+            <ListRow
+              title="Leave this company"
+              subtitle="To join another firm or start your own"
+              icon="account-arrow-right-outline"
+              onPress={() => confirmLeaveCompany(company.name)}
             />
           </RowCard>
           <AppText variant="small">Town locations are from GeoNames, under CC BY 4.0.</AppText>

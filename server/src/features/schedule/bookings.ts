@@ -5,6 +5,7 @@ import type { Patch, RecordBehaviour, Write } from '../../records/behaviour';
 import type { RecordTransaction } from '../../records/RecordTransaction';
 import { buildJobScope } from '../../records/visibility';
 import { advanceJobStatus } from '../jobs/jobStatus';
+import { prepareEarlyStart } from './earlyStart';
 import { bookings } from './tables';
 
 function buildGangFilter(userId: string): SQL {
@@ -25,6 +26,17 @@ function getProgressFields(transaction: RecordTransaction, { input, previous }: 
   return previous?.status === 'done' ? {} : { doneAt: transaction.now, doneBy: transaction.user?.id ?? null };
 }
 
+/** Moves a booked job back once its last booking is cancelled or deleted. */
+async function revertUnbookedJob(transaction: RecordTransaction, jobId: string): Promise<void> {
+  const job = await transaction.get('jobs', jobId);
+  const jobBookings = await transaction.list('bookings', { jobId });
+  if (job.status !== 'booked' || jobBookings.some((booking) => booking.status !== 'cancelled')) return;
+  const quotes = await transaction.list('quotes', { jobId });
+  await transaction.update('jobs', jobId, {
+    status: quotes.some((quote) => quote.status !== 'draft') ? 'quoted' : 'enquiry',
+  });
+}
+
 export const bookingBehaviour: RecordBehaviour<'bookings'> = {
   /** A lead sees only their own bookings. An inspector sees all of a job's, because alterations make inspections due. */
   buildSiteFilter: (viewer) =>
@@ -36,13 +48,16 @@ export const bookingBehaviour: RecordBehaviour<'bookings'> = {
   async prepareWrite(transaction, write) {
     const gangUserIds = uniq(write.input.gangUserIds);
     await assertGangIsActive(transaction, difference(gangUserIds, write.previous?.gangUserIds ?? []));
-    return { gangUserIds, ...getProgressFields(transaction, write) };
+    return { gangUserIds, ...getProgressFields(transaction, write), ...(await prepareEarlyStart(transaction, write)) };
   },
 
   async handleChange(transaction, { previous, current }) {
-    const wasBooked = previous !== null && previous.status !== 'cancelled' && previous.jobId === current?.jobId;
-    if (current && current.status !== 'cancelled' && !wasBooked)
-      await advanceJobStatus(transaction, current.jobId, 'booked');
+    const [previousJobId, currentJobId] = [previous, current].map((booking) =>
+      booking && booking.status !== 'cancelled' ? booking.jobId : null,
+    );
+    if (previousJobId === currentJobId) return;
+    if (previousJobId) await revertUnbookedJob(transaction, previousJobId);
+    if (currentJobId) await advanceJobStatus(transaction, currentJobId, 'booked');
   },
 };
 

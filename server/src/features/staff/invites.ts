@@ -1,5 +1,6 @@
 import { roleLabels } from '@soleboard/core/records/roles';
 import { INVITE_LIFETIME_DAYS } from '@soleboard/core/records/staff/invite';
+import { findInviteConflict, type InviteTarget } from '@soleboard/core/records/staff/membership';
 import { findActiveUser } from '../../auth/accounts';
 import { createRuleError } from '../../http/errors';
 import { queueCompanyMail } from '../../mail/companyMail';
@@ -7,29 +8,6 @@ import type { Patch, RecordBehaviour } from '../../records/behaviour';
 import type { RecordTransaction } from '../../records/RecordTransaction';
 
 const DAY_MS = 86_400_000;
-
-interface InviteTarget {
-  id: string;
-  userId: string;
-  email: string;
-}
-
-/** Checks this company only, so that a refusal reveals nothing about another. */
-async function assertInvitable(transaction: RecordTransaction, { id, userId, email }: InviteTarget): Promise<void> {
-  const createConflict = (message: string): Error =>
-    createRuleError('alreadyInvited', message, { fields: { email: message } });
-  const user = await transaction.get('users', userId);
-  if (user.email) throw createConflict(`${user.name} already has a login.`);
-  if (!user.active) throw createConflict(`Reactivate ${user.name} first.`);
-
-  const [holder] = await transaction.list('users', { email });
-  if (holder?.active) throw createConflict(`${holder.name} already signs in with this address.`);
-  if (holder) throw createConflict(`This is ${holder.name}’s address. Reactivate them instead.`);
-
-  const others = (await transaction.list('invites')).filter((invite) => invite.id !== id);
-  if (others.some((invite) => invite.email === email || invite.userId === userId))
-    throw createConflict('They have already been invited. Send that invite again instead.');
-}
 
 /** Queues the invite's e-mail and returns its new dates. */
 export async function sendInvite(transaction: RecordTransaction, invite: InviteTarget): Promise<Patch<'invites'>> {
@@ -58,7 +36,9 @@ export async function sendInvite(transaction: RecordTransaction, invite: InviteT
 export const inviteBehaviour: RecordBehaviour<'invites'> = {
   async prepareWrite(transaction, { id, input, previous }) {
     if (previous?.email === input.email && previous.userId === input.userId) return {};
-    await assertInvitable(transaction, { id, ...input });
+    const [users, invites] = [await transaction.list('users'), await transaction.list('invites')];
+    const conflict = findInviteConflict(users, invites, { id, ...input });
+    if (conflict) throw createRuleError('inviteConflict', conflict, { fields: { email: conflict } });
     return sendInvite(transaction, { id, ...input });
   },
 };

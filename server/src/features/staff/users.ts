@@ -1,4 +1,5 @@
 import type { RecordOf } from '@soleboard/core/records/registry';
+import { hasAnotherOwner, LAST_OWNER_MESSAGE } from '@soleboard/core/records/staff/membership';
 import { canInspect } from '@soleboard/core/records/staff/user';
 import { and, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
@@ -11,11 +12,9 @@ import { sendInvite } from './invites';
 
 type User = RecordOf<'users'>;
 
-/** An owner who has not accepted their invite cannot run the company, so does not count. */
 export async function assertAnotherOwner(transaction: RecordTransaction, user: User): Promise<void> {
-  const owners = await transaction.list('users', { role: 'owner', active: true });
-  if (owners.some((owner) => owner.id !== user.id && owner.email)) return;
-  throw createRuleError('lastOwner', 'A company needs an owner who can sign in. Make someone else an owner first.');
+  if (!hasAnotherOwner(await transaction.list('users', { role: 'owner' }), user.id))
+    throw createRuleError('lastOwner', LAST_OWNER_MESSAGE);
 }
 
 /**

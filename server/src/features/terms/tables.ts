@@ -1,0 +1,4 @@
+import { defineRecordTable } from '../../database/recordTable';
+
+export const termsTemplates = defineRecordTable('termsTemplates');
+export const hireTerms = defineRecordTable('hireTerms');
