@@ -1,1 +1,8 @@
-export const safetyDocuments = {};
+import { buildEquipmentRegister, buildTrainingMatrixDocument } from './registers';
+import { buildSafetyDocument } from './safetyDoc';
+
+export const safetyDocuments = {
+  safetyDoc: buildSafetyDocument,
+  equipmentRegister: buildEquipmentRegister,
+  trainingMatrix: buildTrainingMatrixDocument,
+};

@@ -249,6 +249,70 @@ CREATE TABLE "quotes" (
 	CONSTRAINT "quotes_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "equipment_items" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"type" text NOT NULL,
+	"serial_number" text NOT NULL,
+	"model" text DEFAULT '' NOT NULL,
+	"safe_working_load_kg" bigint,
+	"manufactured_on" date,
+	"holder_id" uuid,
+	"location" text DEFAULT '' NOT NULL,
+	"retired_on" date,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "equipment_items_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "safety_docs" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"kind" text NOT NULL,
+	"job_id" uuid,
+	"equipment_item_id" uuid,
+	"data" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"signed_by" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"signed_at" timestamp with time zone,
+	"parties" jsonb,
+	"pdf_key" text,
+	"voided_at" timestamp with time zone,
+	"voided_by" uuid,
+	"void_reason" text,
+	"number" bigint,
+	"signatures" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"follow_up" jsonb,
+	"earlier_pdf_keys" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"variant_of_id" uuid,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "safety_docs_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "training_records" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"user_id" uuid NOT NULL,
+	"course" text NOT NULL,
+	"card_number" text,
+	"expires" date,
+	"file_key" text,
+	"file_type" text DEFAULT 'photo' NOT NULL,
+	"show_in_wallet" boolean DEFAULT false NOT NULL,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "training_records_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "bookings" (
 	"id" uuid NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -566,6 +630,10 @@ ALTER TABLE "jobs" ADD CONSTRAINT "jobs_inspector_id_fk" FOREIGN KEY ("company_i
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_job_id_fk" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_invoice_id_fk" FOREIGN KEY ("company_id","invoice_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_job_id_fk" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "equipment_items" ADD CONSTRAINT "equipment_items_holder_id_fk" FOREIGN KEY ("company_id","holder_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "safety_docs" ADD CONSTRAINT "safety_docs_job_id_fk" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "safety_docs" ADD CONSTRAINT "safety_docs_equipment_item_id_fk" FOREIGN KEY ("company_id","equipment_item_id") REFERENCES "public"."equipment_items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "training_records" ADD CONSTRAINT "training_records_user_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_job_id_fk" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alterations" ADD CONSTRAINT "alterations_scaffold_id_fk" FOREIGN KEY ("company_id","scaffold_id") REFERENCES "public"."scaffolds"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handovers" ADD CONSTRAINT "handovers_scaffold_id_fk" FOREIGN KEY ("company_id","scaffold_id") REFERENCES "public"."scaffolds"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -604,6 +672,17 @@ CREATE INDEX "payments_invoice_id_index" ON "payments" USING btree ("company_id"
 CREATE INDEX "quotes_sync_index" ON "quotes" USING btree ("company_id","sync_revision");--> statement-breakpoint
 CREATE INDEX "quotes_created_index" ON "quotes" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "quotes_job_id_index" ON "quotes" USING btree ("company_id","job_id");--> statement-breakpoint
+CREATE INDEX "equipment_items_sync_index" ON "equipment_items" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "equipment_items_created_index" ON "equipment_items" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "equipment_items_holder_id_index" ON "equipment_items" USING btree ("company_id","holder_id");--> statement-breakpoint
+CREATE INDEX "safety_docs_sync_index" ON "safety_docs" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "safety_docs_created_index" ON "safety_docs" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "safety_docs_job_id_index" ON "safety_docs" USING btree ("company_id","job_id");--> statement-breakpoint
+CREATE INDEX "safety_docs_equipment_item_id_index" ON "safety_docs" USING btree ("company_id","equipment_item_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "safety_docs_number_unique" ON "safety_docs" USING btree ("company_id","kind","number");--> statement-breakpoint
+CREATE INDEX "training_records_sync_index" ON "training_records" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "training_records_created_index" ON "training_records" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "training_records_user_id_index" ON "training_records" USING btree ("company_id","user_id");--> statement-breakpoint
 CREATE INDEX "bookings_sync_index" ON "bookings" USING btree ("company_id","sync_revision");--> statement-breakpoint
 CREATE INDEX "bookings_created_index" ON "bookings" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_job_id_index" ON "bookings" USING btree ("company_id","job_id");--> statement-breakpoint

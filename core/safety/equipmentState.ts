@@ -1,0 +1,95 @@
+import { findLast, findLastIndex, sortBy } from 'lodash-es';
+import type { Tone } from '../brand/tokens';
+import type { RecordOf } from '../records/registry';
+import { addMonths, countDaysBetween, getLondonDate, type CalendarDate } from '../rules/calendar';
+import { getAnswer } from './answers';
+import { equipmentTypes } from './equipmentTypes';
+import { hasArrestedFall } from './forms/harness';
+import { getOutcome, isOpenDefect, readSafetyDoc, type SafetyDoc } from './safetyDoc';
+
+const DUE_SOON_DAYS = 14;
+
+/** In order of urgency. */
+export const equipmentStatuses = {
+  quarantined: { label: 'Quarantined', tone: 'danger' },
+  overdue: { label: 'Overdue', tone: 'danger' },
+  unchecked: { label: 'Not checked', tone: 'warning' },
+  dueSoon: { label: 'Due soon', tone: 'warning' },
+  inDate: { label: 'In date', tone: 'good' },
+  retired: { label: 'Scrapped', tone: 'neutral' },
+} satisfies Record<string, { label: string; tone: Tone }>;
+
+export interface EquipmentState {
+  status: keyof typeof equipmentStatuses;
+  lastCheckDate: CalendarDate | null;
+  nextDueDate: CalendarDate | null;
+}
+
+export interface RegisterRow extends EquipmentState {
+  item: RecordOf<'equipmentItems'>;
+}
+
+type Item = Pick<RecordOf<'equipmentItems'>, 'type' | 'retiredOn'>;
+
+function getCheckDate(check: SafetyDoc): CalendarDate {
+  const signedDate = getLondonDate(check.signedAt ?? check.createdAt);
+  const date = getAnswer(readSafetyDoc(check), 'date', 'date');
+  return date && date < signedDate ? date : signedDate;
+}
+
+function isFailed(check: SafetyDoc): boolean {
+  return getOutcome(check)?.tone === 'danger';
+}
+
+function isValidPass(check: SafetyDoc): boolean {
+  return !check.voidedAt && ['good', 'info'].includes(getOutcome(check)?.tone ?? '');
+}
+
+/** Returns the earliest of the type's interval, the examiner's own date and a repair deadline. */
+function getNextDueDate(item: Item, check: SafetyDoc): CalendarDate {
+  const answers = readSafetyDoc(check);
+  const latestDate = addMonths(getCheckDate(check), equipmentTypes[item.type].intervalMonths);
+  const statedDates = ['nextDueDate', 'repairByDate'].map((key) => getAnswer(answers, key, 'date') ?? latestDate);
+  return [latestDate, ...statedDates].sort()[0];
+}
+
+/**
+ * `safetyDocs` are the documents that name the item. Only a later pass lifts a failed check's quarantine: voiding the
+ * failure does not. No pass lifts it while a standing check records an arrested fall, or a defect report is open.
+ */
+export function getEquipmentState(item: Item, safetyDocs: readonly SafetyDoc[], today: CalendarDate): EquipmentState {
+  const { register } = equipmentTypes[item.type];
+  const checks = sortBy(
+    safetyDocs.filter((safetyDoc) => safetyDoc.kind === register && safetyDoc.signedAt),
+    [getCheckDate, 'signedAt'],
+  );
+  const lastCheck = findLast(checks, (check) => !check.voidedAt);
+  const undated = { lastCheckDate: lastCheck ? getCheckDate(lastCheck) : null, nextDueDate: null };
+  if (item.retiredOn) return { ...undated, status: 'retired' };
+
+  const passIndex = findLastIndex(checks, isValidPass);
+  const isQuarantined =
+    checks.slice(passIndex + 1).some(isFailed) ||
+    checks.some((check) => !check.voidedAt && hasArrestedFall(check.data)) ||
+    safetyDocs.some(isOpenDefect);
+  if (isQuarantined) return { ...undated, status: 'quarantined' };
+  if (passIndex < 0) return { ...undated, status: 'unchecked' };
+
+  const nextDueDate = getNextDueDate(item, checks[passIndex]);
+  const dayCount = countDaysBetween(today, nextDueDate);
+  if (dayCount < 0) return { ...undated, nextDueDate, status: 'overdue' };
+  return { ...undated, nextDueDate, status: dayCount <= DUE_SOON_DAYS ? 'dueSoon' : 'inDate' };
+}
+
+/** Returns a row for each item, most urgent first. */
+export function buildRegisterRows(
+  items: readonly RecordOf<'equipmentItems'>[],
+  listSafetyDocs: (itemId: string) => readonly SafetyDoc[] | undefined,
+  today: CalendarDate,
+): RegisterRow[] {
+  const statusOrder = Object.keys(equipmentStatuses);
+  return sortBy(
+    items.map((item) => ({ item, ...getEquipmentState(item, listSafetyDocs(item.id) ?? [], today) })),
+    [(row) => statusOrder.indexOf(row.status), 'nextDueDate', 'item.serialNumber'],
+  );
+}
