@@ -22,7 +22,7 @@ export function listTotalRows(document: PricedDocument, showsVat: boolean): Tota
   addRow('Total', totals.totalPence, true);
   if (totals.cisPence > 0) {
     addRow(`Less CIS at ${document.cisRate}%`, -totals.cisPence);
-    addRow('To pay', totals.cashPence, true);
+    addRow('Total after CIS', totals.cashPence, true);
   }
   return rows;
 }

@@ -1,4 +1,4 @@
-import { colors, tones } from '@soleboard/core/brand/tokens';
+import { colors } from '@soleboard/core/brand/tokens';
 import type { InvoiceContent } from '@soleboard/core/records/money/invoice';
 import type { InputOf } from '@soleboard/core/records/registry';
 import { formatDate } from '@soleboard/core/rules/calendar';
@@ -39,8 +39,8 @@ function buildTaxNotes(content: InvoiceContent): Content[] {
   const cisNote = formatCisNote(content);
   const reverseChargeNote = getReverseChargeNote(content);
   const notes: Content[] = [];
-  if (cisNote) notes.push({ text: cisNote, style: 'muted', alignment: 'right', margin: [0, 2, 6, 4] });
-  if (reverseChargeNote) notes.push(buildNotice('info', 'VAT reverse charge', reverseChargeNote));
+  if (cisNote) notes.push({ text: cisNote, style: 'muted', alignment: 'right', margin: [0, 2, 6, 0] });
+  if (reverseChargeNote) notes.push({ text: reverseChargeNote, bold: true, alignment: 'right', margin: [0, 4, 6, 0] });
   return notes;
 }
 
@@ -79,7 +79,7 @@ function buildPaymentRequest({ number, content }: InvoiceData, balance: InvoiceB
   ];
   const amount: Content[] = [
     { text: 'Amount to pay', style: 'label' },
-    { text: formatPence(balance.cashDuePence), bold: true, fontSize: pointSizes.title, color: tones.brand.color },
+    { text: formatPence(balance.cashDuePence), bold: true, fontSize: pointSizes.title, color: colors.brand },
     `by ${formatDate(content.dueDate)}`,
   ];
   return {
@@ -88,13 +88,13 @@ function buildPaymentRequest({ number, content }: InvoiceData, balance: InvoiceB
       widths: ['*', 200],
       body: [
         [
-          { stack: instructions, fillColor: colors.page, margin: [14, 12, 0, 12] },
-          { stack: amount, fillColor: colors.page, alignment: 'right', margin: [0, 14, 14, 12] },
+          { stack: instructions, fillColor: colors.brandWash, margin: [12, 9, 0, 7] },
+          { stack: amount, fillColor: colors.brandWash, alignment: 'right', margin: [0, 18, 12, 7] },
         ],
       ],
     },
     layout: 'noBorders',
-    margin: [0, 14, 0, 0],
+    margin: [0, 0, 0, 14],
   };
 }
 
@@ -108,10 +108,11 @@ export function buildInvoiceDocument(data: InvoiceData): TDocumentDefinitions {
     reference: formatInvoiceReference(number),
     content: [
       buildPartiesBlock(parties, listDetails(data), 'Invoice to'),
+      // Above the lines, so that the amount and bank details are always on the first page.
+      withdrawal ? buildNotice('danger', withdrawal.title, withdrawal.detail) : buildPaymentRequest(data, balance),
       ...buildPricedLines(content, parties.company.vatRegistered),
       ...buildTaxNotes(content),
       ...buildPayments(payments, balance),
-      withdrawal ? buildNotice('danger', withdrawal.title, withdrawal.detail) : buildPaymentRequest(data, balance),
       ...(notes.trim() ? [buildHeading('Notes'), buildTypedText(notes)] : []),
     ],
   });

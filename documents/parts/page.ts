@@ -111,7 +111,7 @@ export function buildA4Document(document: A4Document): TDocumentDefinitions {
       columnGap: 16,
       columns: [
         { text: formatLegalFooter(company) },
-        { width: 'auto', text: joinParts([reference, `Page ${pageNumber} of ${pageCount}`]) },
+        { width: 'auto', noWrap: true, text: joinParts([reference, `Page ${pageNumber} of ${pageCount}`]) },
       ],
     }),
     // Moves a heading that starts in the last tenth of a page to the next one.

@@ -1,8 +1,18 @@
-import { extractText } from 'unpdf';
+import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+
+async function readPageText(pdf, pageNumber) {
+  const { items } = await (await pdf.getPage(pageNumber)).getTextContent();
+  return items.map((item) => (item.hasEOL ? `${item.str}\n` : item.str)).join('');
+}
 
 /** Returns the text of each page. */
 export async function readPdfPages(bytes) {
-  return (await extractText(new Uint8Array(bytes))).text;
+  const pdf = await getDocument({ data: new Uint8Array(bytes) }).promise;
+  try {
+    return await Promise.all(Array.from({ length: pdf.numPages }, (_, index) => readPageText(pdf, index + 1)));
+  } finally {
+    await pdf.destroy();
+  }
 }
 
 /** Returns all the text, with each run of white space as one space. */

@@ -81,7 +81,7 @@ export const moneyViews: Record<MoneyListName, MoneyView> = {
     },
   },
   all: {
-    label: 'All invoices',
+    label: 'All',
     empty: {
       icon: 'receipt-text-outline',
       tone: 'warning',

@@ -72,7 +72,7 @@ function InvoiceForm({ context, view }: { context: InvoiceContext; view: Invoice
           message={`Hire from ${formatDateRange(values.hireWeeksFrom, values.hireWeeksTo)} counts as invoiced, whatever you charge for it.`}
         />
       ) : null}
-      <Columns gap="xl" minWidth={sizes.panelColumn}>
+      <Columns gap="lg" minWidth={sizes.panelColumn}>
         <Section title={joinParts([context.job.siteAddress, client?.name])}>
           <LinesEditor
             document={values}

@@ -56,7 +56,7 @@ export function InvoiceHistory({
           <ListRow
             key={index}
             title={title}
-            subtitle={joinParts([formatInstant(at, 'D MMM, HH:mm'), detail])}
+            subtitle={joinParts([formatInstant(at, 'D MMM, HH:mm'), detail], '\n')}
             icon={icon}
             trailing={status && <StatusTag {...status} />}
           />

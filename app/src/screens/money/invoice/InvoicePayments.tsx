@@ -29,10 +29,10 @@ export function InvoicePayments({ view }: { view: InvoiceView }): ReactElement |
             ])}
             trailing={
               <Inline>
-                <Icon name="pencil-outline" color={colors.secondary} />
                 <AppText variant="strong" tone="good" isNumeric>
                   {formatPence(payment.amountPence)}
                 </AppText>
+                <Icon name="chevron-right" color={colors.secondary} />
               </Inline>
             }
             onPress={() => setEditedPayment(payment)}

@@ -35,6 +35,16 @@ export function ItemHeading({ item, isOnJob }: { item: MoneyItem; isOnJob?: bool
   );
 }
 
+export function ItemStatuses({ item }: { item: MoneyItem }): ReactElement {
+  return (
+    <Inline wraps gap="xs">
+      {item.statuses.map((status) => (
+        <StatusTag key={status.label} {...status} />
+      ))}
+    </Inline>
+  );
+}
+
 export function ItemButton({ item, actions }: { item: MoneyItem; actions: MoneyActions }): ReactElement | null {
   const action = actions.getAction(item);
   const subject = item.kind === 'hire' ? item.siteAddress : item.reference;
@@ -59,8 +69,10 @@ export function MoneyItemCard({
           </Fill>
           <ItemAmount item={item} />
         </Touchable>
-        <Inline isSpread style={styles.footer}>
-          <StatusTag {...item.status} />
+        <Inline style={styles.footer}>
+          <Fill>
+            <ItemStatuses item={item} />
+          </Fill>
           <ItemButton item={item} actions={actions} />
         </Inline>
       </View>

@@ -1,8 +1,8 @@
-import { AppText, RecordList, Stack, StatusTag, Table, type TableColumn } from '@/components/common';
+import { AppText, RecordList, Stack, Table, type TableColumn } from '@/components/common';
 import { useLayout } from '@/hooks/useLayout';
 import { moneySizes } from '@/theme/money';
 import type { ReactElement, ReactNode } from 'react';
-import { ItemAmount, ItemButton, ItemHeading, MoneyItemCard } from './MoneyItemCard';
+import { ItemAmount, ItemButton, ItemHeading, ItemStatuses, MoneyItemCard } from './MoneyItemCard';
 import type { MoneyItem } from './moneyItems';
 import { useMoneyActions, type MoneyActions } from './useMoneyActions';
 
@@ -32,7 +32,7 @@ function useColumns(actions: MoneyActions, isOnJob?: boolean): TableColumn<Money
     : [{ title: isOnJob ? 'Reference' : 'Site', render: (item) => <ItemHeading item={item} isOnJob={isOnJob} /> }];
   return [
     ...nameColumns,
-    { title: 'Status', flex: 0.85, render: (item) => <StatusTag {...item.status} /> },
+    { title: 'Status', flex: 0.85, render: (item) => <ItemStatuses item={item} /> },
     {
       title: 'Amount',
       width: moneySizes.amountColumn,

@@ -6,7 +6,7 @@ import { formatDateRange } from '@soleboard/core/rules/invoices/hireWeeks';
 import type { LedgerEntry } from '@soleboard/core/rules/invoices/ledger';
 import type { HireDue } from '@soleboard/core/rules/invoices/newInvoice';
 import { formatPence } from '@soleboard/core/rules/money';
-import { formatCount, formatInvoiceReference, formatQuoteReference, joinParts } from '@soleboard/core/rules/text';
+import { formatCount, formatInvoiceReference, formatQuoteReference } from '@soleboard/core/rules/text';
 import { calculateTotals } from '@soleboard/core/rules/totals';
 
 type MoneySource =
@@ -28,7 +28,7 @@ export type MoneyItem = MoneySource &
     reference: string;
     /** Replaces the site and client in the list of one job. */
     description: string;
-    status: Status;
+    statuses: Status[];
     amountPence: number;
     amountNote?: string;
   };
@@ -43,14 +43,13 @@ export function getOverdueStatus(overdueDayCount: number): Status {
   return { label: `${formatCount(overdueDayCount, 'day')} overdue`, tone: 'danger', icon: 'alert' };
 }
 
-/** Combines the payment status and the due date in one tag. */
-function getInvoiceStatus({ status, overdueDayCount, invoice }: LedgerEntry): Status {
-  if (status === 'paid') return paymentStatuses.paid;
+function listInvoiceStatuses({ status, overdueDayCount, invoice }: LedgerEntry): Status[] {
+  if (status === 'paid') return [paymentStatuses.paid];
   const dueStatus =
     overdueDayCount > 0
       ? getOverdueStatus(overdueDayCount)
-      : { ...paymentStatuses[status], label: `Due ${formatDate(invoice.dueDate, 'D MMM')}` };
-  return { ...dueStatus, label: joinParts([status === 'part' && paymentStatusLabels.part, dueStatus.label]) };
+      : { ...paymentStatuses.unpaid, label: `Due ${formatDate(invoice.dueDate, 'D MMM')}` };
+  return status === 'part' ? [paymentStatuses.part, dueStatus] : [dueStatus];
 }
 
 export function buildInvoiceItem(entry: LedgerEntry, names: SiteNames): MoneyItem {
@@ -62,7 +61,7 @@ export function buildInvoiceItem(entry: LedgerEntry, names: SiteNames): MoneyIte
     id: invoice.id,
     reference: formatInvoiceReference(invoice.number),
     description: invoice.lines.at(0)?.desc ?? '',
-    status: getInvoiceStatus(entry),
+    statuses: listInvoiceStatuses(entry),
     amountPence: status === 'paid' ? totalPence : balancePence,
     amountNote: status === 'part' ? `of ${formatPence(totalPence)}` : undefined,
   };
@@ -76,7 +75,7 @@ export function buildQuoteItem(quote: RecordOf<'quotes'>, names: SiteNames): Mon
     id: quote.id,
     reference: formatQuoteReference(quote.number),
     description: quote.lines.at(0)?.desc ?? '',
-    status: { label: 'Accepted, not invoiced', tone: 'good', icon: 'check' },
+    statuses: [{ label: 'Accepted, not invoiced', tone: 'good', icon: 'check' }],
     amountPence: calculateTotals(quote).totalPence,
   };
 }
@@ -89,7 +88,7 @@ export function buildHireItem(hire: HireDue, names: SiteNames): MoneyItem {
     id: hire.job.id,
     reference: 'Extra hire',
     description: hire.periods.map(({ from, to }) => formatDateRange(from, to)).join(', '),
-    status: { label: `${formatCount(hire.weekCount, 'week')} to invoice`, tone: 'hire', icon: 'calendar-clock' },
+    statuses: [{ label: `${formatCount(hire.weekCount, 'week')} to invoice`, tone: 'hire', icon: 'calendar-clock' }],
     amountPence: hire.netPence,
     amountNote: calculateTotals(hire.invoices[0]).vatPence > 0 ? 'plus VAT' : undefined,
   };
@@ -105,7 +104,7 @@ export function buildCancelledItem(invoice: RecordOf<'cancelledInvoices'>): Mone
     clientName: content.parties.client?.name ?? '',
     reference: formatInvoiceReference(invoice.number),
     description: content.lines.at(0)?.desc ?? '',
-    status: { label: 'Cancelled', tone: 'neutral', icon: 'cancel' },
+    statuses: [{ label: 'Cancelled', tone: 'neutral', icon: 'cancel' }],
     amountPence: 0,
     amountNote: `was ${formatPence(calculateTotals(content).totalPence)}`,
   };
