@@ -2,7 +2,7 @@ import { build } from 'esbuild';
 import manifest from './package.json';
 
 await build({
-  entryPoints: { main: 'src/main.ts', pdfWorker: 'src/pdf/worker.ts' },
+  entryPoints: { main: 'src/main.ts', loadPostcodes: 'src/loadPostcodes.ts', pdfWorker: 'src/pdf/worker.ts' },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -203,6 +203,12 @@ CREATE TABLE "payments" (
 	CONSTRAINT "payments_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "postcode_locations" (
+	"postcode" text PRIMARY KEY NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "quotes" (
 	"id" uuid NOT NULL,
 	"company_id" uuid NOT NULL,

@@ -1,5 +1,6 @@
 import { createServer } from './createServer';
 import { connectDatabase, migrateDatabase } from './database/connection';
+import { registerAppLinks } from './http/appLinks';
 import { registerWebsite } from './http/website';
 import { createSmtpMailer } from './mail/mailer';
 import { createDiskFileStore } from './media/fileStore';
@@ -20,6 +21,7 @@ async function startServer(): Promise<void> {
     logLevel: 'info',
   });
   await registerWebsite(api);
+  registerAppLinks(api, settings);
   await api.listen({ host: settings.host, port: settings.port });
 
   const stopServer = async (): Promise<void> => {

@@ -12,6 +12,8 @@ export interface Settings {
   appSecret: string;
   /** Fastify's `trustProxy`: a flag, or the proxies' addresses separated by commas. */
   trustProxy: boolean | string;
+  androidCertificateSha256?: string;
+  appleTeamId?: string;
 }
 
 export class SettingsError extends Error {}
@@ -28,6 +30,8 @@ const environmentSchema = z.object({
   MEDIA_DIR: requiredText,
   APP_SECRET: requiredText.min(16, 'must be at least 16 characters'),
   TRUST_PROXY: z.string().trim().default(''),
+  ANDROID_CERTIFICATE_SHA256: z.string().trim().optional(),
+  APPLE_TEAM_ID: z.string().trim().optional(),
 });
 
 function parseTrustProxy(value: string): Settings['trustProxy'] {
@@ -52,5 +56,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     mediaDirectory: values.MEDIA_DIR,
     appSecret: values.APP_SECRET,
     trustProxy: parseTrustProxy(values.TRUST_PROXY),
+    androidCertificateSha256: values.ANDROID_CERTIFICATE_SHA256,
+    appleTeamId: values.APPLE_TEAM_ID,
   };
 }
