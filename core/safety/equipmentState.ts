@@ -1,13 +1,13 @@
-import { findLast, findLastIndex, sortBy } from 'lodash-es';
+import { findLast, findLastIndex, groupBy, sortBy } from 'lodash-es';
 import type { Tone } from '../brand/tokens';
 import type { RecordOf } from '../records/registry';
 import { addMonths, countDaysBetween, getLondonDate, type CalendarDate } from '../rules/calendar';
 import { getAnswer } from './answers';
-import { equipmentTypes } from './equipmentTypes';
+import { equipmentTypes, type RegisterKind } from './equipmentTypes';
 import { hasArrestedFall } from './forms/harness';
 import { getOutcome, isOpenDefect, readSafetyDoc, type SafetyDoc } from './safetyDoc';
 
-const DUE_SOON_DAYS = 14;
+export const DUE_SOON_DAYS = 14;
 
 /** In order of urgency. */
 export const equipmentStatuses = {
@@ -27,6 +27,7 @@ export interface EquipmentState {
 
 export interface RegisterRow extends EquipmentState {
   item: RecordOf<'equipmentItems'>;
+  holderName: string;
 }
 
 type Item = Pick<RecordOf<'equipmentItems'>, 'type' | 'retiredOn'>;
@@ -81,15 +82,32 @@ export function getEquipmentState(item: Item, safetyDocs: readonly SafetyDoc[], 
   return { ...undated, nextDueDate, status: dayCount <= DUE_SOON_DAYS ? 'dueSoon' : 'inDate' };
 }
 
-/** Returns a row for each item, most urgent first. */
+/** True for an item that is still on the register but must not be used. */
+export function isUnusable(status: EquipmentState['status']): boolean {
+  return status === 'quarantined' || status === 'overdue' || status === 'unchecked';
+}
+
+interface RegisterRecords {
+  items: readonly RecordOf<'equipmentItems'>[];
+  safetyDocs: readonly SafetyDoc[];
+  users: readonly RecordOf<'users'>[];
+}
+
+/** Returns a row for each item of `register`, most urgent first. */
 export function buildRegisterRows(
-  items: readonly RecordOf<'equipmentItems'>[],
-  listSafetyDocs: (itemId: string) => readonly SafetyDoc[] | undefined,
+  register: RegisterKind,
+  { items, safetyDocs, users }: RegisterRecords,
   today: CalendarDate,
 ): RegisterRow[] {
   const statusOrder = Object.keys(equipmentStatuses);
-  return sortBy(
-    items.map((item) => ({ item, ...getEquipmentState(item, listSafetyDocs(item.id) ?? [], today) })),
-    [(row) => statusOrder.indexOf(row.status), 'nextDueDate', 'item.serialNumber'],
-  );
+  const docsByItem = groupBy(safetyDocs, 'equipmentItemId');
+  const userNames = new Map(users.map((user) => [user.id, user.name]));
+  const rows = items
+    .filter((item) => equipmentTypes[item.type].register === register)
+    .map((item) => ({
+      item,
+      holderName: userNames.get(item.holderId ?? '') ?? '',
+      ...getEquipmentState(item, docsByItem[item.id] ?? [], today),
+    }));
+  return sortBy(rows, [(row) => statusOrder.indexOf(row.status), 'nextDueDate', 'item.serialNumber']);
 }

@@ -109,3 +109,10 @@ export function groupAdjacent<Entry>(entries: readonly Entry[], isGrouped: (entr
   });
   return groups;
 }
+
+const LONG_OPTION_LENGTH = 40;
+
+/** True if the options are sentences, which need a line each. */
+export function hasLongOptions({ options }: QuestionOf<'ticks'>): boolean {
+  return options.some((option) => option.length > LONG_OPTION_LENGTH);
+}

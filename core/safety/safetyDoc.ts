@@ -102,6 +102,17 @@ export function formatAnswer({ key, type }: Question, answers: Answers): string 
   return type === 'date' && text ? formatDate(text) : text;
 }
 
+const SHORT_ANSWER_LENGTH = 60;
+
+/** True if the answer fits beside its label or in a narrow column. */
+export function isShortAnswer(question: Question, answers: Answers): boolean {
+  return (
+    isScalarQuestion(question) &&
+    !('lineCount' in question) &&
+    formatAnswer(question, answers).length <= SHORT_ANSWER_LENGTH
+  );
+}
+
 /** Members are matched by id, since two can share a name. Anyone else is matched by name. */
 export function isSamePerson(first: Signer, second: Signer): boolean {
   return first.userId && second.userId

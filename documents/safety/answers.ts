@@ -1,17 +1,20 @@
 import { colors, tones } from '@soleboard/core/brand/tokens';
 import { getAnswer, type Answers } from '@soleboard/core/safety/answers';
 import { listEquipmentFacts } from '@soleboard/core/safety/equipmentTypes';
-import { groupAdjacent, listAsked, type Question, type QuestionOf } from '@soleboard/core/safety/questions';
-import { formatAnswer, isScalarQuestion } from '@soleboard/core/safety/safetyDoc';
+import {
+  groupAdjacent,
+  hasLongOptions,
+  listAsked,
+  type Question,
+  type QuestionOf,
+} from '@soleboard/core/safety/questions';
+import { formatAnswer, isShortAnswer } from '@soleboard/core/safety/safetyDoc';
 import { isBlankAnswer } from '@soleboard/core/safety/validation';
 import type { Content } from 'pdfmake/interfaces';
 import { buildPhotoGrid, buildTypedText } from '../parts/blocks';
 import { buildTable } from '../parts/tables';
 import { buildColumns, buildFactGrid, buildSubheading, buildTickBox } from './blocks';
 import { buildMethod, buildRiskAssessment, buildScaffolds } from './rams';
-
-/** The longest text that shares a row with two others. */
-const SHORT_TEXT_LENGTH = 60;
 
 function buildChecklist(question: QuestionOf<'checklist'>, answers: Answers): Content {
   const checks = getAnswer(answers, question.key, 'checklist');
@@ -35,10 +38,11 @@ function buildChecklist(question: QuestionOf<'checklist'>, answers: Answers): Co
   );
 }
 
-function buildTicks({ key, label, options }: QuestionOf<'ticks'>, answers: Answers): Content {
+function buildTicks(question: QuestionOf<'ticks'>, answers: Answers): Content {
+  const { key, label, options } = question;
   const ticked = getAnswer(answers, key, 'ticks');
   const boxes = [...new Set([...options, ...ticked])].map((option) => buildTickBox(option, ticked.includes(option)));
-  const columnCount = options.some((option) => option.length > SHORT_TEXT_LENGTH) ? 1 : 3;
+  const columnCount = hasLongOptions(question) ? 1 : 3;
   return [buildSubheading(ticked.length > 0 ? label : `${label}: none ticked`), ...buildColumns(boxes, columnCount, 2)];
 }
 
@@ -86,10 +90,7 @@ function buildAnswer(question: Question, answers: Answers): Content {
 
 /** Prints the answered `questions`. Tick lists print even when blank, because “none” is an answer. */
 export function buildAnswers(questions: readonly Question[], answers: Answers): Content[] {
-  const isShort = (question: Question): boolean =>
-    isScalarQuestion(question) &&
-    !('lineCount' in question) &&
-    formatAnswer(question, answers).length <= SHORT_TEXT_LENGTH;
+  const isShort = (question: Question): boolean => isShortAnswer(question, answers);
   const printed = listAsked(questions, answers).filter(
     ({ key, type }) => type === 'ticks' || !isBlankAnswer(answers[key]),
   );

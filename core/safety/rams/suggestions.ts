@@ -4,6 +4,7 @@ import { getAnswer, type Answers } from '../answers';
 import { hazardLibrary } from './hazards';
 import { methodLibrary } from './method';
 import { STANDARD_PROTECTIVE_EQUIPMENT, type RamsTick } from './options';
+import type { MethodSection } from './schemas';
 
 export interface Suggestion<Entry> {
   entry: Entry;
@@ -47,6 +48,14 @@ export function insertInOrder<Entry extends { id: string }>(
   const rank = getRank(entry);
   const index = rank < 0 ? -1 : rows.findIndex((row) => getRank(row) > rank);
   return index < 0 ? [...rows, entry] : [...rows.slice(0, index), entry, ...rows.slice(index)];
+}
+
+/** A stage that the writer made up goes at the end of the erection work, before the handover. */
+export function insertMethodSection(sections: readonly MethodSection[], section: MethodSection): MethodSection[] {
+  const isFromLibrary = methodLibrary.some(({ entry }) => entry.id === section.id);
+  const handoverIndex = sections.findIndex(({ id }) => id === 'handover');
+  if (isFromLibrary || handoverIndex < 0) return insertInOrder(methodLibrary, sections, section);
+  return [...sections.slice(0, handoverIndex), section, ...sections.slice(handoverIndex)];
 }
 
 /** Adds newly suggested entries to `rows`, and drops those no longer suggested unless they were edited. */

@@ -5,7 +5,6 @@ import { safetyForms } from '@soleboard/core/safety/forms/registry';
 import type { SafetyDoc } from '@soleboard/core/safety/safetyDoc';
 import { buildTrainingMatrix } from '@soleboard/core/safety/training';
 import { isNotNull } from 'drizzle-orm';
-import { groupBy } from 'lodash-es';
 import type { DocumentSource } from '../../records/behaviour';
 import type { CompanyRecords } from '../../records/CompanyRecords';
 import { safetyDocs } from './tables';
@@ -35,16 +34,12 @@ export async function buildRegisterSource(
   item: RecordOf<'equipmentItems'>,
 ): Promise<DocumentSource> {
   const { register } = equipmentTypes[item.type];
-  const items = (await records.list('equipmentItems')).filter(({ type }) => equipmentTypes[type].register === register);
-  const docsByItem = groupBy(
-    await records.select('safetyDocs', { where: isNotNull(safetyDocs.equipmentItemId) }),
-    'equipmentItemId',
-  );
-  const userNames = new Map((await records.list('users')).map((user) => [user.id, user.name]));
-  const rows = buildRegisterRows(items, (itemId) => docsByItem[itemId], records.today).map((row) => ({
-    ...row,
-    holderName: userNames.get(row.item.holderId ?? '') ?? '',
-  }));
+  const registerRecords = {
+    items: await records.list('equipmentItems'),
+    safetyDocs: await records.select('safetyDocs', { where: isNotNull(safetyDocs.equipmentItemId) }),
+    users: await records.list('users'),
+  };
+  const rows = buildRegisterRows(register, registerRecords, records.today);
   const { company } = await records.getParties(null);
   return {
     kind: 'equipmentRegister',

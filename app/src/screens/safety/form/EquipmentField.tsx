@@ -1,0 +1,41 @@
+import { SelectField, type Option } from '@/components/fields';
+import type { FieldBinding } from '@/hooks/useDraftForm';
+import { useRecordMap } from '@/hooks/useRecords';
+import { joinParts } from '@soleboard/core/rules/text';
+import { copyEquipment, type EquipmentSnapshot } from '@soleboard/core/safety/answers';
+import { equipmentTypes, formatEquipmentName, type RegisterKind } from '@soleboard/core/safety/equipmentTypes';
+import { sortBy } from 'lodash-es';
+import type { ReactElement } from 'react';
+
+const unregisteredOption: Option<string> = { value: '', label: 'Not on a register' };
+
+interface EquipmentFieldProps extends FieldBinding<EquipmentSnapshot | null> {
+  label: string;
+  hint?: string;
+  /** Without it, the field offers both registers and may be left blank. */
+  register?: RegisterKind;
+}
+
+export function EquipmentField({ register, value, onChange, ...frameProps }: EquipmentFieldProps): ReactElement {
+  const items = useRecordMap('equipmentItems');
+  const users = useRecordMap('users');
+  const options = [...items.values()]
+    .filter((item) => !item.retiredOn && (!register || equipmentTypes[item.type].register === register))
+    .map((item) => ({
+      value: item.id,
+      label: formatEquipmentName(item),
+      hint: joinParts([item.model, users.get(item.holderId ?? '')?.name]),
+    }));
+  const selectItem = (itemId: string): void => {
+    const item = items.get(itemId);
+    onChange(item ? copyEquipment(item) : null);
+  };
+  return (
+    <SelectField
+      {...frameProps}
+      options={[...(register ? [] : [unregisteredOption]), ...sortBy(options, 'label')]}
+      value={value?.id ?? ''}
+      onChange={selectItem}
+    />
+  );
+}
