@@ -67,6 +67,8 @@ export interface HomeBlock extends RoleLimited {
 export interface SettingsLink extends RoleLimited {
   label: string;
   hint: string;
+  /** Listed under "You" rather than "Company". */
+  isPersonal?: boolean;
   icon: IconName;
   open(navigation: AppNavigation): unknown;
 }

@@ -4,6 +4,7 @@ import { createCompany, signOut } from '@/services/sessionService';
 import { useSessionStore } from '@/stores/sessionStore';
 import { newCompanySchema } from '@soleboard/core/records/company/company';
 import type { ReactElement } from 'react';
+import { ReceivedInvites } from '../staff/ReceivedInvites';
 import { AuthFrame } from './AuthFrame';
 
 const schema = newCompanySchema.pick({
@@ -37,6 +38,7 @@ export function CreateCompanyScreen(): ReactElement {
       action={{ label: 'Create company', onPress: createSubmit(createCompany) }}
       secondaryActions={[{ label: 'Sign out', onPress: () => signOut() }]}
     >
+      <ReceivedInvites />
       <TextField label="Company name" kind="name" autoComplete="organization" {...bindField('name')} />
       <TextField label="Your name" kind="name" autoComplete="name" {...bindField('ownerName')} />
       <TextField label="Address" kind="name" autoComplete="street-address" {...bindField('address')} />

@@ -2,12 +2,14 @@ import { AppText, Columns, ListRow, RowCard, Section } from '@/components/common
 import { Screen } from '@/components/frame';
 import { useSyncStatus } from '@/components/frame/SyncBadge';
 import { useCompany, useUser } from '@/hooks/useAccount';
+import type { SettingsLink } from '@/navigation/feature';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useFeatureEntries } from '@/navigation/useFeatureEntries';
 import { askToConfirm } from '@/stores/overlayStore';
 import { sizes } from '@/theme';
 import { roleLabels } from '@soleboard/core/records/roles';
 import { joinParts } from '@soleboard/core/rules/text';
+import { partition } from 'lodash-es';
 import type { ReactElement } from 'react';
 import { confirmSignOut } from '../auth/confirmSignOut';
 import { confirmLeaveCompany } from '../staff/confirmLeaveCompany';
@@ -30,12 +32,25 @@ export function SettingsScreen(): ReactElement {
   const user = useUser();
   const company = useCompany();
   const syncStatus = useSyncStatus();
-  const links = useFeatureEntries((feature) => feature.settingsLinks);
+  const [personalLinks, companyLinks] = partition(
+    useFeatureEntries((feature) => feature.settingsLinks),
+    'isPersonal',
+  );
+  const renderLink = (link: SettingsLink): ReactElement => (
+    <ListRow
+      key={link.label}
+      title={link.label}
+      subtitle={link.hint}
+      icon={link.icon}
+      tone="brand"
+      onPress={() => link.open(navigation)}
+    />
+  );
   const isOwner = user.role === 'owner';
   return (
     <Screen title="Settings" subtitle={company.name}>
       <Columns gap="xl" minWidth={sizes.panelColumn}>
-        {(isOwner || links.length > 0) && (
+        {(isOwner || companyLinks.length > 0) && (
           <Section title="Company">
             <RowCard>
               {isOwner && (
@@ -47,16 +62,7 @@ export function SettingsScreen(): ReactElement {
                   onPress={() => navigation.navigate('CompanySettings')}
                 />
               )}
-              {links.map((link) => (
-                <ListRow
-                  key={link.label}
-                  title={link.label}
-                  subtitle={link.hint}
-                  icon={link.icon}
-                  tone="brand"
-                  onPress={() => link.open(navigation)}
-                />
-              ))}
+              {companyLinks.map(renderLink)}
             </RowCard>
           </Section>
         )}
@@ -68,6 +74,7 @@ export function SettingsScreen(): ReactElement {
               icon="account-outline"
               tone="info"
             />
+            {personalLinks.map(renderLink)}
             <ListRow
               title="Sync"
               subtitle={syncStatus.label}
