@@ -86,7 +86,7 @@ export const RANGES = {
   mainBoards: createCountRange(2, 7),
   insideBoards: createCountRange(0, 4),
   wallGap: createLengthRange(50, 1000, 25),
-  boardSupportSpacing: createLengthRange(600, 2000, 100),
+  boardSupportSpacing: createLengthRange(900, 2000, 100),
   tieEveryLifts: createCountRange(1, 6),
   tieEveryBays: createCountRange(1, 6),
   facadeBraceEveryBays: createCountRange(0, 20),

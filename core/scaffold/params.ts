@@ -133,7 +133,7 @@ const baseSchema = z.object(
     /** The load that the plant can take under one leg. */
     plantLegCapacity: createOptionalNumber(RANGES.force),
     /** Base levels above the floor, by `Leg.label`. Other legs stand at 0. */
-    legLevels: createList(z.object({ leg: fields.shortText, level: createNumber(RANGES.legLevel) }), 400),
+    legLevels: createList(z.object({ leg: fields.shortText.toUpperCase(), level: createNumber(RANGES.legLevel) }), 400),
 
     lifts: createNumber(RANGES.lifts).default(3),
     liftHeight: createNumber(RANGES.liftHeight).default(2000),

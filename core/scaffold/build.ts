@@ -1,0 +1,88 @@
+import { createResult } from './checks/result';
+import { createLayout } from './layout/createLayout';
+import { createLoadList } from './loadList';
+import { calculateMeasures } from './measures';
+import type { Bounds, BuildResult, CheckOutcome, DrawingInput, Part, Point3, ScaffoldModel } from './model';
+import { SYSTEM_LABELS, type ScaffoldSystem, type ScaffoldType } from './options';
+import { PARAM_NAMES } from './paramNames';
+import { paramsSchemas, type ScaffoldParams } from './params';
+import { ScaffoldError } from './ScaffoldError';
+import type { SystemDefinition } from './system';
+import { createTitleBlock } from './titleBlock';
+import { tubeSystem } from './tube/tubeSystem';
+
+const SYSTEMS: Partial<Record<ScaffoldSystem, SystemDefinition>> = { tube: tubeSystem };
+const OUTCOME_ORDER: CheckOutcome[] = ['fail', 'confirm', 'asEntered', 'toDesign', 'pass'];
+
+/** A parameter that the type's editor does not show must not affect the drawing. */
+function resetUnusedParams(type: ScaffoldType, params: ScaffoldParams): ScaffoldParams {
+  const usedEntries = PARAM_NAMES[type].map((name) => [name, params[name]]);
+  return { ...paramsSchemas[type].parse({}), ...Object.fromEntries(usedEntries) };
+}
+
+function calculateBounds(parts: readonly Part[]): Bounds {
+  const min = { x: Infinity, y: Infinity, z: Infinity };
+  const max = { x: -Infinity, y: -Infinity, z: -Infinity };
+  const includePoint = ({ x, y, z }: Point3): void => {
+    if (x < min.x) min.x = x;
+    if (y < min.y) min.y = y;
+    if (z < min.z) min.z = z;
+    if (x > max.x) max.x = x;
+    if (y > max.y) max.y = y;
+    if (z > max.z) max.z = z;
+  };
+  parts.forEach(({ shape }) => {
+    if (shape.kind === 'point') return includePoint(shape.position);
+    includePoint(shape.kind === 'box' ? shape.min : shape.start);
+    includePoint(shape.kind === 'box' ? shape.max : shape.end);
+  });
+  return { min, max };
+}
+
+function createModel(type: ScaffoldType, system: ScaffoldSystem, params: ScaffoldParams): ScaffoldModel {
+  const definition = SYSTEMS[system];
+  if (!definition) throw new ScaffoldError('system', `${SYSTEM_LABELS[system]} cannot be drawn in this version.`);
+  const { catalogue } = definition;
+  const { lattice, layout } = createLayout(type, params, definition.getDimensions(params));
+  const assembly = definition.assembleParts(type, params, lattice);
+  const scaffold = { type, params, lattice, layout, assembly, catalogue };
+
+  const results = definition.runChecks(scaffold).map((finding) => createResult(params, finding));
+  const countOutcome = (outcome: CheckOutcome): number => results.filter((check) => check.outcome === outcome).length;
+  const loadList = createLoadList(assembly.parts, catalogue);
+  return {
+    type,
+    system,
+    params,
+    layout,
+    parts: assembly.parts,
+    bounds: calculateBounds(assembly.parts),
+    checks: OUTCOME_ORDER.flatMap((outcome) => results.filter((check) => check.outcome === outcome)),
+    summary: {
+      name: definition.checkName,
+      passCount: countOutcome('pass'),
+      failCount: countOutcome('fail'),
+      confirmCount: countOutcome('confirm'),
+      enteredCount: countOutcome('asEntered') + countOutcome('toDesign'),
+    },
+    loadList,
+    measures: calculateMeasures(scaffold),
+    titleBlock: createTitleBlock(scaffold, system, definition.listNotes(scaffold)),
+  };
+}
+
+/** Builds the whole model. Invalid, impossible and oversized drawings are returned as refusals, not thrown. */
+export function buildScaffold({ type, system, params }: DrawingInput): BuildResult {
+  const parsed = paramsSchemas[type].safeParse(params);
+  if (!parsed.success) {
+    const { issues } = parsed.error;
+    const fields = Object.fromEntries(issues.map((issue) => [issue.path.join('.'), issue.message]));
+    return { ok: false, message: issues[0].message, fields };
+  }
+  try {
+    return { ok: true, model: createModel(type, system, resetUnusedParams(type, parsed.data)) };
+  } catch (error) {
+    if (!(error instanceof ScaffoldError)) throw error;
+    return { ok: false, message: error.message, fields: { [error.path]: error.message } };
+  }
+}

@@ -1,0 +1,179 @@
+import { formatMetres } from '../format';
+import type { LatticeLeg } from '../layout/lattice';
+import { getIntervals, getMax, getMin, getSum, sortUnique } from '../sequences';
+import type { BuiltScaffold } from '../system';
+import { SHARED_LIMITS } from './limits';
+import { getEvenBayChanges, proposeFewerLifts, proposeShorterBays } from './remedies';
+import {
+  compareToMax,
+  findCappedLimit,
+  findEnteredLimit,
+  findMembers,
+  findParts,
+  getOutcome,
+  type Fault,
+  type Finding,
+  type Limit,
+  type Remedy,
+} from './result';
+
+/** Sizes proposed by a fix are multiples of this. */
+const SIZE_STEP = 100;
+
+function getHeightFault(scaffold: BuiltScaffold, maxHeight: number, otherRemedies: Remedy[] = []): Fault {
+  const z = scaffold.layout.lowestZ + maxHeight;
+  return {
+    partIndexes: findParts(scaffold, (part) => part.lift > 0 && scaffold.lattice.levels[part.lift] > z),
+    limitLine: { z, label: `Limit ${formatMetres(maxHeight)}` },
+    remedies: [...otherRemedies, proposeFewerLifts(scaffold, maxHeight)],
+  };
+}
+
+export function checkHeight(scaffold: BuiltScaffold, builtInLimit: Limit): Finding {
+  const { height } = scaffold.layout;
+  const limit = findCappedLimit(scaffold.params, 'maxHeight', SHARED_LIMITS.sheetHeight) ?? builtInLimit;
+  const cover = height > SHARED_LIMITS.sheetHeight.value ? 'an engineer’s design' : 'a compliance sheet or design';
+  return {
+    rule: 'height',
+    title: 'Height',
+    ...compareToMax(height, limit, formatMetres),
+    problem: `${formatMetres(height)} to the top lift is over the ${formatMetres(limit.value)} limit. It needs ${cover} that covers this height.`,
+    needsCompliance: true,
+    getFault: () => getHeightFault(scaffold, limit.value),
+  };
+}
+
+/** Returns the longest length of `leg` between restraints in one direction, up to its lowest numbered lift. */
+function measureFirstLift(leg: LatticeLeg, levels: readonly number[]): number {
+  const lengths = ['x', 'y'].flatMap((axis) => {
+    const edges = leg.edges.filter((edge) => edge.axis === axis);
+    const firstZ = levels[getMin(edges.map((edge) => edge.firstLift))];
+    return getIntervals(sortUnique([leg.baseZ, firstZ, ...edges.flatMap((edge) => edge.footLevels)]));
+  });
+  return getMax(lengths);
+}
+
+export function checkLiftHeight(scaffold: BuiltScaffold, firstLimit: Limit, upperLimit: Limit): Finding {
+  const { params, lattice } = scaffold;
+  const { legs, levels } = lattice;
+  const legLengths = legs.map((leg) => measureFirstLift(leg, levels));
+  const heights = getIntervals(levels);
+  const first = { name: 'The first lift', height: getMax([heights[0], ...legLengths]), limit: firstLimit };
+  const upper = { name: 'A lift', height: getMax(heights.slice(1)), limit: upperLimit };
+  const worst = first.height - firstLimit.value > upper.height - upperLimit.value ? first : upper;
+  const isStretchedByGround = worst === first && first.height > heights[0];
+  const getLimit = (index: number): number => (index === 0 ? firstLimit : upperLimit).value;
+
+  const getFault = (): Fault => {
+    const liftHeight = Math.min(params.liftHeight, upperLimit.value);
+    const liftHeights = params.liftHeights.map((height, index) => height && Math.min(height, getLimit(index)));
+    const groundFall = params.pavementLift ? first.height - heights[0] : 0;
+    const firstHeight = Math.min(heights[0], firstLimit.value - groundFall);
+    if (firstHeight !== liftHeight || params.pavementLift) liftHeights[0] = firstHeight;
+    return {
+      partIndexes: [
+        ...findMembers(
+          scaffold,
+          legs.filter((_, index) => legLengths[index] > firstLimit.value),
+        ),
+        ...findParts(
+          scaffold,
+          ({ role, lift }) => role === 'ledger' && lift > 0 && heights[lift - 1] > getLimit(lift - 1),
+        ),
+      ],
+      remedies: [{ label: `Lower to ${formatMetres(worst.limit.value)}`, changes: { liftHeight, liftHeights } }],
+    };
+  };
+  return {
+    rule: 'liftHeight',
+    title: 'Lift height',
+    ...compareToMax(worst.height, worst.limit, formatMetres),
+    problem: `${worst.name} is ${formatMetres(worst.height)} high${isStretchedByGround ? ' where the ground drops' : ''}. The limit is ${formatMetres(worst.limit.value)}.`,
+    needsCompliance: true,
+    getFault,
+  };
+}
+
+/** `basis` completes the limit, such as `for class 3`. An independent's width is limited by its boards instead. */
+export function checkBayLength(scaffold: BuiltScaffold, builtInLimit: Limit, basis: string): Finding {
+  const entered = findEnteredLimit(scaffold.params, 'maxBayLength');
+  const limit = entered ?? builtInLimit;
+  const edges = scaffold.lattice.edges.filter((edge) => scaffold.type !== 'independent' || edge.kind === 'ledger');
+  const length = getMax(edges.map((edge) => edge.length));
+  const limitText = `${formatMetres(limit.value)} ${entered ? 'as entered' : basis}`;
+  return {
+    rule: 'bayLength',
+    title: 'Bay length',
+    ...compareToMax(length, limit, formatMetres),
+    limit: limitText,
+    problem: `A ${formatMetres(length)} bay is too long. The limit is ${limitText}.`,
+    needsCompliance: true,
+    getFault: () => ({
+      partIndexes: findMembers(
+        scaffold,
+        edges.filter((edge) => edge.length > limit.value),
+      ),
+      remedies: [proposeShorterBays(scaffold, limit.value)],
+    }),
+  };
+}
+
+/** Returns the narrowest width of the base, which is less than the shorter side if plant cuts into it. */
+function measureShorterSide({ lattice }: BuiltScaffold): number {
+  return getMin(lattice.frames.map((frame) => getSum(frame.edges.map((edge) => edge.length))));
+}
+
+function proposeWiderBase(scaffold: BuiltScaffold, minSide: number): Remedy {
+  const side = Math.ceil(minSide / SIZE_STEP) * SIZE_STEP;
+  const [{ length, depth }] = scaffold.layout.faces;
+  return {
+    label: `Widen base to ${formatMetres(side)}`,
+    changes: { ...getEvenBayChanges(scaffold), length: Math.max(length, side), width: Math.max(depth, side) },
+  };
+}
+
+/** Passes up to `passLimit`, is to confirm up to `failLimit`, and fails above it. An entered ratio replaces both. */
+export function checkBaseRatio(scaffold: BuiltScaffold, passLimit: Limit, failLimit: Limit): Finding {
+  const { params, layout } = scaffold;
+  const entered = findEnteredLimit(params, 'maxBaseRatio');
+  const passRatio = (entered ?? passLimit).value;
+  const { value: maxRatio, source } = entered ?? failLimit;
+  const side = measureShorterSide(scaffold);
+  const ratio = layout.height / side;
+  const outcome = ratio > maxRatio ? 'fail' : ratio > passRatio ? 'confirm' : 'pass';
+  const sizes = { height: formatMetres(layout.height), side: formatMetres(side) };
+  const basis = entered ? 'As entered,' : params.location === 'indoors' ? 'Indoors' : 'Outdoors';
+  return {
+    rule: 'baseRatio',
+    title: 'Height to base',
+    outcome,
+    drawn: `${Math.ceil((layout.height * 100) / side) / 100} × the shorter side`,
+    limit: passRatio === maxRatio ? `${maxRatio} ×` : `${passRatio} ×, or ${maxRatio} × if confirmed`,
+    source,
+    problem:
+      outcome === 'fail'
+        ? `${sizes.height} is too tall for a ${sizes.side} base. ${basis} the limit is ${maxRatio} × the shorter side.`
+        : `${sizes.height} on a ${sizes.side} base is over ${passRatio} × the shorter side. Confirm it from your compliance sheet.`,
+    needsCompliance: true,
+    getFault: () =>
+      getHeightFault(scaffold, Math.floor(side * maxRatio), [proposeWiderBase(scaffold, layout.height / maxRatio)]),
+  };
+}
+
+export function checkBaseSize(scaffold: BuiltScaffold, limit: Limit): Finding {
+  const side = measureShorterSide(scaffold);
+  return {
+    rule: 'baseSize',
+    title: 'Base size',
+    outcome: getOutcome(side >= limit.value),
+    drawn: formatMetres(side),
+    limit: `At least ${formatMetres(limit.value)}`,
+    source: limit.source,
+    passMessage: `Shorter side ${formatMetres(side)} · at least ${formatMetres(limit.value)}`,
+    problem: `The shorter side is ${formatMetres(side)}. Free-standing, it must be at least ${formatMetres(limit.value)}.`,
+    getFault: () => ({
+      partIndexes: findMembers(scaffold, scaffold.lattice.legs),
+      remedies: [proposeWiderBase(scaffold, limit.value)],
+    }),
+  };
+}

@@ -1,0 +1,99 @@
+import type { Bounds, BoxShape, PartShape, Point2, Point3 } from './model';
+
+export type Axis = 'x' | 'y';
+
+export function clamp(value: number, min: number, max: number): number {
+  return Math.max(min, Math.min(max, value));
+}
+
+export function createPoint({ x, y }: Point2, z: number): Point3 {
+  return { x, y, z };
+}
+
+/** Rounds to integer millimetres. Adding 0 turns -0 into 0. */
+export function movePoint(point: Point3, direction: Point3, distance: number): Point3 {
+  return {
+    x: Math.round(point.x + direction.x * distance) + 0,
+    y: Math.round(point.y + direction.y * distance) + 0,
+    z: Math.round(point.z + direction.z * distance) + 0,
+  };
+}
+
+export function getDistance(start: Point3, end: Point3): number {
+  const x = end.x - start.x;
+  const y = end.y - start.y;
+  const z = end.z - start.z;
+  return Math.sqrt(x * x + y * y + z * z);
+}
+
+export function getDirection(start: Point3, end: Point3): Point3 {
+  const length = getDistance(start, end);
+  return { x: (end.x - start.x) / length, y: (end.y - start.y) / length, z: (end.z - start.z) / length };
+}
+
+export function reverseDirection({ x, y, z }: Point3): Point3 {
+  return { x: -x, y: -y, z: -z };
+}
+
+/** Returns the signed distance of `point` from `origin` along the unit vector `direction`. */
+export function projectPoint(point: Point3, origin: Point3, direction: Point3): number {
+  return (point.x - origin.x) * direction.x + (point.y - origin.y) * direction.y + (point.z - origin.z) * direction.z;
+}
+
+/** `first` and `second` are opposite corners in any order. */
+export function createBox(first: Point3, second: Point3): BoxShape {
+  return {
+    kind: 'box',
+    min: { x: Math.min(first.x, second.x), y: Math.min(first.y, second.y), z: Math.min(first.z, second.z) },
+    max: { x: Math.max(first.x, second.x), y: Math.max(first.y, second.y), z: Math.max(first.z, second.z) },
+  };
+}
+
+export function getShapeBounds(shape: PartShape): Bounds {
+  if (shape.kind === 'box') return shape;
+  return shape.kind === 'point' ? { min: shape.position, max: shape.position } : createBox(shape.start, shape.end);
+}
+
+export function expandBounds({ min, max }: Bounds, margin: number): Bounds {
+  return {
+    min: { x: min.x - margin, y: min.y - margin, z: min.z - margin },
+    max: { x: max.x + margin, y: max.y + margin, z: max.z + margin },
+  };
+}
+
+/** Bounds that only touch do not overlap. */
+export function overlapsInPlan(first: Bounds, second: Bounds): boolean {
+  return (
+    first.min.x < second.max.x && second.min.x < first.max.x && first.min.y < second.max.y && second.min.y < first.max.y
+  );
+}
+
+export function containsInPlan({ min, max }: Bounds, { x, y }: Point2): boolean {
+  return x > min.x && x < max.x && y > min.y && y < max.y;
+}
+
+const AXES = ['x', 'y', 'z'] as const;
+
+/** Returns the distance from `origin` along the unit vector `direction` to the nearest obstacle, or Infinity. */
+export function castRay(origin: Point3, direction: Point3, obstacles: readonly Bounds[]): number {
+  let nearest = Infinity;
+  for (let index = 0; index < obstacles.length; index += 1) {
+    const { min, max } = obstacles[index];
+    let entry = 0;
+    let exit = nearest;
+    for (let axisIndex = 0; axisIndex < AXES.length && entry < exit; axisIndex += 1) {
+      const axis = AXES[axisIndex];
+      const step = direction[axis];
+      const toMin = min[axis] - origin[axis];
+      const toMax = max[axis] - origin[axis];
+      if (step !== 0) {
+        entry = Math.max(entry, (step > 0 ? toMin : toMax) / step);
+        exit = Math.min(exit, (step > 0 ? toMax : toMin) / step);
+      } else if (toMin > 0 || toMax < 0) {
+        exit = 0;
+      }
+    }
+    if (entry < exit) nearest = entry;
+  }
+  return nearest;
+}

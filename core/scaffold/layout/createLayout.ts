@@ -1,0 +1,89 @@
+import type { Bounds, Layout } from '../model';
+import type { ScaffoldType } from '../options';
+import type { ScaffoldParams } from '../params';
+import { assertPartCount } from '../ScaffoldError';
+import { getLast, getMax, getMin, getSum } from '../sequences';
+import { planFlights } from './access';
+import { createFace, type Site } from './faces';
+import { layOutBirdcage, layOutLiftShaft, layOutTower } from './grid';
+import { layOutIndependent } from './independent';
+import { listNeighbours, type Cell, type Edge, type Lattice, type SystemDimensions } from './lattice';
+import { findFrames, LatticeBuilder } from './LatticeBuilder';
+import { BASE_CLEARANCE, calculateFootLevels, findLiftAbove } from './levels';
+import { crossesPlant, layOutPlatform, PLANT_TOP_CLEARANCE } from './platform';
+
+type LayOutSite = (builder: LatticeBuilder, params: ScaffoldParams, dimensions: SystemDimensions) => Site;
+
+const TYPE_LAYOUTS: Record<ScaffoldType, { layOutSite: LayOutSite; hasFootLift: boolean }> = {
+  independent: { layOutSite: layOutIndependent, hasFootLift: false },
+  birdcage: { layOutSite: layOutBirdcage, hasFootLift: false },
+  tower: { layOutSite: layOutTower, hasFootLift: true },
+  liftShaft: { layOutSite: layOutLiftShaft, hasFootLift: true },
+  platformOnPlant: { layOutSite: layOutPlatform, hasFootLift: true },
+};
+
+/** A corner bay is as tall as the taller bay beside it, and is decked wherever either is. */
+function matchCornerToNeighbours(corner: Cell): void {
+  const neighbours = listNeighbours(corner);
+  corner.lastLift = getMax(neighbours.map((cell) => cell.lastLift));
+  corner.boardedLifts = new Set(neighbours.flatMap((cell) => [...cell.boardedLifts]));
+  corner.deckedLifts = new Set(neighbours.flatMap((cell) => [...cell.deckedLifts]));
+}
+
+function assignEdgeLifts(edge: Edge, levels: readonly number[], plant: Bounds | null): void {
+  const { start, end } = edge;
+  const plantZ = plant && crossesPlant(plant, start, end) ? plant.max.z : -Infinity;
+  const minZ = Math.max(start.baseZ + BASE_CLEARANCE, end.baseZ + BASE_CLEARANCE, plantZ + PLANT_TOP_CLEARANCE);
+  edge.cells = edge.cells.filter(isBuilt);
+  edge.firstLift = findLiftAbove(levels, minZ);
+  edge.lastLift = getMax(edge.cells.map((cell) => cell.lastLift));
+  edge.isOverPlant = Math.min(start.baseZ, end.baseZ) < plantZ;
+}
+
+function isBuilt({ lastLift }: { lastLift: number }): boolean {
+  return lastLift > 0;
+}
+
+/** Returns the linked `lattice` for builders and checks, and the plain `layout` for views. Throws `ScaffoldError`. */
+export function createLayout(
+  type: ScaffoldType,
+  params: ScaffoldParams,
+  dimensions: SystemDimensions,
+): { lattice: Lattice; layout: Layout } {
+  const { layOutSite, hasFootLift } = TYPE_LAYOUTS[type];
+  const builder = new LatticeBuilder();
+  const { faces, levels, solids } = layOutSite(builder, params, dimensions);
+  const plant = solids.find((solid) => solid.kind === 'plant') ?? null;
+  // Each lift of a cell needs at least two parts, so an oversized drawing is refused before any is built.
+  assertPartCount(2 * getSum(builder.cells.filter(isBuilt).map((cell) => cell.lastLift - cell.firstLift + 1)));
+
+  const corners = builder.cells.filter((cell) => cell.isCorner);
+  for (const cell of builder.cells) cell.deckedLifts = new Set(cell.boardedLifts);
+  corners.forEach(matchCornerToNeighbours);
+  for (const edge of builder.edges.values()) assignEdgeLifts(edge, levels, plant);
+  for (const leg of builder.legs.values()) {
+    leg.edges = leg.edges.filter(isBuilt);
+    leg.lastLift = getMax(leg.edges.map((edge) => edge.lastLift));
+  }
+
+  const { blocks } = builder;
+  const cells = builder.cells.filter(isBuilt);
+  const edges = [...builder.edges.values()].filter(isBuilt);
+  const legs = [...builder.legs.values()].filter(isBuilt);
+  for (const edge of edges) edge.footLevels = calculateFootLevels(edge, levels, params, hasFootLift);
+  const flights = planFlights(blocks, cells, params);
+  // Planning flights adds landings, which also continue around corners.
+  corners.forEach(matchCornerToNeighbours);
+
+  const lowestZ = getMin(legs.map((leg) => leg.baseZ));
+  return {
+    lattice: { blocks, legs, edges, cells, frames: findFrames(edges), flights, levels, solids, plant },
+    layout: {
+      faces: faces.map((face) => createFace(face, levels)),
+      legs: legs.map(({ label, x, y, baseZ, lastLift }) => ({ label, x, y, baseZ, topZ: levels[lastLift] })),
+      solids,
+      height: getLast(levels) - lowestZ,
+      lowestZ,
+    },
+  };
+}

@@ -1,0 +1,157 @@
+/** The layouts that are one rectangular grid: birdcage, tower and lift shaft. */
+import { formatMetres } from '../format';
+import type { Solid } from '../model';
+import { RANGES } from '../options';
+import type { ScaffoldParams } from '../params';
+import { assertPartCount, ScaffoldError } from '../ScaffoldError';
+import { accumulateOffsets, getIntervals, getLast, getMax, getMin } from '../sequences';
+import type { FacePlan, Site } from './faces';
+import { assertStepsWithin, getGroundZ, type GroundProfile } from './ground';
+import { listSides, type Block, type SystemDimensions } from './lattice';
+import { formatRowLabel, type BlockPlan, type LatticeBuilder } from './LatticeBuilder';
+import { calculateLevels, listBoardedLifts } from './levels';
+import { getWallDistance } from './walls';
+
+const SHAFT_WALL_THICKNESS = 200;
+/** How far the drawn walls extend above the top lift and, for a tied tower, to each side and behind. */
+const WALL_MARGIN = 1500;
+/** A standard, a base plate and two couplers. */
+const MIN_PARTS_PER_LEG = 4;
+
+export interface Grid extends Site {
+  block: Block;
+  length: number;
+  width: number;
+  lowestZ: number;
+}
+
+export interface GridPlan {
+  bayLengths: number[];
+  bayWidths: number[];
+  /** Replaces the sloping ground. */
+  getBaseZ?: BlockPlan['getBaseZ'];
+}
+
+export function layOutGrid(builder: LatticeBuilder, params: ScaffoldParams, plan: GridPlan): Grid {
+  const lineOffsets = accumulateOffsets(plan.bayLengths);
+  const rowOffsets = accumulateOffsets(plan.bayWidths);
+  assertPartCount(lineOffsets.length * rowOffsets.length * MIN_PARTS_PER_LEG);
+  const length = getLast(lineOffsets);
+  const width = getLast(rowOffsets);
+
+  assertStepsWithin(params.groundSteps, length, 'groundSteps');
+  const along: GroundProfile = { start: 0, end: length, startZ: 0, fall: params.groundFall, steps: params.groundSteps };
+  const across: GroundProfile = { start: 0, end: width, startZ: 0, fall: params.groundFallAcross, steps: [] };
+  along.startZ -= getMax(lineOffsets.map((u) => getGroundZ(along, u))) + Math.max(0, -across.fall);
+
+  const front = { origin: { x: 0, y: 0 }, direction: { x: 1, y: 0 }, inward: { x: 0, y: 1 } };
+  const block = builder.addBlock({
+    ...front,
+    lineOffsets,
+    rowOffsets,
+    bayCount: plan.bayLengths.length,
+    wall: null,
+    startCorner: null,
+    endCorner: null,
+    firstLineNumber: 1,
+    getBaseZ: plan.getBaseZ ?? ((u, v) => getGroundZ(along, u) + getGroundZ(across, v)),
+  });
+  const { cells } = builder;
+  const boardedLifts = new Set(listBoardedLifts(params, params.lifts));
+  for (const cell of cells) {
+    cell.lastLift = params.lifts;
+    cell.boardedLifts = boardedLifts;
+  }
+
+  const frontFace: FacePlan = {
+    ...front,
+    name: 'Front',
+    depth: width,
+    wall: null,
+    bayLengths: getIntervals(lineOffsets),
+    lines: lineOffsets.map((offset, line) => ({ label: String(line + 1), offset, legs: block.legs[line] })),
+    cells,
+    ground: along,
+  };
+  const sideFace: FacePlan = {
+    name: 'Side',
+    origin: { x: length, y: 0 },
+    direction: { x: 0, y: 1 },
+    inward: { x: -1, y: 0 },
+    depth: length,
+    wall: null,
+    bayLengths: getIntervals(rowOffsets),
+    lines: rowOffsets.map((offset, row) => ({
+      label: formatRowLabel(row),
+      offset,
+      legs: block.legs.map((legs) => legs[row]).reverse(),
+    })),
+    cells,
+    ground: { ...across, startZ: getGroundZ(along, length) },
+  };
+  const lowestZ = getMin(block.legs.flat().map((leg) => leg.baseZ));
+  const levels = calculateLevels(params, params.lifts, lowestZ);
+  return { block, length, width, lowestZ, levels, faces: [frontFace, sideFace], solids: [] };
+}
+
+export function layOutBirdcage(builder: LatticeBuilder, params: ScaffoldParams, dimensions: SystemDimensions): Grid {
+  const getBays = (entered: number[], span: number): number[] =>
+    entered.length > 0 ? entered : dimensions.divideSpan(span, params.bayLength);
+  return layOutGrid(builder, params, {
+    bayLengths: getBays(params.bayLengths, params.length),
+    bayWidths: getBays(params.bayWidths, params.width),
+  });
+}
+
+/** A tied tower has a wall behind it. */
+export function layOutTower(builder: LatticeBuilder, params: ScaffoldParams, dimensions: SystemDimensions): Site {
+  const grid = layOutBirdcage(builder, params, dimensions);
+  if (params.tieType === 'none') return grid;
+
+  const { block, length, width, lowestZ, levels } = grid;
+  const wallDistance = getWallDistance(params, dimensions);
+  const offset = width + wallDistance;
+  block.wall = { length, offset, liftCount: params.lifts, gableRise: 0 };
+  grid.faces[0].wall = { length, distance: offset };
+  for (const cells of block.cells) {
+    getLast(cells).back.wall = { gap: wallDistance - dimensions.deckReach, lastLift: params.lifts };
+  }
+  const min = { x: -WALL_MARGIN, y: offset, z: lowestZ };
+  const max = { x: length + WALL_MARGIN, y: offset + WALL_MARGIN, z: getLast(levels) + WALL_MARGIN };
+  return { ...grid, solids: [{ kind: 'building', min, max }] };
+}
+
+function createShaftWalls({ lowestZ, levels }: Grid, params: ScaffoldParams, wallDistance: number): Solid[] {
+  const createWall = (x: number, y: number, length: number, width: number): Solid => ({
+    kind: 'shaftWall',
+    min: { x: x - wallDistance, y: y - wallDistance, z: lowestZ },
+    max: { x: x + length - wallDistance, y: y + width - wallDistance, z: getLast(levels) + WALL_MARGIN },
+  });
+  const { shaftLength, shaftWidth } = params;
+  const thickness = SHAFT_WALL_THICKNESS;
+  return [
+    createWall(-thickness, -thickness, shaftLength + 2 * thickness, thickness),
+    createWall(shaftLength, 0, thickness, shaftWidth),
+    createWall(-thickness, shaftWidth, shaftLength + 2 * thickness, thickness),
+    createWall(-thickness, 0, thickness, shaftWidth),
+  ];
+}
+
+export function layOutLiftShaft(builder: LatticeBuilder, params: ScaffoldParams, dimensions: SystemDimensions): Site {
+  const wallDistance = getWallDistance(params, dimensions);
+  const getBays = (name: 'shaftLength' | 'shaftWidth'): number[] => {
+    const span = params[name] - 2 * wallDistance;
+    if (span >= RANGES.bayLength.min) return dimensions.divideSpan(span, params.bayLength);
+    const minSize = formatMetres(RANGES.bayLength.min + 2 * wallDistance);
+    throw new ScaffoldError(name, `With this wall gap the shaft must be at least ${minSize} each way.`);
+  };
+  const grid = layOutGrid(builder, params, { bayLengths: getBays('shaftLength'), bayWidths: getBays('shaftWidth') });
+
+  for (const edge of builder.cells.flatMap(listSides).filter((side) => side.cells.length === 1)) {
+    const [position, shaftSize] =
+      edge.axis === 'x' ? [edge.start.y, params.shaftWidth] : [edge.start.x, params.shaftLength];
+    const distance = position === 0 ? wallDistance : shaftSize - wallDistance - position;
+    edge.wall = { gap: distance - dimensions.deckReach, lastLift: params.lifts };
+  }
+  return { ...grid, solids: createShaftWalls(grid, params, wallDistance) };
+}

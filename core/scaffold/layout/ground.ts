@@ -1,0 +1,48 @@
+import { formatMetres } from '../format';
+import { clamp } from '../geometry';
+import type { Face } from '../model';
+import { ScaffoldError } from '../ScaffoldError';
+import { getSum, sortUnique } from '../sequences';
+
+interface GroundStep {
+  distance: number;
+  drop: number;
+}
+
+/** The ground along one axis. It varies between offsets `start` and `end`, and is level beyond them. */
+export interface GroundProfile {
+  start: number;
+  end: number;
+  startZ: number;
+  fall: number;
+  steps: readonly GroundStep[];
+}
+
+export function assertStepsWithin(steps: readonly GroundStep[], length: number, path: string): void {
+  const index = steps.findIndex((step) => step.distance > length);
+  if (index === -1) return;
+  throw new ScaffoldError(
+    `${path}.${index}.distance`,
+    `A ground step is past the end of the scaffold. Keep it within ${formatMetres(length)}, or remove it.`,
+  );
+}
+
+function getStepOffset(profile: GroundProfile, step: GroundStep): number {
+  return clamp(step.distance, profile.start + 1, profile.end);
+}
+
+export function getGroundZ(profile: GroundProfile, offset: number): number {
+  const { start, end, startZ, fall, steps } = profile;
+  const drops = steps.filter((step) => getStepOffset(profile, step) <= offset).map((step) => step.drop);
+  return startZ - Math.round(fall * clamp((offset - start) / (end - start), 0, 1)) - getSum(drops);
+}
+
+/** Returns the ground line between two offsets of `profile`, with offsets measured from `first`. */
+export function traceGround(profile: GroundProfile, first: number, last: number): Face['ground'] {
+  const stepOffsets = profile.steps.map((step) => getStepOffset(profile, step));
+  return sortUnique([first, profile.start, ...stepOffsets, profile.end, last]).flatMap((offset) => {
+    const point = { offset: offset - first, z: getGroundZ(profile, offset) };
+    const drop = getSum(profile.steps.filter((_, index) => stepOffsets[index] === offset).map((step) => step.drop));
+    return drop === 0 ? [point] : [{ ...point, z: point.z + drop }, point];
+  });
+}

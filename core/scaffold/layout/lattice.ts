@@ -1,0 +1,169 @@
+/** The system-neutral structure that a builder fills with parts: legs, the edges between them, and cells. */
+import type { Axis } from '../geometry';
+import type { Bounds, Point2, Point3, Solid } from '../model';
+
+export interface LatticeLeg extends Point2 {
+  index: number;
+  label: string;
+  faceIndex: number;
+  baseZ: number;
+  /** 0 if plant displaces the leg. */
+  lastLift: number;
+  edges: Edge[];
+}
+
+/** The side of a cell. It has a horizontal member at each lift from `firstLift` to `lastLift`, and at `footLevels`. */
+export interface Edge {
+  index: number;
+  /** All four sides of a corner cell are ledgers, because the ledgers of both elevations run through it. */
+  kind: 'ledger' | 'transom';
+  axis: Axis;
+  /** The leg with the lower coordinate on `axis`. */
+  start: LatticeLeg;
+  end: LatticeLeg;
+  length: number;
+  cells: Cell[];
+  firstLift: number;
+  lastLift: number;
+  /** Ascending levels of the foot lifts below `firstLift`. */
+  footLevels: number[];
+  /** The wall that the edge faces up to `lastLift`, and the gap between it and the deck. */
+  wall: { gap: number; lastLift: number } | null;
+  /** True if plant fills the panel below `firstLift`. */
+  isOverPlant: boolean;
+}
+
+/** One bay by one row in plan. Sides are named as seen from outside the block's face. */
+export interface Cell {
+  block: Block;
+  bay: number;
+  row: number;
+  isCorner: boolean;
+  legs: LatticeLeg[];
+  front: Edge;
+  back: Edge;
+  left: Edge;
+  right: Edge;
+  firstLift: number;
+  /** 0 if plant displaces the cell. */
+  lastLift: number;
+  /** The working platforms. */
+  boardedLifts: Set<number>;
+  /** The working platforms and ladder landings. */
+  deckedLifts: Set<number>;
+}
+
+export type Corner = 'outside' | 'inside';
+
+/** Local coordinates: u runs along `direction`, and v along `inward` from the outer row of standards. */
+export interface Placement {
+  origin: Point2;
+  direction: Point2;
+  inward: Point2;
+}
+
+/** A wall from u = 0 to `length` at v = `offset`, with a triangular gable of `gableRise` above lift `liftCount`. */
+export interface Wall {
+  length: number;
+  offset: number;
+  liftCount: number;
+  gableRise: number;
+}
+
+/** A rectangular grid: one elevation with the corner bay at its right-hand end, or the whole of another type. */
+export interface Block extends Placement {
+  faceIndex: number;
+  lineOffsets: number[];
+  rowOffsets: number[];
+  /** Excludes the corner bay. */
+  bayCount: number;
+  /** Indexed by line, then row. */
+  legs: LatticeLeg[][];
+  /** Indexed by bay, then row. */
+  cells: Cell[][];
+  wall: Wall | null;
+  startCorner: Corner | null;
+  endCorner: Corner | null;
+}
+
+/** A vertical plane of the scaffold: a maximal chain of collinear edges in ascending order. */
+export interface Frame {
+  faceIndex: number;
+  edges: Edge[];
+}
+
+/** A climb within or outside `cell`. `fromLift` is 0 at the ground. */
+export interface Flight {
+  cell: Cell;
+  fromLift: number;
+  toLift: number;
+  /** The number of lower flights in the same cell. Its parity alternates the openings. */
+  stackIndex: number;
+  isOutside: boolean;
+}
+
+export interface Lattice {
+  blocks: Block[];
+  legs: LatticeLeg[];
+  edges: Edge[];
+  cells: Cell[];
+  frames: Frame[];
+  flights: Flight[];
+  /** The ledger level of each lift, indexed by lift. `levels[0]` is the datum. */
+  levels: number[];
+  solids: Solid[];
+  plant: Bounds | null;
+}
+
+/** The sizes that a system imposes on the layout. */
+export interface SystemDimensions {
+  /** Between the centres of an independent's inner and outer standards. */
+  frameWidth: number;
+  /** How far the deck reaches past the centre of the standards towards a wall. Negative if it stops short. */
+  deckReach: number;
+  /** Returns bay lengths for a span. Where their sum differs from `length`, the layout follows the sum. */
+  divideSpan: (length: number, maxBayLength: number) => number[];
+}
+
+export function toWorld({ origin, direction, inward }: Placement, u: number, v: number, z: number): Point3 {
+  return { x: origin.x + direction.x * u + inward.x * v, y: origin.y + direction.y * u + inward.y * v, z };
+}
+
+export function hasLift(item: Edge | Cell, lift: number): boolean {
+  return lift >= item.firstLift && lift <= item.lastLift;
+}
+
+export function listSides(cell: Cell): Edge[] {
+  return [cell.front, cell.back, cell.left, cell.right];
+}
+
+export function listNeighbours(cell: Cell): Cell[] {
+  return listSides(cell).flatMap((edge) => edge.cells.filter((other) => other !== cell));
+}
+
+/** Returns the legs along consecutive `edges` of a frame. */
+export function listLegs(edges: readonly Edge[]): LatticeLeg[] {
+  return [edges[0].start, ...edges.map((edge) => edge.end)];
+}
+
+/** True for a leg with a cell on all four sides. */
+export function isInternalLeg(leg: LatticeLeg): boolean {
+  return leg.edges.length === 4 && leg.edges.every((edge) => edge.cells.length === 2);
+}
+
+/** Returns the front-row cells of `block` without its corner bay. */
+export function listStraightCells(block: Block): Cell[] {
+  return block.cells.slice(0, block.bayCount).map(([cell]) => cell);
+}
+
+/** Returns the edge between each pair of standards of an elevation, with the top lift of the bays beside it. */
+export function listPairs(block: Block): { edge: Edge; lastLift: number }[] {
+  const cells = listStraightCells(block);
+  return [
+    { edge: cells[0].left, lastLift: cells[0].lastLift },
+    ...cells.map((cell, bay) => ({
+      edge: cell.right,
+      lastLift: Math.max(cell.lastLift, cells[bay + 1]?.lastLift ?? 0),
+    })),
+  ];
+}

@@ -1,0 +1,69 @@
+import { containsInPlan, createBox, createPoint, expandBounds, overlapsInPlan } from '../geometry';
+import type { Bounds, Point2 } from '../model';
+import { RANGES } from '../options';
+import type { ScaffoldParams } from '../params';
+import { ScaffoldError } from '../ScaffoldError';
+import { getIntervals, getLast, getMax } from '../sequences';
+import type { Site } from './faces';
+import { layOutGrid } from './grid';
+import type { SystemDimensions } from './lattice';
+import type { LatticeBuilder } from './LatticeBuilder';
+import { BASE_CLEARANCE, findLiftAbove } from './levels';
+
+/** From the plant's sides to the grid lines beside it. */
+export const PLANT_SIDE_CLEARANCE = 200;
+/** From the top of the plant to the lowest lift that crosses it. */
+export const PLANT_TOP_CLEARANCE = 300;
+/** Half a base plate: a leg nearer than this to the plant's outline is neither beside it nor on it. */
+export const LEG_CLEARANCE = 75;
+
+/** True if the plan rectangle between `first` and `second` comes within `LEG_CLEARANCE` of `plant`. */
+export function crossesPlant(plant: Bounds, first: Point2, second: Point2): boolean {
+  return overlapsInPlan(expandBounds(plant, LEG_CLEARANCE), createBox(createPoint(first, 0), createPoint(second, 0)));
+}
+
+export function isOnPlant(plant: Bounds, position: Point2): boolean {
+  return containsInPlan(expandBounds(plant, 1 - LEG_CLEARANCE), position);
+}
+
+function createPlant(params: ScaffoldParams): Bounds {
+  const x = Math.round((params.length - params.plantLength) / 2) + params.plantOffsetX;
+  const y = Math.round((params.width - params.plantWidth) / 2) + params.plantOffsetY;
+  return { min: { x, y, z: 0 }, max: { x: x + params.plantLength, y: y + params.plantWidth, z: params.plantHeight } };
+}
+
+/** Grid lines run along each side of the plant. A leg inside its outline stands on it unless a level is entered. */
+export function layOutPlatform(builder: LatticeBuilder, params: ScaffoldParams, dimensions: SystemDimensions): Site {
+  const plant = createPlant(params);
+  const getBays = (span: number, plantStart: number, plantEnd: number): number[] => {
+    const lines = [plantStart - PLANT_SIDE_CLEARANCE, plantEnd + PLANT_SIDE_CLEARANCE].filter(
+      (offset) => offset >= RANGES.bayLength.min && offset <= span - RANGES.bayLength.min,
+    );
+    return getIntervals([0, ...lines, span]).flatMap((length) => dimensions.divideSpan(length, params.bayLength));
+  };
+  const enteredLevels = new Map(params.legLevels.map(({ leg, level }) => [leg, level]));
+  const grid = layOutGrid(builder, params, {
+    bayLengths: getBays(params.length, plant.min.x, plant.max.x),
+    bayWidths: getBays(params.width, plant.min.y, plant.max.y),
+    getBaseZ: (x, y, label) => enteredLevels.get(label) ?? (isOnPlant(plant, { x, y }) ? plant.max.z : 0),
+  });
+
+  params.legLevels.forEach(({ leg, level }, index) => {
+    if (level + BASE_CLEARANCE <= getLast(grid.levels)) return;
+    throw new ScaffoldError(`legLevels.${index}.level`, `Leg ${leg} must stand below the top lift.`);
+  });
+  for (const cell of builder.cells) {
+    const clearZ = getMax(cell.legs.map((leg) => leg.baseZ)) + BASE_CLEARANCE;
+    const plantZ = crossesPlant(plant, cell.legs[0], cell.legs[2]) ? plant.max.z + PLANT_TOP_CLEARANCE : clearZ;
+    cell.firstLift = findLiftAbove(grid.levels, Math.max(clearZ, plantZ));
+    cell.boardedLifts = new Set([...cell.boardedLifts].filter((lift) => lift >= cell.firstLift));
+    if (cell.firstLift > cell.lastLift) cell.lastLift = 0;
+  }
+  if (builder.cells.every((cell) => cell.lastLift === 0)) {
+    throw new ScaffoldError(
+      'plantHeight',
+      'The plant fills the whole platform. Add a lift, or make the platform bigger.',
+    );
+  }
+  return { ...grid, solids: [{ kind: 'plant', ...plant }] };
+}

@@ -1,0 +1,81 @@
+export function getLast<Item>(items: readonly Item[]): Item {
+  return items[items.length - 1];
+}
+
+/** Returns 0 for an empty list. Unlike `Math.max(...values)`, it accepts any number of values. */
+export function getMax(values: readonly number[]): number {
+  return values.length === 0 ? 0 : values.reduce((max, value) => (value > max ? value : max));
+}
+
+/** Returns 0 for an empty list. */
+export function getMin(values: readonly number[]): number {
+  return values.length === 0 ? 0 : values.reduce((min, value) => (value < min ? value : min));
+}
+
+export function getSum(values: readonly number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
+export function sortUnique(values: readonly number[]): number[] {
+  return [...new Set(values)].sort((first, second) => first - second);
+}
+
+/** Returns the difference between each value and the previous one. */
+export function getIntervals(values: readonly number[]): number[] {
+  return values.slice(1).map((value, index) => value - values[index]);
+}
+
+/** The inverse of `getIntervals`. */
+export function accumulateOffsets(intervals: readonly number[], start: number = 0): number[] {
+  const offsets = [start];
+  for (const interval of intervals) offsets.push(getLast(offsets) + interval);
+  return offsets;
+}
+
+/** Returns the integers from `first` to `last` inclusive. */
+export function listIntegers(first: number, last: number, step: number = 1): number[] {
+  const integers: number[] = [];
+  for (let value = first; value <= last; value += step) integers.push(value);
+  return integers;
+}
+
+/** Returns every `step`th item from the first, and the last. */
+export function selectEveryNth<Item>(items: readonly Item[], step: number): Item[] {
+  return items.filter((_, index) => index % step === 0 || index === items.length - 1);
+}
+
+export interface Run<Item> {
+  items: Item[];
+  firstIndex: number;
+  lastIndex: number;
+}
+
+/** Returns each maximal run of consecutive items that satisfy `isIncluded`. */
+export function findRuns<Item>(items: readonly Item[], isIncluded: (item: Item) => boolean): Run<Item>[] {
+  const runs: Run<Item>[] = [];
+  let firstIndex = 0;
+  for (let index = 0; index <= items.length; index += 1) {
+    if (index < items.length && isIncluded(items[index])) continue;
+    if (index > firstIndex) runs.push({ items: items.slice(firstIndex, index), firstIndex, lastIndex: index - 1 });
+    firstIndex = index + 1;
+  }
+  return runs;
+}
+
+/** Divides `length` into the fewest integer intervals of at most `maxInterval`, equal to within 1. */
+export function divideEvenly(length: number, maxInterval: number): number[] {
+  const count = Math.ceil(length / maxInterval);
+  return getIntervals(listIntegers(0, count).map((index) => Math.round((length * index) / count)));
+}
+
+/** Returns how many of the ascending `values` are at most `target`. */
+export function countAtMost(values: readonly number[], target: number): number {
+  let low = 0;
+  let high = values.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (values[middle] <= target) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}

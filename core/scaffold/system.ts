@@ -1,0 +1,87 @@
+/** What a scaffold system supplies. The layout before it and everything after the parts are shared. */
+import type { Finding } from './checks/result';
+import type { Block, Edge, Flight, Lattice, LatticeLeg, SystemDimensions } from './layout/lattice';
+import type { Layout, LoadGroup, Part } from './model';
+import type { ScaffoldType } from './options';
+import type { ScaffoldParams } from './params';
+
+export interface CatalogueItem {
+  code: string;
+  name: string;
+  group: LoadGroup;
+  weightKg: number;
+  /** For material on a roll, the area in m² that one roll covers. Its parts are panels, counted by area. */
+  coverage?: number;
+}
+
+/** Keyed by code, in the order of the load list. */
+export type Catalogue = ReadonlyMap<string, CatalogueItem>;
+
+export interface BuiltDeck {
+  /** Fractional if the deck includes a narrow strip. */
+  mainBoardCount: number;
+  insideBoardCount: number;
+  /** The longest distance between neighbouring supports. */
+  supportSpan: number;
+  partIndexes: number[];
+}
+
+export interface BuiltTie {
+  block: Block;
+  line: number;
+  /** 0 at a foot lift. */
+  lift: number;
+  z: number;
+  isReveal: boolean;
+  partIndex: number;
+}
+
+export interface BuiltLadder {
+  flight: Flight;
+  /** Between the levels of the two lifts, or from the ground. */
+  rise: number;
+  /** Vertical distance per unit of horizontal distance. */
+  slope: number;
+  partIndex: number;
+}
+
+/** The parts, and what the builder recorded as it placed them. Checks measure this, not the parameters. */
+export interface Assembly {
+  parts: Part[];
+  decks: BuiltDeck[];
+  ties: BuiltTie[];
+  ladders: BuiltLadder[];
+  /** The lifts in which each edge has a diagonal brace. */
+  bracedLifts: Map<Edge, Set<number>>;
+  /** Includes 0 for the foot lift. */
+  planBracedLifts: Set<number>;
+  legsWithCheckCouplers: Set<LatticeLeg>;
+  /** The indexes of the standards of each leg, and of the ledgers or transoms of each edge. */
+  memberIndexes: Map<LatticeLeg | Edge, number[]>;
+}
+
+export interface BuiltScaffold {
+  type: ScaffoldType;
+  params: ScaffoldParams;
+  lattice: Lattice;
+  layout: Layout;
+  assembly: Assembly;
+  catalogue: Catalogue;
+}
+
+export interface SystemDefinition {
+  /** The name of the rule set, shown with its results. */
+  checkName: string;
+  catalogue: Catalogue;
+  getDimensions: (params: ScaffoldParams) => SystemDimensions;
+  assembleParts: (type: ScaffoldType, params: ScaffoldParams, lattice: Lattice) => Assembly;
+  runChecks: (scaffold: BuiltScaffold) => Finding[];
+  /** Returns the system's own notes for the sheet. */
+  listNotes: (scaffold: BuiltScaffold) => string[];
+}
+
+export function getCatalogueItem(catalogue: Catalogue, code: string): CatalogueItem {
+  const item = catalogue.get(code);
+  if (!item) throw new Error(`The catalogue has no item with code "${code}".`);
+  return item;
+}

@@ -1,0 +1,97 @@
+import { formatCount } from '../rules/text';
+import { countLoadedLifts, formatDutyClass } from './checks/loading';
+import { formatForce, formatMetres } from './format';
+import type { Fact, ScaffoldModel } from './model';
+import { OPTION_LABELS, SCAFFOLD_TYPE_LABELS, SYSTEM_LABELS, type ScaffoldSystem } from './options';
+import { findRuns, getLast, getMax, listIntegers, getIntervals } from './sequences';
+import type { BuiltScaffold } from './system';
+
+const MIN_PROOF_TESTS = 3;
+const ANCHORS_PER_PROOF_TEST = 20;
+const NOT_ENTERED = 'To confirm';
+
+/** Returns how many anchors to proof-test: 5%, rounded up, and at least three. */
+export function countProofTests(anchorCount: number): number {
+  return Math.min(anchorCount, Math.max(MIN_PROOF_TESTS, Math.ceil(anchorCount / ANCHORS_PER_PROOF_TEST)));
+}
+
+function describeTies({ params: { tieType }, assembly: { ties } }: BuiltScaffold): string {
+  if (ties.length === 0) return tieType === 'raker' ? 'Rakers' : 'None';
+  const revealCount = ties.filter((tie) => tie.isReveal).length;
+  const anchorCount = ties.length - revealCount;
+  if (tieType === 'butt') return formatCount(ties.length, 'butt');
+  if (tieType !== 'anchor' && tieType !== 'halfReveal')
+    return `${ties.length} ${OPTION_LABELS.tieType[tieType].toLowerCase()}`;
+  const reveals = revealCount > 0 ? `${formatCount(revealCount, 'reveal')}, ` : '';
+  return `${reveals}${formatCount(anchorCount, 'anchor')} · test ${countProofTests(anchorCount)}`;
+}
+
+/** Returns lift numbers with runs as ranges, such as `1, 3–5`. */
+function describeBoardedLifts({ lattice }: BuiltScaffold): string {
+  const isBoarded = (lift: number): boolean => lattice.cells.some((cell) => cell.boardedLifts.has(lift));
+  return findRuns(listIntegers(1, lattice.levels.length - 1), isBoarded)
+    .map(({ items }) => (items.length === 1 ? String(items[0]) : `${items[0]}–${getLast(items)}`))
+    .join(', ');
+}
+
+function describeLoadedLifts(liftCount: number): string {
+  if (liftCount === 1) return 'One';
+  return `${liftCount === 2 ? 'One' : liftCount - 1} at 100%, one at 50%`;
+}
+
+function listScaffoldFacts(scaffold: BuiltScaffold, system: ScaffoldSystem): Fact[] {
+  const { type, params, lattice, layout, assembly } = scaffold;
+  const bayLengths = layout.faces.flatMap((face) => face.bayLengths);
+  const mainBoardCount = getMax(assembly.decks.map((deck) => deck.mainBoardCount));
+  const insideBoardCount = getMax(assembly.decks.map((deck) => deck.insideBoardCount));
+  return [
+    { label: 'Type', value: `${SCAFFOLD_TYPE_LABELS[type]} · ${SYSTEM_LABELS[system]}` },
+    { label: 'Duty', value: formatDutyClass(params.dutyClass) },
+    { label: 'Height to top lift', value: formatMetres(layout.height) },
+    { label: 'Boarded lifts', value: describeBoardedLifts(scaffold) },
+    { label: 'Lifts in use', value: describeLoadedLifts(countLoadedLifts(scaffold)) },
+    type === 'independent'
+      ? { label: 'Boards', value: `${mainBoardCount} + ${insideBoardCount}` }
+      : { label: 'Stands', value: OPTION_LABELS.location[params.location] },
+    { label: 'Longest bay / lift', value: `${getMax(bayLengths)} / ${getMax(getIntervals(lattice.levels))}` },
+    { label: 'Cladding', value: OPTION_LABELS.cladding[params.cladding] },
+    { label: 'Ties', value: describeTies(scaffold) },
+  ];
+}
+
+/** Tie duty and leg load come only from the entered sheet or design, never from the estimate. */
+function listComplianceFacts({ params: { compliance, location }, assembly }: BuiltScaffold): Fact[] {
+  const formatEntered = (force?: number | null): string => (force ? `${formatForce(force)}, as entered` : NOT_ENTERED);
+  const wind = compliance?.windExposure ? `${compliance.windExposure}, as entered` : NOT_ENTERED;
+  return [
+    { label: OPTION_LABELS.complianceKind[compliance?.kind ?? 'sheet'], value: compliance?.reference ?? 'Not added' },
+    ...(location === 'outdoors' ? [{ label: 'Wind', value: wind }] : []),
+    ...(assembly.ties.length > 0 ? [{ label: 'Tie duty', value: formatEntered(compliance?.tieDuty) }] : []),
+    { label: 'Leg load', value: formatEntered(compliance?.legLoad) },
+  ];
+}
+
+function listSharedNotes({ params, lattice, assembly }: BuiltScaffold): string[] {
+  const cutCount = assembly.parts.filter((part) => part.isCut).length;
+  const isSloping = lattice.plant === null && lattice.legs.some((leg) => leg.baseZ !== 0);
+  const notes = [
+    'Dimensions in millimetres, to the centres of standards and ledgers.',
+    `Base plates${params.soleBoards ? ' and sole boards' : ''} under every standard${isSloping ? ', on level steps cut into the slope' : ''}.`,
+    assembly.decks.some((deck) => deck.insideBoardCount > 0) && 'Inside boards carry 0.75 kN/m² at most.',
+    cutCount > 0 && `No stock length fits ${formatCount(cutCount, 'part')}: cut to suit.`,
+    `The client confirms that the ${lattice.plant ? 'plant and floor' : 'ground and building'} can take the loads.`,
+  ];
+  return notes.filter((note) => note !== false);
+}
+
+export function createTitleBlock(
+  scaffold: BuiltScaffold,
+  system: ScaffoldSystem,
+  systemNotes: readonly string[],
+): ScaffoldModel['titleBlock'] {
+  return {
+    scaffold: listScaffoldFacts(scaffold, system),
+    compliance: listComplianceFacts(scaffold),
+    notes: [...listSharedNotes(scaffold), ...systemNotes],
+  };
+}

@@ -1,0 +1,82 @@
+import { formatCount } from '../../rules/text';
+import { compareToMax, findEnteredLimit, getLowerLimit, getOutcome, type Finding } from '../checks/result';
+import { formatMetres } from '../format';
+import { clamp } from '../geometry';
+import { getMax } from '../sequences';
+import type { BuiltScaffold } from '../system';
+import { getFrameWidth } from './dimensions';
+import { CLASS_LIMITS, CLASS_SOURCE, LIMITS } from './limits';
+
+export function checkBoardSupports({ type, params, assembly: { decks } }: BuiltScaffold): Finding {
+  const classLimit = { value: CLASS_LIMITS[params.dutyClass].boardSupportSpan, source: CLASS_SOURCE };
+  const limit = type === 'birdcage' ? LIMITS.birdcageBoardSupportSpan : classLimit;
+  const comparison = compareToMax(getMax(decks.map((deck) => deck.supportSpan)), limit, formatMetres);
+  return {
+    rule: 'boardSupports',
+    title: 'Board supports',
+    ...comparison,
+    drawn: `${comparison.drawn} apart`,
+    problem: `Boards span ${comparison.drawn} between transoms. The limit is ${comparison.limit}.`,
+    getFault: () => ({
+      partIndexes: decks.filter((deck) => deck.supportSpan > limit.value).flatMap((deck) => deck.partIndexes),
+      remedies: [{ label: `Put transoms every ${comparison.limit}`, changes: { boardSupportSpacing: limit.value } }],
+    }),
+  };
+}
+
+/** A sheet or design can lower the limit but not raise it. */
+export function checkPlatformWidth({ type, params, assembly: { decks } }: BuiltScaffold): Finding {
+  const minCount = CLASS_LIMITS[params.dutyClass].minMainBoards;
+  const { value: maxCount, source } = getLowerLimit(LIMITS.mainBoards, findEnteredLimit(params, 'maxMainBoards'));
+  const boardCount = getMax(decks.map((deck) => deck.mainBoardCount));
+  const drawn = formatCount(boardCount, 'board');
+  const limit =
+    maxCount > minCount ? `${minCount} ${maxCount === minCount + 1 ? 'or' : 'to'} ${maxCount}` : String(maxCount);
+  const mainBoards = clamp(Math.round(boardCount), minCount, maxCount);
+  const changes = type === 'tower' ? { width: getFrameWidth(mainBoards), bayWidths: [] } : { mainBoards };
+  return {
+    rule: 'platformWidth',
+    title: 'Platform width',
+    outcome: getOutcome(boardCount >= minCount && boardCount <= maxCount),
+    drawn,
+    limit: `${limit} boards`,
+    source,
+    passMessage: `${drawn} · ${limit} allowed`,
+    problem: `The platform is ${drawn} wide. ${boardCount < minCount ? `Class ${params.dutyClass} needs at least ${minCount}` : `The limit is ${maxCount}`}.`,
+    getFault: () => ({
+      partIndexes: decks.flatMap((deck) => deck.partIndexes),
+      remedies: [{ label: `Make it ${mainBoards} boards wide`, changes }],
+    }),
+  };
+}
+
+/** The third inside board is to confirm unless a sheet or design allows it. Nothing allows a fourth. */
+export function checkInsideBoards({ params, assembly: { decks } }: BuiltScaffold): Finding {
+  const entered = findEnteredLimit(params, 'maxInsideBoards');
+  const failLimit = getLowerLimit(LIMITS.insideBoards, entered);
+  const passLimit = entered ? getLowerLimit(entered, failLimit) : LIMITS.usualInsideBoards;
+  const boardCount = getMax(decks.map((deck) => deck.insideBoardCount));
+  const finding: Finding = {
+    rule: 'insideBoards',
+    title: 'Inside boards',
+    ...compareToMax(boardCount, passLimit, String),
+    problem: `It has ${formatCount(boardCount, 'inside board')}. The limit is ${passLimit.value}.`,
+    getFault: () => ({
+      partIndexes: decks.filter((deck) => deck.insideBoardCount > 0).flatMap((deck) => deck.partIndexes),
+      remedies: [
+        {
+          label:
+            passLimit.value === 0 ? 'Remove the inside boards' : `Use ${formatCount(passLimit.value, 'inside board')}`,
+          changes: { insideBoards: passLimit.value },
+        },
+      ],
+    }),
+  };
+  if (finding.outcome === 'pass' || boardCount > failLimit.value) return finding;
+  return {
+    ...finding,
+    outcome: 'confirm',
+    problem: 'Three inside boards are allowed only under conditions. Confirm from your compliance sheet.',
+    needsCompliance: true,
+  };
+}

@@ -1,0 +1,102 @@
+import { createBox } from '../geometry';
+import { toWorld } from '../layout/lattice';
+import { TUBE_DIAMETER } from '../model';
+import { countAtMost, getIntervals, getLast, getMax, getSum } from '../sequences';
+import { ITEMS } from './catalogue';
+import { listMainTransoms, type DeckPlan } from './deckPlan';
+import type { Strip } from './deckStrips';
+import {
+  BOARD_OVERHANG,
+  BOARD_WIDTH,
+  DECK_SURFACE,
+  DECK_UNDERSIDE,
+  getInsideReach,
+  MIN_LOOSE_BOARD_LENGTH,
+} from './dimensions';
+import { addInsideStopEnd } from './guardrails';
+import { addInsideLadder } from './ladders';
+import { findPartIndex, type Member, type TubeAssembler } from './TubeAssembler';
+
+/** Returns the indexes in `supports` of the transoms under the two ends of the span from `start` to `end`. */
+function findEndSupports(supports: readonly number[], start: number, end: number): [number, number] {
+  return [countAtMost(supports, start + BOARD_OVERHANG.min - 1), countAtMost(supports, end - BOARD_OVERHANG.min) - 1];
+}
+
+function addTransoms(assembler: TubeAssembler, deck: DeckPlan): Member[] {
+  const { block, lift, rows } = deck;
+  const z = assembler.lattice.levels[lift];
+  const firstCells = rows.map(([cell]) => cell);
+  const rowOffsets = block.rowOffsets.slice(firstCells[0].row, getLast(firstCells).row + 2);
+  const ledgers = [firstCells[0].front, ...firstCells.map((cell) => cell.back)].map((edge) =>
+    assembler.getHorizontal(edge, z),
+  );
+  const mainTransoms = new Set(listMainTransoms(assembler, deck));
+  const insideBoards = deck.insideStrips[0]?.boards;
+
+  const transoms: Member[] = [];
+  for (const u of deck.supports) {
+    const carriesInsideBoards = insideBoards && u >= insideBoards[0].start && u <= getLast(insideBoards).end;
+    const transom = assembler.addCoupledMember(
+      {
+        role: mainTransoms.has(u) ? 'transom' : 'boardTransom',
+        faceIndex: block.faceIndex,
+        lift,
+        nodes: rowOffsets.map((v) => toWorld(block, u, v, z + TUBE_DIAMETER)),
+        endOverhang: carriesInsideBoards ? { min: getInsideReach(assembler.params) } : undefined,
+        neighbours: transoms.slice(-1),
+      },
+      'single',
+      ledgers,
+    );
+    transoms.push(transom);
+  }
+  return transoms;
+}
+
+function addStrip(assembler: TubeAssembler, deck: DeckPlan, strip: Strip, transoms: readonly Member[]): number[] {
+  const { block, lift, supports } = deck;
+  const z = assembler.lattice.levels[lift];
+  return strip.boards.map(({ code, start, end, isCut }) => {
+    const partIndex = assembler.addPart({
+      code,
+      role: 'board',
+      shape: createBox(
+        toWorld(block, start, strip.front, z + DECK_UNDERSIDE),
+        toWorld(block, end, strip.back, z + DECK_SURFACE),
+      ),
+      faceIndex: block.faceIndex,
+      lift,
+      isCut: isCut || strip.back - strip.front < BOARD_WIDTH,
+    });
+    if (end - start < MIN_LOOSE_BOARD_LENGTH) {
+      for (const index of findEndSupports(supports, start, end)) {
+        const position = toWorld(block, supports[index], strip.front, z + DECK_UNDERSIDE);
+        assembler.addFitting(ITEMS.boardClamp.code, position, [partIndex, findPartIndex(transoms[index], position)]);
+      }
+    }
+    return partIndex;
+  });
+}
+
+export function addDeck(assembler: TubeAssembler, deck: DeckPlan): void {
+  const { mainStrips, insideStrips, supports } = deck;
+  const transoms = addTransoms(assembler, deck);
+  const boardedWidth = getSum(mainStrips.map((strip) => strip.back - strip.front));
+  assembler.assembly.decks.push({
+    mainBoardCount: Math.round((10 * boardedWidth) / BOARD_WIDTH) / 10,
+    insideBoardCount: insideStrips.length,
+    supportSpan: getMax(getIntervals(supports)),
+    partIndexes: [...mainStrips, ...insideStrips].flatMap((strip) => addStrip(assembler, deck, strip, transoms)),
+  });
+
+  for (const opening of deck.openings) {
+    const distances = supports.map((support) => Math.abs(support - opening.head));
+    const index = distances.indexOf(Math.min(...distances));
+    addInsideLadder(assembler, opening, { u: supports[index], member: transoms[index] });
+  }
+  for (const line of deck.openInsideLines) {
+    const { boards } = insideStrips[0];
+    const index = findEndSupports(supports, boards[0].start, getLast(boards).end)[line === 0 ? 0 : 1];
+    addInsideStopEnd(assembler, deck, line, { u: supports[index], member: transoms[index] });
+  }
+}

@@ -1,0 +1,153 @@
+import { createPoint, getDirection } from '../geometry';
+import { getProtection, type Protection } from '../layout/edgeProtection';
+import { toWorld, type Edge, type Flight, type Frame, type LatticeLeg } from '../layout/lattice';
+import type { Point2 } from '../model';
+import { findRuns, getLast, getMax, type Run } from '../sequences';
+import type { DeckArea } from './deckPlan';
+import { getInsideReach, MID_RAIL_HEIGHT, MIN_TUBE_OVERHANG, TOP_RAIL_HEIGHT } from './dimensions';
+import { locateGate, type Support } from './ladders';
+import { addBrickGuards, addToeBoards, type Barrier, type Post } from './toeBoards';
+import type { Member, Overhang, TubeAssembler } from './TubeAssembler';
+
+/** How far a rail or toe board may project into a walkway or gateway. */
+const MAX_WALKWAY_PROJECTION = 150;
+
+/** The part of an edge between two posts. A gate post divides its edge into two spans. */
+interface Span {
+  edge: Edge;
+  start: Post;
+  end: Post;
+  protection: Protection;
+}
+
+function getLegPost(assembler: TubeAssembler, leg: LatticeLeg): Post {
+  return { x: leg.x, y: leg.y, member: assembler.standards[leg.index] };
+}
+
+/** Adds a short upright, coupled to `support`, that carries rails where there is no standard. */
+function addPost(assembler: TubeAssembler, position: Point2, support: Member, faceIndex: number, lift: number): Member {
+  const z = assembler.lattice.levels[lift];
+  const nodes = [createPoint(position, z), createPoint(position, z + TOP_RAIL_HEIGHT)];
+  const startOverhang = { max: MAX_WALKWAY_PROJECTION };
+  return assembler.addCoupledMember({ role: 'guardrail', faceIndex, lift, nodes, startOverhang }, 'double', [support]);
+}
+
+function addRail(assembler: TubeAssembler, barrier: Barrier, height: number, neighbours: Member[]): Member {
+  const { posts, faceIndex, lift, startOverhang, endOverhang } = barrier;
+  const z = assembler.lattice.levels[lift] + height;
+  const nodes = posts.map((post) => createPoint(post, z));
+  return assembler.addCoupledMember(
+    { role: 'guardrail', faceIndex, lift, nodes, startOverhang, endOverhang, neighbours },
+    'double',
+    posts.map((post) => post.member),
+  );
+}
+
+function createSpans(assembler: TubeAssembler, edge: Edge, lift: number, gateFlights: readonly Flight[]): Span[] {
+  const start = getLegPost(assembler, edge.start);
+  const end = getLegPost(assembler, edge.end);
+  const flight = gateFlights.find(({ cell, toLift }) => cell.front === edge && toLift === lift);
+  if (!flight) return [{ edge, start, end, protection: getProtection(edge, lift, assembler.params) }];
+
+  const gate = locateGate(flight);
+  if (gate.post === null) return [{ edge, start, end, protection: 'none' }];
+  const { block, row } = flight.cell;
+  const position = toWorld(block, gate.post, block.rowOffsets[row], 0);
+  const ledger = assembler.getHorizontal(edge, assembler.lattice.levels[lift]);
+  const post = { ...position, member: addPost(assembler, position, ledger, block.faceIndex, lift) };
+  const isHingedAtStart = block.legs[gate.line][row] === edge.start;
+  return [
+    { edge, start, end: post, protection: isHingedAtStart ? 'none' : 'full' },
+    { edge, start: post, end, protection: isHingedAtStart ? 'full' : 'none' },
+  ];
+}
+
+/** Returns the limits on the overhang past `post`, an end of `span`, over `nextSpan` if the frame continues. */
+function getOverhang(
+  assembler: TubeAssembler,
+  lift: number,
+  span: Span,
+  post: Post,
+  nextSpan?: Span,
+): Required<Overhang> {
+  const { params, lattice } = assembler;
+  if (nextSpan) {
+    const isWalkway = nextSpan.edge.cells.some((cell) => cell.deckedLifts.has(lift));
+    return { min: MIN_TUBE_OVERHANG, max: isWalkway ? MAX_WALKWAY_PROJECTION : nextSpan.edge.length / 2 };
+  }
+  const reach = getInsideReach(params);
+  if (reach === 0 || span.protection !== 'full') return { min: MIN_TUBE_OVERHANG, max: Infinity };
+
+  // A stop end that points at the wall also closes the end of the inside boards.
+  const origin = createPoint(post, lattice.levels[lift]);
+  const direction = getDirection(createPoint(post === span.start ? span.end : span.start, origin.z), origin);
+  const pointsAtWall = assembler.getClearance(origin, direction) <= reach + params.wallGap;
+  return { min: pointsAtWall ? reach : MIN_TUBE_OVERHANG, max: Infinity };
+}
+
+/** Returns the horizontal unit vector from `edge` towards its deck at `lift`. */
+function getDeckSide(edge: Edge, lift: number): Point2 {
+  const [{ legs }] = edge.cells.filter((cell) => cell.deckedLifts.has(lift));
+  const crossAxis = edge.axis === 'x' ? 'y' : 'x';
+  const sign = Math.sign(legs[0][crossAxis] + legs[2][crossAxis] - 2 * edge.start[crossAxis]);
+  return crossAxis === 'x' ? { x: sign, y: 0 } : { x: 0, y: sign };
+}
+
+function protectLift(assembler: TubeAssembler, frame: Frame, lift: number, gateFlights: readonly Flight[]): void {
+  const spans = frame.edges.flatMap((edge) => createSpans(assembler, edge, lift, gateFlights));
+  const createBarrier = ({ items, firstIndex, lastIndex }: Run<Span>): Barrier => ({
+    faceIndex: frame.faceIndex,
+    lift,
+    posts: [items[0].start, ...items.map((span) => span.end)],
+    startOverhang: getOverhang(assembler, lift, items[0], items[0].start, spans[firstIndex - 1]),
+    endOverhang: getOverhang(assembler, lift, getLast(items), getLast(items).end, spans[lastIndex + 1]),
+  });
+
+  const topRails = findRuns(spans, (span) => span.protection !== 'none').map((run) =>
+    addRail(assembler, createBarrier(run), TOP_RAIL_HEIGHT, []),
+  );
+  for (const run of findRuns(spans, (span) => span.protection === 'full')) {
+    const barrier = createBarrier(run);
+    addRail(assembler, barrier, MID_RAIL_HEIGHT, topRails);
+    const deckSide = getDeckSide(run.items[0].edge, lift);
+    addToeBoards(assembler, barrier, deckSide);
+    const isOpenToAir = run.items.some(({ edge }) => lift > (edge.wall?.lastLift ?? 0));
+    if (assembler.params.brickGuards && isOpenToAir) addBrickGuards(assembler, barrier, deckSide);
+  }
+}
+
+export function addEdgeProtection(assembler: TubeAssembler): void {
+  const { lattice, params } = assembler;
+  const gateFlights = lattice.flights.filter((flight) => flight.isOutside);
+  for (const frame of lattice.frames) {
+    const lastLift = getMax(frame.edges.map((edge) => edge.lastLift));
+    for (let lift = 1; lift <= lastLift; lift += 1) {
+      const isOpen = frame.edges.some((edge) => getProtection(edge, lift, params) !== 'none');
+      if (isOpen) protectLift(assembler, frame, lift, gateFlights);
+    }
+  }
+}
+
+/** Closes the end of inside boards that stop at an outside corner, with a post on their last transom. */
+export function addInsideStopEnd(
+  assembler: TubeAssembler,
+  { block, lift }: DeckArea,
+  line: number,
+  transom: Support,
+): void {
+  const { faceIndex } = block;
+  const u = block.lineOffsets[line];
+  const v = getLast(block.rowOffsets) + getInsideReach(assembler.params) - MIN_TUBE_OVERHANG;
+  const railEnd = toWorld(block, u, v, 0);
+  const postPosition = toWorld(block, Math.round((u + transom.u) / 2), v, 0);
+  const member = addPost(assembler, postPosition, transom.member, faceIndex, lift);
+  const barrier: Barrier = {
+    faceIndex,
+    lift,
+    posts: [getLegPost(assembler, getLast(block.legs[line])), { ...railEnd, member }],
+    startOverhang: { min: MIN_TUBE_OVERHANG, max: MIN_TUBE_OVERHANG },
+    endOverhang: { min: MIN_TUBE_OVERHANG, max: MIN_TUBE_OVERHANG },
+  };
+  for (const height of [TOP_RAIL_HEIGHT, MID_RAIL_HEIGHT]) addRail(assembler, barrier, height, []);
+  addToeBoards(assembler, barrier, getDirection(railEnd, postPosition));
+}

@@ -1,0 +1,106 @@
+/** Positions the trapdoor of each inside ladder, and lays the boards around it. */
+import { clamp } from '../geometry';
+import type { Cell, Flight, Lattice } from '../layout/lattice';
+import { getLast, getMin, listIntegers } from '../sequences';
+import { BOARD_MODULE, layBoardsBeside, type BoardSpan } from './boardLengths';
+import type { DeckArea } from './deckPlan';
+import type { Strip } from './deckStrips';
+import { BOARD_WIDTH, DECK_SURFACE } from './dimensions';
+
+/** Four up to one out. */
+export const LADDER_SLOPE = 4;
+const OPENING_LENGTH = 600;
+const OPENING_STRIP_COUNT = 2;
+/** From the ladder to the end of its opening, and from its foot to the end of its bay. */
+const LADDER_INSET = 100;
+/** The shortest board that can rest on two transoms. */
+const MIN_BOARD_LENGTH = 300;
+/** Costs in millimetres of distance from the preferred end of the bay. */
+const COSTS = { cutBoard: 1000, steepLadder: 10_000, gapInDeck: 100_000 };
+
+export interface Opening {
+  flight: Flight;
+  start: number;
+  end: number;
+  strips: Strip[];
+  /** The u coordinates of the ladder where it passes the deck, and of its foot. */
+  head: number;
+  foot: number;
+}
+
+export function getFootZ({ levels }: Lattice, { cell, fromLift }: Flight): number {
+  return fromLift === 0 ? getMin(cell.legs.map((leg) => leg.baseZ)) : levels[fromLift] + DECK_SURFACE;
+}
+
+/** Lays `boards` again around `openings`, which are in ascending order. A piece too short to support is left out. */
+function layAroundOpenings(boards: BoardSpan[], openings: readonly { start: number; end: number }[]): BoardSpan[] {
+  const starts = [boards[0].start, ...openings.map((opening) => opening.end)];
+  return starts.flatMap((start, index) => {
+    const end = openings[index]?.start ?? getLast(boards).end;
+    return end - start < MIN_BOARD_LENGTH ? [] : layBoardsBeside(boards, start, end);
+  });
+}
+
+function positionOpening(lattice: Lattice, flight: Flight, boards: BoardSpan[]): Omit<Opening, 'strips'> {
+  const { block, bay } = flight.cell;
+  const bayStart = block.lineOffsets[bay];
+  const bayEnd = block.lineOffsets[bay + 1];
+  const lastStart = bayEnd - OPENING_LENGTH;
+  const climbsRight = flight.stackIndex % 2 === 0;
+  const run = Math.round((lattice.levels[flight.toLift] + DECK_SURFACE - getFootZ(lattice, flight)) / LADDER_SLOPE);
+
+  const firstOnModule = boards[0].start + Math.ceil((bayStart - boards[0].start) / BOARD_MODULE) * BOARD_MODULE;
+  const candidates = [bayStart, lastStart, ...listIntegers(firstOnModule, lastStart, BOARD_MODULE)].map((start) => {
+    const end = start + OPENING_LENGTH;
+    const head = climbsRight ? end - LADDER_INSET / 2 : start + LADDER_INSET / 2;
+    const foot = clamp(climbsRight ? head - run : head + run, bayStart + LADDER_INSET, bayEnd - LADDER_INSET);
+    const leavesGap =
+      (start > bayStart && start - boards[0].start < MIN_BOARD_LENGTH) ||
+      (end < bayEnd && getLast(boards).end - end < MIN_BOARD_LENGTH);
+    const cost =
+      (climbsRight ? lastStart - start : start - bayStart) +
+      layAroundOpenings(boards, [{ start, end }]).filter((board) => board.isCut).length * COSTS.cutBoard +
+      (Math.abs(head - foot) < run ? COSTS.steepLadder : 0) +
+      (leavesGap ? COSTS.gapInDeck : 0);
+    return { opening: { flight, start, end, head, foot }, cost };
+  });
+  return candidates.reduce((best, candidate) => (candidate.cost < best.cost ? candidate : best)).opening;
+}
+
+/** Replaces the boards of `strips` that an opening interrupts. `latestOpenings` holds each cell's opening below. */
+export function cutOpenings(
+  lattice: Lattice,
+  { lift, rows }: DeckArea,
+  strips: readonly Strip[],
+  latestOpenings: Map<Cell, Opening>,
+): Opening[] {
+  const { boards } = strips[0];
+  const openings = lattice.flights
+    .filter(({ cell, toLift, isOutside }) => toLift === lift && !isOutside && rows.some((row) => row.includes(cell)))
+    .map((flight) => {
+      const position = positionOpening(lattice, flight, boards);
+      const fullStrips = strips.filter(
+        ({ row, front, back }) => row === flight.cell.row && back - front === BOARD_WIDTH,
+      );
+      // The ladder moves to the back of the deck if its foot would stand on the trapdoor below.
+      const below = latestOpenings.get(flight.cell);
+      const isFrontBlocked =
+        below?.flight.toLift === flight.fromLift &&
+        below.strips[0].front === fullStrips[0].front &&
+        position.foot > below.start - LADDER_INSET &&
+        position.foot < below.end + LADDER_INSET;
+      const openStrips = isFrontBlocked
+        ? fullStrips.slice(-OPENING_STRIP_COUNT)
+        : fullStrips.slice(0, OPENING_STRIP_COUNT);
+      const opening = { ...position, strips: openStrips };
+      latestOpenings.set(flight.cell, opening);
+      return opening;
+    })
+    .sort((first, second) => first.start - second.start);
+
+  for (const strip of strips) {
+    const stripOpenings = openings.filter((opening) => opening.strips.includes(strip));
+    if (stripOpenings.length > 0) strip.boards = layAroundOpenings(boards, stripOpenings);
+  }
+  return openings;
+}

@@ -1,0 +1,147 @@
+/** Selects the rules and limits for each type of tube-and-fitting scaffold. */
+import { checkFacadeBracing, checkFrameBracing, checkPlanBracing } from '../checks/bracing';
+import { checkExposure } from '../checks/exposure';
+import { checkLegLoad } from '../checks/legLoad';
+import { SHARED_LIMITS, SOURCES } from '../checks/limits';
+import { checkBoardedLifts, checkCladding, checkDutyClass, checkLoadedLifts, checkLocation } from '../checks/loading';
+import { findCappedLimit, getLowerLimit, type Finding } from '../checks/result';
+import { checkAccess, checkEdgeProtection, checkGroundSlope, checkSoleBoards } from '../checks/site';
+import { checkBaseRatio, checkBaseSize, checkBayLength, checkHeight, checkLiftHeight } from '../checks/size';
+import { checkPlant, checkShaftBase } from '../checks/support';
+import { surveyTies } from '../checks/tieSurvey';
+import { formatForce } from '../format';
+import { isInternalLeg } from '../layout/lattice';
+import type { ScaffoldType } from '../options';
+import type { BuiltScaffold } from '../system';
+import { checkBoardSupports, checkInsideBoards, checkPlatformWidth } from './deckChecks';
+import { checkLedgerBracing, checkTopCouplers, checkTowerBays } from './frameChecks';
+import { BIRDCAGE_SOURCE, CLASS_LIMITS, CLASS_SOURCE, LIMITS } from './limits';
+import { checkRestraint } from './tieChecks';
+
+const LEG_LOAD_ADVICE = 'Confirm the full figure from your compliance sheet or design.';
+const FRAME_BRACING_LIMIT = { ...LIMITS.baysPerBrace, source: SOURCES.practice };
+
+/** A tower or shaft with an internal leg loads that leg as a birdcage does, so it takes the birdcage grid. */
+function checkBays(scaffold: BuiltScaffold): Finding {
+  const { type, params, lattice } = scaffold;
+  if (type === 'birdcage') return checkBayLength(scaffold, LIMITS.birdcageGrid, 'for a birdcage');
+  if ((type === 'tower' || type === 'liftShaft') && lattice.legs.some(isInternalLeg)) {
+    return checkBayLength(scaffold, LIMITS.birdcageGrid, 'around an inner standard');
+  }
+  const limit = { value: CLASS_LIMITS[params.dutyClass].bayLength, source: CLASS_SOURCE };
+  return checkBayLength(scaffold, limit, `for class ${params.dutyClass}`);
+}
+
+function checkLifts(scaffold: BuiltScaffold): Finding {
+  const { type, params } = scaffold;
+  const upperLimit = findCappedLimit(params, 'maxLiftHeight', SHARED_LIMITS.sheetLiftHeight) ?? LIMITS.liftHeight;
+  const entered = findCappedLimit(params, 'maxFirstLiftHeight', SHARED_LIMITS.sheetLiftHeight);
+  if (type === 'birdcage')
+    return checkLiftHeight(scaffold, getLowerLimit(LIMITS.birdcageFirstLift, entered), upperLimit);
+  return checkLiftHeight(
+    scaffold,
+    entered ?? (params.pavementLift ? LIMITS.pavementLiftHeight : upperLimit),
+    upperLimit,
+  );
+}
+
+function checkTied(scaffold: BuiltScaffold): Finding[] {
+  const survey = surveyTies(scaffold);
+  const isCloselyTied = survey.lines.every(
+    (line) => line.tiedLifts.length > 0 && line.spacingUp <= LIMITS.closeTieSpacing.value,
+  );
+  return [
+    checkHeight(scaffold, LIMITS.height),
+    checkLoadedLifts(scaffold, LIMITS.loadedLifts),
+    ...checkRestraint(scaffold, survey),
+    ...checkExposure(scaffold, false),
+    checkLegLoad(scaffold, isCloselyTied ? LIMITS.closelyTiedLegLoad : LIMITS.legLoad, LEG_LOAD_ADVICE),
+  ];
+}
+
+function checkFreeStanding(scaffold: BuiltScaffold): Finding[] {
+  const isIndoors = scaffold.params.location === 'indoors';
+  return [
+    isIndoors
+      ? checkBaseRatio(scaffold, LIMITS.indoorTowerPassRatio, LIMITS.indoorTowerRatio)
+      : checkBaseRatio(scaffold, LIMITS.outdoorTowerPassRatio, LIMITS.outdoorTowerRatio),
+    checkHeight(scaffold, isIndoors ? LIMITS.height : LIMITS.outdoorTowerHeight),
+    checkBaseSize(scaffold, LIMITS.towerMinSide),
+    checkPlanBracing(scaffold, SOURCES.practice),
+    checkLoadedLifts(scaffold, LIMITS.towerLoadedLifts),
+    checkCladding(scaffold, 'fail'),
+    ...checkExposure(scaffold, true),
+    checkLegLoad(scaffold, LIMITS.legLoad, LEG_LOAD_ADVICE),
+  ];
+}
+
+function checkTowerStability(scaffold: BuiltScaffold): Finding[] {
+  const findings =
+    scaffold.params.tieType === 'none'
+      ? checkFreeStanding(scaffold)
+      : [...checkTied(scaffold), checkCladding(scaffold, 'confirm')];
+  return [...findings, checkFrameBracing(scaffold, FRAME_BRACING_LIMIT)];
+}
+
+function checkIndependent(scaffold: BuiltScaffold): Finding[] {
+  return [
+    checkPlatformWidth(scaffold),
+    checkInsideBoards(scaffold),
+    ...checkTied(scaffold),
+    checkLedgerBracing(scaffold),
+    checkFacadeBracing(scaffold, LIMITS.baysPerBrace),
+    checkCladding(scaffold, 'confirm'),
+  ];
+}
+
+function checkBirdcage(scaffold: BuiltScaffold): Finding[] {
+  const foundationLoad = LIMITS.birdcageFoundationLoad;
+  return [
+    checkHeight(scaffold, LIMITS.birdcageHeight),
+    checkBaseRatio(scaffold, LIMITS.birdcageRatio, LIMITS.birdcageRatio),
+    checkLoadedLifts(scaffold, LIMITS.birdcageWorkingLifts),
+    checkFrameBracing(scaffold, { ...LIMITS.baysPerBrace, source: BIRDCAGE_SOURCE }),
+    ...checkTopCouplers(scaffold),
+    checkCladding(scaffold, 'fail'),
+    ...checkExposure(scaffold, true),
+    checkLegLoad(
+      scaffold,
+      foundationLoad,
+      `Allow ${formatForce(foundationLoad.value)} a leg on the floor until your compliance sheet confirms the figure.`,
+    ),
+  ];
+}
+
+function checkTower(scaffold: BuiltScaffold): Finding[] {
+  const findings = [...checkTowerStability(scaffold), checkTowerBays(scaffold)];
+  return scaffold.params.tieType === 'none' ? findings : [...findings, checkPlatformWidth(scaffold)];
+}
+
+const TYPE_CHECKS: Record<ScaffoldType, (scaffold: BuiltScaffold) => Finding[]> = {
+  independent: checkIndependent,
+  birdcage: checkBirdcage,
+  tower: checkTower,
+  liftShaft: (scaffold) => [
+    ...checkTied(scaffold),
+    checkFrameBracing(scaffold, FRAME_BRACING_LIMIT),
+    checkShaftBase(scaffold),
+  ],
+  platformOnPlant: (scaffold) => [...checkPlant(scaffold), ...checkTowerStability(scaffold)],
+};
+
+export function runTubeChecks(scaffold: BuiltScaffold): Finding[] {
+  const isBirdcage = scaffold.type === 'birdcage';
+  return [
+    checkBays(scaffold),
+    checkLifts(scaffold),
+    ...TYPE_CHECKS[scaffold.type](scaffold),
+    ...checkLocation(scaffold, isBirdcage ? BIRDCAGE_SOURCE : null),
+    ...checkDutyClass(scaffold, isBirdcage ? LIMITS.birdcageDutyClass : null),
+    ...checkBoardedLifts(scaffold, isBirdcage ? LIMITS.birdcageWorkingLifts : null),
+    checkBoardSupports(scaffold),
+    ...checkEdgeProtection(scaffold),
+    checkAccess(scaffold),
+    checkSoleBoards(scaffold),
+    ...(scaffold.type === 'platformOnPlant' ? [] : [checkGroundSlope(scaffold)]),
+  ];
+}

@@ -1,0 +1,79 @@
+/** Chooses the stock tubes for a member that is longer than one tube. */
+import { countAtMost } from '../sequences';
+import { TUBES, type StockLength } from './catalogue';
+
+/** A sleeve nearer than this to a node would foul its coupler. */
+const SLEEVE_CLEARANCE = 150;
+
+/** Costs in millimetres of wasted tube. */
+const COSTS = { tube: 1000, cut: 5000, unstaggeredJoint: 20_000, foulingJoint: 200_000, unsupportedTube: 400_000 };
+const END_SPAN_JOINT_COSTS = { horizontal: 3000, standard: 100_000 };
+
+export interface JointProblem {
+  kind: keyof typeof END_SPAN_JOINT_COSTS;
+  /** The least length of the member. Offsets are measured from its start. */
+  length: number;
+  /** How much longer it may be without being cut. */
+  maxExcess: number;
+  /** Ascending offsets of its supports. */
+  nodeOffsets: number[];
+  /** The spans, each numbered by the count of nodes before it, in which a neighbouring member has a joint. */
+  jointedSpans: number[];
+}
+
+interface Solution {
+  cost: number;
+  length: number;
+  span: number;
+  tube: StockLength | null;
+  previous: Solution | null;
+}
+
+function getJointCost({ kind, nodeOffsets, jointedSpans }: JointProblem, offset: number, span: number): number {
+  if (span === 0 || span === nodeOffsets.length) return COSTS.unsupportedTube;
+  const clearance = Math.min(offset - nodeOffsets[span - 1], nodeOffsets[span] - offset);
+  const isEndSpan = span === 1 || span === nodeOffsets.length - 1;
+  return (
+    (clearance < SLEEVE_CLEARANCE ? COSTS.foulingJoint : 0) +
+    (isEndSpan ? END_SPAN_JOINT_COSTS[kind] : 0) +
+    (jointedSpans.includes(span) ? COSTS.unstaggeredJoint : 0)
+  );
+}
+
+/** Returns the cheapest sequence of tubes, by dynamic programming over the member's length in whole feet. */
+export function chooseTubes(problem: JointProblem): StockLength[] {
+  const empty: Solution = { cost: 0, length: 0, span: 0, tube: null, previous: null };
+  const partials: (Solution | undefined)[] = [empty];
+  let best: Solution = { ...empty, cost: Infinity };
+
+  for (let feet = 0; feet < partials.length; feet += 1) {
+    const previous = partials[feet];
+    if (!previous) continue;
+    const baseCost =
+      previous.cost + COSTS.tube + (feet > 0 ? getJointCost(problem, previous.length, previous.span) : 0);
+    if (baseCost >= best.cost) continue;
+    for (const tube of TUBES) {
+      const length = previous.length + tube.length;
+      const excess = length - problem.length;
+      if (excess >= 0) {
+        const cost = baseCost + excess + (excess > problem.maxExcess ? COSTS.cut : 0);
+        if (cost < best.cost) best = { cost, length, span: 0, tube, previous };
+        break;
+      }
+      const span = countAtMost(problem.nodeOffsets, length);
+      const cost = baseCost + (span === previous.span ? COSTS.unsupportedTube : 0);
+      if (cost < (partials[feet + tube.feet]?.cost ?? Infinity)) {
+        partials[feet + tube.feet] = { cost, length, span, tube, previous };
+      }
+    }
+  }
+
+  const tubes: StockLength[] = [];
+  for (let step: Solution | null = best; step?.tube; step = step.previous) tubes.unshift(step.tube);
+  return tubes;
+}
+
+/** Returns the share of `excess` to put at the start: half, unless the slack at either end prevents it. */
+export function shareExcess(excess: number, startSlack: number, endSlack: number): number {
+  return Math.floor(Math.min(startSlack, Math.max(excess / 2, excess - endSlack)));
+}

@@ -1,0 +1,51 @@
+import { listCladdingPanels } from '../cladding';
+import type { Lattice } from '../layout/lattice';
+import type { ScaffoldType } from '../options';
+import type { ScaffoldParams } from '../params';
+import type { Assembly, BuiltScaffold, SystemDefinition } from '../system';
+import { addBracing } from './bracing';
+import { ITEMS, TUBE_CATALOGUE } from './catalogue';
+import { planDecks } from './deckPlan';
+import { addDeck } from './decks';
+import { getTubeDimensions, TOP_RAIL_HEIGHT } from './dimensions';
+import { addEdgeProtection } from './guardrails';
+import { addHorizontals } from './horizontals';
+import { addOutsideLadder } from './ladders';
+import { addRestraints } from './restraints';
+import { addStandards } from './standards';
+import { TubeAssembler } from './TubeAssembler';
+import { runTubeChecks } from './tubeChecks';
+
+function assembleParts(type: ScaffoldType, params: ScaffoldParams, lattice: Lattice): Assembly {
+  const assembler = new TubeAssembler(type, params, lattice);
+  const decks = planDecks(assembler);
+  addStandards(assembler);
+  addHorizontals(assembler, decks);
+  for (const deck of decks) addDeck(assembler, deck);
+  addEdgeProtection(assembler);
+  addBracing(assembler);
+  addRestraints(assembler);
+  for (const flight of lattice.flights.filter(({ isOutside }) => isOutside)) addOutsideLadder(assembler, flight);
+  if (params.cladding !== 'none') {
+    for (const panel of listCladdingPanels(lattice, params, TOP_RAIL_HEIGHT)) {
+      assembler.addPart({ code: ITEMS[params.cladding].code, role: params.cladding, ...panel });
+    }
+  }
+  return assembler.assembly;
+}
+
+function listNotes({ params }: BuiltScaffold): string[] {
+  return [
+    `Type 4 steel tube, class ${params.couplerClass} doubles and 38 mm boards.`,
+    'Layout pre-check only. This is not an NASC TG20:21 compliance sheet or a structural design. Before erection, a competent person must hold one or the other for this scaffold and site.',
+  ];
+}
+
+export const tubeSystem: SystemDefinition = {
+  checkName: 'TG20:21 layout rules',
+  catalogue: TUBE_CATALOGUE,
+  getDimensions: getTubeDimensions,
+  assembleParts,
+  runChecks: runTubeChecks,
+  listNotes,
+};
