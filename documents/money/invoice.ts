@@ -79,7 +79,7 @@ function buildPaymentRequest({ number, content }: InvoiceData, balance: InvoiceB
   ];
   const amount: Content[] = [
     { text: 'Amount to pay', style: 'label' },
-    { text: formatPence(balance.cashDuePence), bold: true, fontSize: pointSizes.title, color: colors.brand },
+    { text: formatPence(balance.cashDuePence), bold: true, fontSize: pointSizes.title },
     `by ${formatDate(content.dueDate)}`,
   ];
   return {
@@ -88,8 +88,8 @@ function buildPaymentRequest({ number, content }: InvoiceData, balance: InvoiceB
       widths: ['*', 200],
       body: [
         [
-          { stack: instructions, fillColor: colors.brandWash, margin: [12, 9, 0, 7] },
-          { stack: amount, fillColor: colors.brandWash, alignment: 'right', margin: [0, 18, 12, 7] },
+          { stack: instructions, fillColor: colors.scene, margin: [12, 9, 0, 7] },
+          { stack: amount, fillColor: colors.scene, alignment: 'right', margin: [0, 18, 12, 7] },
         ],
       ],
     },

@@ -53,9 +53,12 @@ export function calculateBalance(invoice: PricedDocument, payments: readonly Pay
   };
 }
 
-/** Returns the CIS deduction that is proportional to a cash payment of `amountPence`. */
-export function calculateProportionalCis({ cashDuePence, cisDuePence }: InvoiceBalance, amountPence: number): number {
-  if (amountPence >= cashDuePence) return cisDuePence;
+/** Returns the CIS deduction that is proportional to a cash payment of `amountPence`, capped at the rest of the balance. */
+export function calculateProportionalCis(
+  { balancePence, cashDuePence, cisDuePence }: InvoiceBalance,
+  amountPence: number,
+): number {
+  if (amountPence >= cashDuePence) return Math.max(0, balancePence - amountPence);
   return amountPence > 0 ? divideAndRound(BigInt(cisDuePence) * BigInt(amountPence), BigInt(cashDuePence)) : 0;
 }
 

@@ -18,6 +18,12 @@ export interface HirePeriod {
   weekCount: number;
 }
 
+/** Inclusive day offsets from a common origin. */
+interface DayRange {
+  first: number;
+  last: number;
+}
+
 const DAYS_PER_WEEK = 7;
 /**
  * A week belongs to the invoice that covers most of its days. An invoice for n weeks therefore still covers n weeks
@@ -34,16 +40,20 @@ function getExtraHireStart(hireStart: CalendarDate, includedWeeks: number): Cale
   return addDays(hireStart, includedWeeks * DAYS_PER_WEEK);
 }
 
+/** Returns the days that `invoice` covers as offsets from `origin`, or null if it is not for hire. */
+function getCoveredDays({ hireWeeksFrom, hireWeeksTo }: InvoicedHire, origin: CalendarDate): DayRange | null {
+  if (!hireWeeksFrom || !hireWeeksTo) return null;
+  return { first: countDaysBetween(origin, hireWeeksFrom), last: countDaysBetween(origin, hireWeeksTo) };
+}
+
+function sharesWeek(range: DayRange, otherRange: DayRange): boolean {
+  return Math.min(range.last, otherRange.last) - Math.max(range.first, otherRange.first) + 1 >= MIN_COVERED_DAYS;
+}
+
 /** True if `invoice` covers at least one week of the inclusive range `from` to `to`. */
-export function coversHireWeek(
-  { hireWeeksFrom, hireWeeksTo }: InvoicedHire,
-  from: CalendarDate,
-  to: CalendarDate,
-): boolean {
-  if (!hireWeeksFrom || !hireWeeksTo) return false;
-  const overlapStart = hireWeeksFrom > from ? hireWeeksFrom : from;
-  const overlapEnd = hireWeeksTo < to ? hireWeeksTo : to;
-  return overlapStart <= overlapEnd && countDaysBetween(overlapStart, overlapEnd) + 1 >= MIN_COVERED_DAYS;
+export function coversHireWeek(invoice: InvoicedHire, from: CalendarDate, to: CalendarDate): boolean {
+  const coveredDays = getCoveredDays(invoice, from);
+  return coveredDays !== null && sharesWeek(coveredDays, { first: 0, last: countDaysBetween(from, to) });
 }
 
 /** Lists the completed weeks of extra hire that none of `invoices` covers, including gaps between invoices. */
@@ -51,20 +61,20 @@ export function listUninvoicedHire(job: JobHire, invoices: readonly InvoicedHire
   if (!job.hireStart) return [];
   const start = getExtraHireStart(job.hireStart, job.includedWeeks);
   const weekCount = countWholeWeeks(start, job.offHireDate && job.offHireDate < today ? job.offHireDate : today);
-  const periods: HirePeriod[] = [];
+  const invoicedRanges = invoices.flatMap((invoice) => getCoveredDays(invoice, start) ?? []);
+  const uninvoicedRanges: DayRange[] = [];
   for (let weekIndex = 0; weekIndex < weekCount; weekIndex += 1) {
-    const from = addDays(start, weekIndex * DAYS_PER_WEEK);
-    const to = addDays(from, DAYS_PER_WEEK - 1);
-    if (invoices.some((invoice) => coversHireWeek(invoice, from, to))) continue;
-    const lastPeriod = periods.at(-1);
-    if (lastPeriod?.to === addDays(from, -1)) {
-      lastPeriod.to = to;
-      lastPeriod.weekCount += 1;
-    } else {
-      periods.push({ from, to, weekCount: 1 });
-    }
+    const week = { first: weekIndex * DAYS_PER_WEEK, last: (weekIndex + 1) * DAYS_PER_WEEK - 1 };
+    if (invoicedRanges.some((range) => sharesWeek(range, week))) continue;
+    const previousRange = uninvoicedRanges.at(-1);
+    if (previousRange?.last === week.first - 1) previousRange.last = week.last;
+    else uninvoicedRanges.push(week);
   }
-  return periods;
+  return uninvoicedRanges.map(({ first, last }) => ({
+    from: addDays(start, first),
+    to: addDays(start, last),
+    weekCount: (last - first + 1) / DAYS_PER_WEEK,
+  }));
 }
 
 /** Returns the first date after `today` on which another whole week is complete, or null if the hire ends before it. */

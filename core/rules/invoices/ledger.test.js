@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { addDays } from '../calendar';
 import { calculateProportionalCis } from './balance';
 import { buildInvoicesCsv, buildPaymentsCsv } from './bookkeeping';
-import { buildLedgerEntry, listAgeBands, listMonthTotals } from './ledger';
+import { buildLedgerEntry, isReminderDue, listAgeBands, listMonthTotals } from './ledger';
 import { buildReminderMessage } from './messages';
 import { findHireDue } from './newInvoice';
 import { listMissingParticulars } from './particulars';
@@ -31,6 +31,7 @@ function createEntry(invoice = {}, payments = []) {
       issueDate: '2027-05-01',
       dueDate: '2027-05-31',
       orderNumber: '',
+      reminders: [],
       parties,
       ...invoice,
     },
@@ -48,8 +49,21 @@ describe('balance', () => {
     expect(createEntry(builderTax, [{ amountPence: 200_000 }])).toMatchObject({ status: 'paid', cisDuePence: 0 });
   });
 
+  it('suggests no CIS when the whole balance is paid in cash', () => {
+    expect(calculateProportionalCis(createEntry(builderTax), 200_000)).toBe(0);
+  });
+
   it('suggests CIS in proportion to a part payment', () => {
     expect(calculateProportionalCis(createEntry(builderTax), 40_000)).toBe(10_000);
+  });
+});
+
+describe('isReminderDue', () => {
+  it.each([
+    ['2027-05-31T12:00:00Z', true],
+    ['2027-06-01T12:00:00Z', false],
+  ])('after a reminder at %s returns %s', (sentAt, expected) => {
+    expect(isReminderDue(createEntry({ reminders: [{ sentAt }] }))).toBe(expected);
   });
 });
 

@@ -1,6 +1,6 @@
 import { groupBy, range, sumBy } from 'lodash-es';
 import type { RecordOf } from '../../records/registry';
-import { addMonths, countDaysBetween, type CalendarDate } from '../calendar';
+import { addMonths, countDaysBetween, getLondonDate, type CalendarDate } from '../calendar';
 import { calculateBalance, type InvoiceBalance } from './balance';
 import { getIssueDate } from './particulars';
 
@@ -9,6 +9,8 @@ export interface LedgerEntry extends InvoiceBalance {
   payments: readonly RecordOf<'payments'>[];
   /** 0 if the invoice is paid or not yet past its due date. */
   overdueDayCount: number;
+  /** Null if no reminder has been sent. */
+  daysSinceReminder: number | null;
 }
 
 export interface DebtTotal {
@@ -28,6 +30,7 @@ export interface MonthTotal {
   receivedPence: number;
 }
 
+const REMINDER_INTERVAL_DAYS = 7;
 const AGE_BANDS = [
   { label: 'Not yet due', minDays: 0, maxDays: 0 },
   { label: '1–30 days late', minDays: 1, maxDays: 30 },
@@ -43,7 +46,9 @@ export function buildLedgerEntry(
 ): LedgerEntry {
   const balance = calculateBalance(invoice, payments);
   const overdueDayCount = balance.status === 'paid' ? 0 : Math.max(0, countDaysBetween(invoice.dueDate, today));
-  return { ...balance, invoice, payments, overdueDayCount };
+  const lastReminder = invoice.reminders.at(-1);
+  const daysSinceReminder = lastReminder ? countDaysBetween(getLondonDate(lastReminder.sentAt), today) : null;
+  return { invoice, payments, overdueDayCount, daysSinceReminder, ...balance };
 }
 
 /** Balances come from lines and payments rather than stored totals, so they include writes that are still queued. */
@@ -54,6 +59,11 @@ export function buildLedger(
 ): LedgerEntry[] {
   const paymentsByInvoice = groupBy(payments, 'invoiceId');
   return invoices.map((invoice) => buildLedgerEntry(invoice, paymentsByInvoice[invoice.id] ?? [], today));
+}
+
+/** True for an overdue invoice with cash outstanding and no reminder in the last `REMINDER_INTERVAL_DAYS`. */
+export function isReminderDue({ overdueDayCount, cashDuePence, daysSinceReminder }: LedgerEntry): boolean {
+  return overdueDayCount > 0 && cashDuePence > 0 && (daysSinceReminder ?? Infinity) >= REMINDER_INTERVAL_DAYS;
 }
 
 export function calculateDebt(ledger: readonly LedgerEntry[]): DebtTotal {

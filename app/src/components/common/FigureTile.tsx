@@ -8,6 +8,9 @@ import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Inline } from './Layout';
 
+/** A longer `figure` needs the icon's space on a small phone. */
+const MAX_LENGTH_BESIDE_ICON = 9;
+
 interface FigureTileProps {
   figure: string;
   label: string;
@@ -37,7 +40,9 @@ export function FigureTile({ figure, label, detail, icon, tone, onPress }: Figur
         <AppText variant={figure.length > 8 ? 'title' : 'display'} tone={tone} numberOfLines={1}>
           {figure}
         </AppText>
-        <Icon name={icon} size={sizes.iconLarge} color={tones[tone].color} />
+        {figure.length <= MAX_LENGTH_BESIDE_ICON && (
+          <Icon name={icon} size={sizes.iconLarge} color={tones[tone].color} />
+        )}
       </Inline>
       <AppText variant="strong">{label}</AppText>
       <AppText variant="small">{detail}</AppText>

@@ -35,8 +35,7 @@ function buildPresetRanges(today: CalendarDate): Record<string, DateRange> {
   return {
     'This month': { from: monthStart, to: today },
     'Last month': { from: addMonths(monthStart, -1), to: lastMonthEnd },
-    'Last 3 months': { from: addMonths(monthStart, -3), to: lastMonthEnd },
-    'Last 12 months': { from: addMonths(monthStart, -12), to: lastMonthEnd },
+    'Previous 3 months': { from: addMonths(monthStart, -3), to: lastMonthEnd },
   };
 }
 
@@ -81,7 +80,7 @@ export function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
         <DateField label="From" {...form.bindField('from')} />
         <DateField label="To" {...form.bindField('to')} />
       </Columns>
-      <AppText variant="small">{`${formatCount(invoiceCount, 'invoice')} and ${formatCount(paymentCount, 'payment')} in these dates. The files open in Excel.`}</AppText>
+      <AppText variant="small">{`${formatCount(invoiceCount, 'invoice')} and ${formatCount(paymentCount, 'payment')} in these dates.`}</AppText>
     </Sheet>
   );
 }

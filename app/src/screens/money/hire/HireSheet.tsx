@@ -1,5 +1,5 @@
 import { Columns } from '@/components/common';
-import { DateField, MoneyField, NumberField } from '@/components/fields';
+import { DateField, DraftNotice, MoneyField, NumberField } from '@/components/fields';
 import { Sheet } from '@/components/frame';
 import { useCompany } from '@/hooks/useAccount';
 import { useDraftForm } from '@/hooks/useDraftForm';
@@ -17,7 +17,7 @@ const hireSchema = jobDefinition.input
 
 export function HireSheet({ job, onClose }: { job: RecordOf<'jobs'>; onClose(): void }): ReactElement {
   const { vatRegistered } = useCompany();
-  const form = useDraftForm({ schema: hireSchema, initialValues: job });
+  const form = useDraftForm({ schema: hireSchema, initialValues: job, draftKey: `hire/${job.id}` });
   const hireStart = form.bindField('hireStart');
   const offHireDate = form.bindField('offHireDate');
   const saveHire = form.createSubmit(async (values) => {
@@ -27,6 +27,7 @@ export function HireSheet({ job, onClose }: { job: RecordOf<'jobs'>; onClose(): 
 
   return (
     <Sheet title="Hire" onClose={onClose} actions={[{ label: 'Save hire', onPress: saveHire }]}>
+      <DraftNotice form={form} />
       <DateField
         label="Hire start"
         hint="The first handover sets this."

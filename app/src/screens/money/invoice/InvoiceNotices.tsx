@@ -60,7 +60,7 @@ function ChangedDetailsNotice({ view }: { view: InvoiceView }): ReactElement | n
     <Notice
       tone="warning"
       title="This invoice shows older details"
-      message="A name, address, VAT number or bank detail has changed since it was raised."
+      message="Your company’s, the client’s or the site’s details have changed since it was raised."
     >
       <Button variant="secondary" label="Use the new details" onPress={refreshDetails} />
     </Notice>

@@ -7,6 +7,7 @@ import { useToday } from '@/hooks/useToday';
 import { createId } from '@/services/ids';
 import { saveRecord, waitForDelivery } from '@/services/recordService';
 import { showToast } from '@/stores/overlayStore';
+import * as fields from '@soleboard/core/records/fields';
 import { paymentDefinition } from '@soleboard/core/records/money/payment';
 import type { InputOf, RecordOf } from '@soleboard/core/records/registry';
 import type { CalendarDate } from '@soleboard/core/rules/calendar';
@@ -29,7 +30,8 @@ interface PaymentSheetProps {
 }
 
 function createPaymentSchema(balancePence: number, today: CalendarDate): z.ZodType<InputOf<'payments'>> {
-  return paymentDefinition.input.superRefine((payment, context) => {
+  const cisPence = fields.pence.nullable().transform((pence) => pence ?? 0);
+  return paymentDefinition.input.extend({ cisPence }).superRefine((payment, context) => {
     const message = findPaymentError(payment, balancePence);
     if (message) context.addIssue({ code: 'custom', path: ['amountPence'], message });
     if (payment.date > today)

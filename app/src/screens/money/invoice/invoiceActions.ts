@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/common';
-import type { LedgerEntry } from '@soleboard/core/rules/invoices/ledger';
+import { isReminderDue, type LedgerEntry } from '@soleboard/core/rules/invoices/ledger';
 
 export type InvoiceActionName = 'send' | 'remind' | 'pay';
 
@@ -17,6 +17,6 @@ export function canRemind({ invoice, cashDuePence }: LedgerEntry): boolean {
 /** Returns null for a paid invoice. */
 export function getNextInvoiceAction(entry: LedgerEntry): InvoiceActionName | null {
   if (entry.status === 'paid') return null;
-  if (entry.overdueDayCount > 0 && canRemind(entry)) return 'remind';
-  return entry.status === 'unpaid' && !entry.invoice.sentAt ? 'send' : 'pay';
+  if (isReminderDue(entry) && canRemind(entry)) return 'remind';
+  return entry.status === 'unpaid' && !entry.invoice.sentAt && entry.daysSinceReminder === null ? 'send' : 'pay';
 }

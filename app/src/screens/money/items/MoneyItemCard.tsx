@@ -1,4 +1,5 @@
 import { AppText, Button, Fill, Inline, RowCard, StatusTag, Touchable } from '@/components/common';
+import { useRecordsWhere } from '@/hooks/useRecords';
 import { space } from '@/theme';
 import { formatPence } from '@soleboard/core/rules/money';
 import { joinParts } from '@soleboard/core/rules/text';
@@ -36,11 +37,16 @@ export function ItemHeading({ item, isOnJob }: { item: MoneyItem; isOnJob?: bool
 }
 
 export function ItemStatuses({ item }: { item: MoneyItem }): ReactElement {
+  const latestMessage = useRecordsWhere('messages', 'recordId', item.id).at(0);
+  const isUnsettled = item.kind === 'invoice' && item.entry.status !== 'paid';
   return (
     <Inline wraps gap="xs">
       {item.statuses.map((status) => (
         <StatusTag key={status.label} {...status} />
       ))}
+      {isUnsettled && latestMessage?.status === 'failed' && (
+        <StatusTag label="E-mail failed" tone="danger" icon="email-alert-outline" />
+      )}
     </Inline>
   );
 }

@@ -1,6 +1,6 @@
 import type { Status } from '@/components/common';
 import type { RecordOf } from '@soleboard/core/records/registry';
-import { formatDate } from '@soleboard/core/rules/calendar';
+import { formatDate, formatInstant } from '@soleboard/core/rules/calendar';
 import { paymentStatusLabels } from '@soleboard/core/rules/invoices/balance';
 import { formatDateRange } from '@soleboard/core/rules/invoices/hireWeeks';
 import type { LedgerEntry } from '@soleboard/core/rules/invoices/ledger';
@@ -49,7 +49,15 @@ function listInvoiceStatuses({ status, overdueDayCount, invoice }: LedgerEntry):
     overdueDayCount > 0
       ? getOverdueStatus(overdueDayCount)
       : { ...paymentStatuses.unpaid, label: `Due ${formatDate(invoice.dueDate, 'D MMM')}` };
-  return status === 'part' ? [paymentStatuses.part, dueStatus] : [dueStatus];
+  const statuses = status === 'part' ? [paymentStatuses.part, dueStatus] : [dueStatus];
+  const lastReminder = invoice.reminders.at(-1);
+  if (lastReminder)
+    statuses.push({
+      label: `Reminded ${formatInstant(lastReminder.sentAt, 'D MMM')}`,
+      tone: 'info',
+      icon: 'bell-outline',
+    });
+  return statuses;
 }
 
 export function buildInvoiceItem(entry: LedgerEntry, names: SiteNames): MoneyItem {
