@@ -1,1 +1,4 @@
-export const drawingsDocuments = {};
+import { buildDrawingDocument } from './drawing';
+import { buildLoadListDocument } from './loadList';
+
+export const drawingsDocuments = { drawing: buildDrawingDocument, loadList: buildLoadListDocument };

@@ -1,0 +1,68 @@
+import type { Box, Point } from './view';
+
+export function createBox(left: number, top: number, width: number, height: number): Box {
+  return { left, top, right: left + width, bottom: top + height };
+}
+
+export function getWidth(box: Box): number {
+  return box.right - box.left;
+}
+
+export function getHeight(box: Box): number {
+  return box.bottom - box.top;
+}
+
+export function getCentre(box: Box): Point {
+  return { x: (box.left + box.right) / 2, y: (box.top + box.bottom) / 2 };
+}
+
+export function scaleBox(box: Box, scale: number): Box {
+  return { left: box.left * scale, top: box.top * scale, right: box.right * scale, bottom: box.bottom * scale };
+}
+
+/** A negative `margin` shrinks the box. */
+export function expandBox(box: Box, margin: number): Box {
+  return { left: box.left - margin, top: box.top - margin, right: box.right + margin, bottom: box.bottom + margin };
+}
+
+/** Returns the identity of `includePoint`: a box that encloses nothing. */
+export function createEmptyBox(): Box {
+  return { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+}
+
+/** Mutates `box` to enclose `x, y`. */
+export function includePoint(box: Box, x: number, y: number): void {
+  if (x < box.left) box.left = x;
+  if (x > box.right) box.right = x;
+  if (y < box.top) box.top = y;
+  if (y > box.bottom) box.bottom = y;
+}
+
+export function enclosePoints(points: readonly Point[]): Box {
+  const box = createEmptyBox();
+  for (const { x, y } of points) includePoint(box, x, y);
+  return box;
+}
+
+export function mergeBoxes(boxes: readonly Box[]): Box {
+  return boxes.reduce(
+    (merged, box) => ({
+      left: Math.min(merged.left, box.left),
+      top: Math.min(merged.top, box.top),
+      right: Math.max(merged.right, box.right),
+      bottom: Math.max(merged.bottom, box.bottom),
+    }),
+    createEmptyBox(),
+  );
+}
+
+export function hasOverlap(first: Box, second: Box): boolean {
+  return (
+    first.left < second.right && second.left < first.right && first.top < second.bottom && second.top < first.bottom
+  );
+}
+
+/** Returns 0 for a point inside `box`. */
+export function getDistanceToBox(box: Box, { x, y }: Point): number {
+  return Math.hypot(Math.max(box.left - x, 0, x - box.right), Math.max(box.top - y, 0, y - box.bottom));
+}

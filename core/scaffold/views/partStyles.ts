@@ -1,0 +1,53 @@
+import type { CheckResult, Part, PartRole, ScaffoldModel } from '../model';
+import { selectFaceParts } from '../selection';
+import type { ShapeStyle } from './view';
+
+/** Null omits the part unless it is at fault. */
+export const ROLE_STYLES: Record<PartRole, ShapeStyle | null> = {
+  standard: 'standard',
+  ledger: 'ledger',
+  transom: 'ledger',
+  boardTransom: 'transom',
+  guardrail: 'rail',
+  ledgerBrace: 'brace',
+  facadeBrace: 'brace',
+  planBrace: 'brace',
+  raker: 'brace',
+  tieTube: 'transom',
+  tie: 'tie',
+  splice: 'transom',
+  board: 'deck',
+  toeBoard: 'board',
+  soleBoard: 'board',
+  basePlate: 'transom',
+  fitting: null,
+  ladder: 'ladder',
+  gate: 'hatch',
+  brickGuard: 'mesh',
+  netting: 'cladding',
+  sheeting: 'cladding',
+};
+
+export interface ViewOptions {
+  /** The results whose parts and limit line are lit. Defaults to every failure. */
+  checks?: readonly CheckResult[];
+  /** Keeps the grid marks and levels that a screen shows only when the view is large. */
+  isForSheet?: boolean;
+}
+
+export interface Faults {
+  parts: ReadonlySet<Part>;
+  limitLine: CheckResult['limitLine'];
+}
+
+export function listFaceParts(model: ScaffoldModel, faceIndex: number): Part[] {
+  return selectFaceParts(model, faceIndex).map((index) => model.parts[index]);
+}
+
+export function collectFaults(model: ScaffoldModel, options: ViewOptions): Faults {
+  const checks = options.checks ?? model.checks.filter((check) => !check.pass);
+  return {
+    parts: new Set(checks.flatMap((check) => check.partIndexes.map((index) => model.parts[index]))),
+    limitLine: checks.find((check) => check.limitLine)?.limitLine,
+  };
+}

@@ -1,0 +1,120 @@
+import { groupBy, maxBy } from 'lodash-es';
+import type { Face, Part, PartRole, ScaffoldModel, Solid } from '../model';
+import { createAnnotations } from './annotations';
+import { enclosePoints, expandBox, getHeight, getWidth, mergeBoxes } from './boxes';
+import { projectParts } from './orthographic';
+import { collectFaults, listFaceParts, type ViewOptions } from './partStyles';
+import { getFacePoint, planProjection, projectBounds } from './projection';
+import { chooseSectionCut, SECTION_LETTER } from './section';
+import { encloseShapes, ShapeBatch } from './shapes';
+import { createDimensionRows } from './uprightView';
+import type { AnnotationRow, Annotations, Point, Side, View } from './view';
+
+export interface PlanOptions extends ViewOptions {
+  /** The face to highlight. */
+  selectedFaceIndex?: number | null;
+  /** The face that the section line crosses. Defaults to the first. */
+  sectionFaceIndex?: number;
+}
+
+const HIT_MARGIN = 250;
+const SECTION_OVERRUN = 300;
+
+/** Drawn at the top deck only; the lifts below lie underneath it. */
+const TOP_DECK_ROLES: ReadonlySet<PartRole> = new Set(['board', 'toeBoard', 'ledger', 'transom', 'planBrace', 'gate']);
+const ANY_LIFT_ROLES: ReadonlySet<PartRole> = new Set(['tie', 'tieTube', 'raker', 'ladder']);
+
+function getPlanPoint(face: Face, offset: number, distance: number): Point {
+  const point = getFacePoint(face, offset, distance);
+  return { x: planProjection.getX(point), y: planProjection.getY(point) };
+}
+
+function getSide({ normal }: Face): Side {
+  if (normal.x !== 0) return normal.x > 0 ? 'right' : 'left';
+  return normal.y > 0 ? 'top' : 'bottom';
+}
+
+/** Faces that look the same way share the rows on that side. */
+function createRows(faces: readonly Face[], isForSheet: boolean): AnnotationRow[] {
+  const facesBySide = Object.values(groupBy(faces, getSide));
+  // Full rows on opposite sides would leave no room for the plan itself on a phone.
+  const isCrowded = !isForSheet && faces.some((face) => face.normal.y > 0);
+  return facesBySide.flatMap((sideFaces): AnnotationRow[] => {
+    const side = getSide(sideFaces[0]);
+    const axis = side === 'top' || side === 'bottom' ? 'x' : 'y';
+    const marks = sideFaces.flatMap((face) =>
+      face.gridLines.map(({ offset, label }) => ({ position: getPlanPoint(face, offset, 0)[axis], text: label })),
+    );
+    const positions = marks.map((mark) => mark.position);
+    const grid: AnnotationRow = { kind: 'grid', side, marks, isDetail: isCrowded };
+    return [...createDimensionRows(side, positions, isCrowded), grid];
+  });
+}
+
+/** Returns the highest lift that runs the whole length of `face`. */
+function getTopFullLift({ gridLines, levels }: Face): number {
+  const lowestTop = Math.min(...gridLines.map((line) => line.topZ));
+  return Math.max(...levels.filter((level) => level.z <= lowestTop).map((level) => level.lift));
+}
+
+function selectPlanParts(model: ScaffoldModel, faultyParts: ReadonlySet<Part>): Part[] {
+  const topLifts = model.layout.faces.map(getTopFullLift);
+  return model.parts.filter(
+    (part) =>
+      (part.lift >= topLifts[part.faceIndex] && TOP_DECK_ROLES.has(part.role)) ||
+      ANY_LIFT_ROLES.has(part.role) ||
+      faultyParts.has(part),
+  );
+}
+
+function createSectionLine(model: ScaffoldModel, faceIndex: number): Annotations['sectionLine'] {
+  const face = model.layout.faces[faceIndex];
+  const { offset } = chooseSectionCut(face, listFaceParts(model, faceIndex));
+  return {
+    start: getPlanPoint(face, offset, SECTION_OVERRUN),
+    end: getPlanPoint(face, offset, -(face.wall?.distance ?? face.depth) - SECTION_OVERRUN),
+    direction: { x: face.direction.x, y: -face.direction.y },
+    text: SECTION_LETTER,
+  };
+}
+
+function createCaptions(solids: readonly Solid[]): Annotations['captions'] {
+  const boxes = solids.filter(({ kind }) => kind === 'building').map((solid) => projectBounds(planProjection, solid));
+  const box = maxBy(boxes, (candidate) => getWidth(candidate) * getHeight(candidate));
+  return box ? [{ text: 'BUILDING', box }] : [];
+}
+
+/** Draws the top deck from above, with the front at the bottom. */
+export function drawPlan(model: ScaffoldModel, options: PlanOptions = {}): View {
+  const { faces, legs, solids } = model.layout;
+  const faults = collectFaults(model, options);
+  const hitAreas = faces.map((face, faceIndex) => {
+    const corners = [getPlanPoint(face, 0, 0), getPlanPoint(face, face.length, -face.depth)];
+    return { faceIndex, box: expandBox(enclosePoints(corners), HIT_MARGIN) };
+  });
+
+  const [underlay, overlay] = [new ShapeBatch(), new ShapeBatch()];
+  for (const solid of solids) {
+    const box = projectBounds(planProjection, solid);
+    if (solid.kind !== 'roof') underlay.addBox('building', box);
+    if (solid.kind === 'plant') overlay.addBox('hiddenOutline', box);
+  }
+  const selectedArea = hitAreas.find((area) => area.faceIndex === options.selectedFaceIndex);
+  if (selectedArea) underlay.addBox('selection', selectedArea.box);
+
+  const { shapes: partShapes, ties } = projectParts(selectPlanParts(model, faults.parts), planProjection, faults.parts);
+  const shapes = [...underlay.listShapes(), ...partShapes, ...overlay.listShapes()];
+  return {
+    title: 'Plan',
+    bounds: mergeBoxes([encloseShapes(shapes), ...hitAreas.map((area) => area.box)]),
+    shapes,
+    annotations: createAnnotations({
+      rows: createRows(faces, options.isForSheet ?? false),
+      ties,
+      standards: legs.map(({ x, y }) => ({ x, y: -y })),
+      captions: createCaptions(solids),
+      sectionLine: createSectionLine(model, options.sectionFaceIndex ?? 0),
+    }),
+    hitAreas,
+  };
+}

@@ -1,0 +1,38 @@
+import { colors } from '@soleboard/core/brand/tokens';
+import { sumBy } from 'lodash-es';
+import type { Content, CustomTableLayout, TableCell } from 'pdfmake/interfaces';
+import { ruledLayout, type TableColumn } from '../parts/tables';
+
+export interface CompactColumn extends TableColumn {
+  /** One column takes the remaining width. */
+  width: number | '*';
+}
+
+const CELL_PADDING = 4;
+
+const compactLayout: CustomTableLayout = {
+  ...ruledLayout,
+  hLineColor: (index) => (index === 1 ? colors.ink : colors.border),
+  paddingLeft: () => CELL_PADDING,
+  paddingRight: () => CELL_PADDING,
+  paddingTop: () => 2.4,
+  paddingBottom: () => 2.2,
+};
+
+/** A closely ruled table for short rows, whose cells may span columns and carry a fill. */
+export function buildCompactTable(
+  columns: readonly CompactColumn[],
+  rows: readonly TableCell[][],
+  tableWidth: number,
+): Content {
+  const header = columns.map(({ title, alignment }) => ({
+    text: title,
+    alignment,
+    bold: true,
+    color: colors.secondary,
+  }));
+  // A long word wraps in a column of fixed width, but would widen a star column past the page.
+  const remainingWidth = tableWidth - sumBy(columns, ({ width }) => (width === '*' ? 0 : width) + 2 * CELL_PADDING);
+  const widths = columns.map(({ width }) => (width === '*' ? remainingWidth : width));
+  return { table: { headerRows: 1, dontBreakRows: true, widths, body: [header, ...rows] }, layout: compactLayout };
+}

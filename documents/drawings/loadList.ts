@@ -1,0 +1,40 @@
+import { formatDate } from '@soleboard/core/rules/calendar';
+import { joinParts } from '@soleboard/core/rules/text';
+import { formatTonnes } from '@soleboard/core/scaffold/format';
+import { SCAFFOLD_TYPE_LABELS, SYSTEM_LABELS } from '@soleboard/core/scaffold/options';
+import type { Content, TDocumentDefinitions } from 'pdfmake/interfaces';
+import { buildNotice, buildPartiesBlock, buildSignatures } from '../parts/blocks';
+import { buildA4Document, CONTENT_WIDTH, pointSizes } from '../parts/page';
+import { formatFailureCount } from './checkTable';
+import { buildDrawing, type DrawingDocumentData } from './data';
+import { buildLoadTable, describeLoadList } from './loadTable';
+
+const SIGN_OFF_LABELS = ['Loaded by', 'Checked by', 'Vehicle and date'];
+
+function buildFailureNotice(failCount: number): Content {
+  if (failCount === 0) return [];
+  return buildNotice('danger', formatFailureCount(failCount), 'Put the drawing right before loading from this list.');
+}
+
+/** The A4 list that the yard ticks off while loading. */
+export function buildLoadListDocument(data: DrawingDocumentData): TDocumentDefinitions {
+  const drawing = buildDrawing(data);
+  const description = joinParts([data.name, SCAFFOLD_TYPE_LABELS[data.type], SYSTEM_LABELS[data.system]]);
+  return buildA4Document({
+    company: data.parties.company,
+    title: 'Load list',
+    reference: drawing.fullReference,
+    content: [
+      buildPartiesBlock(data.parties, [
+        ['Weight to load', formatTonnes(drawing.loadList.totalWeightKg)],
+        ['Drawing', drawing.isDraft ? 'Draft' : 'Final'],
+        ['Date', formatDate(data.date)],
+      ]),
+      buildFailureNotice(drawing.model.summary.failCount),
+      { text: description, bold: true, fontSize: pointSizes.heading },
+      { text: describeLoadList(drawing), style: 'muted', margin: [0, 0, 0, 6] },
+      buildLoadTable(drawing, CONTENT_WIDTH, pointSizes.body),
+      ...buildSignatures(SIGN_OFF_LABELS.map((name) => ({ name, capacity: '', imageKey: null, signedAt: null }))),
+    ],
+  });
+}
