@@ -16,6 +16,20 @@ export function getQuoteState(quote: Quote, today: CalendarDate): QuoteState {
   return quote.status === 'sent' && isExpired(quote, today) ? 'expired' : quote.status;
 }
 
+/** The fields that change when a sent or declined quote is edited. */
+export function getRevisionFields(quote: Quote): Partial<Quote> {
+  return {
+    revision: quote.revision + 1,
+    status: 'draft',
+    parties: null,
+    acceptToken: null,
+    acceptUrl: null,
+    sentAt: null,
+    sentTo: null,
+    openedAt: null,
+  };
+}
+
 export function canConvertQuote(quote: Quote): boolean {
   return quote.status === 'accepted' && !quote.voidedAt && !quote.invoiceId;
 }

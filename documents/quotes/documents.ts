@@ -1,1 +1,3 @@
-export const quotesDocuments = {};
+import { buildQuoteDocument } from './quote';
+
+export const quotesDocuments = { quote: buildQuoteDocument };

@@ -1,4 +1,6 @@
 /** Progressive enhancement of `SignerFields`: reveals the signature pad and loads its library on first use. */
+const RESUBMIT_DELAY_MS = 8000;
+
 const section = document.querySelector('[data-signature]');
 const canvas = section.querySelector('canvas');
 const strokesInput = section.querySelector('input');
@@ -26,6 +28,13 @@ async function createPad() {
     strokesInput.value = '';
   });
 }
+
+// A second press would replace the first response with the spent link's page.
+let submittedAt = -Infinity;
+strokesInput.form.addEventListener('submit', (event) => {
+  if (event.timeStamp - submittedAt < RESUBMIT_DELAY_MS) event.preventDefault();
+  else submittedAt = event.timeStamp;
+});
 
 section.hidden = false;
 section.addEventListener('toggle', createPad, { once: true });

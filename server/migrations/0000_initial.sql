@@ -209,6 +209,22 @@ CREATE TABLE "postcode_locations" (
 	"lng" double precision NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "prices" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"name" text NOT NULL,
+	"unit" text DEFAULT 'item' NOT NULL,
+	"unit_pence" bigint NOT NULL,
+	"layher_unit_pence" bigint,
+	"uses" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "prices_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "quotes" (
 	"id" uuid NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -243,10 +259,12 @@ CREATE TABLE "quotes" (
 	"accept_token" text,
 	"accept_url" text,
 	"sent_at" timestamp with time zone,
+	"sent_to" text,
 	"opened_at" timestamp with time zone,
 	"accepted_at" timestamp with time zone,
 	"acceptance" jsonb,
 	"cancel_until" date,
+	"order_number" text DEFAULT '' NOT NULL,
 	"signed_pdf_key" text,
 	"late_signatures" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"invoice_id" uuid,
@@ -675,9 +693,12 @@ CREATE UNIQUE INDEX "invoices_quote_unique" ON "invoices" USING btree ("company_
 CREATE INDEX "payments_sync_index" ON "payments" USING btree ("company_id","sync_revision");--> statement-breakpoint
 CREATE INDEX "payments_created_index" ON "payments" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "payments_invoice_id_index" ON "payments" USING btree ("company_id","invoice_id");--> statement-breakpoint
+CREATE INDEX "prices_sync_index" ON "prices" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "prices_created_index" ON "prices" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "quotes_sync_index" ON "quotes" USING btree ("company_id","sync_revision");--> statement-breakpoint
 CREATE INDEX "quotes_created_index" ON "quotes" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "quotes_job_id_index" ON "quotes" USING btree ("company_id","job_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "quotes_number_unique" ON "quotes" USING btree ("company_id","number");--> statement-breakpoint
 CREATE INDEX "equipment_items_sync_index" ON "equipment_items" USING btree ("company_id","sync_revision");--> statement-breakpoint
 CREATE INDEX "equipment_items_created_index" ON "equipment_items" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "equipment_items_holder_id_index" ON "equipment_items" USING btree ("company_id","holder_id");--> statement-breakpoint

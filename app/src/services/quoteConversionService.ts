@@ -13,7 +13,7 @@ function buildPendingInvoice(quote: RecordOf<'quotes'>, id: string): RecordOf<'i
   const { input, managed } = definitions.invoices;
   const dueDate = addDays(getLondonDate(now), findRecord('companies', quote.companyId)?.paymentDays ?? 0);
   return {
-    ...input.parse({ ...pick(quote, 'jobId', 'lines', 'vatRate', 'reverseCharge', 'cisRate'), dueDate }),
+    ...input.parse({ ...pick(quote, 'jobId', 'lines', 'vatRate', 'reverseCharge', 'cisRate', 'orderNumber'), dueDate }),
     ...managed.parse({ quoteId: quote.id, totalPence: calculateTotals(quote).totalPence }),
     id,
     companyId: quote.companyId,

@@ -7,6 +7,7 @@ import { pricedShape } from '../lines';
 import { partiesSchema } from '../parties';
 import { OFFICE_ROLES } from '../roles';
 
+export const MAX_INCLUDED_WEEKS = 520;
 const MAX_DRAWING_COUNT = 12;
 const { name, type, system, params } = drawingDefinition.input.shape;
 
@@ -19,7 +20,7 @@ export const offerSchema = z.object({
   jobId: fields.id,
   summary: fields.longText.default(''),
   ...pricedShape,
-  includedWeeks: fields.createInteger(0, 520).default(0),
+  includedWeeks: fields.createInteger(0, MAX_INCLUDED_WEEKS).default(0),
   /** Pence per week, before VAT. Derived from `extraHirePercent` when that is set. */
   weeklyHireRate: fields.pence.default(0),
   extraHirePercent: fields.allowBlank(fields.percent),
@@ -36,18 +37,39 @@ export const offerSchema = z.object({
 export type Offer = z.output<typeof offerSchema>;
 
 const eventSchema = z.object({
-  kind: z.enum(['priced', 'emailed', 'whatsApp', 'shared', 'opened', 'revised', 'accepted', 'declined', 'invoiced']),
+  kind: z.enum([
+    'priced',
+    'emailed',
+    'whatsApp',
+    'shared',
+    'opened',
+    'revised',
+    'restored',
+    'accepted',
+    'signedLate',
+    'declined',
+    'invoiced',
+    'invoiceDeleted',
+  ]),
   at: fields.instant,
   detail: z.string(),
 });
 export type QuoteEvent = z.output<typeof eventSchema>;
 
+/** Everything that the client is shown. Its hash is in the evidence of acceptance. */
+const contentSchema = z.object({
+  number: z.int().nullable(),
+  revision: z.int(),
+  issuedOn: fields.date,
+  parties: partiesSchema,
+  offer: offerSchema,
+});
+export type QuoteContent = z.output<typeof contentSchema>;
+
 /** A device signature that arrived after the quote was accepted another way, with the version that was signed. */
 const lateSignatureSchema = z.object({
   evidence: evidenceSchema,
-  offer: offerSchema,
-  revision: z.int(),
-  parties: partiesSchema,
+  content: contentSchema,
   pdfKey: fields.mediaKey.nullable(),
 });
 export type LateSignature = z.output<typeof lateSignatureSchema>;
@@ -65,11 +87,15 @@ export const quoteDefinition = {
     acceptToken: fields.allowBlank(z.string()),
     acceptUrl: fields.allowBlank(z.string()),
     sentAt: fields.allowBlank(fields.instant),
+    /** The address that the link was last e-mailed to. */
+    sentTo: fields.allowBlank(fields.email),
     openedAt: fields.allowBlank(fields.instant),
     acceptedAt: fields.allowBlank(fields.instant),
     acceptance: fields.allowBlank(evidenceSchema),
     /** The last day on which a private client may cancel. Null for a business client. */
     cancelUntil: fields.allowBlank(fields.date),
+    /** The client's purchase order number, given on acceptance and copied to the invoice. */
+    orderNumber: fields.shortText.default(''),
     /** Equal to `pdfKey`. */
     signedPdfKey: fields.allowBlank(fields.mediaKey),
     lateSignatures: z.array(lateSignatureSchema).default([]),

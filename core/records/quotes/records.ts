@@ -1,3 +1,4 @@
+import { priceDefinition } from './price';
 import { quoteDefinition } from './quote';
 
-export const quoteRecords = { quotes: quoteDefinition };
+export const quoteRecords = { prices: priceDefinition, quotes: quoteDefinition };

@@ -1,7 +1,7 @@
 import { mdiChevronDown, mdiDrawPen } from '@mdi/js';
 import { EARLY_START_WORDING } from '@soleboard/core/signing/cancellation';
 import { limits } from '@soleboard/core/rules/limits';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { PageIcon } from '../pages/PageIcon';
 import { PAD_SIZE } from './evidence';
 import { SIGNER_SCRIPT_PATH } from './routes';
@@ -13,10 +13,12 @@ interface SignerFieldsProps {
   /** Set only when showing a refused form again. */
   earlyStart?: boolean;
   error?: string;
+  /** Further fields, shown under the name. */
+  children?: ReactNode;
 }
 
 /** The fields that `signerFormSchema` reads. Place them in a `form` on a page that includes `signingStylesheet`. */
-export function SignerFields({ name, offersEarlyStart, earlyStart, error }: SignerFieldsProps): ReactElement {
+export function SignerFields({ name, offersEarlyStart, earlyStart, error, children }: SignerFieldsProps): ReactElement {
   return (
     <>
       {/* A disabled default button stops Enter in the name field from submitting the form. */}
@@ -32,6 +34,7 @@ export function SignerFields({ name, offersEarlyStart, earlyStart, error }: Sign
           required
         />
       </label>
+      {children}
       <details className="signature" data-signature hidden>
         <summary>
           <PageIcon path={mdiDrawPen} />

@@ -3,13 +3,12 @@ import { askToConfirm } from '@/stores/overlayStore';
 import { lineSchema, type Line } from '@soleboard/core/records/lines';
 import { formatPence } from '@soleboard/core/rules/money';
 import { calculateLinePence } from '@soleboard/core/rules/totals';
-import { isEqual, uniq } from 'lodash-es';
+import { isEqual } from 'lodash-es';
 import type { ReactElement } from 'react';
 import { Columns, FactRow } from '../common';
 import { ChoiceField, MoneyField, NumberField, SwitchField, TextField } from '../fields';
 import { Sheet } from '../frame';
-
-const UK_VAT_RATES = [20, 5, 0];
+import { listVatOptions } from './vatOptions';
 
 export interface LineTaxOptions {
   /** The document's rate, or null if a line cannot have its own. */
@@ -61,10 +60,7 @@ export function LineSheet({ title, submitLabel, line, tax, onSave, onClose }: Li
       {tax.vatRate !== null && (
         <ChoiceField
           label="VAT on this line"
-          options={uniq([tax.vatRate, line.vatRate ?? tax.vatRate, ...UK_VAT_RATES]).map((rate) => ({
-            value: rate,
-            label: `${rate}%`,
-          }))}
+          options={listVatOptions(tax.vatRate, line.vatRate ?? tax.vatRate)}
           value={form.values.vatRate ?? tax.vatRate}
           onChange={(rate) => form.bindField('vatRate').onChange(rate === tax.vatRate ? null : rate)}
         />

@@ -1,3 +1,80 @@
 import type { AppFeature } from '@/navigation/feature';
+import { createLazyComponent } from '@/navigation/lazyComponent';
+import { OFFICE_ROLES, OWNER_ROLES } from '@soleboard/core/records/roles';
 
-export const quotesFeature: AppFeature = {};
+export const quotesFeature: AppFeature = {
+  parentSection: 'Quotes',
+  sections: [
+    {
+      name: 'Quotes',
+      icon: 'file-sign',
+      roles: OFFICE_ROLES,
+      component: createLazyComponent(() => import('./list/QuotesScreen'), 'QuotesScreen'),
+    },
+  ],
+  screens: {
+    Quote: {
+      path: 'quotes/:quoteId',
+      roles: OFFICE_ROLES,
+      component: createLazyComponent(() => import('./detail/QuoteScreen'), 'QuoteScreen'),
+    },
+    NewQuote: {
+      path: 'jobs/:jobId/new-quote',
+      roles: OFFICE_ROLES,
+      component: createLazyComponent(() => import('./editor/NewQuoteScreen'), 'NewQuoteScreen'),
+    },
+    EditQuote: {
+      path: 'quotes/:quoteId/edit',
+      roles: OFFICE_ROLES,
+      component: createLazyComponent(() => import('./editor/EditQuoteScreen'), 'EditQuoteScreen'),
+    },
+    SignQuote: {
+      path: 'quotes/:quoteId/sign',
+      roles: OFFICE_ROLES,
+      component: createLazyComponent(() => import('./acceptance/SignQuoteScreen'), 'SignQuoteScreen'),
+    },
+    Prices: {
+      path: 'settings/prices',
+      roles: OWNER_ROLES,
+      component: createLazyComponent(() => import('./settings/PricesScreen'), 'PricesScreen'),
+    },
+    QuoteSettings: {
+      path: 'settings/quotes',
+      roles: OWNER_ROLES,
+      component: createLazyComponent(() => import('./settings/QuoteSettingsScreen'), 'QuoteSettingsScreen'),
+    },
+  },
+  jobTabs: [
+    {
+      key: 'quotes',
+      label: 'Quotes',
+      roles: OFFICE_ROLES,
+      component: createLazyComponent(() => import('./list/JobQuotesTab'), 'JobQuotesTab'),
+    },
+  ],
+  shortcuts: [
+    {
+      label: 'Quote',
+      icon: 'file-sign',
+      tone: 'good',
+      roles: OFFICE_ROLES,
+      openForJob: (navigation, jobId) => navigation.navigate('NewQuote', { jobId }),
+    },
+  ],
+  settingsLinks: [
+    {
+      label: 'Prices',
+      hint: 'Your rates, and which one prices each scaffold',
+      icon: 'tag-outline',
+      roles: OWNER_ROLES,
+      open: (navigation) => navigation.navigate('Prices'),
+    },
+    {
+      label: 'Quote and invoice settings',
+      hint: 'Quote terms, hire weeks, minimum charge, payment days and numbers',
+      icon: 'file-cog-outline',
+      roles: OWNER_ROLES,
+      open: (navigation) => navigation.navigate('QuoteSettings'),
+    },
+  ],
+};

@@ -1,5 +1,10 @@
 export type QuotesRoutes = {
-  /** Prices `drawingId`, if given. With `send`, it goes straight on to sending the client's link. */
-  NewQuote: { jobId: string; drawingId?: string; send?: 'true' };
-  Quote: { quoteId: string };
+  /** Prices `drawingId` or copies the quote `copyOf`. With `send`, it goes straight on to sending the client's link. */
+  NewQuote: { jobId: string; drawingId?: string; copyOf?: string; send?: 'true' };
+  EditQuote: { quoteId: string };
+  /** With `send`, the sheet that sends the link is open. */
+  Quote: { quoteId: string; send?: 'true' };
+  SignQuote: { quoteId: string };
+  Prices: undefined;
+  QuoteSettings: undefined;
 };

@@ -1,3 +1,7 @@
+import { uniqueIndex } from 'drizzle-orm/pg-core';
 import { defineRecordTable } from '../../database/recordTable';
 
-export const quotes = defineRecordTable('quotes');
+export const prices = defineRecordTable('prices');
+export const quotes = defineRecordTable('quotes', (columns) => [
+  uniqueIndex('quotes_number_unique').on(columns.companyId, columns.number),
+]);

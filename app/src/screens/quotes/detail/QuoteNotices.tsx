@@ -1,0 +1,75 @@
+import { Button, Notice } from '@/components/common';
+import { VoidNotice } from '@/components/records/VoidNotice';
+import { useRecordMap, useRecordsWhere } from '@/hooks/useRecords';
+import { useAppNavigation } from '@/navigation/hooks';
+import { saveQuote } from '@/services/quoteService';
+import { createBlankOffer } from '@soleboard/core/quotes/offer';
+import { hasDrawingChanged } from '@soleboard/core/quotes/priceDrawing';
+import { isExpired } from '@soleboard/core/quotes/quoteState';
+import { formatCount } from '@soleboard/core/rules/text';
+import { findLast } from 'lodash-es';
+import type { ReactElement } from 'react';
+import type { QuoteProps } from '../quoteProps';
+
+/** Whatever about the quote needs the user's attention. */
+export function QuoteNotices({ quote, context }: QuoteProps): ReactElement {
+  const navigation = useAppNavigation();
+  const drawings = useRecordMap('drawings');
+  const bookings = useRecordsWhere('bookings', 'jobId', quote.jobId);
+  if (quote.voidedAt) return <VoidNotice record={quote} />;
+
+  const isSigned = quote.signedAt !== null;
+  const decline = findLast(quote.history, { kind: 'declined' });
+  const hasStaleDrawing = quote.drawings.some((quoted) => hasDrawingChanged(quoted, drawings.get(quoted.id) ?? quoted));
+  const needsBooking = isSigned && bookings.length === 0 && ['enquiry', 'quoted'].includes(context.job.status);
+  const renewQuote = (): Promise<unknown> =>
+    saveQuote(quote.id, { ...quote, validUntil: createBlankOffer(context).validUntil });
+
+  return (
+    <>
+      {quote.lateSignatures.length > 0 && (
+        <Notice
+          tone="warning"
+          title="This quote was accepted twice"
+          message="It was also signed in person, on a device with no signal. Both signed copies are kept below: check that they agree."
+        />
+      )}
+      {quote.status === 'declined' && (
+        <Notice tone="danger" title="The client declined" message={decline?.detail || 'They gave no reason.'} />
+      )}
+      {!isSigned && isExpired(quote, context.today) && (
+        <Notice tone="warning" title="This quote has expired" message="Renew it to send the client a new link.">
+          <Button
+            variant="secondary"
+            label={`Renew for ${formatCount(context.company.quoteValidityDays, 'day')}`}
+            onPress={renewQuote}
+          />
+        </Notice>
+      )}
+      {hasStaleDrawing && (
+        <Notice
+          tone="warning"
+          title="The drawing has changed since it was priced"
+          message={isSigned ? 'The client accepted it as it was. Quote separately for any extra work.' : undefined}
+        >
+          {!isSigned && (
+            <Button
+              variant="secondary"
+              label="Review the price"
+              onPress={() => navigation.navigate('EditQuote', { quoteId: quote.id })}
+            />
+          )}
+        </Notice>
+      )}
+      {needsBooking && (
+        <Notice tone="info" icon="calendar-plus" title="This job is not on the schedule yet">
+          <Button
+            variant="secondary"
+            label="Book the gang"
+            onPress={() => navigation.navigate('Job', { jobId: quote.jobId, tab: 'bookings' })}
+          />
+        </Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,128 @@
+import { AppText, Card, Columns, Stack } from '@/components/common';
+import { MissingRecordScreen, Screen, type MenuItems, type ScreenAction } from '@/components/frame';
+import { PricedLinesCard } from '@/components/pricing/PricedLinesCard';
+import { MessageLog } from '@/components/records/MessageLog';
+import { buildDeleteItem, buildVoidItem } from '@/components/records/recordMenu';
+import { getDevice } from '@/device/current';
+import { useLayout } from '@/hooks/useLayout';
+import { useRecord } from '@/hooks/useRecords';
+import { useGoBack } from '@/navigation/hooks';
+import type { ScreenProps } from '@/navigation/types';
+import { convertQuoteToInvoice } from '@/services/quoteConversionService';
+import { sizes } from '@/theme';
+import { shouldShowVat } from '@soleboard/core/quotes/offer';
+import { canConvertQuote, isExpired } from '@soleboard/core/quotes/quoteState';
+import { formatQuoteNumber } from '@soleboard/core/quotes/wording';
+import { useState, type ReactElement } from 'react';
+import { RecordAcceptanceSheet } from '../acceptance/RecordAcceptanceSheet';
+import { JobPickerSheet } from '../JobPickerSheet';
+import { StreetPictureList } from '../StreetPictureList';
+import { useOfferContext } from '../useOfferContext';
+import { QuoteDocuments } from './QuoteDocuments';
+import { QuoteHistory } from './QuoteHistory';
+import { QuoteNotices } from './QuoteNotices';
+import { QuoteSummaryCard } from './QuoteSummaryCard';
+import { SendQuoteSheet } from './SendQuoteSheet';
+
+export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>): ReactElement {
+  const { quoteId, send } = route.params;
+  const quote = useRecord('quotes', quoteId);
+  const context = useOfferContext(quote?.jobId);
+  const { isDesk } = useLayout();
+  const goBack = useGoBack();
+  const [openSheet, setOpenSheet] = useState<'acceptance' | 'duplicate' | null>(null);
+  if (!quote || !context) return <MissingRecordScreen label="quote" />;
+
+  const { acceptUrl, invoiceId, jobId } = quote;
+  const isUnsigned = !quote.signedAt;
+  const canSend = isUnsigned && !isExpired(quote, context.today);
+  const closeSheet = (): void => setOpenSheet(null);
+  const convertQuote = async (): Promise<void> =>
+    navigation.navigate('Invoice', { invoiceId: await convertQuoteToInvoice(quote) });
+
+  const editAction = {
+    label: quote.status === 'draft' ? 'Edit quote' : 'Revise quote',
+    icon: 'pencil-outline' as const,
+    onPress: () => navigation.navigate('EditQuote', { quoteId }),
+  };
+  const actions: ScreenAction[] = [
+    isUnsigned && isDesk && editAction,
+    isUnsigned && {
+      label: 'Sign in person',
+      icon: 'draw-pen',
+      onPress: () => navigation.navigate('SignQuote', { quoteId }),
+    },
+    canSend && { label: 'Send link', icon: 'send-outline', onPress: () => navigation.setParams({ send: 'true' }) },
+    canConvertQuote(quote) && { label: 'Convert to invoice', icon: 'receipt-text-outline', onPress: convertQuote },
+    invoiceId !== null && {
+      label: 'Open invoice',
+      icon: 'receipt-text-outline',
+      onPress: () => navigation.navigate('Invoice', { invoiceId }),
+    },
+  ];
+  const menu: MenuItems = [
+    isUnsigned && editAction,
+    isUnsigned && {
+      label: 'Record an acceptance',
+      hint: 'Agreed by phone, message or purchase order',
+      icon: 'phone-check-outline',
+      onPress: () => setOpenSheet('acceptance'),
+    },
+    quote.status === 'sent' &&
+      acceptUrl !== null && {
+        label: 'See the client’s page',
+        icon: 'open-in-new',
+        onPress: () => getDevice().share.openUrl(`${acceptUrl}?preview`),
+      },
+    { label: 'Duplicate quote', icon: 'content-copy', onPress: () => setOpenSheet('duplicate') },
+    {
+      label: 'Open job',
+      icon: 'briefcase-outline',
+      onPress: () => navigation.navigate('Job', { jobId, tab: 'quotes' }),
+    },
+    isUnsigned && buildDeleteItem('quotes', quoteId, goBack, 'Any link to it stops working. This cannot be undone.'),
+    !isUnsigned &&
+      !quote.voidedAt &&
+      buildVoidItem(
+        'quotes',
+        quoteId,
+        invoiceId ? 'It is kept with its PDF and marked void. Its invoice is not changed.' : undefined,
+      ),
+  ];
+
+  return (
+    <Screen
+      title={quote.number === null ? 'New quote' : `Quote ${formatQuoteNumber(quote)}`}
+      subtitle={context.client.name}
+      actions={actions}
+      menu={menu}
+    >
+      <QuoteNotices quote={quote} context={context} />
+      <Columns gap="lg" minWidth={sizes.panelColumn}>
+        <Stack>
+          <QuoteSummaryCard quote={quote} context={context} />
+          <PricedLinesCard
+            document={quote}
+            showsVat={shouldShowVat(quote, quote.parties?.company ?? context.company)}
+          />
+          {quote.summary.trim() !== '' && (
+            <Card>
+              <AppText>{quote.summary}</AppText>
+            </Card>
+          )}
+        </Stack>
+        <Stack gap="lg">
+          <QuoteDocuments quote={quote} />
+          <QuoteHistory quote={quote} />
+          <StreetPictureList offer={quote} />
+          <MessageLog recordId={quoteId} />
+        </Stack>
+      </Columns>
+      {send === 'true' && canSend && (
+        <SendQuoteSheet quote={quote} context={context} onClose={() => navigation.setParams({ send: undefined })} />
+      )}
+      {openSheet === 'acceptance' && <RecordAcceptanceSheet quote={quote} context={context} onClose={closeSheet} />}
+      {openSheet === 'duplicate' && <JobPickerSheet original={quote} onClose={closeSheet} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { AppText, Card, Fill, Inline, Stack, StatusTag } from '@/components/common';
+import { getQuoteState } from '@soleboard/core/quotes/quoteState';
+import { describeHire } from '@soleboard/core/quotes/wording';
+import { formatDate } from '@soleboard/core/rules/calendar';
+import { joinParts } from '@soleboard/core/rules/text';
+import type { ReactElement } from 'react';
+import type { QuoteProps } from '../quoteProps';
+import { quoteStatuses } from '../quoteStatuses';
+
+export function QuoteSummaryCard({ quote, context: { job, today } }: QuoteProps): ReactElement {
+  const details = joinParts(
+    [
+      describeHire(quote),
+      !quote.signedAt && quote.validUntil && `Valid until ${formatDate(quote.validUntil)}`,
+      quote.orderNumber && `Order number ${quote.orderNumber}`,
+      quote.cancelUntil && quote.cancelUntil >= today && `Can cancel until ${formatDate(quote.cancelUntil)}`,
+      quote.acceptance?.earlyStart && 'Asked for an early start',
+    ],
+    '\n',
+  );
+  return (
+    <Card>
+      <Inline>
+        <Fill>
+          <Stack gap="xs">
+            <StatusTag {...quoteStatuses[getQuoteState(quote, today)]} />
+            <AppText variant="title">{job.siteAddress}</AppText>
+            <AppText variant="small">{details}</AppText>
+          </Stack>
+        </Fill>
+      </Inline>
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import { AppText, Button, Notice, Stack } from '@/components/common';
+import { SendLinkSheet } from '@/components/documents/SendLinkSheet';
+import { useUser } from '@/hooks/useAccount';
+import { useRecords } from '@/hooks/useRecords';
+import { emailQuoteLink, saveQuote, shareQuoteLink } from '@/services/quoteService';
+import { saveRecord } from '@/services/recordService';
+import { showToast } from '@/stores/overlayStore';
+import { listDrawingWarnings } from '@soleboard/core/quotes/drawingWarnings';
+import { describeHire, describeTotal } from '@soleboard/core/quotes/wording';
+import { canWrite } from '@soleboard/core/records/registry';
+import { joinParts } from '@soleboard/core/rules/text';
+import { STARTER_TERMS_CAUTION, starterTerms } from '@soleboard/core/signing/starterTerms';
+import { useMemo, type ReactElement } from 'react';
+import type { QuoteProps } from '../quoteProps';
+
+export function SendQuoteSheet({ quote, context, onClose }: QuoteProps & { onClose(): void }): ReactElement {
+  const { company, client, job } = context;
+  const { role } = useUser();
+  const rates = useRecords('prices');
+  const isDraft = quote.status === 'draft';
+  const warnings = useMemo(
+    () => (isDraft ? listDrawingWarnings(quote.drawings, rates) : []),
+    [isDraft, quote.drawings, rates],
+  );
+
+  const addStarterTerms = async (): Promise<void> => {
+    const termsText = starterTerms[client.isPrivate ? 'private' : 'business'];
+    await saveQuote(quote.id, { ...quote, termsText });
+    // The business wording would be unfair to a consumer, so only the private one becomes the company's default.
+    if (client.isPrivate && company.termsText.trim() === '' && canWrite('companies', role))
+      await saveRecord('companies', company.id, { termsText });
+    showToast(STARTER_TERMS_CAUTION);
+  };
+
+  return (
+    <SendLinkSheet
+      title="Send the quote"
+      recipient={{ phone: client.phone, email: quote.sentTo ?? client.email }}
+      message={`Hello ${client.name}, here is your quote from ${company.name} for ${job.siteAddress}. You can see it and accept it here:`}
+      hasLink={quote.status === 'sent' && quote.acceptUrl !== null}
+      getUrl={(channel) => shareQuoteLink(quote, channel)}
+      sendEmail={(mail) => emailQuoteLink(quote, mail)}
+      onClose={onClose}
+    >
+      <Stack gap="xs">
+        <AppText variant="heading" isNumeric>
+          {describeTotal(quote)}
+        </AppText>
+        <AppText variant="small">{joinParts([client.name, describeHire(quote)], '\n')}</AppText>
+      </Stack>
+      {warnings.length > 0 && <Notice tone="warning" message={warnings.join('\n')} />}
+      {isDraft && quote.termsText.trim() === '' && (
+        <Notice tone="info" title="This quote has no terms">
+          <Button variant="secondary" label="Add starter terms" onPress={addStarterTerms} />
+        </Notice>
+      )}
+    </SendLinkSheet>
+  );
+}

@@ -1,0 +1,140 @@
+import { describe, expect, it } from 'vitest';
+import { offerSchema } from '../records/quotes/quote';
+import { calculateWeeklyHireRate, copyOffer, createBlankOffer } from './offer';
+import { applyDrawingPrice, hasDrawingChanged, listUnpricedExtras, priceDrawing } from './priceDrawing';
+
+const createUuid = (digit) => `00000000-0000-4000-8000-00000000000${digit}`;
+const drawing = { id: createUuid(1), name: 'Front and gable', type: 'independent', system: 'tube', params: {} };
+const measures = {
+  faceArea: 102,
+  planArea: 20,
+  volume: 120,
+  liftLength: 51,
+  nettingArea: 0,
+  sheetingArea: 0,
+  brickGuardLength: 0,
+  pavementLiftLength: 0,
+};
+const scaffoldRate = {
+  name: 'Scaffold',
+  unit: 'squareMetre',
+  unitPence: 1100,
+  layherUnitPence: 1400,
+  uses: ['independent', 'birdcage'],
+};
+const nettingRate = { name: 'Net', unit: 'squareMetre', unitPence: 150, layherUnitPence: null, uses: ['netting'] };
+const priceList = { rates: [scaffoldRate, nettingRate], minimumChargePence: 0 };
+
+describe('priceDrawing', () => {
+  it.each([
+    ['squareMetre', 102],
+    ['cubicMetre', 120],
+    ['metreLift', 51],
+    ['item', 1],
+  ])('measures an independent by %s', (unit, qty) => {
+    expect(priceDrawing(drawing, measures, { ...priceList, rates: [{ ...scaffoldRate, unit }] })).toMatchObject([
+      { desc: 'Front and gable scaffold', qty, unitPence: 1100 },
+    ]);
+  });
+
+  it('measures a birdcage in m² by its plan', () => {
+    expect(priceDrawing({ ...drawing, type: 'birdcage' }, measures, priceList)).toMatchObject([{ qty: 20 }]);
+  });
+
+  it('uses a Layher rate where one is set, and the usual rate where not', () => {
+    const lines = priceDrawing({ ...drawing, system: 'layher' }, { ...measures, nettingArea: 90 }, priceList);
+    expect(lines.map((line) => line.unitPence)).toEqual([1400, 150]);
+  });
+
+  it('adds no line for a fixed-price extra that is not drawn', () => {
+    expect(
+      priceDrawing(drawing, measures, { ...priceList, rates: [scaffoldRate, { ...nettingRate, unit: 'item' }] }),
+    ).toHaveLength(1);
+  });
+
+  it.each([
+    [112_200, { qty: 102, unitPence: 1100 }],
+    [112_201, { qty: 1, unitPence: 112_201 }],
+  ])('applies a minimum charge of %i pence only above the measured price', (minimumChargePence, expected) => {
+    expect(priceDrawing(drawing, measures, { ...priceList, minimumChargePence })).toMatchObject([expected]);
+  });
+
+  it('returns null for a type with no rate', () => {
+    expect(priceDrawing({ ...drawing, type: 'tower' }, measures, priceList)).toBeNull();
+  });
+
+  it('reports an extra that is drawn but has no rate', () => {
+    expect(listUnpricedExtras({ ...measures, nettingArea: 90, brickGuardLength: 17 }, priceList.rates)).toEqual([
+      'Brick guards',
+    ]);
+  });
+});
+
+describe('repricing', () => {
+  it('replaces the drawing’s lines in place and keeps typed ones', () => {
+    const offer = {
+      lines: [{ desc: 'Before' }, { desc: 'Old', drawingId: drawing.id }, { desc: 'After' }],
+      drawings: [drawing],
+    };
+    const changed = { ...drawing, params: { lifts: 4 } };
+    expect(applyDrawingPrice(offer, changed, [{ desc: 'New' }])).toEqual({
+      lines: [{ desc: 'Before' }, { desc: 'New' }, { desc: 'After' }],
+      drawings: [changed],
+    });
+  });
+
+  it.each([
+    [{ params: { lifts: 4 } }, true],
+    [{ system: 'layher' }, true],
+    [{ name: 'Renamed' }, false],
+  ])('treats %j as a change: %s', (change, expected) => {
+    expect(hasDrawingChanged(drawing, { ...drawing, ...change })).toBe(expected);
+  });
+});
+
+describe('offers', () => {
+  const context = {
+    company: {
+      vatRegistered: true,
+      defaultVatRate: 20,
+      quoteValidityDays: 30,
+      defaultIncludedWeeks: 6,
+      extraHireBasis: 'percent',
+      extraHirePercent: 5,
+    },
+    client: { isPrivate: true },
+    job: { id: createUuid(2), includedWeeks: 0, weeklyHireRate: 0 },
+    today: '2027-03-01',
+  };
+
+  it('keeps the hire terms of a job that already has a rate', () => {
+    const job = { ...context.job, includedWeeks: 8, weeklyHireRate: 6000 };
+    expect(createBlankOffer({ ...context, job })).toMatchObject({
+      includedWeeks: 8,
+      weeklyHireRate: 6000,
+      extraHirePercent: null,
+    });
+  });
+
+  it('takes a percentage weekly rate from the subtotal after discounts', () => {
+    const lines = [
+      { qty: 1, unitPence: 125_000 },
+      { qty: 1, unitPence: -5000 },
+    ];
+    expect(calculateWeeklyHireRate({ lines, extraHirePercent: 5 })).toBe(6000);
+  });
+
+  it('leaves a builder’s tax and drawings out of a copy for a private client’s job', () => {
+    const lines = [{ desc: 'Erect', qty: 1, unitPence: 100, vatRate: 0, drawingId: drawing.id }];
+    const original = offerSchema.parse({
+      jobId: createUuid(3),
+      lines,
+      reverseCharge: true,
+      cisRate: 20,
+      drawings: [drawing],
+    });
+    const copy = copyOffer(original, context);
+    expect(copy).toMatchObject({ jobId: context.job.id, reverseCharge: false, cisRate: null, drawings: [] });
+    expect(copy.lines).toEqual([{ desc: 'Erect', qty: 1, unitPence: 100 }]);
+  });
+});

@@ -1,0 +1,110 @@
+import {
+  calculateWeeklyHireRate,
+  createBlankOffer,
+  getQuoteContent,
+  NEGATIVE_TOTAL_MESSAGE,
+  pickOffer,
+  removeVat,
+} from '@soleboard/core/quotes/offer';
+import { describeScaffold } from '@soleboard/core/quotes/priceDrawing';
+import { getRevisionFields } from '@soleboard/core/quotes/quoteState';
+import { getQuoteFilename } from '@soleboard/core/quotes/wording';
+import { getDefaultVatRate } from '@soleboard/core/records/company/company';
+import type { Offer, QuoteEvent } from '@soleboard/core/records/quotes/quote';
+import { formatInvoiceReference } from '@soleboard/core/rules/text';
+import { calculateTotals } from '@soleboard/core/rules/totals';
+import { buildScaffold } from '@soleboard/core/scaffold/build';
+import { differenceWith, isEqual, omit } from 'lodash-es';
+import { createRuleError } from '../../http/errors';
+import type { RecordBehaviour, Write } from '../../records/behaviour';
+import type { RecordTransaction } from '../../records/RecordTransaction';
+import { prepareStaffAcceptance } from './acceptance';
+import { getLateSignatureDocument, keepLateSignature } from './lateSignature';
+import { appendEvent, getQuoteParties, quoteLinks } from './quoteRecord';
+
+/** Fills the fields that a new quote's body omits from the settings, and derives the VAT and the weekly rate. */
+async function completeOffer(transaction: RecordTransaction, write: Write<'quotes'>): Promise<Offer> {
+  const { input, previous, body, isSigning } = write;
+  const company = await transaction.getCompany();
+  const job = await transaction.get('jobs', input.jobId);
+  const client = await transaction.get('clients', job.clientId);
+  const defaults = previous ? {} : createBlankOffer({ company, client, job, today: transaction.today });
+  const merged = { ...input, ...omit(defaults, Object.keys(body)) };
+  // A weekly rate sent without a percentage is a fixed sum, unless it is the value that the percentage gives.
+  if (
+    'weeklyHireRate' in body &&
+    !('extraHirePercent' in body) &&
+    merged.weeklyHireRate !== calculateWeeklyHireRate(merged)
+  )
+    merged.extraHirePercent = null;
+  const offer = company.vatRegistered || isSigning ? merged : removeVat(merged);
+  return { ...offer, weeklyHireRate: calculateWeeklyHireRate(offer) };
+}
+
+export const quoteBehaviour: RecordBehaviour<'quotes'> = {
+  async prepareWrite(transaction, write) {
+    const { id, input, previous, isSigning } = write;
+    if (previous && isEqual(input, pickOffer(previous))) return;
+    const offer = await completeOffer(transaction, write);
+    const { subtotalPence, totalPence } = calculateTotals(offer);
+    if (subtotalPence < 0) throw createRuleError('negativeTotal', NEGATIVE_TOTAL_MESSAGE);
+
+    const history = [...(previous?.history ?? [])];
+    const addEvent = (kind: QuoteEvent['kind'], detail: string): void =>
+      void history.push({ kind, at: transaction.now, detail });
+    for (const drawing of differenceWith(offer.drawings, previous?.drawings ?? [], isEqual)) {
+      const result = buildScaffold(drawing);
+      if (!result.ok) throw createRuleError('invalidDrawing', result.message);
+      addEvent('priced', describeScaffold(drawing));
+    }
+
+    const { firstQuoteNumber } = await transaction.getCompany();
+    const number = previous?.number ?? (await transaction.takeNumber('quotes', firstQuoteNumber));
+    const patch = { ...offer, number, totalPence, history };
+    if (previous && isSigning) addEvent('restored', '');
+    if (!previous || previous.status === 'draft') return patch;
+    await quoteLinks.close(transaction, id, 'replaced');
+    const revised = getRevisionFields(previous);
+    if (!isSigning) addEvent('revised', `Revision ${revised.revision}`);
+    return { ...patch, ...revised };
+  },
+
+  prepareSigning: prepareStaffAcceptance,
+  handleRepeatSigning: keepLateSignature,
+  prepareDelete: (transaction, quote) => quoteLinks.close(transaction, quote.id, 'revoked'),
+
+  async handleChange(transaction, { previous, current }) {
+    if (!previous || !current) return;
+    if (current.pdfKey !== current.signedPdfKey)
+      await transaction.update('quotes', current.id, { signedPdfKey: current.pdfKey });
+    if (current.invoiceId === previous.invoiceId) return;
+    const invoice = current.invoiceId && (await transaction.get('invoices', current.invoiceId));
+    const history = invoice
+      ? appendEvent(current, 'invoiced', transaction.now, formatInvoiceReference(invoice.number))
+      : appendEvent(current, 'invoiceDeleted', transaction.now);
+    await transaction.update('quotes', current.id, { history });
+  },
+
+  async buildDocument(records, quote, query) {
+    if (query.signature) return getLateSignatureDocument(quote, Number(query.signature));
+    const { acceptance, cancelUntil, orderNumber } = quote;
+    const content = getQuoteContent(quote, await getQuoteParties(records, quote));
+    const acceptUrl = quote.status === 'sent' ? quote.acceptUrl : null;
+    return {
+      kind: 'quote',
+      filename: getQuoteFilename(quote, acceptance ? 'signed' : undefined),
+      data: { content, acceptance, cancelUntil, orderNumber, acceptUrl },
+    };
+  },
+};
+
+/** Drafts follow a change in VAT registration. Sent and signed quotes do not. */
+export const draftVatBehaviour: RecordBehaviour<'companies'> = {
+  async handleChange(transaction, { previous, current }) {
+    if (!previous || !current || previous.vatRegistered === current.vatRegistered) return;
+    for (const draft of await transaction.list('quotes', { status: 'draft' })) {
+      const offer = { ...removeVat(pickOffer(draft)), vatRate: getDefaultVatRate(current) };
+      await transaction.update('quotes', draft.id, { ...offer, totalPence: calculateTotals(offer).totalPence });
+    }
+  },
+};
