@@ -81,6 +81,13 @@ body {
   border: 0;
 }
 
+.wheel-input {
+  position: absolute;
+  inset: 0;
+  cursor: grab;
+  touch-action: none;
+}
+
 .pdf-view {
   flex: 1 1 0;
   padding: 16px;

@@ -108,6 +108,11 @@ export interface EmbeddedPageProps {
   ref?: Ref<EmbeddedPageHandle>;
 }
 
+export interface WheelInputProps {
+  /** `factor` is above 1 to zoom in. `point` is the pointer's position within the parent. */
+  onZoom(factor: number, point: { x: number; y: number }): void;
+}
+
 export interface DeviceServices {
   /** The API's origin, without a trailing slash. */
   serverUrl: string;
@@ -123,4 +128,6 @@ export interface DeviceServices {
   DateTimeInput: ComponentType<DateTimeInputProps>;
   PdfView: ComponentType<{ uri: string; onError(): void }>;
   EmbeddedPage: ComponentType<EmbeddedPageProps>;
+  /** Covers its parent invisibly and reports wheel and trackpad zooming. Absent on a phone. */
+  WheelInput?: ComponentType<WheelInputProps>;
 }

@@ -8,6 +8,7 @@ import { picker } from './picker';
 import { share } from './share';
 import { SignaturePad } from './SignaturePad';
 import { storage } from './storage';
+import { WheelInput } from './WheelInput';
 
 const TOKEN_KEY = 'soleboard.session';
 
@@ -44,4 +45,5 @@ export const browserDevice: DeviceServices = {
   DateTimeInput,
   PdfView,
   EmbeddedPage,
+  WheelInput,
 };
