@@ -45,6 +45,7 @@ export const sizes = {
   dialog: 480,
   form: 720,
   content: 1240,
+  statusColumn: 112,
   fieldColumn: 140,
   panelColumn: 340,
   searchField: 340,

@@ -4,6 +4,7 @@ import { colors, sizes, space } from '@/theme';
 import { formatJobReference, joinParts } from '@soleboard/core/rules/text';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { JobActivityLabel, JobValueLabel } from './JobActivityLabels';
 import type { JobRow } from './useJobRows';
 
 export function JobCard({ row: { job, clientName }, onPress }: { row: JobRow; onPress(): void }): ReactElement {
@@ -20,15 +21,14 @@ export function JobCard({ row: { job, clientName }, onPress }: { row: JobRow; on
         <Inline gap="xs">
           <Icon name="map-marker-outline" size={sizes.iconSmall} color={colors.secondary} />
           <AppText variant="small" numberOfLines={1}>
-            {joinParts([job.town, job.postcode], ' ')}
+            {joinParts([joinParts([job.town, job.postcode], ' '), clientName])}
           </AppText>
         </Inline>
       </View>
-      <View style={styles.block}>
-        <AppText variant="small" numberOfLines={1}>
-          {clientName}
-        </AppText>
-      </View>
+      <Inline isSpread style={styles.block}>
+        <JobActivityLabel jobId={job.id} />
+        <JobValueLabel jobId={job.id} />
+      </Inline>
     </RowCard>
   );
 }

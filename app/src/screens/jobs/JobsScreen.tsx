@@ -14,10 +14,12 @@ import { jobStatuses } from '@/components/jobs/jobStatuses';
 import { useIsOffice } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
 import { useAppNavigation } from '@/navigation/hooks';
+import { sizes } from '@/theme';
 import { JOB_STATUSES, type JobStatus } from '@soleboard/core/records/jobs/job';
 import { createSearchMatcher } from '@soleboard/core/rules/search';
 import { formatCount, formatJobReference, joinParts } from '@soleboard/core/rules/text';
 import { useMemo, useState, type ReactElement } from 'react';
+import { JobActivityLabel, JobValueLabel } from './JobActivityLabels';
 import { JobCard } from './JobCard';
 import { useJobRows, type JobRow } from './useJobRows';
 
@@ -37,12 +39,18 @@ const columns: TableColumn<JobRow>[] = [
     ),
   },
   { title: 'Client', flex: 2, render: ({ clientName }) => clientName },
-  { title: 'Status', flex: 1.5, render: ({ job }) => <StatusTag {...jobStatuses[job.status]} /> },
+  { title: 'Status', width: sizes.statusColumn, render: ({ job }) => <StatusTag {...jobStatuses[job.status]} /> },
+  { title: 'Latest', flex: 2.6, render: ({ job }) => <JobActivityLabel jobId={job.id} /> },
+];
+
+const pricedColumns: TableColumn<JobRow>[] = [
+  ...columns,
+  { title: 'Quoted', flex: 1.4, isRightAligned: true, render: ({ job }) => <JobValueLabel jobId={job.id} /> },
 ];
 
 export function JobsScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const { isWide } = useLayout();
+  const { isWide, isDesk } = useLayout();
   const isOffice = useIsOffice();
   const rows = useJobRows();
   const [query, setQuery] = useState('');
@@ -92,7 +100,7 @@ export function JobsScreen(): ReactElement {
     >
       <RecordList
         items={matches}
-        columns={columns}
+        columns={isOffice && isDesk ? pricedColumns : columns}
         getKey={({ job }) => job.id}
         onPress={openJob}
         renderCard={(row) => <JobCard row={row} onPress={() => openJob(row)} />}

@@ -1,0 +1,67 @@
+import { useRecords } from '@/hooks/useRecords';
+import type { RecordOf } from '@soleboard/core/records/registry';
+import { buildSearchText, createSearchMatcher } from '@soleboard/core/rules/search';
+import { formatInvoiceReference, formatQuoteReference } from '@soleboard/core/rules/text';
+import { useMemo } from 'react';
+import { useJobRows, type JobRow } from '../jobs/useJobRows';
+
+export const MAX_HIT_COUNT = 6;
+
+export interface SearchHit<Item> {
+  record: Item;
+  row: JobRow;
+  searchText: string;
+}
+
+export interface SearchHits {
+  jobs: JobRow[];
+  quotes: SearchHit<RecordOf<'quotes'>>[];
+  invoices: SearchHit<RecordOf<'invoices'>>[];
+  scaffolds: SearchHit<RecordOf<'scaffolds'>>[];
+}
+
+function takeMatches<Entry extends { searchText: string }>(entries: readonly Entry[], query: string): Entry[] {
+  const matchesQuery = createSearchMatcher(query);
+  const matches: Entry[] = [];
+  for (const entry of entries) {
+    if (matchesQuery(entry.searchText)) matches.push(entry);
+    if (matches.length === MAX_HIT_COUNT) break;
+  }
+  return matches;
+}
+
+/** Returns the newest matches of each kind. A record matches by its own reference or by its job's site and client. */
+export function useSearchHits(query: string): SearchHits {
+  const jobs = useJobRows();
+  const quotes = useRecords('quotes');
+  const invoices = useRecords('invoices');
+  const scaffolds = useRecords('scaffolds');
+
+  const index = useMemo((): SearchHits => {
+    const rowsByJobId = new Map(jobs.map((row) => [row.job.id, row]));
+    const indexRecords = <Item extends { jobId: string }>(
+      records: readonly Item[],
+      getTerms: (record: Item) => (string | null)[],
+    ): SearchHit<Item>[] =>
+      records.flatMap((record) => {
+        const row = rowsByJobId.get(record.jobId);
+        return row ? [{ record, row, searchText: `${buildSearchText(getTerms(record))}|${row.searchText}` }] : [];
+      });
+    return {
+      jobs,
+      quotes: indexRecords(quotes, (quote) => [formatQuoteReference(quote.number)]),
+      invoices: indexRecords(invoices, (invoice) => [formatInvoiceReference(invoice.number), invoice.orderNumber]),
+      scaffolds: indexRecords(scaffolds, (scaffold) => [scaffold.tagCode, scaffold.description]),
+    };
+  }, [jobs, quotes, invoices, scaffolds]);
+
+  return useMemo(
+    () => ({
+      jobs: takeMatches(index.jobs, query),
+      quotes: takeMatches(index.quotes, query),
+      invoices: takeMatches(index.invoices, query),
+      scaffolds: takeMatches(index.scaffolds, query),
+    }),
+    [index, query],
+  );
+}
