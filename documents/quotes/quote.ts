@@ -11,7 +11,7 @@ import { buildHeading, buildNotice, buildPartiesBlock, buildPhotoGrid, buildType
 import { buildA4Document } from '../parts/page';
 import { buildPricedLines } from '../parts/pricedLines';
 import { buildCancellationNotice, buildEvidenceBlock } from '../parts/signing';
-import { buildPricePanel } from './pricePanel';
+import { buildFurtherDrawings, buildPricePanel } from './pricePanel';
 
 export interface QuoteDocumentData {
   content: QuoteContent;
@@ -76,6 +76,7 @@ export function buildQuoteDocument(data: QuoteDocumentData): TDocumentDefinition
       buildPricePanel(content),
       ...buildPriceSection(content),
       buildOutcome(data),
+      ...buildPictureSection('Also in this quote', buildFurtherDrawings(content)),
       ...buildPictureSection('Street pictures', buildPhotoGrid(photos)),
       ...(offer.termsText.trim() ? [buildHeading('Terms'), buildTypedText(offer.termsText)] : []),
       ...(parties.client?.isPrivate ? buildCancellationNotice(parties.company) : []),

@@ -1,6 +1,7 @@
 /** What an open quote's page loads after its HTML. */
+import type { QuotedDrawing } from '@soleboard/core/records/quotes/quote';
 import { buildScaffold } from '@soleboard/core/scaffold/build';
-import type { ScaffoldModel } from '@soleboard/core/scaffold/model';
+import { renderPictureSvg } from '@soleboard/core/scaffold/views/picture';
 import { buildScene } from '@soleboard/viewer/buildScene';
 import * as z from 'zod';
 import type { Api } from '../../http/api';
@@ -23,14 +24,13 @@ async function getOpenQuote(services: Services, token: string): Promise<{ record
   return { records, quote: open.quote };
 }
 
-async function getModel(
+async function getDrawing(
   services: Services,
   { token, index }: z.output<typeof indexParamsSchema>,
-): Promise<ScaffoldModel> {
+): Promise<QuotedDrawing> {
   const drawing = (await getOpenQuote(services, token)).quote.drawings[index];
-  const result = drawing && buildScaffold(drawing);
-  if (!result?.ok) throw createNotFoundError('drawing');
-  return result.model;
+  if (!drawing) throw createNotFoundError('drawing');
+  return drawing;
 }
 
 export function registerPictureRoutes(api: Api): void {
@@ -38,9 +38,17 @@ export function registerPictureRoutes(api: Api): void {
   const config = { access: 'link' } as const;
   const indexed = { config, schema: { hide: true, params: indexParamsSchema } };
 
-  api.get(`${path}/drawings/:index/scene.json`, indexed, async (request) =>
-    buildScene(await getModel(api.services, request.params)),
-  );
+  api.get(`${path}/drawings/:index/scene.json`, indexed, async (request) => {
+    const result = buildScaffold(await getDrawing(api.services, request.params));
+    if (!result.ok) throw createNotFoundError('drawing');
+    return buildScene(result.model);
+  });
+
+  api.get(`${path}/drawings/:index/picture.svg`, indexed, async (request, reply) => {
+    const svg = renderPictureSvg(await getDrawing(api.services, request.params));
+    if (!svg) throw createNotFoundError('drawing');
+    return reply.type('image/svg+xml').send(svg);
+  });
 
   // A media URL is short-lived, so a lazily loaded photo gets a fresh one.
   api.get(`${path}/photos/:index`, indexed, async (request, reply) => {

@@ -200,7 +200,7 @@ describe('the link', () => {
       expect(body).toMatch(new RegExp(`This quote ${outcome}.*0113 496 0000`, 's'));
       expect(body).not.toContain('£');
     }
-    for (const suffix of ['/pdf', '/drawings/0/scene.json'])
+    for (const suffix of ['/pdf', '/drawings/0/scene.json', '/drawings/0/picture.svg'])
       expect((await visitor.request('GET', quote.acceptUrl + suffix)).status).toBe(410);
   });
 

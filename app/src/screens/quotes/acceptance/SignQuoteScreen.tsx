@@ -2,12 +2,14 @@ import { AppText, Card, Columns, Section, Stack } from '@/components/common';
 import { CheckboxField, SignatureField, TextField } from '@/components/fields';
 import { MissingRecordScreen, Screen } from '@/components/frame';
 import { PricedLinesCard } from '@/components/pricing/PricedLinesCard';
+import { ScaffoldPicture } from '@/components/scaffold/ScaffoldPicture';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { acceptQuote } from '@/services/quoteService';
 import { findRecord } from '@/services/recordService';
 import { sizes } from '@/theme';
+import { quoteSizes } from '@/theme/quotes';
 import { deviceAcceptanceSchema } from '@soleboard/core/quotes/acceptance';
 import { getQuoteContent, shouldShowVat } from '@soleboard/core/quotes/offer';
 import { ACCEPT_LABEL, describeHireForClient, formatQuoteNumber, getVatNote } from '@soleboard/core/quotes/wording';
@@ -17,7 +19,7 @@ import { calculateTotals } from '@soleboard/core/rules/totals';
 import { EARLY_START_WORDING } from '@soleboard/core/signing/cancellation';
 import { hashContent } from '@soleboard/core/signing/contentHash';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { QuoteProps } from '../quoteProps';
 import { StreetPictureList } from '../StreetPictureList';
 import { useOfferContext } from '../useOfferContext';
@@ -53,6 +55,9 @@ function SigningForm({ quote, context: { company, client, job } }: QuoteProps): 
     >
       <Columns gap="lg" minWidth={sizes.panelColumn}>
         <Stack>
+          {quote.drawings.map((drawing) => (
+            <ScaffoldPicture key={drawing.id} drawing={drawing} style={styles.picture} />
+          ))}
           <View>
             <AppText tone="neutral">{`Your quote for ${job.siteAddress}`}</AppText>
             <AppText variant="hero" isNumeric>
@@ -91,3 +96,7 @@ export function SignQuoteScreen({ route }: ScreenProps<'SignQuote'>): ReactEleme
   if (!quote || quote.signedAt || !context) return <MissingRecordScreen label="unsigned quote" />;
   return <SigningForm quote={quote} context={context} />;
 }
+
+const styles = StyleSheet.create({
+  picture: { height: quoteSizes.pictureHeight },
+});

@@ -1,13 +1,19 @@
 import { AppText, Card, Fill, Inline, Stack, StatusTag } from '@/components/common';
+import { ScaffoldPicture } from '@/components/scaffold/ScaffoldPicture';
+import { useLayout } from '@/hooks/useLayout';
+import { quoteSizes } from '@/theme/quotes';
 import { getQuoteState } from '@soleboard/core/quotes/quoteState';
 import { describeHire } from '@soleboard/core/quotes/wording';
 import { formatDate } from '@soleboard/core/rules/calendar';
 import { joinParts } from '@soleboard/core/rules/text';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { QuoteProps } from '../quoteProps';
 import { quoteStatuses } from '../quoteStatuses';
 
 export function QuoteSummaryCard({ quote, context: { job, today } }: QuoteProps): ReactElement {
+  const { isDesk } = useLayout();
+  const [drawing] = quote.drawings;
   const details = joinParts(
     [
       describeHire(quote),
@@ -28,7 +34,13 @@ export function QuoteSummaryCard({ quote, context: { job, today } }: QuoteProps)
             <AppText variant="small">{details}</AppText>
           </Stack>
         </Fill>
+        {drawing && <ScaffoldPicture drawing={drawing} style={isDesk ? styles.deskPicture : styles.thumbnail} />}
       </Inline>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  thumbnail: { width: quoteSizes.thumbnailWidth, height: quoteSizes.thumbnailHeight },
+  deskPicture: { width: 2 * quoteSizes.thumbnailWidth, height: 2 * quoteSizes.thumbnailHeight },
+});
