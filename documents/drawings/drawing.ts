@@ -12,7 +12,8 @@ import { CONTENT_BOX, PAGE_BOX, sheetFontSizes } from './sheetGeometry';
 import { formatScale, layoutSheets, type SheetView } from './sheetLayout';
 import { buildSheetNumber, buildTitleBlock } from './titleBlock';
 
-const LOAD_LIST_WIDTH = 350;
+const DRAFT_WATERMARK = { text: 'DRAFT', color: tones.danger.color, opacity: 0.12, bold: true, fontSize: 210 };
+const LOAD_LIST_WIDTH = 360;
 const LIST_GAP = 20;
 const CHECK_LIST_WIDTH = getWidth(CONTENT_BOX) - LOAD_LIST_WIDTH - LIST_GAP;
 
@@ -66,7 +67,7 @@ export function buildDrawingDocument(data: DrawingDocumentData): TDocumentDefini
     info: { title: joinParts([drawing.fullReference, data.name]), author: companyName, creator: companyName },
     language: 'en-GB',
     defaultStyle: { font: FONT_FAMILY, fontSize: sheetFontSizes.body, color: colors.ink },
-    watermark: drawing.isDraft ? { text: 'DRAFT', color: tones.danger.color, opacity: 0.1, bold: true } : undefined,
+    watermark: drawing.isDraft ? { ...DRAFT_WATERMARK } : undefined,
     background: (pageNumber) => buildTitleBlock(drawing, sheets[pageNumber - 1] ?? [], sheets.length + 1),
     footer: (pageNumber, pageCount) => buildSheetNumber(drawing, pageNumber, pageCount),
     content: [

@@ -1,6 +1,6 @@
 import { layoutAnnotations } from '@soleboard/core/scaffold/views/annotations';
 import { expandBox, getHeight, getWidth } from '@soleboard/core/scaffold/views/boxes';
-import { formatLabelTransform } from '@soleboard/core/scaffold/views/labels';
+import { getLabelAttributes } from '@soleboard/core/scaffold/views/labels';
 import { getLineWidth, type Palette } from '@soleboard/core/scaffold/views/palettes';
 import { formatPathData } from '@soleboard/core/scaffold/views/shapes';
 import type { Box, Label, Shape, View } from '@soleboard/core/scaffold/views/view';
@@ -33,14 +33,15 @@ export function paintShapes(shapes: readonly Shape[], palette: Palette, { scale,
 
 /** pdfmake rotates text only inside an SVG. */
 function formatLabelsSvg(labels: readonly Label[], box: Box, palette: Palette, fontSize: number): string {
-  const texts = labels.map(
-    (label) =>
-      `<text transform="${formatLabelTransform(label, fontSize)}" fill="${palette.labels[label.style]}">${escape(label.text)}</text>`,
-  );
+  const texts = labels.map((label) => {
+    const { transform, textAnchor } = getLabelAttributes(label, fontSize);
+    const attributes = `transform="${transform}" text-anchor="${textAnchor}" fill="${palette.labels[label.style]}"`;
+    return `<text ${attributes}>${escape(label.text)}</text>`;
+  });
   const [width, height] = [getWidth(box), getHeight(box)];
   return (
     `<svg width="${width}" height="${height}" viewBox="${box.left} ${box.top} ${width} ${height}" ` +
-    `font-family="${FONT_FAMILY}" font-size="${fontSize}" text-anchor="middle">${texts.join('')}</svg>`
+    `font-family="${FONT_FAMILY}" font-size="${fontSize}">${texts.join('')}</svg>`
   );
 }
 

@@ -14,7 +14,7 @@ export const sheetFontSizes = {
   note: 7,
   body: 7.5,
   caption: 8.5,
-  table: 8.5,
+  table: 8,
   reference: 10,
   heading: 11.5,
 } as const;

@@ -1,6 +1,6 @@
 import type { Face, ScaffoldModel } from '@soleboard/core/scaffold/model';
 import { layoutAnnotations } from '@soleboard/core/scaffold/views/annotations';
-import { getHeight, getWidth } from '@soleboard/core/scaffold/views/boxes';
+import { getHeight, getWidth, scaleBox } from '@soleboard/core/scaffold/views/boxes';
 import { cropElevation } from '@soleboard/core/scaffold/views/crop';
 import { drawElevation } from '@soleboard/core/scaffold/views/elevation';
 import { drawIsometric } from '@soleboard/core/scaffold/views/isometric';
@@ -32,7 +32,12 @@ const MAX_SHARED_SHEET_DENOMINATOR = 125;
 const MAX_WHOLE_ELEVATION_DENOMINATOR = 200;
 
 const CAPTION_HEIGHT = 22;
-const MIN_PICTURE_SIZE = { width: 80 * POINTS_PER_MM, height: 70 * POINTS_PER_MM };
+/** Every view reserves room for two dimension rows and a grid row under it, so that ground lines align. */
+const MIN_BOTTOM_DEPTH = 7.4 * sheetFontSizes.label;
+/** The longer side of the isometric picture, which grows into the room that the views leave. */
+const MIN_PICTURE_SIZE = 68 * POINTS_PER_MM;
+const PICTURE_SIZES = range(240 * POINTS_PER_MM, MIN_PICTURE_SIZE, -5 * POINTS_PER_MM);
+const PICTURE_PADDING = 12;
 /** Millimetres drawn past the grid line at which an elevation is split. */
 const SPLIT_OVERLAP = 350;
 
@@ -41,14 +46,25 @@ export function formatScale(denominator: number | null): string {
 }
 
 function getExtent(view: View, denominator: number): Box {
-  return layoutAnnotations(view, getPaperScale(denominator), sheetFontSizes.label).extent;
+  const scale = getPaperScale(denominator);
+  const { extent } = layoutAnnotations(view, scale, sheetFontSizes.label);
+  return { ...extent, bottom: Math.max(extent.bottom, view.bounds.bottom * scale + MIN_BOTTOM_DEPTH) };
+}
+
+function estimateCaptionWidth(view: View, denominator: number | null): number {
+  return estimateTextWidth(`${view.title.toUpperCase()}  ${formatScale(denominator)}`, sheetFontSizes.caption);
 }
 
 function measureView(view: View, denominator: number): MeasuredView {
   const extent = getExtent(view, denominator);
-  const caption = `${view.title.toUpperCase()}  ${formatScale(denominator)}`;
-  const width = Math.max(getWidth(extent), estimateTextWidth(caption, sheetFontSizes.caption));
-  return { view, denominator, width, height: getHeight(extent) + CAPTION_HEIGHT, isFlexible: false };
+  const width = Math.max(getWidth(extent), estimateCaptionWidth(view, denominator));
+  return { view, denominator, width, height: getHeight(extent) + CAPTION_HEIGHT };
+}
+
+function measurePicture(view: View, size: number): MeasuredView {
+  const box = scaleBox(view.bounds, size / Math.max(getWidth(view.bounds), getHeight(view.bounds)));
+  const width = Math.max(getWidth(box) + 2 * PICTURE_PADDING, estimateCaptionWidth(view, null));
+  return { view, denominator: null, width, height: getHeight(box) + CAPTION_HEIGHT };
 }
 
 function findDenominator(isAcceptable: (denominator: number) => boolean): number {
@@ -81,7 +97,6 @@ function splitElevationToFit(view: View, face: Face, denominator: number): View[
   return parts;
 }
 
-/** Views stand on their captions, so that the ground lines and captions of a row align. */
 function positionView({ view, denominator }: MeasuredView, cell: Box): SheetView {
   const frame = { ...cell, bottom: cell.bottom - CAPTION_HEIGHT };
   const captionBox = { ...cell, top: cell.bottom - sheetFontSizes.caption * 1.4 };
@@ -102,7 +117,7 @@ export function layoutSheets(model: ScaffoldModel): SheetView[][] {
   const elevations = faces.map((_face, faceIndex) => drawElevation(model, faceIndex, options));
   const section = drawSection(model, 0, options);
   const plan = drawPlan(model, options);
-  const picture = { view: drawIsometric(model), denominator: null, ...MIN_PICTURE_SIZE, isFlexible: true };
+  const picture = drawIsometric(model);
 
   const heightLimit = findFittingDenominator([...elevations, section], 'height');
   const widthLimit = Math.min(findFittingDenominator(elevations, 'width'), MAX_WHOLE_ELEVATION_DENOMINATOR);
@@ -119,15 +134,20 @@ export function layoutSheets(model: ScaffoldModel): SheetView[][] {
     planLimit <= maxDenominator ? planLimit : 0,
   );
 
-  const packSheets = (denominator: number): MeasuredView[][][] => {
-    const items = uprightViews.map((view) => measureView(view, denominator));
-    return packItems([...items, measureView(plan, Math.max(denominator, planLimit)), picture], CONTENT_BOX);
-  };
-  const sheetCount = packSheets(maxDenominator).length;
-  const denominator = findDenominator(
-    (candidate) => candidate >= minDenominator && packSheets(candidate).length <= sheetCount,
+  const measureViews = (denominator: number): MeasuredView[] => [
+    ...uprightViews.map((view) => measureView(view, denominator)),
+    measureView(plan, Math.max(denominator, planLimit)),
+  ];
+  const packSheets = (views: readonly MeasuredView[], pictureSize: number = MIN_PICTURE_SIZE): MeasuredView[][][] =>
+    packItems([...views, measurePicture(picture, pictureSize)], CONTENT_BOX);
+  const sheetCount = packSheets(measureViews(maxDenominator)).length;
+  const views = measureViews(
+    findDenominator(
+      (candidate) => candidate >= minDenominator && packSheets(measureViews(candidate)).length <= sheetCount,
+    ),
   );
-  return packSheets(denominator).map((rows) =>
+  const pictureSize = PICTURE_SIZES.find((size) => packSheets(views, size).length <= sheetCount);
+  return packSheets(views, pictureSize).map((rows) =>
     arrangeRows(rows, CONTENT_BOX).map(({ item, cell }) => positionView(item, cell)),
   );
 }

@@ -5,13 +5,9 @@ import { sum } from 'lodash-es';
 export interface PackingItem {
   width: number;
   height: number;
-  /** A flexible item grows into the space that the others leave. */
-  isFlexible: boolean;
 }
 
 const MIN_GAP = 14;
-/** The share of the free space that a flexible item takes. The rest widens the gaps. */
-const FLEXIBLE_SHARE = 0.8;
 
 function getRowHeight(row: readonly PackingItem[]): number {
   return Math.max(...row.map((item) => item.height));
@@ -44,33 +40,23 @@ export function packItems<Item extends PackingItem>(items: readonly Item[], area
   return pages;
 }
 
-/** Spreads `lengths` evenly from `start` to `end`. `flexibleIndex` is -1 if none may grow. */
-function distributeLengths(
-  lengths: readonly number[],
-  flexibleIndex: number,
-  start: number,
-  end: number,
-): { start: number; length: number }[] {
-  const freeLength = end - start - getTotalLength(lengths);
-  const growth = flexibleIndex === -1 ? 0 : freeLength * FLEXIBLE_SHARE;
-  const margin = (freeLength - growth) / (lengths.length + 1);
-  const grownLengths = lengths.map((length, index) => length + (index === flexibleIndex ? growth : 0));
-  return grownLengths.map((length, index) => ({
-    start: start + margin + sum(grownLengths.slice(0, index)) + index * (margin + MIN_GAP),
-    length,
-  }));
+/** Returns where each of `lengths` starts when they are spread evenly from `start` to `end`. */
+function distributeLengths(lengths: readonly number[], start: number, end: number): number[] {
+  const margin = (end - start - getTotalLength(lengths)) / (lengths.length + 1);
+  return lengths.map((_, index) => start + margin + sum(lengths.slice(0, index)) + index * (margin + MIN_GAP));
 }
 
-/** Returns a cell for each item of one page. A cell is as tall as its row. */
+/** Returns a box for each item of one page. The items of a row share their bottom edge. */
 export function arrangeRows<Item extends PackingItem>(rows: readonly Item[][], area: Box): { item: Item; cell: Box }[] {
-  const flexibleRowIndex = rows.findIndex((row) => row.some((item) => item.isFlexible));
-  const rowSpans = distributeLengths(rows.map(getRowHeight), flexibleRowIndex, area.top, area.bottom);
+  const rowHeights = rows.map(getRowHeight);
+  const rowTops = distributeLengths(rowHeights, area.top, area.bottom);
   return rows.flatMap((row, rowIndex) => {
     const widths = row.map((item) => item.width);
-    const flexibleIndex = row.findIndex((item) => item.isFlexible);
-    return distributeLengths(widths, flexibleIndex, area.left, area.right).map(({ start, length }, index) => ({
-      item: row[index],
-      cell: createBox(start, rowSpans[rowIndex].start, length, rowSpans[rowIndex].length),
+    const lefts = distributeLengths(widths, area.left, area.right);
+    const bottom = rowTops[rowIndex] + rowHeights[rowIndex];
+    return row.map((item, index) => ({
+      item,
+      cell: createBox(lefts[index], bottom - item.height, item.width, item.height),
     }));
   });
 }

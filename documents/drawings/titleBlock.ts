@@ -7,7 +7,7 @@ import type { Fact } from '@soleboard/core/scaffold/model';
 import { getHeight, getWidth } from '@soleboard/core/scaffold/views/boxes';
 import { estimateTextWidth, truncateToWidth } from '@soleboard/core/scaffold/views/labels';
 import { compact, uniq } from 'lodash-es';
-import type { Content, CustomTableLayout } from 'pdfmake/interfaces';
+import type { Content, ContentText, CustomTableLayout } from 'pdfmake/interfaces';
 import { buildLogo } from '../parts/page';
 import { buildCheckSummary } from './checkTable';
 import type { BuiltDrawing } from './data';
@@ -36,11 +36,16 @@ const factLayout: CustomTableLayout = {
   paddingBottom: () => 2,
 };
 
+/** A long word, such as an e-mail address, would otherwise widen its column past the border. */
+function buildWrappingText(text: string): ContentText {
+  return { text, wordBreak: /\S{24}/.test(text) ? 'break-all' : 'normal' };
+}
+
 function buildFacts(facts: readonly (Fact & { color?: string })[]): Content {
   if (facts.length === 0) return [];
   const body = facts.map(({ label, value, color }): Content[] => [
     { text: label, color: colors.secondary, noWrap: true },
-    { text: value, color, bold: true, alignment: 'right' },
+    { ...buildWrappingText(value), color, bold: true, alignment: 'right' },
   ]);
   return { table: { widths: ['auto', '*'], body }, layout: factLayout };
 }
@@ -67,15 +72,15 @@ function buildHeadline(text: string): Content {
   const singleLine = text.replace(/\s*\n\s*/g, ', ');
   const { heading, caption } = sheetFontSizes;
   const fontSize = estimateTextWidth(singleLine, heading) <= TEXT_WIDTH * 1.05 ? heading : caption;
-  return { text: truncateToWidth(singleLine, fontSize, TEXT_WIDTH * 2), bold: true, fontSize };
+  return { ...buildWrappingText(truncateToWidth(singleLine, fontSize, TEXT_WIDTH * 2)), bold: true, fontSize };
 }
 
 function buildCompanyPanel(company: Letterhead): Content {
   const address = joinParts([company.address.replace(/\s*\n\s*/g, ', '), company.postcode], ', ');
   const contactLines = [address, joinParts([company.phone, company.email])].map((line) =>
-    truncateToWidth(line, sheetFontSizes.note, TEXT_WIDTH * 1.6),
+    buildWrappingText(truncateToWidth(line, sheetFontSizes.note, TEXT_WIDTH * 1.6)),
   );
-  const contact = { text: joinParts(contactLines, '\n'), color: colors.secondary, fontSize: sheetFontSizes.note };
+  const contact = { stack: contactLines, color: colors.secondary, fontSize: sheetFontSizes.note };
   return { columns: [buildLogo(company, LOGO_SIZE), { stack: [buildHeadline(company.name), contact] }], columnGap: 8 };
 }
 

@@ -1,6 +1,7 @@
+import { sortBy, sumBy } from 'lodash-es';
 import { estimateTextWidth, type LabelSet } from './labels';
 import type { ShapeBatch } from './shapes';
-import type { AnnotationRow, Box, Mark, Point, Side } from './view';
+import type { AnnotationRow, Box, Callout, Mark, Point, Side } from './view';
 
 /** `bounds`, `fontSize` and everything added to `batch` and `labelSet` are in output units. */
 export interface LayoutContext {
@@ -11,12 +12,14 @@ export interface LayoutContext {
   labelSet: LabelSet;
 }
 
-/** Consecutive spans of one length. `start` and `length` are in millimetres. */
-interface SpanRun {
+/** In millimetres. */
+interface Span {
   start: number;
   length: number;
-  count: number;
 }
+
+/** Even bays differ by this many millimetres once their positions are rounded. */
+const EQUAL_SPAN_TOLERANCE = 1;
 
 function isVerticalSide(side: Side): boolean {
   return side === 'left' || side === 'right';
@@ -32,13 +35,13 @@ function addLine(batch: ShapeBatch, start: Point, end: Point): void {
   batch.addSegment('dimension', start.x, start.y, end.x, end.y);
 }
 
-function groupEqualSpans(positions: readonly number[]): SpanRun[] {
-  const runs: SpanRun[] = [];
+function groupEqualSpans(positions: readonly number[]): Span[][] {
+  const runs: Span[][] = [];
   for (let index = 1; index < positions.length; index += 1) {
-    const length = Math.round(positions[index] - positions[index - 1]);
+    const span = { start: positions[index - 1], length: Math.round(positions[index] - positions[index - 1]) };
     const lastRun = runs[runs.length - 1];
-    if (lastRun?.length === length) lastRun.count += 1;
-    else runs.push({ start: positions[index - 1], length, count: 1 });
+    if (lastRun && Math.abs(lastRun[0].length - span.length) <= EQUAL_SPAN_TOLERANCE) lastRun.push(span);
+    else runs.push([span]);
   }
   return runs;
 }
@@ -48,14 +51,15 @@ function layoutDimensions(context: LayoutContext, side: Side, positions: readonl
   const { bounds, scale, fontSize, batch, labelSet } = context;
   const canFit = (text: string, length: number): boolean =>
     estimateTextWidth(text, fontSize) + fontSize * 0.4 <= length * scale;
-  const spans = groupEqualSpans(positions).flatMap(({ start, length, count }) =>
-    count === 1 || canFit(String(length), length)
-      ? Array.from({ length: count }, (_, index) => ({ start: start + index * length, length, text: String(length) }))
-      : [{ start, length: length * count, text: `${count} × ${length}` }],
-  );
+  const spans = groupEqualSpans(positions).flatMap((run) => {
+    if (run.length === 1 || canFit(String(run[0].length), run[0].length))
+      return run.map((span) => ({ ...span, text: String(span.length) }));
+    const length = sumBy(run, 'length');
+    return { start: run[0].start, length, text: `${run.length} × ${Math.round(length / run.length)}` };
+  });
   // Text sits above a horizontal line and to the left of a vertical one, which is outwards on two of the sides.
   const textDirection = side === 'left' || side === 'top' ? 1 : -1;
-  const overflowDepth = spans.every(({ text, length }) => canFit(text, length)) ? 0.5 : 1.4;
+  const overflowDepth = spans.every(({ text, length }) => canFit(text, length)) ? 0.5 : 1.6;
   const lineOffset = offset + fontSize * (textDirection === 1 ? overflowDepth : 1.4);
   const getPoint = (position: number, ems: number): Point =>
     getRowPoint(bounds, side, position * scale, lineOffset + ems * fontSize);
@@ -65,11 +69,11 @@ function layoutDimensions(context: LayoutContext, side: Side, positions: readonl
   for (const position of [...spans.map((span) => span.start), end]) {
     const { x, y } = getPoint(position, 0);
     const tick = fontSize * 0.22;
-    addLine(batch, getPoint(position, -0.7), getPoint(position, 0.35));
+    addLine(batch, getPoint(position, -0.5), getPoint(position, 0.4));
     batch.addSegment('dimension', x - tick, y + tick, x + tick, y - tick);
   }
   for (const { start, length, text } of spans) {
-    const point = getPoint(start + length / 2, 0.8 * (canFit(text, length) ? textDirection : -textDirection));
+    const point = getPoint(start + length / 2, textDirection * (canFit(text, length) ? 0.8 : -1));
     labelSet.addLabel({ ...point, text, style: 'dimension', isVertical: isVerticalSide(side) });
   }
   return fontSize * (1.4 + overflowDepth);
@@ -119,8 +123,27 @@ function layoutLevels(context: LayoutContext, marks: readonly Mark[], offset: nu
   return right - left + fontSize * 0.3;
 }
 
+/** Stacks the texts upwards from the lowest, raising each one only as far as it must to clear the one below. */
+function layoutCallouts(context: LayoutContext, callouts: readonly Callout[], offset: number): number {
+  const { bounds, scale, fontSize, batch, labelSet } = context;
+  const left = bounds.right + offset;
+  let textY = bounds.bottom + fontSize * 0.6;
+  let depth = 0;
+  for (const { x, y, text } of sortBy(callouts, (callout) => -callout.y)) {
+    const textWidth = estimateTextWidth(text, fontSize);
+    textY = Math.min(y * scale, textY - fontSize * 1.4);
+    const centre = { x: left + fontSize * 0.6 + textWidth / 2, y: textY };
+    if (!labelSet.addLabel({ ...centre, text, style: 'dimension', isVertical: false, isLeftAligned: true })) continue;
+    batch.addSegment('dimension', x * scale, y * scale, left - fontSize * 0.4, textY);
+    batch.addSegment('dimension', left - fontSize * 0.4, textY, left + fontSize * 0.3, textY);
+    depth = Math.max(depth, textWidth + fontSize);
+  }
+  return depth;
+}
+
 /** Lays out `row` starting `offset` outside the view's bounds, and returns the depth that it takes. */
 export function layoutRow(context: LayoutContext, row: AnnotationRow, offset: number): number {
+  if (row.kind === 'callouts') return layoutCallouts(context, row.callouts, offset);
   if (row.kind === 'dimensions') {
     const positions = [...new Set(row.positions)].sort((first, second) => first - second);
     return positions.length < 2 ? 0 : layoutDimensions(context, row.side, positions, offset);

@@ -13,7 +13,7 @@ export interface AnnotationLayout {
   extent: Box;
 }
 
-const TIE_RADIUS_MM = 190;
+const TIE_RADIUS_MM = 160;
 const STANDARD_RADIUS_MM = 70;
 const MIN_DETAIL_SIZE_EMS = 27;
 const MAX_HATCH_COUNT = 400;
@@ -39,7 +39,7 @@ function layoutGround({ scale, fontSize, batch }: LayoutContext, ground: readonl
 }
 
 function layoutSymbols({ scale, fontSize, batch }: LayoutContext, { ties, standards }: Annotations): void {
-  const tieRadius = clamp(TIE_RADIUS_MM * scale, fontSize * 0.12, fontSize * 0.75);
+  const tieRadius = clamp(TIE_RADIUS_MM * scale, fontSize * 0.12, fontSize * 0.62);
   for (const { x, y } of ties) batch.addCircle('tie', x * scale, y * scale, tieRadius);
   const standardRadius = clamp(STANDARD_RADIUS_MM * scale, fontSize * 0.08, fontSize * 0.42);
   for (const { x, y } of standards) batch.addCircle('marker', x * scale, y * scale, standardRadius);

@@ -56,7 +56,7 @@ export function cropElevation(view: View, left: number, right: number): View {
   const { annotations } = view;
   const isInside = (x: number): boolean => x >= left && x <= right;
   const cropRow = (row: AnnotationRow): AnnotationRow => {
-    if (row.side === 'left' || row.side === 'right') return row;
+    if (row.kind === 'callouts' || row.side === 'left' || row.side === 'right') return row;
     return row.kind === 'dimensions'
       ? { ...row, positions: row.positions.filter(isInside) }
       : { ...row, marks: row.marks.filter((mark) => isInside(mark.position)) };

@@ -1,30 +1,43 @@
-import type { ScaffoldModel } from '../model';
+import type { Face, ScaffoldModel } from '../model';
 import { collectFaults, listFaceParts, type ViewOptions } from './partStyles';
 import { createUprightProjection } from './projection';
-import { createDimensionRows, drawUprightView } from './uprightView';
-import type { View } from './view';
+import { createDimensionRows, drawUprightView, listLiftLevels } from './uprightView';
+import type { AnnotationRow, View } from './view';
+
+function formatLevel(z: number): string {
+  return `${z < 0 ? '−' : '+'}${(Math.abs(z) / 1000).toFixed(3)}`;
+}
+
+function createRows(face: Face, liftLevels: readonly number[], isForSheet: boolean): AnnotationRow[] {
+  const offsets = face.gridLines.map((line) => line.offset);
+  const gridMarks = face.gridLines.map(({ offset, label }) => ({ position: offset, text: label }));
+  const lowestZ = Math.min(...face.ground.map((point) => point.z));
+  const levelMarks = [lowestZ, ...liftLevels].map((z) => ({ position: -z, text: formatLevel(z) }));
+  return [
+    ...createDimensionRows('bottom', offsets),
+    { kind: 'grid', side: 'bottom', marks: gridMarks, isDetail: !isForSheet },
+    { kind: 'dimensions', side: 'right', positions: [-lowestZ, -Math.max(...liftLevels)] },
+    { kind: 'levels', side: 'right', marks: levelMarks, isDetail: !isForSheet },
+  ];
+}
 
 /** Draws one face as seen from outside, with x measured from its first grid line. */
 export function drawElevation(model: ScaffoldModel, faceIndex: number, options: ViewOptions = {}): View {
-  const { isForSheet = false } = options;
   const face = model.layout.faces[faceIndex];
-  const marks = face.gridLines.map(({ offset, label }) => ({ position: offset, text: label }));
-  const bottomRows = createDimensionRows(
-    'bottom',
-    marks.map((mark) => mark.position),
+  // A neighbouring wall's ladder may lean into the shared corner, but belongs on that wall's elevation.
+  const parts = listFaceParts(model, faceIndex).filter(
+    (part) => part.role !== 'ladder' || part.faceIndex === faceIndex || model.type !== 'independent',
   );
-  bottomRows.push({ kind: 'grid', side: 'bottom', marks, isDetail: !isForSheet });
-
+  const liftLevels = listLiftLevels(face, parts);
   const view = drawUprightView({
     title: /elevation/i.test(face.name) ? face.name : `${face.name} elevation`,
     projection: createUprightProjection(face.origin, face.direction),
-    parts: listFaceParts(model, faceIndex),
+    parts,
     solids: model.layout.solids,
     faults: collectFaults(model, options),
     ground: face.ground.map(({ offset, z }) => ({ x: offset, y: -z })),
-    liftLevels: face.levels.map((level) => level.z),
-    bottomRows,
-    isForSheet,
+    liftLevels,
+    rows: createRows(face, liftLevels, options.isForSheet ?? false),
   });
   return { ...view, hitAreas: [{ faceIndex, box: view.bounds }] };
 }

@@ -14,8 +14,8 @@ const STOREY_HEIGHT = 2700;
 const WINDOW = { pitch: 3000, width: 1300, sill: 900, head: 2150 };
 const DOOR_WIDTH = 950;
 const TERRAIN_VERTEX_COUNT = 60;
-/** An ellipse through a rectangle's corners has √2 times its half-sides as radii; this leaves a margin. */
-const TERRAIN_RADIUS_RATIO = 1.5;
+/** A circle through a square's corners has a radius of 0.71 sides; this leaves a margin. */
+const TERRAIN_RADIUS_RATIO = 0.73;
 
 /** Looks down on the front and the right-hand side. */
 export const isometricProjection: Projection = {
@@ -97,15 +97,19 @@ export function drawSolid(solid: Solid, legs: readonly Leg[]): Shape[] {
   return batch.listShapes();
 }
 
-/** Draws an ellipse of ground around `footprint`, tilted to the levels of `legs` at its corners. */
+/** Draws a disc of ground, stretched to cover `footprint` and tilted to the levels of `legs` at its corners. */
 export function drawTerrain(footprint: Bounds, legs: readonly Leg[]): Shape[] {
   const [frontLeft, frontRight, backRight, backLeft] = listCorners(footprint, 0).map((corner) => ({
     ...corner,
     z: Math.min(0, getGroundLevel(legs, corner)),
   }));
+  const [length, depth] = [footprint.max.x - footprint.min.x, footprint.max.y - footprint.min.y];
+  const shorterSide = Math.min(length, depth);
+  const getFraction = (ratio: number, side: number): number =>
+    0.5 + (ratio * shorterSide * TERRAIN_RADIUS_RATIO + (Math.sign(ratio) * (side - shorterSide)) / 2) / side;
   const points = range(TERRAIN_VERTEX_COUNT).map((index) => {
-    const angle = (2 * Math.PI * index) / TERRAIN_VERTEX_COUNT;
-    const [across, back] = [Math.cos(angle), Math.sin(angle)].map((ratio) => (1 + ratio * TERRAIN_RADIUS_RATIO) / 2);
+    const angle = (2 * Math.PI * (index + 0.5)) / TERRAIN_VERTEX_COUNT;
+    const [across, back] = [getFraction(Math.cos(angle), length), getFraction(Math.sin(angle), depth)];
     const frontPoint = interpolatePoint(frontLeft, frontRight, across);
     return interpolatePoint(frontPoint, interpolatePoint(backLeft, backRight, across), back);
   });

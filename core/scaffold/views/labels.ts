@@ -33,12 +33,18 @@ export function getLabelBox({ text, x, y, isVertical }: Label, fontSize: number)
   return createBox(x - width / 2, y - height / 2, width, height);
 }
 
-/** Returns the SVG transform that moves the origin to the middle of the label's baseline. */
-export function formatLabelTransform({ x, y, isVertical }: Label, fontSize: number): string {
+/** Returns the SVG attributes that position the label's text. */
+export function getLabelAttributes(
+  label: Label,
+  fontSize: number,
+): { transform: string; textAnchor: 'start' | 'middle' } {
+  const { y, isVertical, isLeftAligned } = label;
+  const x = isLeftAligned ? getLabelBox(label, fontSize).left : label.x;
   const baselineOffset = (fontSize * CAP_HEIGHT_EMS) / 2;
-  return isVertical
+  const transform = isVertical
     ? `translate(${(x + baselineOffset).toFixed(2)} ${y.toFixed(2)}) rotate(-90)`
     : `translate(${x.toFixed(2)} ${(y + baselineOffset).toFixed(2)})`;
+  return { transform, textAnchor: isLeftAligned ? 'start' : 'middle' };
 }
 
 /** A set of labels in which no two overlap. */

@@ -1,8 +1,8 @@
 import { uniqBy } from 'lodash-es';
-import type { Part, Point3, Solid } from '../model';
-import { createBox, expandBox } from './boxes';
+import type { LadderShape, Part, Solid, TubeShape } from '../model';
+import { createBox, expandBox, getHeight, getWidth } from './boxes';
 import { ROLE_STYLES } from './partStyles';
-import { listLadderSegments, projectBounds, type Projection } from './projection';
+import { projectBounds, RUNG_SPACING, type Projection } from './projection';
 import { ShapeBatch } from './shapes';
 import type { Point, Shape, ShapeStyle } from './view';
 
@@ -11,7 +11,42 @@ export interface ProjectedParts {
   ties: Point[];
 }
 
-const FAULT_MARK_RADIUS = 130;
+const FAULT_MARK_RADIUS = 100;
+/** A board whose projected width and height add up to less than this is seen end-on. */
+const MAX_BOARD_END_SIZE = 300;
+/** A ladder seen from the side is drawn this wide, so that it does not read as a brace. */
+const LADDER_SIDE_WIDTH = 150;
+
+function addTube(batch: ShapeBatch, style: ShapeStyle, { start, end }: TubeShape, { getX, getY }: Projection): void {
+  const x1 = getX(start);
+  const y1 = getY(start);
+  const x2 = getX(end);
+  const y2 = getY(end);
+  // A brace seen edge-on would only tint the standard or ledger beside it.
+  if (style === 'brace' && (x1 === x2 || y1 === y2)) return;
+  const isEndOn = x1 === x2 && y1 === y2;
+  batch.addSegment(isEndOn && (style === 'rail' || style === 'ledger') ? 'tubeEnd' : style, x1, y1, x2, y2);
+}
+
+function addLadder(batch: ShapeBatch, style: ShapeStyle, ladder: LadderShape, { getX, getY }: Projection): void {
+  const [x1, y1, x2, y2] = [getX(ladder.start), getY(ladder.start), getX(ladder.end), getY(ladder.end)];
+  const length = Math.hypot(x2 - x1, y2 - y1);
+  if (length === 0) return;
+  const axis = { x: (x2 - x1) / length, y: (y2 - y1) / length };
+  const halfWidth = (x1 === x2 || y1 === y2 ? ladder.width : LADDER_SIDE_WIDTH) / 2;
+  const across = { x: -axis.y * halfWidth, y: axis.x * halfWidth };
+  batch.addSegment(style, x1 - across.x, y1 - across.y, x2 - across.x, y2 - across.y);
+  batch.addSegment(style, x1 + across.x, y1 + across.y, x2 + across.x, y2 + across.y);
+
+  // Rungs are spaced from the view's origin, so that those of ladders behind one another coincide.
+  const footDistance = x1 * axis.x + y1 * axis.y;
+  const firstRung = (Math.floor(footDistance / RUNG_SPACING) + 1) * RUNG_SPACING - footDistance;
+  for (let distance = firstRung; distance < length; distance += RUNG_SPACING) {
+    const x = x1 + axis.x * distance;
+    const y = y1 + axis.y * distance;
+    batch.addSegment(style, x - across.x, y - across.y, x + across.x, y + across.y);
+  }
+}
 
 /** Projects `parts` for a plan, elevation or section. */
 export function projectParts(
@@ -19,40 +54,37 @@ export function projectParts(
   projection: Projection,
   faultyParts: ReadonlySet<Part>,
 ): ProjectedParts {
-  const { getX, getY } = projection;
   const batch = new ShapeBatch();
   const ties: Point[] = [];
-  const addSegment = (style: ShapeStyle, start: Point3, end: Point3): void =>
-    batch.addSegment(style, getX(start), getY(start), getX(end), getY(end));
-
   for (const part of parts) {
+    const { role, shape } = part;
     const isFaulty = faultyParts.has(part);
-    const style = isFaulty ? 'fault' : ROLE_STYLES[part.role];
+    const style = isFaulty ? 'fault' : ROLE_STYLES[role];
     if (style === null) continue;
-    const { shape } = part;
-    if (shape.kind === 'tube') addSegment(style, shape.start, shape.end);
-    else if (shape.kind === 'box') batch.addBox(isFaulty ? 'faultArea' : style, projectBounds(projection, shape));
-    else if (shape.kind === 'ladder')
-      for (const [start, end] of listLadderSegments(shape)) addSegment(style, start, end);
-    else {
-      const point = { x: getX(shape.position), y: getY(shape.position) };
-      if (part.role === 'tie') ties.push(point);
+    if (shape.kind === 'tube') addTube(batch, style, shape, projection);
+    else if (shape.kind === 'ladder') addLadder(batch, isFaulty ? 'faultyLadder' : style, shape, projection);
+    else if (shape.kind === 'box') {
+      const box = projectBounds(projection, shape);
+      const boxStyle = role === 'toeBoard' && getWidth(box) + getHeight(box) < MAX_BOARD_END_SIZE ? 'boardEnd' : style;
+      batch.addBox(isFaulty ? 'faultArea' : boxStyle, box);
+    } else {
+      const point = { x: projection.getX(shape.position), y: projection.getY(shape.position) };
+      if (role === 'tie') ties.push(point);
       if (isFaulty) batch.addBox('faultArea', expandBox(createBox(point.x, point.y, 0, 0), FAULT_MARK_RADIUS));
     }
   }
   return { shapes: batch.listShapes(), ties: uniqBy(ties, ({ x, y }) => `${x} ${y}`) };
 }
 
-/** Projects the outlines of `solids` for an elevation or section. */
-export function projectSolids(solids: readonly Solid[], projection: Projection): Shape[] {
+/** Projects the outlines of `solids` for an elevation or section, down to `groundY` at most. */
+export function projectSolids(solids: readonly Solid[], projection: Projection, groundY: number): Shape[] {
   const batch = new ShapeBatch();
   const viewingAxis = projection.getX({ x: 1, y: 0 }) === projection.getX({ x: 0, y: 0 }) ? 'x' : 'y';
   for (const solid of solids) {
-    const box = projectBounds(projection, solid);
-    const { left, top, right, bottom } = box;
+    const { left, top, right, bottom } = projectBounds(projection, solid);
     if (solid.kind === 'roof' && solid.ridgeAxis === viewingAxis)
       batch.addPolygon('building', [left, bottom, (left + right) / 2, top, right, bottom]);
-    else batch.addBox('building', box);
+    else batch.addBox('building', { left, top, right, bottom: Math.min(bottom, groundY) });
   }
   return batch.listShapes();
 }

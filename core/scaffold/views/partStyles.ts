@@ -44,10 +44,16 @@ export function listFaceParts(model: ScaffoldModel, faceIndex: number): Part[] {
   return selectFaceParts(model, faceIndex).map((index) => model.parts[index]);
 }
 
+/** Fittings are marked only when nothing larger is at fault, because they would clutter the lit tubes. */
+function listFaultyParts(model: ScaffoldModel, check: CheckResult): Part[] {
+  const parts = check.partIndexes.map((index) => model.parts[index]);
+  const largerParts = parts.filter((part) => part.role !== 'fitting');
+  return largerParts.length > 0 ? largerParts : parts;
+}
+
 export function collectFaults(model: ScaffoldModel, options: ViewOptions): Faults {
   const checks = options.checks ?? model.checks.filter((check) => !check.pass);
-  return {
-    parts: new Set(checks.flatMap((check) => check.partIndexes.map((index) => model.parts[index]))),
-    limitLine: checks.find((check) => check.limitLine)?.limitLine,
-  };
+  const parts = new Set<Part>();
+  for (const check of checks) for (const part of listFaultyParts(model, check)) parts.add(part);
+  return { parts, limitLine: checks.find((check) => check.limitLine)?.limitLine };
 }

@@ -1,14 +1,14 @@
 import { groupBy, maxBy } from 'lodash-es';
 import type { Face, Part, PartRole, ScaffoldModel, Solid } from '../model';
 import { createAnnotations } from './annotations';
-import { enclosePoints, expandBox, getHeight, getWidth, mergeBoxes } from './boxes';
+import { enclosePoints, expandBox, getHeight, getWidth, intersectBoxes, mergeBoxes } from './boxes';
 import { projectParts } from './orthographic';
 import { collectFaults, listFaceParts, type ViewOptions } from './partStyles';
 import { getFacePoint, planProjection, projectBounds } from './projection';
 import { chooseSectionCut, SECTION_LETTER } from './section';
 import { encloseShapes, ShapeBatch } from './shapes';
 import { createDimensionRows } from './uprightView';
-import type { AnnotationRow, Annotations, Point, Side, View } from './view';
+import type { AnnotationRow, Annotations, Box, Point, Side, View } from './view';
 
 export interface PlanOptions extends ViewOptions {
   /** The face to highlight. */
@@ -19,10 +19,20 @@ export interface PlanOptions extends ViewOptions {
 
 const HIT_MARGIN = 250;
 const SECTION_OVERRUN = 300;
+/** How far a building is drawn past the scaffold. */
+const BUILDING_MARGIN = 2500;
 
 /** Drawn at the top deck only; the lifts below lie underneath it. */
-const TOP_DECK_ROLES: ReadonlySet<PartRole> = new Set(['board', 'toeBoard', 'ledger', 'transom', 'planBrace', 'gate']);
-const ANY_LIFT_ROLES: ReadonlySet<PartRole> = new Set(['tie', 'tieTube', 'raker', 'ladder']);
+const TOP_DECK_ROLES: ReadonlySet<PartRole> = new Set([
+  'board',
+  'toeBoard',
+  'ledger',
+  'transom',
+  'planBrace',
+  'gate',
+  'ladder',
+]);
+const ANY_LIFT_ROLES: ReadonlySet<PartRole> = new Set(['tie', 'tieTube', 'raker']);
 
 function getPlanPoint(face: Face, offset: number, distance: number): Point {
   const point = getFacePoint(face, offset, distance);
@@ -78,8 +88,15 @@ function createSectionLine(model: ScaffoldModel, faceIndex: number): Annotations
   };
 }
 
-function createCaptions(solids: readonly Solid[]): Annotations['captions'] {
-  const boxes = solids.filter(({ kind }) => kind === 'building').map((solid) => projectBounds(planProjection, solid));
+function projectSolid({ bounds }: ScaffoldModel, solid: Solid): Box {
+  const drawnArea = expandBox(projectBounds(planProjection, bounds), BUILDING_MARGIN);
+  return intersectBoxes(projectBounds(planProjection, solid), drawnArea);
+}
+
+function createCaptions(model: ScaffoldModel): Annotations['captions'] {
+  const boxes = model.layout.solids
+    .filter(({ kind }) => kind === 'building')
+    .map((solid) => projectSolid(model, solid));
   const box = maxBy(boxes, (candidate) => getWidth(candidate) * getHeight(candidate));
   return box ? [{ text: 'BUILDING', box }] : [];
 }
@@ -95,7 +112,7 @@ export function drawPlan(model: ScaffoldModel, options: PlanOptions = {}): View 
 
   const [underlay, overlay] = [new ShapeBatch(), new ShapeBatch()];
   for (const solid of solids) {
-    const box = projectBounds(planProjection, solid);
+    const box = projectSolid(model, solid);
     if (solid.kind !== 'roof') underlay.addBox('building', box);
     if (solid.kind === 'plant') overlay.addBox('hiddenOutline', box);
   }
@@ -112,7 +129,7 @@ export function drawPlan(model: ScaffoldModel, options: PlanOptions = {}): View 
       rows: createRows(faces, options.isForSheet ?? false),
       ties,
       standards: legs.map(({ x, y }) => ({ x, y: -y })),
-      captions: createCaptions(solids),
+      captions: createCaptions(model),
       sectionLine: createSectionLine(model, options.sectionFaceIndex ?? 0),
     }),
     hitAreas,

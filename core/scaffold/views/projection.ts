@@ -7,7 +7,7 @@ export interface Projection {
   getY(point: Point3): number;
 }
 
-const RUNG_SPACING = 300;
+export const RUNG_SPACING = 300;
 
 export const planProjection: Projection = { getX: (point) => point.x, getY: (point) => -point.y };
 

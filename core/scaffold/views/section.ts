@@ -1,10 +1,11 @@
 import { sortBy, sortedUniqBy } from 'lodash-es';
 import { getShapeBounds } from '../geometry';
 import type { Bounds, Face, GridLine, Part, PartRole, ScaffoldModel } from '../model';
+import { listCallouts } from './callouts';
 import { collectFaults, listFaceParts, type ViewOptions } from './partStyles';
 import { createUprightProjection, projectBounds } from './projection';
-import { createDimensionRows, drawUprightView } from './uprightView';
-import type { View } from './view';
+import { createDimensionRows, drawUprightView, listLiftLevels } from './uprightView';
+import type { AnnotationRow, View } from './view';
 
 export const SECTION_LETTER = 'A';
 
@@ -17,7 +18,7 @@ export interface SectionCut {
   frame: GridLine;
 }
 
-/** Chooses the most informative frame: the tallest, then tied, then braced, then nearest the middle. */
+/** Chooses the most informative frame: the tallest, then tied, then braced, then not an end, then nearest the middle. */
 export function chooseSectionCut(face: Face, faceParts: readonly Part[]): SectionCut {
   const { getX } = createUprightProjection(face.origin, face.direction);
   const createRoleRank = (role: PartRole): ((line: GridLine) => number) => {
@@ -30,6 +31,7 @@ export function chooseSectionCut(face: Face, faceParts: readonly Part[]): Sectio
     createRoleRank('tie'),
     createRoleRank('raker'),
     createRoleRank('ledgerBrace'),
+    (line) => line.offset === face.length,
     (line) => Math.abs(line.offset - face.length / 2),
   ]);
   const previousLine = face.gridLines[face.gridLines.indexOf(frame) - 1];
@@ -55,20 +57,21 @@ export function drawSection(model: ScaffoldModel, faceIndex: number, options: Vi
     .filter(({ x }) => x >= -face.depth && x <= 0);
   const bases = sortedUniqBy(sortBy(frameBases, 'x'), 'x');
   const ground = face.wall ? [{ x: -face.wall.distance, y: bases[0].y }, ...bases] : bases;
+  const positions = ground.map((point) => point.x);
+  const widthRows: AnnotationRow[] = face.wall
+    ? [{ kind: 'dimensions', side: 'bottom', positions }]
+    : createDimensionRows('bottom', positions);
+  const parts = faceParts.filter((part) => isInSlice(getShapeBounds(part.shape)));
 
   const view = drawUprightView({
     title: `Section ${SECTION_LETTER}–${SECTION_LETTER}`,
     projection,
-    parts: faceParts.filter((part) => isInSlice(getShapeBounds(part.shape))),
+    parts,
     solids: solids.filter(isInSlice),
     faults: collectFaults(model, options),
     ground,
-    liftLevels: face.levels.map((level) => level.z).filter((z) => z <= frame.topZ),
-    bottomRows: createDimensionRows(
-      'bottom',
-      ground.map((point) => point.x),
-    ),
-    isForSheet: options.isForSheet ?? false,
+    liftLevels: listLiftLevels(face, parts).filter((z) => z <= frame.topZ),
+    rows: [...widthRows, { kind: 'callouts', side: 'right', callouts: listCallouts(parts, projection) }],
   });
   return { ...view, hitAreas: [{ faceIndex, box: view.bounds }] };
 }

@@ -44,9 +44,12 @@ export const SHAPE_STYLES = [
   'transom',
   'rail',
   'ledger',
-  'standard',
   'brace',
+  'standard',
+  'boardEnd',
+  'tubeEnd',
   'hiddenOutline',
+  'faultyLadder',
   'fault',
   'dimension',
   'sectionLine',
@@ -81,11 +84,17 @@ export interface Mark {
   text: string;
 }
 
+/** Text with a leader to `x, y`. */
+export interface Callout extends Point {
+  text: string;
+}
+
 /** A detail row is omitted until the view is drawn large enough to spare the room. */
 export type AnnotationRow = { isDetail?: boolean } & (
   | { kind: 'dimensions'; side: Side; positions: number[] }
   | { kind: 'grid'; side: Side; marks: Mark[] }
   | { kind: 'levels'; side: 'right'; marks: Mark[] }
+  | { kind: 'callouts'; side: 'right'; callouts: Callout[] }
 );
 
 /** Text and symbols, which keep their size at any scale. `layoutAnnotations` positions them. */
@@ -111,4 +120,6 @@ export interface Label extends Point {
   text: string;
   style: LabelStyle;
   isVertical: boolean;
+  /** Starts the text at the left of its estimated box, so that a column of labels lines up. */
+  isLeftAligned?: boolean;
 }

@@ -16,7 +16,7 @@ function buildModel(type, params) {
 }
 
 function listTexts(view) {
-  return layoutAnnotations(view, 0.05, 10).labels.map((label) => label.text);
+  return layoutAnnotations(view, 0.03, 10).labels.map((label) => label.text);
 }
 
 const listStyles = (view) => view.shapes.map((shape) => shape.style);

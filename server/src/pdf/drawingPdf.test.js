@@ -10,7 +10,13 @@ const LONG_NAME = 'The Worshipful Company of West Yorkshire Industrial Access an
 
 function createParties(name) {
   return {
-    company: { name, address: name, postcode: 'LS12 2AE', phone: '0113 496 0000', email: 'office@example.com' },
+    company: {
+      name,
+      address: name,
+      postcode: 'LS12 2AE',
+      phone: '0113 496 0000',
+      email: `${name.replaceAll(' ', '')}@example.com`,
+    },
     client: { name, address: name, postcode: 'LS6 2QF' },
     job: { number: 12, siteAddress: name, town: 'Leeds', postcode: 'LS6 2QF' },
   };

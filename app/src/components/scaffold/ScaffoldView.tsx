@@ -1,6 +1,6 @@
 import { fonts } from '@/theme';
 import { layoutAnnotations } from '@soleboard/core/scaffold/views/annotations';
-import { formatLabelTransform } from '@soleboard/core/scaffold/views/labels';
+import { getLabelAttributes } from '@soleboard/core/scaffold/views/labels';
 import { canvasPalette } from '@soleboard/core/scaffold/views/palettes';
 import type { View } from '@soleboard/core/scaffold/views/view';
 import { SCREEN_FONT_SIZE, type Viewport } from '@soleboard/core/scaffold/views/viewport';
@@ -23,8 +23,7 @@ const AnnotationLayer = memo(function AnnotationLayer({ view, scale }: { view: V
       {labels.map((label, index) => (
         <Text
           key={index}
-          transform={formatLabelTransform(label, SCREEN_FONT_SIZE)}
-          textAnchor="middle"
+          {...getLabelAttributes(label, SCREEN_FONT_SIZE)}
           fontFamily={fonts.regular}
           fontSize={SCREEN_FONT_SIZE}
           fill={canvasPalette.labels[label.style]}
