@@ -14,6 +14,8 @@ export interface ScreenRoute<Name extends keyof StackParams> extends RoleLimited
   /** The website address under `/app/`. Params that it does not name go in the query string, so all are strings. */
   path: string;
   component: ComponentType<ScreenProps<Name>>;
+  /** Overrides the feature's `parentSection`. */
+  parentSection?: SectionName;
 }
 
 /** An entry in the sidebar, and on a phone in the tab bar or the More screen. */

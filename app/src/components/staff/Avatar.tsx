@@ -9,7 +9,7 @@ const AVATAR_TONES: readonly Tone[] = ['info', 'good', 'hire', 'warning', 'brand
 
 /** A person's initials, in a colour that follows from their name. */
 export function Avatar({ name, isMuted }: { name: string; isMuted?: boolean }): ReactElement {
-  const toneIndex = sumBy([...name], (character) => character.charCodeAt(0)) % AVATAR_TONES.length;
+  const toneIndex = sumBy([...getInitials(name)], (character) => character.charCodeAt(0)) % AVATAR_TONES.length;
   const tone = isMuted ? 'neutral' : AVATAR_TONES[toneIndex];
   return (
     <View aria-hidden style={[styles.avatar, { backgroundColor: tones[tone].tint }]}>

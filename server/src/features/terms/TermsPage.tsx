@@ -46,15 +46,7 @@ export function TermsPage({ terms, parties, brand, signPath, cancelUntil, refuse
       stylesheet={signingStylesheet + termsStylesheet}
     >
       <h1>Scaffold hire terms</h1>
-      <p>Please read these terms, then sign at the foot of the page.</p>
-      <div className="card">
-        {facts.map(([label, value]) => (
-          <p key={label} className="row fact">
-            <span className="muted">{label}</span>
-            <strong>{value}</strong>
-          </p>
-        ))}
-      </div>
+      <p>Please read these terms for {job?.siteAddress}, then sign at the foot of the page.</p>
       <div className="card padded stack">
         {splitClauses(terms.termsText).map(({ heading, text }, index) => (
           <section key={index}>
@@ -81,6 +73,14 @@ export function TermsPage({ terms, parties, brand, signPath, cancelUntil, refuse
           </div>
         </details>
       )}
+      <div className="card">
+        {facts.map(([label, value]) => (
+          <p key={label} className="row fact">
+            <span className="muted">{label}</span>
+            <strong>{value}</strong>
+          </p>
+        ))}
+      </div>
       <form className="card padded stack" method="post" action={signPath}>
         <h2>Sign</h2>
         <SignerFields name={client?.name ?? ''} offersEarlyStart={Boolean(client?.isPrivate)} {...refusedForm} />

@@ -1,0 +1,68 @@
+import { Card, Fill, RowCard, Section } from '@/components/common';
+import { useLayout } from '@/hooks/useLayout';
+import { useToday } from '@/hooks/useToday';
+import { openSection, useAppNavigation } from '@/navigation/hooks';
+import { colors, sizes, space } from '@/theme';
+import { scheduleSizes } from '@/theme/schedule';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { JobPicture } from '../home/JobPicture';
+import { BookingRow } from './BookingRow';
+import { NoBookings } from './NoBookings';
+import { useDayBookings, useUpcomingBookings } from './useBookings';
+
+const MAX_TODAY_ROW_COUNT = 6;
+const UPCOMING_ROW_COUNT = 3;
+
+/** Today's bookings, or the next few on a day with none. When there is room, the next scaffold is pictured beside them. */
+export function TodayPanel(): ReactElement {
+  const navigation = useAppNavigation();
+  const { isWide } = useLayout();
+  const [panelWidth, setPanelWidth] = useState(0);
+  const todayBookings = useDayBookings(useToday());
+  const upcoming = useUpcomingBookings();
+  const showsUpcoming = todayBookings.length === 0 && upcoming.length > 0;
+  const bookings = showsUpcoming ? upcoming.slice(0, UPCOMING_ROW_COUNT) : todayBookings.slice(0, MAX_TODAY_ROW_COUNT);
+  const pictureWidth = Math.min(scheduleSizes.panelPicture, panelWidth - sizes.panelColumn);
+  const pictured = bookings.find((booking) => booking.status === 'planned') ?? bookings.at(-1);
+
+  return (
+    <Section
+      title={showsUpcoming ? 'Coming up' : 'Today'}
+      link={{
+        label: todayBookings.length > bookings.length ? `All ${todayBookings.length}` : 'Schedule',
+        accessibilityLabel: 'Open the schedule',
+        onPress: () => openSection(navigation, 'Schedule'),
+      }}
+    >
+      {pictured ? (
+        <RowCard>
+          <View style={styles.panel} onLayout={({ nativeEvent }) => setPanelWidth(nativeEvent.layout.width)}>
+            {isWide && pictureWidth >= sizes.fieldColumn && (
+              <View style={[styles.picture, { width: pictureWidth }]}>
+                <JobPicture jobId={pictured.jobId} />
+              </View>
+            )}
+            <Fill>
+              {bookings.map((booking, index) => (
+                <View key={booking.id} style={index > 0 && styles.divided}>
+                  <BookingRow booking={booking} listedBy={showsUpcoming ? undefined : 'day'} />
+                </View>
+              ))}
+            </Fill>
+          </View>
+        </RowCard>
+      ) : (
+        <Card>
+          <NoBookings title="Nothing booked today" />
+        </Card>
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexDirection: 'row' },
+  picture: { minHeight: scheduleSizes.scene, padding: space.sm, backgroundColor: colors.scene },
+  divided: { borderTopWidth: sizes.border, borderTopColor: colors.border },
+});
