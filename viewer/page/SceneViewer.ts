@@ -3,18 +3,21 @@ import {
   DirectionalLight,
   HemisphereLight,
   PerspectiveCamera,
+  Raycaster,
   Scene as SceneGraph,
+  Vector2,
   Vector3,
   WebGLRenderer,
 } from 'three';
 import { OrbitControls } from 'three/addons/controls/OrbitControls.js';
 import type { CameraPreset } from '../protocol';
-import type { Scene } from '../scene';
+import type { Scene, Triple } from '../scene';
 import { calculateFitDistance, FIELD_OF_VIEW_DEGREES, getPresetDirection, UP } from './framing';
 import { LayerMeshes } from './meshes';
 import type { Palette } from './palettes';
 
 const MAX_PIXEL_RATIO = 2;
+const TAP_TOLERANCE_PIXELS = 6;
 const FRAME_FILL = 0.96;
 /** The camera counts as fitted while it is within this fraction of the fitted distance. */
 const FIT_TOLERANCE = 0.01;
@@ -25,6 +28,8 @@ export interface SceneViewerOptions {
   isInScrollingPage: boolean;
   /** Height kept clear at the top and at the bottom when the scene is fitted. */
   verticalInsetPixels: number;
+  /** Receives the point of the scene under a press that did not turn into a drag. */
+  onTap?(point: Triple): void;
   onContextLost(): void;
 }
 
@@ -53,6 +58,7 @@ export class SceneViewer {
     this.camera.up.copy(UP);
     this.camera.position.copy(getPresetDirection('corner'));
     this.controls = this.createControls(canvas);
+    this.listenForTaps(canvas);
     this.addLights();
     for (const [material, finish] of Object.entries(options.palette))
       this.layers.set(material, new LayerMeshes(finish));
@@ -87,6 +93,19 @@ export class SceneViewer {
       controls.zoomToCursor = true;
     }
     return controls;
+  }
+
+  private listenForTaps(canvas: HTMLCanvasElement): void {
+    const pressPosition = new Vector2();
+    canvas.addEventListener('pointerdown', (event) => pressPosition.set(event.offsetX, event.offsetY));
+    canvas.addEventListener('click', ({ offsetX, offsetY }) => {
+      if (!this.options.onTap || pressPosition.distanceTo(new Vector2(offsetX, offsetY)) > TAP_TOLERANCE_PIXELS) return;
+      const raycaster = new Raycaster();
+      const position = new Vector2((2 * offsetX) / canvas.clientWidth - 1, 1 - (2 * offsetY) / canvas.clientHeight);
+      raycaster.setFromCamera(position, this.camera);
+      const [nearest] = raycaster.intersectObject(this.graph);
+      if (nearest) this.options.onTap(nearest.point.toArray());
+    });
   }
 
   private addLights(): void {

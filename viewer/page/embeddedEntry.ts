@@ -27,6 +27,7 @@ function startViewer(): void {
     palette: darkPalette,
     isInScrollingPage: false,
     verticalInsetPixels: CONTROL_INSET_PIXELS,
+    onTap: (point) => sendEvent({ type: 'tapped', point }),
     onContextLost: () => reportFailure('WebGL context lost'),
   });
   window.addEventListener('message', (event: MessageEvent<unknown>) => {

@@ -1,5 +1,64 @@
+import { LOADER_ROLES, loadTicksSchema, type LoadTick } from '@soleboard/core/records/drawings/drawing';
+import { mergeLoadTicks } from '@soleboard/core/records/drawings/loadTicks';
+import { deriveRevision } from '@soleboard/core/records/drawings/revisions';
+import type { InputOf } from '@soleboard/core/records/registry';
+import { extendLoadList } from '@soleboard/core/scaffold/loadList';
+import type { ScaffoldModel } from '@soleboard/core/scaffold/model';
+import { createRuleError } from '../../http/errors';
+import { registerRecordAction } from '../../records/actions';
+import type { RecordBehaviour } from '../../records/behaviour';
 import type { ServerFeature } from '../feature';
+import { drawingDocumentHooks } from './documents';
+import { buildModelOrRefuse } from './drawingModel';
 import './tables';
 import { registerViewerScript } from './viewerScript';
 
-export const drawingsFeature: ServerFeature = { registerRoutes: registerViewerScript };
+function dropUnlistedTicks(ticks: readonly LoadTick[], drawing: InputOf<'drawings'>, model: ScaffoldModel): LoadTick[] {
+  const lineKeys = new Set(extendLoadList(model.loadList, drawing).lines.map((line) => line.key));
+  return ticks.filter((tick) => lineKeys.has(tick.key));
+}
+
+const drawingBehaviour: RecordBehaviour<'drawings'> = {
+  ...drawingDocumentHooks,
+
+  async prepareWrite(transaction, { input, previous }) {
+    const isNewToJob = previous?.jobId !== input.jobId;
+    const finals = previous?.finals ?? [];
+    if (isNewToJob && finals.length > 0)
+      throw createRuleError('issued', 'This drawing has been issued for its job, so it cannot move to another.');
+    const model = buildModelOrRefuse(input);
+    // Stored with every default filled in, so that a later change to a default cannot alter the drawing.
+    const { params } = model;
+    return {
+      params,
+      checkResults: model.checks.map(({ rule, pass, message, outcome }) => ({ rule, pass, message, outcome })),
+      loadList: model.loadList.lines.map(({ code, name, qty }) => ({ code, name, qty })),
+      loadTicks: dropUnlistedTicks(previous?.loadTicks ?? [], input, model),
+      ...deriveRevision({ ...input, params }, finals),
+      ...(isNewToJob && { number: await transaction.takeNumber(`drawings/${input.jobId}`) }),
+    };
+  },
+};
+
+export const drawingsFeature: ServerFeature = {
+  behaviours: { drawings: drawingBehaviour },
+
+  registerRoutes(api) {
+    registerViewerScript(api);
+    registerRecordAction(api, {
+      collection: 'drawings',
+      action: 'tick',
+      summary: 'Record the quantity loaded of some load list lines',
+      roles: LOADER_ROLES,
+      body: loadTicksSchema,
+      async run(transaction, drawing, { ticks }) {
+        const loadTicks = dropUnlistedTicks(
+          mergeLoadTicks(drawing.loadTicks, ticks),
+          drawing,
+          buildModelOrRefuse(drawing),
+        );
+        await transaction.update('drawings', drawing.id, { loadTicks });
+      },
+    });
+  },
+};

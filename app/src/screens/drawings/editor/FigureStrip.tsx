@@ -1,0 +1,74 @@
+import { AppText, Button } from '@/components/common';
+import type { Action } from '@/hooks/useAction';
+import { useLayout } from '@/hooks/useLayout';
+import { canvasColors, colors, space } from '@/theme';
+import { formatPenceCompact, groupThousands } from '@soleboard/core/rules/money';
+import { formatTonnes } from '@soleboard/core/scaffold/format';
+import type { ScaffoldModel } from '@soleboard/core/scaffold/model';
+import { compact } from 'lodash-es';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+interface FigureStripProps {
+  model: ScaffoldModel;
+  /** Includes spares and extra lines. */
+  loadWeightKg: number;
+  /** Before VAT. Null without rates, and for site roles. */
+  pricePence: number | null;
+  onSendLink?: Action;
+}
+
+/** The scaffold's headline figures, under the canvas. */
+export function FigureStrip({ model, loadWeightKg, pricePence, onSendLink }: FigureStripProps): ReactElement {
+  const { isWide } = useLayout();
+  const { faceArea, volume, tieCount } = model.measures;
+  const figures = compact([
+    model.type === 'independent'
+      ? { label: 'Face area', value: `${groupThousands(Math.round(faceArea))} m²` }
+      : { label: 'Volume', value: `${groupThousands(Math.round(volume))} m³` },
+    { label: 'To load', value: formatTonnes(loadWeightKg) },
+    (isWide || pricePence === null) && tieCount > 0 && { label: 'Ties', value: groupThousands(tieCount) },
+    pricePence !== null && { label: 'At your rates', value: formatPenceCompact(pricePence) },
+  ]);
+  return (
+    <View style={styles.strip}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={{ gap: isWide ? space.xxl : space.lg }}
+      >
+        {figures.map(({ label, value }) => (
+          <View key={label}>
+            <AppText variant={isWide ? 'title' : 'strong'} color={colors.card}>
+              {value}
+            </AppText>
+            <AppText variant="small" color={canvasColors.label}>
+              {label}
+            </AppText>
+          </View>
+        ))}
+      </ScrollView>
+      {onSendLink && (
+        <Button
+          label="Send link"
+          icon={isWide ? 'send-outline' : undefined}
+          style={styles.button}
+          onPress={onSendLink}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    paddingVertical: space.xs,
+    backgroundColor: canvasColors.grid,
+  },
+  button: { backgroundColor: colors.transparent, borderColor: canvasColors.label },
+});

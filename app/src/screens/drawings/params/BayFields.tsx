@@ -1,0 +1,95 @@
+import { Stack } from '@/components/common';
+import { SelectField, SwitchField, TextField } from '@/components/fields';
+import { formatMetres } from '@soleboard/core/scaffold/format';
+import { RANGES } from '@soleboard/core/scaffold/options';
+import { last, range, sum } from 'lodash-es';
+import type { ReactElement } from 'react';
+import { Grid, GridCell } from '../Grid';
+import type { CustomFieldProps } from './paramForm';
+import { RangeStepper } from './RangeFields';
+
+/** On every type but an independent, the front is face 0 and the side is face 1. */
+const SIDE_FACE_INDEX = 1;
+const SET_BY_BAYS_HINT = 'Set by its bays';
+
+function DerivedLength({ label, hint, length }: { label: string; hint: string; length: number }): ReactElement {
+  return <TextField label={label} hint={hint} value={formatMetres(length)} onChange={() => undefined} readOnly />;
+}
+
+export function WallLengthField({ form, path }: CustomFieldProps): ReactElement {
+  const { params, model, elevationIndex } = form;
+  const elevation = params.elevations[elevationIndex];
+  const length = model.layout.faces[elevationIndex]?.wall?.length ?? elevation.length;
+  const closesLoop = params.allRound && elevationIndex >= params.elevations.length - 2;
+  if (closesLoop) return <DerivedLength label="Wall length" hint="Set by the other walls" length={length} />;
+  if (elevation.bayLengths.length > 0)
+    return <DerivedLength label="Wall length" hint={SET_BY_BAYS_HINT} length={length} />;
+  return <RangeStepper label="Wall length" range={RANGES.elevationLength} {...form.bindParam<number>(path)} />;
+}
+
+export function GridLengthField({ form, path }: CustomFieldProps): ReactElement {
+  const { bayLengths } = form.params;
+  if (bayLengths.length > 0) return <DerivedLength label="Length" hint={SET_BY_BAYS_HINT} length={sum(bayLengths)} />;
+  return <RangeStepper label="Length" range={RANGES.length} {...form.bindParam<number>(path)} />;
+}
+
+export function GridWidthField({ form, path }: CustomFieldProps): ReactElement {
+  const { bayWidths } = form.params;
+  if (bayWidths.length > 0) return <DerivedLength label="Width" hint={SET_BY_BAYS_HINT} length={sum(bayWidths)} />;
+  return <RangeStepper label="Width" range={RANGES.width} {...form.bindParam<number>(path)} />;
+}
+
+function BayList({
+  form,
+  path,
+  noun,
+  faceIndex,
+}: CustomFieldProps & { noun: string; faceIndex: number }): ReactElement {
+  const { value: lengths, error, onChange } = form.bindParam<number[]>(path);
+  const drawnLengths = form.model.layout.faces[faceIndex]?.bayLengths ?? [form.params.bayLength];
+  const changeCount = (count: number): void => onChange(range(count).map((index) => lengths[index] ?? last(lengths)));
+  return (
+    <Stack gap="sm">
+      <SwitchField
+        label={`Set each ${noun.toLowerCase()}`}
+        error={error}
+        value={lengths.length > 0}
+        onChange={(isOn) => onChange(isOn ? drawnLengths : [])}
+      />
+      {lengths.length > 0 && (
+        <Grid>
+          <GridCell columnCount={1}>
+            <RangeStepper label={`${noun}s`} range={RANGES.ladderBay} value={lengths.length} onChange={changeCount} />
+          </GridCell>
+          {lengths.map((_length, index) => (
+            <GridCell key={index} columnCount={2}>
+              <RangeStepper
+                label={`${noun} ${index + 1}`}
+                range={RANGES.bayLength}
+                {...form.bindParam<number>(`${path}.${index}`)}
+              />
+            </GridCell>
+          ))}
+        </Grid>
+      )}
+    </Stack>
+  );
+}
+
+export function BayLengthsField(props: CustomFieldProps): ReactElement {
+  return <BayList {...props} noun="Bay" faceIndex={props.form.elevationIndex} />;
+}
+
+export function BayWidthsField(props: CustomFieldProps): ReactElement {
+  return <BayList {...props} noun="Side bay" faceIndex={SIDE_FACE_INDEX} />;
+}
+
+export function LadderBayField({ form, path }: CustomFieldProps): ReactElement {
+  const binding = form.bindParam<number | null>(path);
+  const bayCount = Math.max(form.model.layout.faces[form.elevationIndex]?.bayLengths.length ?? 0, binding.value ?? 0);
+  const options = [
+    { value: null, label: 'Automatic' },
+    ...range(1, bayCount + 1).map((bay) => ({ value: bay, label: `Bay ${bay}` })),
+  ];
+  return <SelectField<number | null> label="Ladder bay" options={options} {...binding} />;
+}

@@ -1,0 +1,38 @@
+import {
+  BayLengthsField,
+  BayWidthsField,
+  GridLengthField,
+  GridWidthField,
+  LadderBayField,
+  WallLengthField,
+} from './BayFields';
+import { ElevationNameField } from './ElevationFields';
+import { GroundStepsField, LegLevelsField, PlantLegCapacityField } from './GroundFields';
+import {
+  BoardedLiftsField,
+  ElevationLiftsField,
+  LiftHeightsField,
+  PavementLiftField,
+  TopDeckField,
+} from './LiftFields';
+
+/** Fields that need more than one stepper, select or switch. Each takes `CustomFieldProps`. */
+export const customFields = {
+  wallLength: WallLengthField,
+  gridLength: GridLengthField,
+  gridWidth: GridWidthField,
+  bayLengths: BayLengthsField,
+  bayWidths: BayWidthsField,
+  ladderBay: LadderBayField,
+  topDeck: TopDeckField,
+  elevationLifts: ElevationLiftsField,
+  liftHeights: LiftHeightsField,
+  pavementLift: PavementLiftField,
+  boardedLifts: BoardedLiftsField,
+  elevationName: ElevationNameField,
+  groundSteps: GroundStepsField,
+  legLevels: LegLevelsField,
+  plantLegCapacity: PlantLegCapacityField,
+};
+
+export type CustomFieldName = keyof typeof customFields;

@@ -1,0 +1,54 @@
+/** Edits that change several parameters together. Lengths are millimetres. */
+import { calculateLevels } from '@soleboard/core/scaffold/layout/levels';
+import { RANGES } from '@soleboard/core/scaffold/options';
+import { elevationSchema, type ScaffoldParams } from '@soleboard/core/scaffold/params';
+import { range, sum } from 'lodash-es';
+
+const SIDE_NAMES = ['Front', 'Right side', 'Rear', 'Left side'];
+
+/** `lowestZ` is the level of the lowest leg, from which a pavement lift is measured. */
+export function listLiftHeights(params: ScaffoldParams, lowestZ: number): number[] {
+  const levels = calculateLevels(params, params.lifts, lowestZ);
+  return range(params.lifts).map((index) => levels[index + 1] - levels[index]);
+}
+
+/** Returns the lifts that make up a `height` which may be too tall for one lift. */
+function splitShortLifts(height: number, liftHeight: number): number[] {
+  const isOneLift = height <= liftHeight || height < 2 * RANGES.liftHeight.min;
+  return isOneLift ? [height] : [Math.ceil(height / 2), Math.floor(height / 2)];
+}
+
+/** Puts the top deck at `height`. Short lifts go at the bottom, above any pavement lift, so working lifts keep their headroom. */
+export function fitLiftsToHeight(
+  params: ScaffoldParams,
+  height: number,
+  lowestZ: number,
+): Pick<ScaffoldParams, 'lifts' | 'liftHeights'> {
+  const { liftHeight } = params;
+  const keptHeights = params.pavementLift ? listLiftHeights(params, lowestZ).slice(0, 1) : [];
+  const remaining = Math.max(height - sum(keptHeights), RANGES.liftHeight.min);
+  const remainder = remaining % liftHeight;
+  const borrowsLift = remainder > 0 && remainder < RANGES.liftHeight.min;
+  const shortHeights = remainder === 0 ? [] : splitShortLifts(remainder + (borrowsLift ? liftHeight : 0), liftHeight);
+  const fullLiftCount = (remaining - sum(shortHeights)) / liftHeight;
+  const liftHeights = [...keptHeights.map((_height, index) => params.liftHeights[index] ?? null), ...shortHeights];
+  return { lifts: liftHeights.length + fullLiftCount, liftHeights };
+}
+
+export function getElevationName({ elevations }: ScaffoldParams, index: number): string {
+  return elevations[index].name.trim() || `Elevation ${index + 1}`;
+}
+
+/** Adds a wall round an outside corner, as long as the wall opposite it if there is one. */
+export function addElevation({ elevations, buildingDepth }: ScaffoldParams): Partial<ScaffoldParams> {
+  const isRectangle = elevations.slice(1).every(({ join }) => join === 'outside');
+  const added = elevationSchema.parse({
+    name: isRectangle ? SIDE_NAMES[elevations.length] : undefined,
+    length: elevations[elevations.length - 2]?.length ?? buildingDepth,
+  });
+  return { elevations: [...elevations, added], allRound: isRectangle && elevations.length === SIDE_NAMES.length - 1 };
+}
+
+export function removeElevation({ elevations }: ScaffoldParams, removedIndex: number): Partial<ScaffoldParams> {
+  return { elevations: elevations.filter((_elevation, index) => index !== removedIndex), allRound: false };
+}

@@ -1,0 +1,59 @@
+import { buildScaffold } from '@soleboard/core/scaffold/build';
+import { PARAM_NAMES } from '@soleboard/core/scaffold/paramNames';
+import { elevationSchema, paramsSchemas } from '@soleboard/core/scaffold/params';
+import { difference, range } from 'lodash-es';
+import { expect, test } from 'vitest';
+import { addElevation, fitLiftsToHeight, listLiftHeights } from './paramEdits';
+import { selectVisibleGroups } from './paramFields';
+import { PARAM_GROUPS } from './paramGroups';
+
+function listVisibleTargets(type, params, elevationIndex = 0) {
+  const scope = { type, system: 'tube', params: { ...paramsSchemas[type].parse({}), ...params }, elevationIndex };
+  return selectVisibleGroups(PARAM_GROUPS, scope).flatMap((group) => group.fields.map((field) => field.target));
+}
+
+function buildIndependent(params) {
+  return buildScaffold({ type: 'independent', system: 'tube', params });
+}
+
+test.each(Object.keys(PARAM_NAMES))('every parameter of a %s has a field', (type) => {
+  const targets = listVisibleTargets(type, { tieType: 'anchor', allRound: true });
+  // These two have their own editors: the elevation list and the compliance sheet.
+  expect(difference(PARAM_NAMES[type], targets, ['elevations', 'compliance'])).toEqual([]);
+});
+
+test('every parameter of an elevation has a field', () => {
+  const expected = Object.keys(elevationSchema.shape).map((name) => `elevation.${name}`);
+  expect(difference(expected, listVisibleTargets('independent', {}, 1))).toEqual([]);
+});
+
+test.each([
+  [6000, [2000, 2000, 2000]],
+  [5200, [1200, 2000, 2000]],
+  [4500, [1250, 1250, 2000]],
+  [1500, [1500]],
+])('a top deck at %i mm has lifts of %j', (height, expected) => {
+  const params = paramsSchemas.independent.parse({});
+  expect(listLiftHeights({ ...params, ...fitLiftsToHeight(params, height, 0) }, 0)).toEqual(expected);
+});
+
+test.each([{}, { pavementLift: true }, { liftHeight: 1350 }])(
+  'the built top deck is at the height entered, with %j',
+  (overrides) => {
+    const params = paramsSchemas.independent.parse({ ...overrides, elevations: [{ length: 4000 }] });
+    const heights = range(3700, 9000, 433);
+    const builtHeights = heights.map(
+      (height) => buildIndependent({ ...params, ...fitLiftsToHeight(params, height, 0) }).model.layout.height,
+    );
+    expect(builtHeights).toEqual(heights);
+  },
+);
+
+test('adding three elevations to a single wall closes the loop round the building', () => {
+  const params = range(3).reduce(
+    (current) => ({ ...current, ...addElevation(current) }),
+    paramsSchemas.independent.parse({}),
+  );
+  expect(params.allRound).toBe(true);
+  expect(buildIndependent(params).model.layout.faces.map((face) => face.wall.length)).toEqual([8000, 7000, 8000, 7000]);
+});
