@@ -31,7 +31,9 @@ function calculateBounds(parts: readonly Part[]): Bounds {
     if (y > max.y) max.y = y;
     if (z > max.z) max.z = z;
   };
-  parts.forEach(({ shape }) => {
+  parts.forEach(({ shape, role }) => {
+    // A fitting lies on the parts that it joins.
+    if (role === 'fitting') return;
     if (shape.kind === 'point') return includePoint(shape.position);
     includePoint(shape.kind === 'box' ? shape.min : shape.start);
     includePoint(shape.kind === 'box' ? shape.max : shape.end);

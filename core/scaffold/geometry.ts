@@ -40,12 +40,12 @@ export function projectPoint(point: Point3, origin: Point3, direction: Point3): 
   return (point.x - origin.x) * direction.x + (point.y - origin.y) * direction.y + (point.z - origin.z) * direction.z;
 }
 
-/** `first` and `second` are opposite corners in any order. */
-export function createBox(first: Point3, second: Point3): BoxShape {
+/** Takes opposite corners in any order. Without a JIT, comparisons are much cheaper than calls to `Math.min`. */
+export function createBox({ x: x1, y: y1, z: z1 }: Point3, { x: x2, y: y2, z: z2 }: Point3): BoxShape {
   return {
     kind: 'box',
-    min: { x: Math.min(first.x, second.x), y: Math.min(first.y, second.y), z: Math.min(first.z, second.z) },
-    max: { x: Math.max(first.x, second.x), y: Math.max(first.y, second.y), z: Math.max(first.z, second.z) },
+    min: { x: x1 < x2 ? x1 : x2, y: y1 < y2 ? y1 : y2, z: z1 < z2 ? z1 : z2 },
+    max: { x: x1 < x2 ? x2 : x1, y: y1 < y2 ? y2 : y1, z: z1 < z2 ? z2 : z1 },
   };
 }
 

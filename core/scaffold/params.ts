@@ -67,6 +67,7 @@ export const complianceSchema = z.object({
   kind: createChoice('complianceKind').default('sheet'),
   reference: fields.requireText('Enter the reference on the sheet or design.').max(60, 'Keep this to 60 characters.'),
   fileKey: createOptional(fields.mediaKey),
+  fileType: z.enum(['photo', 'pdf'], CHOICE_MESSAGE).default('pdf'),
   maxHeight: createOptionalNumber(RANGES.height),
   maxBaseRatio: createOptionalNumber(RANGES.baseRatio),
   maxBayLength: createOptionalNumber(RANGES.bayLength),
@@ -193,7 +194,6 @@ export type ScaffoldParamsInput = z.input<typeof baseSchema>;
 export type ParamName = keyof ScaffoldParams;
 
 const GRID_DEFAULTS = {
-  location: 'indoors',
   boardedLifts: 'top',
   loadedLifts: 1,
   frameBracing: 'every',
@@ -204,9 +204,16 @@ const GRID_DEFAULTS = {
 
 const TYPE_DEFAULTS: Record<ScaffoldType, ScaffoldParamsInput> = {
   independent: {},
-  birdcage: { ...GRID_DEFAULTS, length: 5100, width: 5100, bayLength: 1700, boardSupportSpacing: 900 },
+  birdcage: {
+    ...GRID_DEFAULTS,
+    location: 'indoors',
+    length: 5100,
+    width: 5100,
+    bayLength: 1700,
+    boardSupportSpacing: 900,
+  },
   tower: { ...GRID_DEFAULTS, dutyClass: 2, bayLength: 2400 },
-  liftShaft: { ...GRID_DEFAULTS, lifts: 5, tieType: 'butt', boardedLifts: 'all' },
+  liftShaft: { ...GRID_DEFAULTS, location: 'indoors', lifts: 5, tieType: 'butt', boardedLifts: 'all' },
   platformOnPlant: { ...GRID_DEFAULTS, length: 5400, width: 3600, groundType: 'steel', soleBoards: false },
 };
 

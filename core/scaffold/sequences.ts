@@ -62,10 +62,12 @@ export function findRuns<Item>(items: readonly Item[], isIncluded: (item: Item) 
   return runs;
 }
 
-/** Divides `length` into the fewest integer intervals of at most `maxInterval`, equal to within 1. */
+/** Divides `length` into the fewest integer intervals of at most `maxInterval`. All but the last are equal. */
 export function divideEvenly(length: number, maxInterval: number): number[] {
   const count = Math.ceil(length / maxInterval);
-  return getIntervals(listIntegers(0, count).map((index) => Math.round((length * index) / count)));
+  const intervals = new Array<number>(count).fill(Math.ceil(length / count));
+  intervals[count - 1] = length - intervals[0] * (count - 1);
+  return intervals;
 }
 
 /** Returns how many of the ascending `values` are at most `target`. */

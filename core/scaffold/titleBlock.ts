@@ -26,12 +26,14 @@ function describeTies({ params: { tieType }, assembly: { ties } }: BuiltScaffold
   return `${reveals}${formatCount(anchorCount, 'anchor')} · test ${countProofTests(anchorCount)}`;
 }
 
-/** Returns lift numbers with runs as ranges, such as `1, 3–5`. */
+/** Returns lift numbers with runs as ranges, such as `Lifts 1, 3–5`. */
 function describeBoardedLifts({ lattice }: BuiltScaffold): string {
   const isBoarded = (lift: number): boolean => lattice.cells.some((cell) => cell.boardedLifts.has(lift));
-  return findRuns(listIntegers(1, lattice.levels.length - 1), isBoarded)
-    .map(({ items }) => (items.length === 1 ? String(items[0]) : `${items[0]}–${getLast(items)}`))
-    .join(', ');
+  const lifts = listIntegers(1, lattice.levels.length - 1);
+  const ranges = findRuns(lifts, isBoarded).map(({ items }) =>
+    items.length === 1 ? items[0] : `${items[0]}–${getLast(items)}`,
+  );
+  return `${lifts.filter(isBoarded).length === 1 ? 'Lift' : 'Lifts'} ${ranges.join(', ')}`;
 }
 
 function describeLoadedLifts(liftCount: number): string {
@@ -48,7 +50,7 @@ function listScaffoldFacts(scaffold: BuiltScaffold, system: ScaffoldSystem): Fac
     { label: 'Type', value: `${SCAFFOLD_TYPE_LABELS[type]} · ${SYSTEM_LABELS[system]}` },
     { label: 'Duty', value: formatDutyClass(params.dutyClass) },
     { label: 'Height to top lift', value: formatMetres(layout.height) },
-    { label: 'Boarded lifts', value: describeBoardedLifts(scaffold) },
+    { label: 'Boarded', value: describeBoardedLifts(scaffold) },
     { label: 'Lifts in use', value: describeLoadedLifts(countLoadedLifts(scaffold)) },
     type === 'independent'
       ? { label: 'Boards', value: `${mainBoardCount} + ${insideBoardCount}` }

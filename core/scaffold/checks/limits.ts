@@ -6,8 +6,8 @@ export const SOURCES = {
   tg20Earlier: 'Published summaries of TG20 and its earlier editions',
   practice: 'Trade guidance, not confirmed against TG20:21',
   regulations: 'Work at Height Regulations 2005 and trade guidance',
-  own: 'Soleboard’s own cautious threshold',
-  notHeld: 'Read from a compliance sheet or design; Soleboard does not hold the tables',
+  own: 'A cautious threshold of this check, not a published limit',
+  notHeld: 'Read from a compliance sheet or design; this check does not hold the tables',
 };
 
 export const SHARED_LIMITS = {

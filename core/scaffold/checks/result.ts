@@ -51,7 +51,7 @@ export function createResult(params: ScaffoldParams, finding: Finding): CheckRes
     drawn,
     limit,
     source,
-    partIndexes: [...new Set(fault?.partIndexes)],
+    partIndexes: fault?.partIndexes ?? [],
     limitLine: fault?.limitLine,
     needsCompliance: (outcome === 'fail' || outcome === 'confirm') && (finding.needsCompliance ?? false),
     candidateFixes: (fault?.remedies ?? [])
@@ -123,5 +123,5 @@ export function findParts({ assembly }: BuiltScaffold, isAtFault: (part: Part) =
 
 /** Returns the standards of each leg and the ledgers or transoms of each edge. */
 export function findMembers({ assembly }: BuiltScaffold, items: readonly (LatticeLeg | Edge)[]): number[] {
-  return items.flatMap((item) => assembly.memberIndexes.get(item) ?? []);
+  return [...new Set(items.flatMap((item) => assembly.memberIndexes.get(item) ?? []))];
 }

@@ -1,6 +1,6 @@
 /** Plans the flights that reach every separate working platform, and marks their landings as decked. */
 import type { ScaffoldParams } from '../params';
-import { getMax, listIntegers } from '../sequences';
+import { getMax, getMin, listIntegers } from '../sequences';
 import { listNeighbours, type Block, type Cell, type Flight } from './lattice';
 
 /** A longer bay is no better for a ladder. */
@@ -21,14 +21,26 @@ function findPlatforms(cells: readonly Cell[], lift: number): Cell[][] {
   return platforms;
 }
 
-/** Orders cells by preference: at the front, standing on the ground, long enough, then away from the first brace. */
+/** A trapdoor in an end bay usually leaves a piece of deck shorter than any stock board. */
+function isEndBay({ bay, block }: Cell): boolean {
+  return bay === 0 || bay === block.bayCount - 1;
+}
+
+/** Returns the ground level to the nearest metre. Higher ground shortens the first climb. */
+function getGroundRank({ legs }: Cell): number {
+  return Math.round(getMin(legs.map((leg) => leg.baseZ)) / 1000);
+}
+
+/** Orders cells by preference for a ladder. The last term keeps it away from the first facade brace. */
 function compareLadderCells(first: Cell, second: Cell): number {
   return (
     Number(first.isCorner) - Number(second.isCorner) ||
     first.row - second.row ||
     first.firstLift - second.firstLift ||
     Math.min(second.front.length, AMPLE_BAY_LENGTH) - Math.min(first.front.length, AMPLE_BAY_LENGTH) ||
+    getGroundRank(second) - getGroundRank(first) ||
     first.block.faceIndex - second.block.faceIndex ||
+    Number(isEndBay(first)) - Number(isEndBay(second)) ||
     second.bay - first.bay
   );
 }

@@ -7,7 +7,9 @@ import { toWorld, type Wall } from './lattice';
 import { getScaffoldZone, type WallPlan } from './walls';
 
 /** The height of the eaves above the top lift. */
-export const EAVES_HEIGHT = 400;
+const EAVES_HEIGHT = 400;
+/** How far an inferred wall keeps from the scaffold of another elevation. */
+const SCAFFOLD_CLEARANCE = 1000;
 const MIN_WALL_THICKNESS = 100;
 const ROOF_RISE = { perSpan: 0.33, min: 600, max: 3500 };
 
@@ -37,7 +39,7 @@ function getWingDepth({ params, walls, frameWidth }: BuildingInput, index: numbe
     .map((other) => getScaffoldZone(other, frameWidth))
     .filter((zone) => overlapsInPlan(zone, footprint))
     .flatMap((zone) => [zone.min, zone.max])
-    .map((corner) => (corner.x - face.x) * wall.inward.x + (corner.y - face.y) * wall.inward.y - 1);
+    .map((corner) => (corner.x - face.x) * wall.inward.x + (corner.y - face.y) * wall.inward.y - SCAFFOLD_CLEARANCE);
   return Math.max(getMin([depth, ...obstructionDepths]), MIN_WALL_THICKNESS);
 }
 

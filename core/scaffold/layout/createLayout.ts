@@ -70,7 +70,10 @@ export function createLayout(
   const cells = builder.cells.filter(isBuilt);
   const edges = [...builder.edges.values()].filter(isBuilt);
   const legs = [...builder.legs.values()].filter(isBuilt);
-  for (const edge of edges) edge.footLevels = calculateFootLevels(edge, levels, params, hasFootLift);
+  for (const edge of edges) {
+    // Without a foot lift, the standards of a single lift could pivot about their one ledger.
+    edge.footLevels = calculateFootLevels(edge, levels, params, hasFootLift || edge.lastLift === 1);
+  }
   const flights = planFlights(blocks, cells, params);
   // Planning flights adds landings, which also continue around corners.
   corners.forEach(matchCornerToNeighbours);

@@ -138,6 +138,9 @@ function createShaftWalls({ lowestZ, levels }: Grid, params: ScaffoldParams, wal
 }
 
 export function layOutLiftShaft(builder: LatticeBuilder, params: ScaffoldParams, dimensions: SystemDimensions): Site {
+  if (params.access === 'outsideLadder') {
+    throw new ScaffoldError('access', 'There is no room for an outside ladder in a shaft. Use inside ladders.');
+  }
   const wallDistance = getWallDistance(params, dimensions);
   const getBays = (name: 'shaftLength' | 'shaftWidth'): number[] => {
     const span = params[name] - 2 * wallDistance;

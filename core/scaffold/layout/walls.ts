@@ -10,6 +10,7 @@ import { toWorld, type Corner, type Placement, type SystemDimensions } from './l
 
 /** Half the width of a sole board, which lies between the standard and the wall. */
 const MIN_WALL_DISTANCE = 115;
+const MIN_WALL_OVERLAP = 350;
 const MIN_SCAFFOLD_SEPARATION = 150;
 
 export interface WallPlan extends Placement {
@@ -49,6 +50,16 @@ function assertLoopCloses({ elevations }: ScaffoldParams): void {
   throw new ScaffoldError(
     'allRound',
     'These elevations do not go all round. That takes four joined sides, and one more outside corner for each inside corner.',
+  );
+}
+
+/** The bay beside an outside corner starts `wallDistance` before its wall, and must reach far enough to be tied. */
+function assertReachesWall(bayLength: number, wallDistance: number, path: string): void {
+  const minLength = wallDistance + MIN_WALL_OVERLAP;
+  if (bayLength >= minLength) return;
+  throw new ScaffoldError(
+    path,
+    `This far from the wall, the bay beside a corner must be at least ${formatMetres(minLength)} long.`,
   );
 }
 
@@ -104,6 +115,11 @@ export function planWalls(params: ScaffoldParams, dimensions: SystemDimensions):
     }
 
     const bayLengths = enteredSpan === span ? elevation.bayLengths : dimensions.divideSpan(span, params.bayLength);
+    const cornerBays = [
+      startCorner === 'outside' ? bayLengths[0] : Infinity,
+      endCorner === 'outside' ? getLast(bayLengths) : Infinity,
+    ];
+    assertReachesWall(Math.min(...cornerBays), wallDistance, `elevations.${index}.length`);
     const length = getSum(bayLengths) - extension;
     const lineOffsets = accumulateOffsets(bayLengths, 0 - getExtension(startCorner));
     const inward = turnDirection(direction, 'outside');

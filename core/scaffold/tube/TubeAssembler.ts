@@ -167,7 +167,8 @@ export class TubeAssembler {
 
   /** Memoises `chooseTubes`: most lifts and legs repeat one of a few problems. */
   private chooseTubesOnce(problem: JointProblem): StockLength[] {
-    const key = JSON.stringify(problem);
+    const { kind, length, maxExcess, nodeOffsets, jointedSpans } = problem;
+    const key = `${kind} ${length} ${maxExcess} ${nodeOffsets} ${jointedSpans}`;
     const tubes = this.tubeChoices.get(key) ?? chooseTubes(problem);
     this.tubeChoices.set(key, tubes);
     return tubes;

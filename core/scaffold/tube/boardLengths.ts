@@ -16,9 +16,10 @@ export interface BoardSpan {
   isCut: boolean;
 }
 
-/** Prefers few boards, then boards that need no clamps. */
+/** Prefers few boards, then boards that need no clamps, then any to the shortest, of which a yard holds few. */
 function getCost(boards: readonly StockLength[]): number {
-  return boards.reduce((cost, board) => cost + (board.length < MIN_LOOSE_BOARD_LENGTH ? 3 : 2), 0);
+  const shortBoards = boards.filter((board) => board.length < MIN_LOOSE_BOARD_LENGTH);
+  return 4 * boards.length + 2 * shortBoards.length + shortBoards.filter((board) => board === BOARDS[0]).length;
 }
 
 function tabulateCombinations(): Map<number, StockLength[]> {
@@ -37,7 +38,8 @@ const COMBINATIONS = tabulateCombinations();
 
 /** Returns boards that total exactly `length`, longest first, or undefined if there are none. */
 function findCombination(length: number): StockLength[] | undefined {
-  const longestCount = Math.max(0, Math.ceil((length - MAX_TABULATED_LENGTH) / LONGEST_BOARD.length));
+  if (length <= MAX_TABULATED_LENGTH) return COMBINATIONS.get(length);
+  const longestCount = Math.ceil((length - MAX_TABULATED_LENGTH) / LONGEST_BOARD.length);
   const rest = COMBINATIONS.get(length - longestCount * LONGEST_BOARD.length);
   return rest && [...new Array<StockLength>(longestCount).fill(LONGEST_BOARD), ...rest];
 }

@@ -1,83 +1,93 @@
 import { createPoint, getDistance } from '../geometry';
-import { hasLift, listPairs, listSides, listStraightCells, type Edge, type LatticeLeg } from '../layout/lattice';
+import { hasLift, listPairs, listSides, listStraightCells, type Edge } from '../layout/lattice';
 import { crossesPlant } from '../layout/platform';
 import type { Option } from '../options';
-import { findRuns, getLast, getMax, listIntegers, selectEveryNth } from '../sequences';
-import { TUBE_RADIUS } from './dimensions';
+import { findRuns, getLast, getMax, listIntegers, selectEveryNth, sortUnique } from '../sequences';
+import { findStock, TUBES } from './catalogue';
+import { MIN_TUBE_OVERHANG, TUBE_RADIUS } from './dimensions';
 import { LIMITS } from './limits';
 import type { TubeAssembler } from './TubeAssembler';
 
-/** From a node to the swivel of a brace. */
-const NODE_OFFSET = 150;
+/** From a node to the swivel of a brace. The larger is used where it saves a stock length. */
+const NODE_OFFSETS = { usual: 150, max: 275 };
 /** A lower panel under a foot lift needs no brace. */
 const MIN_FOOT_PANEL_HEIGHT = 700;
+/** The tangent of 35°. */
+const MIN_BRACE_SLOPE = 0.7;
 const PLAN_BRACE_DROP = 110;
 
+/** The rectangle under the horizontal member of `edge` at level `z`. `lift` is 0 for a foot lift. */
 interface Panel {
   edge: Edge;
   lift: number;
+  z: number;
   role: 'ledgerBrace' | 'facadeBrace';
   faceIndex: number;
 }
 
-function addDiagonal(
+function chooseNodeOffset(width: number, height: number): number {
+  const { usual, max } = NODE_OFFSETS;
+  const getStockLength = (offset: number): number =>
+    findStock(TUBES, Math.hypot(width, height - 2 * offset) + 2 * MIN_TUBE_OVERHANG).length;
+  const isSteepEnough = height - 2 * max >= width * MIN_BRACE_SLOPE;
+  return isSteepEnough && getStockLength(max) < getStockLength(usual) ? max : usual;
+}
+
+/** Returns the level of the next horizontal member of `edge` below `z`, or undefined at the ground. */
+function findLevelBelow(levels: readonly number[], edge: Edge, lift: number, z: number): number | undefined {
+  return lift > edge.firstLift ? levels[lift - 1] : getLast(edge.footLevels.filter((footZ) => footZ < z));
+}
+
+function needsFootBrace(edge: Edge, z: number): boolean {
+  return edge.footLevels.includes(z) && z - Math.min(edge.start.baseZ, edge.end.baseZ) >= MIN_FOOT_PANEL_HEIGHT;
+}
+
+/** On sloping ground the lowest brace rises from the lower leg, whatever `risesFromStart` is. */
+function bracePanel(
   assembler: TubeAssembler,
-  panel: Panel,
-  lowerLeg: LatticeLeg,
-  bottomZ: number,
-  topZ: number,
+  { edge, lift, z, role, faceIndex }: Panel,
+  risesFromStart: boolean,
 ): void {
-  const { edge, role, faceIndex, lift } = panel;
+  const { lattice, assembly, standards } = assembler;
+  const levelBelow = findLevelBelow(lattice.levels, edge, lift, z);
+  const isOnSlope = levelBelow === undefined && edge.start.baseZ !== edge.end.baseZ;
+  const lowerLeg = (isOnSlope ? edge.start.baseZ < edge.end.baseZ : risesFromStart) ? edge.start : edge.end;
   const upperLeg = lowerLeg === edge.start ? edge.end : edge.start;
-  const bottom = createPoint(lowerLeg, bottomZ + NODE_OFFSET);
-  const top = createPoint(upperLeg, Math.max(topZ - NODE_OFFSET, upperLeg.baseZ + NODE_OFFSET / 2, bottom.z + 1));
+
+  const bottomZ = levelBelow ?? lowerLeg.baseZ;
+  const offset = chooseNodeOffset(edge.length, z - bottomZ);
+  const bottom = createPoint(lowerLeg, bottomZ + offset);
+  const top = createPoint(upperLeg, Math.max(z - offset, upperLeg.baseZ + NODE_OFFSETS.usual / 2, bottom.z + 1));
   const lengthToGround = ((bottom.z - lowerLeg.baseZ - TUBE_RADIUS) * getDistance(bottom, top)) / (top.z - bottom.z);
   assembler.addCoupledMember(
     { role, faceIndex, lift, nodes: [bottom, top], startOverhang: { max: lengthToGround } },
     'swivel',
-    [assembler.standards[lowerLeg.index], assembler.standards[upperLeg.index]],
+    [standards[lowerLeg.index], standards[upperLeg.index]],
   );
-}
-
-/** Braces one lift of an edge. Bracing its first lift also braces the foot lifts beneath, down to the ground. */
-function bracePanel(assembler: TubeAssembler, panel: Panel, risesFromStart: boolean): void {
-  const { edge, lift } = panel;
-  const { levels } = assembler.lattice;
-  const { bracedLifts } = assembler.assembly;
-  bracedLifts.set(edge, (bracedLifts.get(edge) ?? new Set<number>()).add(lift));
-
-  const lowerLevels = lift > edge.firstLift ? [levels[lift - 1]] : edge.footLevels;
-  let topZ = levels[lift];
-  for (let depth = 0; depth < lowerLevels.length; depth += 1) {
-    const bottomZ = lowerLevels[lowerLevels.length - 1 - depth];
-    addDiagonal(assembler, panel, risesFromStart === (depth % 2 === 0) ? edge.start : edge.end, bottomZ, topZ);
-    topZ = bottomZ;
-  }
-  if (lift > edge.firstLift) return;
-
-  const isLevel = edge.start.baseZ === edge.end.baseZ;
-  const lowerLeg = (isLevel ? risesFromStart : edge.start.baseZ < edge.end.baseZ) ? edge.start : edge.end;
-  if (lowerLevels.length === 0 || topZ - lowerLeg.baseZ >= MIN_FOOT_PANEL_HEIGHT) {
-    addDiagonal(assembler, panel, lowerLeg, lowerLeg.baseZ, topZ);
-  }
+  assembly.bracedLifts.set(edge, (assembly.bracedLifts.get(edge) ?? new Set<number>()).add(lift));
 }
 
 /** Adds a set of braces to each `bayInterval` of the ascending `edges`. A set zigzags across two bays. */
 function braceFrame(assembler: TubeAssembler, edges: readonly Edge[], faceIndex: number, bayInterval: number): void {
-  for (const lift of listIntegers(1, getMax(edges.map((edge) => edge.lastLift)))) {
-    const canBrace = (edge: Edge): boolean => hasLift(edge, lift) && !(edge.isOverPlant && lift === edge.firstLift);
-    const phase = (lift - 1) % 4;
+  const braceLevel = (lift: number, z: number, canBrace: (edge: Edge) => boolean): void => {
+    const phase = (lift + 3) % 4;
     for (const { items } of findRuns(edges, canBrace)) {
       for (let first = 0; first < items.length; first += bayInterval) {
         const spansTwoBays = bayInterval > 1 && first + 1 < items.length;
         const edge = items[spansTwoBays && (phase === 1 || phase === 2) ? first + 1 : first];
         bracePanel(
           assembler,
-          { edge, lift, role: 'facadeBrace', faceIndex },
+          { edge, lift, z, role: 'facadeBrace', faceIndex },
           spansTwoBays ? phase < 2 : phase % 2 === 0,
         );
       }
     }
+  };
+  for (const z of sortUnique(edges.flatMap((edge) => edge.footLevels)))
+    braceLevel(0, z, (edge) => needsFootBrace(edge, z));
+  for (const lift of listIntegers(1, getMax(edges.map((edge) => edge.lastLift)))) {
+    const isClear = (edge: Edge): boolean => hasLift(edge, lift) && !(edge.isOverPlant && lift === edge.firstLift);
+    braceLevel(lift, assembler.lattice.levels[lift], isClear);
   }
 }
 
@@ -88,11 +98,15 @@ function selectBracedFrames<Item>(frames: readonly Item[], pattern: Option<'fram
 
 function braceIndependent(assembler: TubeAssembler): void {
   const { frameBracing, facadeBraceEveryBays, pavementLift } = assembler.params;
-  for (const block of assembler.lattice.blocks) {
+  const { blocks, levels } = assembler.lattice;
+  for (const block of blocks) {
     const { faceIndex } = block;
     for (const { edge, lastLift } of selectBracedFrames(listPairs(block), frameBracing)) {
       for (const lift of listIntegers(pavementLift ? 2 : 1, lastLift)) {
-        bracePanel(assembler, { edge, lift, role: 'ledgerBrace', faceIndex }, lift % 2 === 1);
+        bracePanel(assembler, { edge, lift, z: levels[lift], role: 'ledgerBrace', faceIndex }, lift % 2 === 1);
+      }
+      for (const z of edge.footLevels.filter((footZ) => needsFootBrace(edge, footZ))) {
+        bracePanel(assembler, { edge, lift: 0, z, role: 'ledgerBrace', faceIndex }, false);
       }
     }
     if (facadeBraceEveryBays === 0) continue;

@@ -36,12 +36,14 @@ export const BOARDS = [
 
 export const LADDERS: StockLength[] = [
   { length: 3000, weightKg: 9.3 },
+  { length: 3500, weightKg: 9.3 },
   { length: 4000, weightKg: 13.1 },
   { length: 5000, weightKg: 15.9 },
+  { length: 5500, weightKg: 25.3 },
   { length: 6000, weightKg: 25.3 },
   { length: 7000, weightKg: 29.4 },
   { length: 8000, weightKg: 33.4 },
-].map((ladder) => ({ ...ladder, code: formatCode('L', ladder.length / 1000) }));
+].map((ladder) => ({ ...ladder, code: formatCode('L', ladder.length / 100) }));
 
 export const ITEMS = {
   double: { code: 'DBL', name: 'Double (right-angle coupler)', group: 'fittings', weightKg: 1.2 },

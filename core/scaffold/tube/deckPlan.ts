@@ -1,10 +1,10 @@
 /** Plans each deck's boards, ladder openings and supports in its block's local coordinates. */
 import { createPoint, reverseDirection } from '../geometry';
 import { listNeighbours, toWorld, type Block, type Cell } from '../layout/lattice';
-import { accumulateOffsets, divideEvenly, findRuns, getLast, listIntegers, sortUnique } from '../sequences';
+import { accumulateOffsets, countAtMost, divideEvenly, findRuns, getLast, listIntegers } from '../sequences';
 import { layBoards, layBoardsBeside, type BoardSpan } from './boardLengths';
 import { planStrips, type Strip } from './deckStrips';
-import { BOARD_OVERHANG, BOARD_WIDTH, getInsideReach, TUBE_RADIUS } from './dimensions';
+import { BOARD_OVERHANG, BOARD_WIDTH, getInsideReach, MIN_BOARD_LENGTH, TUBE_RADIUS } from './dimensions';
 import { cutOpenings, type Opening } from './openings';
 import type { TubeAssembler } from './TubeAssembler';
 
@@ -100,7 +100,7 @@ function planInsideBoards(
     if (!continuesAround(getLast(cells))) openInsideLines.push(block.bayCount);
   }
 
-  const boards = layBoardsBeside(mainBoards, start, Math.max(end, start + 3 * BOARD_OVERHANG.max));
+  const boards = layBoardsBeside(mainBoards, start, Math.max(end, start + MIN_BOARD_LENGTH));
   const insideStrips = listIntegers(0, params.insideBoards - 1).map((index) => {
     const front = getLast(block.rowOffsets) + TUBE_RADIUS + index * BOARD_WIDTH;
     return { row: 0, front, back: front + BOARD_WIDTH, boards };
@@ -117,19 +117,24 @@ export function listMainTransoms({ type }: TubeAssembler, { block, rows: [cells]
 }
 
 /** Adds a support near each board end that lacks one, then divides the gaps that are longer than `maxSpacing`. */
-function planSupports(mainTransoms: readonly number[], strips: readonly Strip[], maxSpacing: number): number[] {
+function planSupports(
+  mainTransoms: readonly number[],
+  boardLines: readonly BoardSpan[][],
+  maxSpacing: number,
+): number[] {
   const supports = [...mainTransoms];
   const tolerance = BOARD_OVERHANG.max - BOARD_OVERHANG.usual;
-  for (const boards of new Set(strips.map((strip) => strip.boards))) {
+  for (const boards of new Set(boardLines)) {
     for (const { start, end } of boards) {
       for (const target of [start + BOARD_OVERHANG.usual, end - BOARD_OVERHANG.usual]) {
-        if (!supports.some((support) => Math.abs(support - target) <= tolerance)) supports.push(target);
+        const index = countAtMost(supports, target + tolerance);
+        if (index === 0 || supports[index - 1] < target - tolerance) supports.splice(index, 0, target);
       }
     }
   }
-  return sortUnique(supports).flatMap((support, index, sorted) => {
-    if (index === sorted.length - 1) return [support];
-    return accumulateOffsets(divideEvenly(sorted[index + 1] - support, maxSpacing), support).slice(0, -1);
+  return supports.flatMap((support, index) => {
+    const span = (supports[index + 1] ?? support) - support;
+    return span > maxSpacing ? accumulateOffsets(divideEvenly(span, maxSpacing), support).slice(0, -1) : support;
   });
 }
 
@@ -143,8 +148,8 @@ export function planDecks(assembler: TubeAssembler): DeckPlan[] {
     const inside = planInsideBoards(assembler, area, mainBoards);
     const mainStrips = planStrips(area, mainBoards);
     const openings = cutOpenings(lattice, area, mainStrips, latestOpenings);
-    const strips = [...mainStrips, ...inside.insideStrips];
-    const supports = planSupports(listMainTransoms(assembler, area), strips, params.boardSupportSpacing);
+    const boardLines = [mainBoards, ...[...mainStrips, ...inside.insideStrips].map((strip) => strip.boards)];
+    const supports = planSupports(listMainTransoms(assembler, area), boardLines, params.boardSupportSpacing);
     return { ...area, ...inside, mainStrips, openings, supports };
   });
 }

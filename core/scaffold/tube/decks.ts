@@ -1,7 +1,7 @@
 import { createBox } from '../geometry';
 import { toWorld } from '../layout/lattice';
 import { TUBE_DIAMETER } from '../model';
-import { countAtMost, getIntervals, getLast, getMax, getSum } from '../sequences';
+import { countAtMost, getIntervals, getLast, getMax, getMin, getSum } from '../sequences';
 import { ITEMS } from './catalogue';
 import { listMainTransoms, type DeckPlan } from './deckPlan';
 import type { Strip } from './deckStrips';
@@ -13,7 +13,7 @@ import {
   getInsideReach,
   MIN_LOOSE_BOARD_LENGTH,
 } from './dimensions';
-import { addInsideStopEnd } from './guardrails';
+import { addInsideStopEnds } from './insideStopEnd';
 import { addInsideLadder } from './ladders';
 import { findPartIndex, type Member, type TubeAssembler } from './TubeAssembler';
 
@@ -89,14 +89,14 @@ export function addDeck(assembler: TubeAssembler, deck: DeckPlan): void {
     partIndexes: [...mainStrips, ...insideStrips].flatMap((strip) => addStrip(assembler, deck, strip, transoms)),
   });
 
+  const supportMembers = supports.map((u, index) => ({ u, member: transoms[index] }));
   for (const opening of deck.openings) {
     const distances = supports.map((support) => Math.abs(support - opening.head));
-    const index = distances.indexOf(Math.min(...distances));
-    addInsideLadder(assembler, opening, { u: supports[index], member: transoms[index] });
+    addInsideLadder(assembler, opening, supportMembers[distances.indexOf(getMin(distances))]);
   }
-  for (const line of deck.openInsideLines) {
+  if (deck.openInsideLines.length > 0) {
     const { boards } = insideStrips[0];
-    const index = findEndSupports(supports, boards[0].start, getLast(boards).end)[line === 0 ? 0 : 1];
-    addInsideStopEnd(assembler, deck, line, { u: supports[index], member: transoms[index] });
+    const [firstIndex, lastIndex] = findEndSupports(supports, boards[0].start, getLast(boards).end);
+    addInsideStopEnds(assembler, deck, supportMembers.slice(firstIndex, lastIndex + 1));
   }
 }

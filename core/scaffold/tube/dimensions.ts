@@ -11,6 +11,8 @@ export const BOARD_WIDTH = 225;
 export const BOARD_THICKNESS = 38;
 export const MAX_BOARD_GAP = 25;
 export const BOARD_OVERHANG = { min: 50, usual: 100, max: 150 };
+/** The shortest board that can rest on two transoms. */
+export const MIN_BOARD_LENGTH = 450;
 /** A shorter board is clamped down at both ends. */
 export const MIN_LOOSE_BOARD_LENGTH = 2130;
 

@@ -3,9 +3,8 @@ import { getProtection, type Protection } from '../layout/edgeProtection';
 import { toWorld, type Edge, type Flight, type Frame, type LatticeLeg } from '../layout/lattice';
 import type { Point2 } from '../model';
 import { findRuns, getLast, getMax, type Run } from '../sequences';
-import type { DeckArea } from './deckPlan';
 import { getInsideReach, MID_RAIL_HEIGHT, MIN_TUBE_OVERHANG, TOP_RAIL_HEIGHT } from './dimensions';
-import { locateGate, type Support } from './ladders';
+import { locateGate } from './ladders';
 import { addBrickGuards, addToeBoards, type Barrier, type Post } from './toeBoards';
 import type { Member, Overhang, TubeAssembler } from './TubeAssembler';
 
@@ -25,14 +24,25 @@ function getLegPost(assembler: TubeAssembler, leg: LatticeLeg): Post {
 }
 
 /** Adds a short upright, coupled to `support`, that carries rails where there is no standard. */
-function addPost(assembler: TubeAssembler, position: Point2, support: Member, faceIndex: number, lift: number): Member {
-  const z = assembler.lattice.levels[lift];
+export function addPost(
+  assembler: TubeAssembler,
+  position: Point2,
+  support: Member,
+  faceIndex: number,
+  lift: number,
+): Member {
+  const [z, nextZ = Infinity] = assembler.lattice.levels.slice(lift, lift + 2);
   const nodes = [createPoint(position, z), createPoint(position, z + TOP_RAIL_HEIGHT)];
   const startOverhang = { max: MAX_WALKWAY_PROJECTION };
-  return assembler.addCoupledMember({ role: 'guardrail', faceIndex, lift, nodes, startOverhang }, 'double', [support]);
+  const endOverhang = { max: nextZ - nodes[1].z - startOverhang.max };
+  return assembler.addCoupledMember(
+    { role: 'guardrail', faceIndex, lift, nodes, startOverhang, endOverhang },
+    'double',
+    [support],
+  );
 }
 
-function addRail(assembler: TubeAssembler, barrier: Barrier, height: number, neighbours: Member[]): Member {
+export function addRail(assembler: TubeAssembler, barrier: Barrier, height: number, neighbours: Member[]): Member {
   const { posts, faceIndex, lift, startOverhang, endOverhang } = barrier;
   const z = assembler.lattice.levels[lift] + height;
   const nodes = posts.map((post) => createPoint(post, z));
@@ -126,28 +136,4 @@ export function addEdgeProtection(assembler: TubeAssembler): void {
       if (isOpen) protectLift(assembler, frame, lift, gateFlights);
     }
   }
-}
-
-/** Closes the end of inside boards that stop at an outside corner, with a post on their last transom. */
-export function addInsideStopEnd(
-  assembler: TubeAssembler,
-  { block, lift }: DeckArea,
-  line: number,
-  transom: Support,
-): void {
-  const { faceIndex } = block;
-  const u = block.lineOffsets[line];
-  const v = getLast(block.rowOffsets) + getInsideReach(assembler.params) - MIN_TUBE_OVERHANG;
-  const railEnd = toWorld(block, u, v, 0);
-  const postPosition = toWorld(block, Math.round((u + transom.u) / 2), v, 0);
-  const member = addPost(assembler, postPosition, transom.member, faceIndex, lift);
-  const barrier: Barrier = {
-    faceIndex,
-    lift,
-    posts: [getLegPost(assembler, getLast(block.legs[line])), { ...railEnd, member }],
-    startOverhang: { min: MIN_TUBE_OVERHANG, max: MIN_TUBE_OVERHANG },
-    endOverhang: { min: MIN_TUBE_OVERHANG, max: MIN_TUBE_OVERHANG },
-  };
-  for (const height of [TOP_RAIL_HEIGHT, MID_RAIL_HEIGHT]) addRail(assembler, barrier, height, []);
-  addToeBoards(assembler, barrier, getDirection(railEnd, postPosition));
 }

@@ -28,8 +28,10 @@ function measureLedgerReaches(decks: readonly DeckPlan[]): LedgerReaches {
         { cell: last, line: last.bay + 1, reach: getLast(supports) - block.lineOffsets[last.bay + 1] },
       ];
       for (const { cell, line, reach } of ends.filter((end) => end.reach > 0)) {
-        reaches.set(getReachKey(cell.front, block.legs[line][cell.row], lift), reach);
-        reaches.set(getReachKey(cell.back, block.legs[line][cell.row + 1], lift), reach);
+        const [frontLeg, backLeg] = block.legs[line].slice(cell.row, cell.row + 2);
+        for (const key of [getReachKey(cell.front, frontLeg, lift), getReachKey(cell.back, backLeg, lift)]) {
+          reaches.set(key, Math.max(reach, reaches.get(key) ?? 0));
+        }
       }
     }
   }

@@ -5,18 +5,22 @@ import { getLast, getMin, listIntegers } from '../sequences';
 import { BOARD_MODULE, layBoardsBeside, type BoardSpan } from './boardLengths';
 import type { DeckArea } from './deckPlan';
 import type { Strip } from './deckStrips';
-import { BOARD_WIDTH, DECK_SURFACE } from './dimensions';
+import { BOARD_OVERHANG, BOARD_WIDTH, DECK_SURFACE, MIN_BOARD_LENGTH } from './dimensions';
 
 /** Four up to one out. */
 export const LADDER_SLOPE = 4;
 const OPENING_LENGTH = 600;
 const OPENING_STRIP_COUNT = 2;
-/** From the ladder to the end of its opening, and from its foot to the end of its bay. */
-const LADDER_INSET = 100;
-/** The shortest board that can rest on two transoms. */
-const MIN_BOARD_LENGTH = 300;
+/** From the ladder to the end of its opening and to the rails ahead, and from its foot to an edge. */
+const LADDER_INSETS = { opening: 50, rails: 300, foot: 100 };
 /** Costs in millimetres of distance from the preferred end of the bay. */
-const COSTS = { cutBoard: 1000, steepLadder: 10_000, gapInDeck: 100_000 };
+const COSTS = {
+  cutBoard: 1000,
+  ladderInRails: 5000,
+  steepLadder: 10_000,
+  obstructedOpening: 50_000,
+  oversizedTrapdoor: 100_000,
+};
 
 export interface Opening {
   flight: Flight;
@@ -50,19 +54,39 @@ function positionOpening(lattice: Lattice, flight: Flight, boards: BoardSpan[]):
   const run = Math.round((lattice.levels[flight.toLift] + DECK_SURFACE - getFootZ(lattice, flight)) / LADDER_SLOPE);
 
   const firstOnModule = boards[0].start + Math.ceil((bayStart - boards[0].start) / BOARD_MODULE) * BOARD_MODULE;
-  const candidates = [bayStart, lastStart, ...listIntegers(firstOnModule, lastStart, BOARD_MODULE)].map((start) => {
+  const insetStarts = [bayStart + MIN_BOARD_LENGTH, lastStart - MIN_BOARD_LENGTH].filter(
+    (start) => start >= bayStart && start <= lastStart,
+  );
+  const starts = [bayStart, lastStart, ...insetStarts, ...listIntegers(firstOnModule, lastStart, BOARD_MODULE)];
+  const isInBay = (board?: BoardSpan): boolean => board !== undefined && board.end > bayStart && board.start < bayEnd;
+  const nearbyBoards = boards.filter(
+    (board, index) => isInBay(boards[index - 1]) || isInBay(board) || isInBay(boards[index + 1]),
+  );
+  const candidates = starts.map((start) => {
     const end = start + OPENING_LENGTH;
-    const head = climbsRight ? end - LADDER_INSET / 2 : start + LADDER_INSET / 2;
-    const foot = clamp(climbsRight ? head - run : head + run, bayStart + LADDER_INSET, bayEnd - LADDER_INSET);
-    const leavesGap =
-      (start > bayStart && start - boards[0].start < MIN_BOARD_LENGTH) ||
-      (end < bayEnd && getLast(boards).end - end < MIN_BOARD_LENGTH);
+    // Where the other boards end at the far edge, their transom crosses the opening and the ladder rests on it.
+    const farEdge = climbsRight ? end : start;
+    const hasTransom = boards.some(
+      (board) => Math.abs((climbsRight ? board.end : board.start) - farEdge) < BOARD_OVERHANG.usual,
+    );
+    const inset = LADDER_INSETS.opening + (hasTransom ? BOARD_OVERHANG.usual : 0);
+    const head = climbsRight ? end - inset : start + inset;
+    const foot = clamp(
+      climbsRight ? head - run : head + run,
+      bayStart + LADDER_INSETS.foot,
+      bayEnd - LADDER_INSETS.foot,
+    );
+    // The trapdoor takes the place of a piece of deck that would be too short to support.
+    const trapStart = start - boards[0].start < MIN_BOARD_LENGTH ? bayStart : start;
+    const trapEnd = getLast(boards).end - end < MIN_BOARD_LENGTH ? bayEnd : end;
     const cost =
       (climbsRight ? lastStart - start : start - bayStart) +
-      layAroundOpenings(boards, [{ start, end }]).filter((board) => board.isCut).length * COSTS.cutBoard +
+      layAroundOpenings(nearbyBoards, [{ start, end }]).filter((board) => board.isCut).length * COSTS.cutBoard +
+      (Math.min(head - bayStart, bayEnd - head) < LADDER_INSETS.rails ? COSTS.ladderInRails : 0) +
+      (boards.some((board) => board.end > start && board.end < end) ? COSTS.obstructedOpening : 0) +
       (Math.abs(head - foot) < run ? COSTS.steepLadder : 0) +
-      (leavesGap ? COSTS.gapInDeck : 0);
-    return { opening: { flight, start, end, head, foot }, cost };
+      (trapEnd - trapStart > OPENING_LENGTH ? COSTS.oversizedTrapdoor : 0);
+    return { opening: { flight, start: trapStart, end: trapEnd, head, foot }, cost };
   });
   return candidates.reduce((best, candidate) => (candidate.cost < best.cost ? candidate : best)).opening;
 }
@@ -87,8 +111,8 @@ export function cutOpenings(
       const isFrontBlocked =
         below?.flight.toLift === flight.fromLift &&
         below.strips[0].front === fullStrips[0].front &&
-        position.foot > below.start - LADDER_INSET &&
-        position.foot < below.end + LADDER_INSET;
+        position.foot > below.start - LADDER_INSETS.foot &&
+        position.foot < below.end + LADDER_INSETS.foot;
       const openStrips = isFrontBlocked
         ? fullStrips.slice(-OPENING_STRIP_COUNT)
         : fullStrips.slice(0, OPENING_STRIP_COUNT);

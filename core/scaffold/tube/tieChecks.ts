@@ -119,7 +119,8 @@ function checkAreaPerTie(scaffold: BuiltScaffold, { spacingUp, spacingAlong }: T
 }
 
 function checkTopTie(scaffold: BuiltScaffold, { lines }: TieSurvey): Finding {
-  const isClad = scaffold.params.cladding !== 'none';
+  const { cladding, elevations } = scaffold.params;
+  const isClad = cladding !== 'none';
   const limit =
     isClad || scaffold.type === 'liftShaft' ? { ...LIMITS.liftsAboveTopTie, value: 0 } : LIMITS.liftsAboveTopTie;
   const formatLifts = (liftCount: number): string => formatCount(liftCount, 'lift');
@@ -136,7 +137,14 @@ function checkTopTie(scaffold: BuiltScaffold, { lines }: TieSurvey): Finding {
         scaffold,
         lines.filter((line) => line.liftsAboveTopTie > limit.value),
       ),
-      remedies: [{ label: 'Tie the top lift', changes: { tieTopLift: true } }, isClad && REMOVE_CLADDING],
+      remedies: [
+        { label: 'Tie the top lift', changes: { tieTopLift: true } },
+        isClad && REMOVE_CLADDING,
+        elevations.some((elevation) => elevation.gableLifts > 0) && {
+          label: 'Remove the gable step',
+          changes: { tieTopLift: true, elevations: elevations.map((elevation) => ({ ...elevation, gableLifts: 0 })) },
+        },
+      ],
     }),
   };
 }

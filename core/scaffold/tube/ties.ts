@@ -6,6 +6,7 @@ import { TUBE_DIAMETER, type Point3 } from '../model';
 import { getLast, getMax, getMin, listIntegers, selectEveryNth, sortUnique } from '../sequences';
 import type { BuiltTie } from '../system';
 import { ITEMS, TUBES } from './catalogue';
+import { MIN_TUBE_OVERHANG } from './dimensions';
 import { LIMITS } from './limits';
 import { findPartIndex, type Member, type TubeAssembler } from './TubeAssembler';
 
@@ -13,10 +14,12 @@ import { findPartIndex, type Member, type TubeAssembler } from './TubeAssembler'
 export const TIE_OFFSET = 150;
 /** From the wall to the end of a tie tube; the tie fitting bridges it. */
 export const TIE_FITTING_LENGTH = 50;
+/** How much farther from the wall an anchor's fitting can grip the tube. */
+const ANCHOR_ADJUSTMENT = 75;
 /** The depths behind the wall's face of the tubes that cross a tie tube. */
 const CROSS_TUBE_DEPTHS = { anchorTie: [], throughTie: [-30, 330], revealTie: [60] };
 
-/** A place for a tie: across the ledgers of `cell`, beside the standards of `line`. */
+/** A tie's position: across the ledgers of `cell`, beside the standards of `line`. */
 interface TiePosition {
   cell: Cell;
   line: number;
@@ -57,9 +60,10 @@ function addWallTie(assembler: TubeAssembler, wall: Wall, { cell, line, lift, u,
   const rowOffsets = block.rowOffsets.slice(-2);
   const depth = kind === 'anchorTie' ? -TIE_FITTING_LENGTH : getMax(CROSS_TUBE_DEPTHS[kind]) + TIE_FITTING_LENGTH;
   const reach = wall.offset + depth - rowOffsets[1];
+  const minReach = kind === 'anchorTie' ? Math.max(reach - ANCHOR_ADJUSTMENT, MIN_TUBE_OVERHANG) : reach;
   const nodes = rowOffsets.map((v) => toWorld(block, u, v, tubeZ));
   const tube = assembler.addCoupledMember(
-    { role: 'tieTube', faceIndex, lift, nodes, endOverhang: { min: reach, max: reach } },
+    { role: 'tieTube', faceIndex, lift, nodes, endOverhang: { min: minReach, max: reach } },
     'double',
     [assembler.getHorizontal(cell.front, z), assembler.getHorizontal(cell.back, z)],
   );

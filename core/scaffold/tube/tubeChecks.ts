@@ -95,10 +95,13 @@ function checkIndependent(scaffold: BuiltScaffold): Finding[] {
 }
 
 function checkBirdcage(scaffold: BuiltScaffold): Finding[] {
+  // A birdcage one bay wide is a tower, and must not pass where a tower would not.
+  const passRatio = scaffold.lattice.legs.some(isInternalLeg) ? LIMITS.birdcageRatio : LIMITS.indoorTowerPassRatio;
   const foundationLoad = LIMITS.birdcageFoundationLoad;
   return [
     checkHeight(scaffold, LIMITS.birdcageHeight),
-    checkBaseRatio(scaffold, LIMITS.birdcageRatio, LIMITS.birdcageRatio),
+    checkBaseRatio(scaffold, passRatio, LIMITS.birdcageRatio),
+    checkBaseSize(scaffold, LIMITS.towerMinSide),
     checkLoadedLifts(scaffold, LIMITS.birdcageWorkingLifts),
     checkFrameBracing(scaffold, { ...LIMITS.baysPerBrace, source: BIRDCAGE_SOURCE }),
     ...checkTopCouplers(scaffold),

@@ -7,7 +7,8 @@ const SLEEVE_CLEARANCE = 150;
 
 /** Costs in millimetres of wasted tube. */
 const COSTS = { tube: 1000, cut: 5000, unstaggeredJoint: 20_000, foulingJoint: 200_000, unsupportedTube: 400_000 };
-const END_SPAN_JOINT_COSTS = { horizontal: 3000, standard: 100_000 };
+/** A joint in an end span leaves a tube on one coupler. Above a standard's top lift, it would carry the guardrails. */
+const END_SPAN_JOINT_COSTS = { horizontal: { first: 3000, last: 3000 }, standard: { first: 100_000, last: 150_000 } };
 
 export interface JointProblem {
   kind: keyof typeof END_SPAN_JOINT_COSTS;
@@ -32,10 +33,10 @@ interface Solution {
 function getJointCost({ kind, nodeOffsets, jointedSpans }: JointProblem, offset: number, span: number): number {
   if (span === 0 || span === nodeOffsets.length) return COSTS.unsupportedTube;
   const clearance = Math.min(offset - nodeOffsets[span - 1], nodeOffsets[span] - offset);
-  const isEndSpan = span === 1 || span === nodeOffsets.length - 1;
   return (
     (clearance < SLEEVE_CLEARANCE ? COSTS.foulingJoint : 0) +
-    (isEndSpan ? END_SPAN_JOINT_COSTS[kind] : 0) +
+    (span === 1 ? END_SPAN_JOINT_COSTS[kind].first : 0) +
+    (span === nodeOffsets.length - 1 ? END_SPAN_JOINT_COSTS[kind].last : 0) +
     (jointedSpans.includes(span) ? COSTS.unstaggeredJoint : 0)
   );
 }

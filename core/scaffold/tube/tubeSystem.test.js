@@ -1,0 +1,191 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import {
+  buildModel,
+  createParamsArbitrary,
+  getCheck,
+  listFailedRules,
+  listParts,
+} from '../../../test/support/scaffold.js';
+import * as invariants from '../../../test/support/scaffoldInvariants.js';
+import { buildScaffold } from '../build';
+import { findFixes } from '../fixes';
+import { SCAFFOLD_TYPE_LABELS } from '../options';
+import { BOARDS, TUBES } from './catalogue';
+
+function sumQuantities(entries) {
+  const totals = {};
+  for (const [code, quantity] of entries) totals[code] = (totals[code] ?? 0) + quantity;
+  return totals;
+}
+
+function getQuantities(model) {
+  return sumQuantities(model.loadList.lines.map((line) => [line.code, line.qty]));
+}
+
+describe('take-offs', () => {
+  it('matches a 3.8 m independent of two bays and two lifts, boarded at the top', () => {
+    const takeOff = {
+      'six standards, 4.0 m plus guardrails': { T21: 6, BP: 6, SB: 6 },
+      'two ledgers a lift, each on three standards': { T13: 4, DBL: 12 },
+      'three transoms at the first lift': { T05: 3, SGL: 6 },
+      'under the deck: three at the standards, two at the trapdoor, two at a butt, one between': { T05: 8, SGL: 16 },
+      'three whole boards': { B13: 3 },
+      'two lines of three short boards around the trapdoor, clamped at each end': { B05: 2, B04: 4, BRC: 12 },
+      'three rails along the face': { T13: 3, DBL: 9 },
+      'three rails across each end': { T05: 6, DBL: 12 },
+      'toe boards along the face and across each end': { B13: 1, B04: 2, TBC: 7 },
+      'a ledger brace in each lift at both ends': { T08: 4, SWV: 8 },
+      'a facade brace in each lift': { T10: 2, SWV: 4 },
+      'a tie across both ledgers at each end of the top lift': { T05: 2, DBL: 4, 'TIE-A': 2 },
+      'one ladder': { L55: 1, LC: 2, TRAP: 1 },
+    };
+    const model = buildModel('independent', { elevations: [{ length: 3800 }], lifts: 2, boardedLifts: 'top' });
+    expect(getQuantities(model)).toEqual(sumQuantities(Object.values(takeOff).flatMap(Object.entries)));
+  });
+
+  it('matches a 1.8 m square tower of two lifts', () => {
+    const takeOff = {
+      'four standards': { T21: 4, BP: 4, SB: 4 },
+      'four sides at the foot lift and both lifts': { T08: 12, DBL: 24 },
+      'one rail on each side at the first lift, and two at the deck': { T08: 12, DBL: 24 },
+      'a brace on each face in each lift': { T08: 8, SWV: 16 },
+      'plan braces at the base and the top': { T10: 2, SWV: 4 },
+      'board transoms at each end and on each side of the trapdoor': { T08: 4, SGL: 8 },
+      'five whole boards and a narrow one, clamped at each end': { B06: 6, BRC: 12 },
+      'two short boards on each side of the trapdoor': { B04: 4, BRC: 8 },
+      'four toe boards': { B06: 4, TBC: 8 },
+      'one ladder': { L55: 1, LC: 2, TRAP: 1 },
+    };
+    expect(getQuantities(buildModel('tower'))).toEqual(sumQuantities(Object.values(takeOff).flatMap(Object.entries)));
+  });
+});
+
+describe('joints', () => {
+  const model = buildModel('independent', { elevations: [{ length: 30_000 }], lifts: 8 });
+  const listJoints = (role) =>
+    model.parts
+      .filter((part) => part.code === 'SLV' && model.parts[part.joins[0]].role === role)
+      .map((part) => part.shape.position);
+  const findPairs = (joints, isPair) =>
+    joints.filter((joint) => joints.some((other) => other !== joint && isPair(joint, other)));
+  const getInterval = (offset) => Math.floor(offset / 2000);
+
+  it('never joints neighbouring standards in the same lift', () => {
+    const joints = listJoints('standard');
+    const isPair = (first, second) =>
+      getInterval(first.z) === getInterval(second.z) && Math.hypot(first.x - second.x, first.y - second.y) <= 2000;
+    expect(joints.length).toBeGreaterThanOrEqual(64);
+    expect(findPairs(joints, isPair)).toEqual([]);
+  });
+
+  it('never joints a ledger in the same bay as the one beside it or below it', () => {
+    const joints = listJoints('ledger');
+    const isPair = (first, second) =>
+      getInterval(first.x) === getInterval(second.x) && Math.hypot(first.y - second.y, first.z - second.z) <= 2000;
+    expect(joints.length).toBeGreaterThanOrEqual(64);
+    expect(findPairs(joints, isPair)).toEqual([]);
+  });
+
+  it('splices every joint in the standards of a free-standing tower', () => {
+    const tower = buildModel('tower', { lifts: 3 });
+    expect([getQuantities(tower).SLV, listParts(tower, 'splice').length]).toEqual([4, 4]);
+  });
+});
+
+function findNonStockParts(model) {
+  const stockLengths = new Map([...TUBES, ...BOARDS].map(({ code, length }) => [code, length]));
+  return model.parts.filter(({ code, shape, isCut }) => {
+    if (!stockLengths.has(code)) return shape.kind === 'tube';
+    const length =
+      shape.kind === 'tube'
+        ? invariants.getLength(shape)
+        : Math.max(shape.max.x - shape.min.x, shape.max.y - shape.min.y);
+    const excess = length - stockLengths.get(code);
+    return (isCut ? excess : Math.abs(excess)) > 2;
+  });
+}
+
+/** A change of parameters always cures these. */
+const CURABLE_RULES = [
+  'boardSupports',
+  'cladding',
+  'edgeProtection',
+  'facadeBracing',
+  'ledgerBracing',
+  'loadedLifts',
+  'revealTies',
+  'soleBoards',
+];
+
+describe.each(Object.keys(SCAFFOLD_TYPE_LABELS))('random drawings of type %s', (type) => {
+  const sampleCount = type === 'independent' ? 40 : 15;
+  const models = fc
+    .sample(createParamsArbitrary(type), { seed: 20, numRuns: sampleCount })
+    .flatMap((params) => buildScaffold({ type, system: 'tube', params }).model ?? []);
+
+  it('builds most of them', () => {
+    expect(models.length).toBeGreaterThan(sampleCount * 0.7);
+  });
+
+  it.each([
+    ['every standard runs unbroken from its base plate to the top', invariants.findUnsupportedLegs],
+    ['every tube is held by at least two fittings', invariants.findLooseParts],
+    ['every fitting touches the parts that it joins', invariants.findDetachedFittings],
+    ['no part is doubled', invariants.findDoubledParts],
+    ['every open edge is guarded', invariants.findUnguardedEdges],
+    ['nothing but a tie enters a wall', invariants.findPartsInWalls],
+    ['every tie is on a wall or the plant', invariants.findFloatingTies],
+    ['every coordinate is an integer', invariants.findNonIntegerParts],
+    ['every tube and board is drawn at its stock length, or marked as cut', findNonStockParts],
+  ])('%s', (_description, findViolations) => {
+    for (const model of models) expect(findViolations(model), JSON.stringify(model.params)).toEqual([]);
+  });
+
+  it('the load list equals the parts drawn', () => {
+    for (const model of models) {
+      const { NET, SHT, ...counted } = getQuantities(model);
+      const pieces = model.parts.filter((part) => part.role !== model.params.cladding);
+      expect(counted).toEqual(sumQuantities(pieces.map((part) => [part.code, 1])));
+      expect((NET ?? SHT) > 0).toBe(pieces.length < model.parts.length);
+    }
+  });
+
+  it('every board overhangs its end supports by 50 to 150 mm, and overspans only if the check fails', () => {
+    for (const model of models) {
+      const limit = type === 'birdcage' || model.params.dutyClass === 4 ? 900 : 1200;
+      const maxSpan = getCheck(model, 'boardSupports').pass ? limit : model.params.boardSupportSpacing;
+      const faultyBoards = invariants
+        .measureBoards(model)
+        .filter((board) => board.span > maxSpan || board.overhang > 150);
+      expect(faultyBoards, JSON.stringify(model.params)).toEqual([]);
+    }
+  });
+
+  it('a ladder rises 1.0 m past every deck level unless the access check fails', () => {
+    for (const model of models.filter((candidate) => getCheck(candidate, 'access').pass)) {
+      const ladders = listParts(model, 'ladder');
+      const isReached = ({ lift, shape }) =>
+        ladders.some((ladder) => ladder.lift === lift && ladder.shape.end.z >= shape.max.z + 1000);
+      expect(listParts(model, 'board').filter((board) => !isReached(board))).toEqual([]);
+    }
+  });
+
+  it('each offered fix clears its failure, and a curable failure has one', () => {
+    for (const model of models.slice(0, sampleCount / 3)) {
+      for (const check of model.checks.filter(({ pass }) => !pass)) {
+        const fixes = findFixes(model, check);
+        for (const fix of fixes) expect(listFailedRules(buildModel(type, fix.params))).not.toContain(check.rule);
+        if (CURABLE_RULES.includes(check.rule)) expect(fixes, check.rule).not.toEqual([]);
+      }
+    }
+  });
+
+  it('no result is repeated, malformed or worded as an approval', () => {
+    for (const { checks, titleBlock } of models) {
+      const text = JSON.stringify([checks.map(({ message, drawn, limit }) => [message, drawn, limit]), titleBlock]);
+      expect(text).not.toMatch(/NaN|Infinity|undefined|null|compliant|approved|\bsafe\b/);
+      expect(new Set(checks.map((check) => check.rule)).size).toBe(checks.length);
+    }
+  });
+});
