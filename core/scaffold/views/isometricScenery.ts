@@ -43,14 +43,16 @@ function addFacet(batch: ShapeBatch, style: ShapeStyle, points: readonly Point3[
   if (getSignedArea(vertices) < 0) batch.addPolygon(style, vertices);
 }
 
-function addWall(batch: ShapeBatch, style: ShapeStyle, start: Point3, end: Point3, top: number): void {
-  addFacet(batch, style, [start, end, { ...end, z: top }, { ...start, z: top }]);
+function createUprightQuad(start: Point3, end: Point3, top: number): Point3[] {
+  return [start, end, { ...end, z: top }, { ...start, z: top }];
 }
 
-function addOpenings(batch: ShapeBatch, start: Point3, end: Point3, top: number, hasDoor: boolean): void {
+/** Returns a quad for each door and window of the wall that runs from `start` to `end` and rises to level `top`. */
+export function listOpenings(start: Point3, end: Point3, top: number, hasDoor: boolean): Point3[][] {
   const length = Math.hypot(end.x - start.x, end.y - start.y);
   const columnCount = length < WINDOW.width * 1.5 ? 0 : Math.round(length / WINDOW.pitch);
   const groundFloor = Math.max(start.z, end.z);
+  const openings: Point3[][] = [];
   for (let floor = groundFloor; floor + WINDOW.head < top; floor += STOREY_HEIGHT)
     for (let column = 0; column < columnCount; column += 1) {
       const isDoor = hasDoor && floor === groundFloor && column === Math.floor(columnCount / 2);
@@ -59,8 +61,9 @@ function addOpenings(batch: ShapeBatch, start: Point3, end: Point3, top: number,
         ...interpolatePoint(start, end, (column + 0.5) / columnCount + offset),
         z: floor + (isDoor ? 0 : WINDOW.sill),
       }));
-      addWall(batch, 'window', left, right, floor + WINDOW.head);
+      openings.push(createUprightQuad(left, right, floor + WINDOW.head));
     }
+  return openings;
 }
 
 function addRoof(batch: ShapeBatch, roof: Solid & { kind: 'roof' }): void {
@@ -87,12 +90,15 @@ export function drawSolid(solid: Solid, legs: readonly Leg[]): Shape[] {
   const [frontLeft, frontRight, backRight] = listCorners(solid, solid.min.z).map((corner) =>
     isBuilding ? { ...corner, z: Math.max(corner.z, getGroundLevel(legs, corner)) } : corner,
   );
-  addWall(batch, 'wall', frontLeft, frontRight, top);
-  addWall(batch, 'shadedWall', frontRight, backRight, top);
+  addFacet(batch, 'wall', createUprightQuad(frontLeft, frontRight, top));
+  addFacet(batch, 'shadedWall', createUprightQuad(frontRight, backRight, top));
   addFacet(batch, 'roof', listCorners(solid, top));
   if (isBuilding) {
-    addOpenings(batch, frontLeft, frontRight, top, true);
-    addOpenings(batch, frontRight, backRight, top, false);
+    const openings = [
+      ...listOpenings(frontLeft, frontRight, top, true),
+      ...listOpenings(frontRight, backRight, top, false),
+    ];
+    for (const opening of openings) addFacet(batch, 'window', opening);
   }
   return batch.listShapes();
 }
