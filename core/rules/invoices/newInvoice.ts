@@ -45,7 +45,7 @@ export function buildBlankInvoice({
     issueDate: today,
     dueDate: addDays(today, company.paymentDays),
     supplyDate: null,
-    orderNumber: invoices.at(0)?.orderNumber ?? '',
+    orderNumber: invoices.at(0)?.orderNumber || acceptedQuote?.orderNumber || '',
     notes: '',
     hireWeeksFrom: null,
     hireWeeksTo: null,

@@ -4,6 +4,7 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createEmail, createJob, createMember, createOwner } from '../../../../test/support/fixtures';
 import { bankDetails, buildInvoiceBody, createInvoice, requestPayment } from '../../../../test/support/money';
 import { readPdfText } from '../../../../test/support/pdf';
+import { createQuote, signQuoteOnDevice } from '../../../../test/support/quotes';
 import { setUpTestServer } from '../../../../test/support/testServer';
 import { companyMailTask } from '../../mail/companyMail';
 
@@ -101,6 +102,23 @@ describe('invoices', () => {
     const lead = await createMember(server, owner, 'lead');
     for (const path of ['/invoices', '/payments', '/cancelled-invoices'])
       expect((await lead.request('GET', path)).status).toBe(403);
+  });
+});
+
+describe('the link to a quote', () => {
+  const createAcceptedQuote = async () => signQuoteOnDevice(owner, await createQuote(owner, { jobId: job.id }));
+
+  it('frees the quote of a deleted invoice', async () => {
+    const quote = await createAcceptedQuote();
+    const invoice = await owner.runAction('quotes', quote.id, 'convert');
+    await owner.send('DELETE', `/invoices/${invoice.id}`);
+    expect((await owner.runAction('quotes', quote.id, 'convert')).number).toBe(invoice.number + 1);
+  });
+
+  it('refuses a second invoice that names the same quote', async () => {
+    const quote = await createAcceptedQuote();
+    const invoice = await createInvoice(owner, job, { quoteId: quote.id });
+    expect(await requestInvoice({ quoteId: quote.id })).toMatchObject({ status: 422, body: { invoiceId: invoice.id } });
   });
 });
 
