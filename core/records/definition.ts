@@ -32,6 +32,8 @@ export interface RecordDefinition {
   /** Foreign keys, by field name. */
   references?: Record<string, Reference>;
   signing?: SigningPolicy;
+  /** True for a record whose PDF must not be addressed to the job's client by default. */
+  isConfidential?: (record: Record<string, unknown>) => boolean;
   /** Left out of sync while the job is closed with no scaffold standing; fetched when the job is opened. */
   archivesWithJob?: boolean;
 }

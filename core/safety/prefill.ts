@@ -128,7 +128,7 @@ function prefillRams(context: PrefillContext): Answers {
         booking?.date ?? today,
       ),
     )?.name,
-    emergencyContact: company.phone ? `${company.name}, ${company.phone}` : '',
+    emergencyContact: company.phone ? `Our office, ${company.phone}` : '',
   };
 }
 

@@ -1,5 +1,5 @@
 import { colors, tones } from '@soleboard/core/brand/tokens';
-import { getAnswer, type Answers } from '@soleboard/core/safety/answers';
+import { getAnswer, type Answers, type Person } from '@soleboard/core/safety/answers';
 import { listEquipmentFacts } from '@soleboard/core/safety/equipmentTypes';
 import {
   groupAdjacent,
@@ -10,49 +10,50 @@ import {
 } from '@soleboard/core/safety/questions';
 import { formatAnswer, isShortAnswer } from '@soleboard/core/safety/safetyDoc';
 import { isBlankAnswer } from '@soleboard/core/safety/validation';
-import type { Content } from 'pdfmake/interfaces';
+import { union } from 'lodash-es';
+import type { Content, CustomTableLayout, TableCell } from 'pdfmake/interfaces';
 import { buildPhotoGrid, buildTypedText } from '../parts/blocks';
-import { buildTable } from '../parts/tables';
-import { buildColumns, buildFactGrid, buildSubheading, buildTickBox } from './blocks';
+import { pointSizes } from '../parts/page';
+import { buildTable, ruledLayout } from '../parts/tables';
+import { buildColumns, buildFactGrid, buildSubheading, buildTickBox, buildToneCell, getRemainingWidth } from './blocks';
 import { buildMethod, buildRiskAssessment, buildScaffolds } from './rams';
+
+const checklistLayout: CustomTableLayout = { ...ruledLayout, paddingTop: () => 2, paddingBottom: () => 1 };
 
 function buildChecklist(question: QuestionOf<'checklist'>, answers: Answers): Content {
   const checks = getAnswer(answers, question.key, 'checklist');
-  const rows = listAsked(question.items, answers).map(({ key, label, hint }): Content[] => {
+  const [passLabel, failLabel] = question.verdicts;
+  const body = listAsked(question.items, answers).map(({ key, label, hint }): TableCell[] => {
     const check = checks[key];
+    if (!check) return [label, '', buildToneCell('neutral', 'Blank')];
+    if (check.ok) return [label, { text: hint, color: colors.secondary }, buildToneCell('good', passLabel)];
     return [
       { text: label, bold: true },
-      check?.ok === false ? { text: check.note, color: tones.danger.color } : { text: hint, color: colors.secondary },
-      check
-        ? { text: question.verdicts[check.ok ? 0 : 1], bold: true, color: tones[check.ok ? 'good' : 'danger'].color }
-        : 'Blank',
+      { text: check.note, color: tones.danger.color },
+      buildToneCell('danger', failLabel),
     ];
   });
-  return buildTable(
-    [
-      { title: question.label, width: 190 },
-      { title: 'Notes', width: '*' },
-      { title: 'Result', width: 40, alignment: 'right' },
-    ],
-    rows,
-  );
+  return {
+    table: { widths: [190, getRemainingWidth(190, 40), 40], body },
+    layout: checklistLayout,
+    fontSize: pointSizes.small,
+  };
 }
 
+/** Short options are all printed, ticked or not. Of sentence-long ones, only the ticked are. */
 function buildTicks(question: QuestionOf<'ticks'>, answers: Answers): Content {
   const { key, label, options } = question;
   const ticked = getAnswer(answers, key, 'ticks');
-  const boxes = [...new Set([...options, ...ticked])].map((option) => buildTickBox(option, ticked.includes(option)));
-  const columnCount = hasLongOptions(question) ? 1 : 3;
-  return [buildSubheading(ticked.length > 0 ? label : `${label}: none ticked`), ...buildColumns(boxes, columnCount, 2)];
+  const isLong = hasLongOptions(question);
+  const boxes = union(isLong ? [] : options, ticked).map((option) => buildTickBox(option, ticked.includes(option)));
+  return [buildSubheading(label), boxes.length > 0 ? buildColumns(boxes, isLong ? 1 : 4, 2) : 'None'];
 }
 
-function buildPeople({ key, label, showsCards }: QuestionOf<'people'>, answers: Answers): Content {
-  const people = getAnswer(answers, key, 'people');
-  if (!showsCards) return [buildSubheading(label), people.map((person) => person.name).join(', ')];
+function buildCompetenceTable(people: readonly Person[]): Content {
   return buildTable(
     [
       { title: `Gang of ${people.length}`, width: 150 },
-      { title: 'Competence', width: '*' },
+      { title: 'Competence', width: getRemainingWidth(150) },
     ],
     people.map(({ name, cards }) => [{ text: name, bold: true }, cards.join('\n') || 'No cards recorded']),
   );
@@ -66,7 +67,7 @@ function buildAnswer(question: Question, answers: Answers): Content {
     case 'ticks':
       return buildTicks(question, answers);
     case 'people':
-      return buildPeople(question, answers);
+      return buildCompetenceTable(getAnswer(answers, key, 'people'));
     case 'equipment': {
       const item = getAnswer(answers, key, 'equipment');
       return buildFactGrid(item ? listEquipmentFacts(item) : []);
@@ -88,15 +89,18 @@ function buildAnswer(question: Question, answers: Answers): Content {
   }
 }
 
-/** Prints the answered `questions`. Tick lists print even when blank, because “none” is an answer. */
+/** A blank tick list prints, because “none” is an answer. A plain list of people does not: the signature block names them. */
+function isPrinted(question: Question, answers: Answers): boolean {
+  if (question.type === 'people' && !question.showsCards) return false;
+  return question.type === 'ticks' || !isBlankAnswer(answers[question.key]);
+}
+
 export function buildAnswers(questions: readonly Question[], answers: Answers): Content[] {
   const isShort = (question: Question): boolean => isShortAnswer(question, answers);
-  const printed = listAsked(questions, answers).filter(
-    ({ key, type }) => type === 'ticks' || !isBlankAnswer(answers[key]),
-  );
+  const printed = listAsked(questions, answers).filter((question) => isPrinted(question, answers));
   return groupAdjacent(printed, isShort).map((group) =>
     isShort(group[0])
       ? buildFactGrid(group.map((question) => [question.label, formatAnswer(question, answers)]))
-      : { stack: [buildAnswer(group[0], answers)], margin: [0, 0, 0, 8] },
+      : { stack: [buildAnswer(group[0], answers)], margin: [0, 0, 0, 5] },
   );
 }

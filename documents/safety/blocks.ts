@@ -1,38 +1,51 @@
 import { colors, tones, type Tone } from '@soleboard/core/brand/tokens';
-import { chunk } from 'lodash-es';
+import { chunk, sum } from 'lodash-es';
 import type { CanvasElement, Content, TableCell } from 'pdfmake/interfaces';
 import { CONTENT_WIDTH, pointSizes } from '../parts/page';
 
 const GAP = 12;
+/** The left and right padding of one `ruledLayout` cell. */
+const CELL_PADDING = 12;
 const BOX_SIZE = 8;
 
 export function buildColumns(cells: readonly Content[], columnCount: number, rowGap: number): Content[] {
   const width = (CONTENT_WIDTH - GAP * (columnCount - 1)) / columnCount;
   return chunk(cells, columnCount).map((row) => ({
+    unbreakable: true,
     columnGap: GAP,
     margin: [0, 0, 0, rowGap],
     columns: row.map((cell) => ({ width, stack: [cell] })),
   }));
 }
 
-/** Short labelled values, three to a row. */
+/** Short labelled values, three to a row, or four if that makes one row. */
 export function buildFactGrid(facts: readonly [label: string, value: string][]): Content[] {
-  return buildColumns(
-    facts.map(([label, value]) => [{ text: label, style: 'label' }, value]),
-    3,
-    7,
-  );
+  const cells = facts.map(([label, value]): Content => [{ text: label, style: 'label' }, value]);
+  return buildColumns(cells, facts.length === 4 ? 4 : 3, 5);
+}
+
+/** A section heading on a full-width band. */
+export function buildBand(text: string): Content {
+  return {
+    table: {
+      widths: ['*'],
+      body: [[{ text, bold: true, color: colors.card, fillColor: colors.ink, margin: [6, 1, 6, -1] }]],
+    },
+    layout: 'noBorders',
+    headlineLevel: 1,
+    margin: [0, 5, 0, 6],
+  };
 }
 
 export function buildSubheading(text: string): Content {
-  return { text, style: 'label', headlineLevel: 1, margin: [0, 2, 0, 3] };
+  return { text, style: 'label', headlineLevel: 1, margin: [0, 0, 0, 1] };
 }
 
 export function buildTickBox(label: string, isTicked: boolean): Content {
   const box: CanvasElement = {
     type: 'rect',
     x: 0,
-    y: 2,
+    y: 1,
     w: BOX_SIZE,
     h: BOX_SIZE,
     r: 1.5,
@@ -45,16 +58,16 @@ export function buildTickBox(label: string, isTicked: boolean): Content {
     lineWidth: 1.2,
     lineColor: colors.card,
     points: [
-      { x: 1.8, y: 6 },
-      { x: 3.4, y: 7.7 },
-      { x: 6.3, y: 4.2 },
+      { x: 1.8, y: 5 },
+      { x: 3.4, y: 6.7 },
+      { x: 6.3, y: 3.2 },
     ],
   };
   return {
     columnGap: 6,
     columns: [
       { width: BOX_SIZE, canvas: isTicked ? [box, tick] : [box] },
-      { text: label, bold: isTicked, color: isTicked ? colors.ink : colors.secondary },
+      { text: label, fontSize: pointSizes.small, bold: isTicked, color: isTicked ? colors.ink : colors.secondary },
     ],
   };
 }
@@ -66,11 +79,19 @@ export function buildToneCell(tone: Tone, title: string, detail: string = ''): T
     fillColor: tones[tone].tint,
     stack: [
       { text: title, bold: true, color: tones[tone].color },
-      { text: detail, fontSize: pointSizes.fine },
+      ...(detail ? [{ text: detail, fontSize: pointSizes.fine }] : []),
     ],
   };
 }
 
 export function buildHeaderRow(titles: readonly string[]): TableCell[] {
   return titles.map((text) => ({ text, style: 'label', fillColor: colors.page }));
+}
+
+/**
+ * Returns the width left for one ruled-table column beside `otherWidths`. A `'*'` column would grow past the page to
+ * fit a long word such as a web address; a fixed one breaks the word.
+ */
+export function getRemainingWidth(...otherWidths: number[]): number {
+  return CONTENT_WIDTH - sum(otherWidths) - CELL_PADDING * (otherWidths.length + 1);
 }

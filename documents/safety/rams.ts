@@ -17,20 +17,22 @@ import {
 } from '@soleboard/core/safety/rams/schemas';
 import type { Content, TableCell } from 'pdfmake/interfaces';
 import { buildTypedText } from '../parts/blocks';
-import { pointSizes } from '../parts/page';
+import { CONTENT_WIDTH, pointSizes } from '../parts/page';
 import { buildFactTable, ruledLayout } from '../parts/tables';
-import { buildHeaderRow, buildToneCell } from './blocks';
+import { buildHeaderRow, buildToneCell, getRemainingWidth } from './blocks';
 
+const STEP_NUMBER_WIDTH = 28;
 /** pdfmake drops an unbreakable row that is taller than the page, so rows past these limits may split. */
 const UNBREAKABLE_CONTROLS = { length: 1200, lineCount: 15 };
 
-function buildTitle(text: string): Content {
-  return { text, bold: true, color: colors.brand, headlineLevel: 1, margin: [0, 6, 0, 3] };
+/** The first title stays with its section's band instead of moving to the next page alone. */
+function buildTitle(text: string, index: number): Content {
+  return { text, bold: true, color: colors.brand, headlineLevel: index === 0 ? undefined : 1, margin: [0, 6, 0, 3] };
 }
 
 export function buildScaffolds(scaffolds: readonly RamsScaffold[]): Content {
   return scaffolds.map((scaffold, index) => [
-    buildTitle(`Scaffold ${index + 1}: ${scaffold.name}`),
+    buildTitle(`Scaffold ${index + 1}: ${scaffold.name}`, index),
     buildFactTable(listScaffoldFacts(scaffold), 90),
   ]);
 }
@@ -101,17 +103,26 @@ export function buildRiskAssessment(hazards: readonly Hazard[]): Content {
     {
       fontSize: pointSizes.small,
       layout: ruledLayout,
-      table: { headerRows: 1, dontBreakRows, widths: [112, 38, '*', 38], body: [header, ...rows] },
+      table: {
+        headerRows: 1,
+        keepWithHeaderRows: dontBreakRows ? 1 : 0,
+        dontBreakRows,
+        widths: [112, 38, getRemainingWidth(112, 38, 38), 38],
+        body: [header, ...rows],
+      },
     },
   ];
 }
 
 export function buildMethod(sections: readonly MethodSection[]): Content {
   return sections.map(({ title, steps }, sectionIndex) => [
-    buildTitle(`${sectionIndex + 1}. ${title}`),
+    buildTitle(`${sectionIndex + 1}. ${title}`, sectionIndex),
     ...splitLines(steps).map((step, stepIndex): Content => ({
       margin: [0, 0, 0, 2],
-      columns: [{ width: 28, text: `${sectionIndex + 1}.${stepIndex + 1}`, color: colors.secondary }, step],
+      columns: [
+        { width: STEP_NUMBER_WIDTH, text: `${sectionIndex + 1}.${stepIndex + 1}`, color: colors.secondary },
+        { width: CONTENT_WIDTH - STEP_NUMBER_WIDTH, text: step },
+      ],
     })),
   ]);
 }

@@ -34,14 +34,20 @@ function buildRegisterTable(titles: readonly string[], widths: Size[], rows: Tab
       widths,
       body: [buildHeaderRow(titles), ...rows],
     },
-    layout: { ...ruledLayout, vLineWidth: () => 1, vLineColor: () => colors.card },
+    layout: {
+      ...ruledLayout,
+      paddingTop: () => 3,
+      paddingBottom: () => 2,
+      vLineWidth: () => 1,
+      vLineColor: () => colors.card,
+    },
   };
 }
 
 interface RegisterData {
   company: Letterhead;
   register: RegisterKind;
-  rows: (RegisterRow & { holderName: string })[];
+  rows: RegisterRow[];
   today: CalendarDate;
 }
 

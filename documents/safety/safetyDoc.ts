@@ -1,6 +1,6 @@
 import type { Parties } from '@soleboard/core/records/parties';
 import { formatInstant } from '@soleboard/core/rules/calendar';
-import { formatJobReference } from '@soleboard/core/rules/text';
+import { formatJobReference, formatSiteAddress } from '@soleboard/core/rules/text';
 import { getAnswer } from '@soleboard/core/safety/answers';
 import { safetyForms } from '@soleboard/core/safety/forms/registry';
 import { listOtherDetails } from '@soleboard/core/safety/otherDetails';
@@ -14,22 +14,29 @@ import {
   type SafetyDoc,
 } from '@soleboard/core/safety/safetyDoc';
 import type { Content, TDocumentDefinitions } from 'pdfmake/interfaces';
-import { buildHeading, buildNotice, buildPartiesBlock, buildSignatures } from '../parts/blocks';
+import { buildNotice, buildSignatures } from '../parts/blocks';
 import { buildA4Document } from '../parts/page';
 import { buildFactTable } from '../parts/tables';
 import { buildAnswers } from './answers';
-import { buildFactGrid } from './blocks';
+import { buildBand } from './blocks';
 import { buildRescuePlan } from './rams';
 
 function buildSection(heading: string, content: Content[]): Content[] {
-  return content.length > 0 ? [buildHeading(heading), ...content] : [];
+  return content.length > 0 ? [buildBand(heading), ...content] : [];
 }
 
-function listDetails({ kind, signedAt }: SafetyDoc, { job }: Parties): [string, string][] {
-  const details: [string, string][] = [['Signed', signedAt ? formatInstant(signedAt) : 'Not yet']];
-  if (job) details.unshift(['Job', formatJobReference(job.number)]);
+/** The client's billing address is left out, because these documents are passed round a site. */
+function buildDetails({ kind, signedAt }: SafetyDoc, { job, client }: Parties): Content {
+  const details: [string, string][] = [];
+  if (job) details.push([`Site, job ${formatJobReference(job.number)}`, formatSiteAddress(job)]);
+  if (client) details.push(['Client', client.name]);
+  details.push(['Signed', signedAt ? formatInstant(signedAt) : 'Not yet']);
   if (kind === 'accident') details.push(['Confidential', 'Keep for three years']);
-  return details;
+  const columns = details.map(([label, value], index) => ({
+    width: index === 0 ? '38%' : '*',
+    stack: [{ text: label, style: 'label' }, value],
+  }));
+  return { columns, columnGap: 12, margin: [0, -6, 0, 2] };
 }
 
 function buildOutcome(safetyDoc: SafetyDoc): Content[] {
@@ -53,7 +60,7 @@ function buildSignOff(safetyDoc: SafetyDoc): Content[] {
   ]);
   if (!firstRow) return [];
   const declaration: Content = { text: safetyForms[safetyDoc.kind].declaration, margin: [0, 0, 0, 2] };
-  return [{ unbreakable: true, stack: [buildHeading('Signatures'), declaration, firstRow] }, ...otherRows];
+  return [{ unbreakable: true, stack: [buildBand('Signatures'), declaration, firstRow] }, ...otherRows];
 }
 
 function buildFollowUp({ kind, followUp }: SafetyDoc): Content[] {
@@ -81,11 +88,17 @@ export function buildSafetyDocument({
     title: form.title,
     reference: formatSafetyReference(safetyDoc) || 'Draft',
     content: [
-      parties.job
-        ? buildPartiesBlock(parties, listDetails(safetyDoc, parties))
-        : buildFactGrid(listDetails(safetyDoc, parties)),
+      buildDetails(safetyDoc, parties),
       ...buildOutcome(safetyDoc),
-      ...form.steps.flatMap((step) => buildSection(step.heading, buildAnswers(step.questions, answers))),
+      ...form.steps.flatMap((step) =>
+        buildSection(
+          step.heading,
+          buildAnswers(
+            step.questions.filter(({ key }) => key in safetyDoc.data),
+            answers,
+          ),
+        ),
+      ),
       ...buildSection('Other details', otherDetails.length > 0 ? [buildFactTable(otherDetails)] : []),
       ...buildSignOff(safetyDoc),
       ...buildFollowUp(safetyDoc),

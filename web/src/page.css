@@ -99,3 +99,8 @@ body {
   margin: 0 auto 16px;
   box-shadow: 0 1px 6px rgb(0 0 0 / 18%);
 }
+
+/* A multi-line field grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -72,5 +72,6 @@ export const safetyDocDefinition = {
   writers: ALL_ROLES,
   references: { jobId: jobReference, equipmentItemId: { collection: 'equipmentItems', onDelete: 'cascade' } },
   signing: { signers: ALL_ROLES, isSignedBody: (body) => Array.isArray(body.signedBy) && body.signedBy.length > 0 },
+  isConfidential: (record) => record.kind === 'accident',
   archivesWithJob: true,
 } satisfies RecordDefinition;

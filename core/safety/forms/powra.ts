@@ -46,7 +46,7 @@ export const powraForm: SafetyForm = {
       questions: [
         dateQuestion,
         timeQuestion,
-        { key: 'task', type: 'text', label: 'The task', lineCount: 1, requiredMessage: 'Say what the task is.' },
+        { key: 'task', type: 'text', label: 'The task', lineCount: 2, requiredMessage: 'Say what the task is.' },
         stopQuestion,
       ],
     },

@@ -40,7 +40,7 @@ export const toolboxForm: SafetyForm = {
           key: 'points',
           type: 'text',
           label: 'Points covered',
-          lineCount: 8,
+          lineCount: 12,
           requiredMessage: 'Write down the points you covered.',
           isAsked: (answers) => Boolean(answers.topic),
         },

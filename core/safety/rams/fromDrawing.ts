@@ -1,15 +1,13 @@
 import { compact } from 'lodash-es';
 import type { RecordOf } from '../../records/registry';
-import { formatCount, joinParts } from '../../rules/text';
+import { formatCount } from '../../rules/text';
+import { buildScaffold } from '../../scaffold/build';
+import type { ScaffoldModel } from '../../scaffold/model';
 import type { ScaffoldType } from '../../scaffold/options';
-import { paramsSchemas, type ScaffoldParams } from '../../scaffold/params';
 import { designBases, LOAD_CLASSES, scaffoldSystems, type RamsTick } from './options';
 import { scaffoldSchema, type RamsScaffold } from './schemas';
 
-export type Drawing = Pick<
-  RecordOf<'drawings'>,
-  'id' | 'name' | 'type' | 'system' | 'params' | 'checkResults' | 'loadList'
->;
+export type Drawing = Pick<RecordOf<'drawings'>, 'id' | 'name' | 'type' | 'system' | 'params'>;
 
 const typeTicks: Record<ScaffoldType, RamsTick> = {
   independent: 'Independent',
@@ -41,46 +39,47 @@ const partTicks: [RegExp, RamsTick][] = [
   [/bracket/i, 'Brackets or cantilever'],
 ];
 
-function getDesignBasis({ system, checkResults }: Drawing, params: ScaffoldParams): string {
-  if (checkResults.length === 0 || checkResults.some((check) => !check.pass)) return '';
-  if (params.compliance?.kind === 'design') return designBases.engineered;
+/** Returns an empty string, for the writer to fill, if a check fails or the type has no standard design. */
+function getDesignBasis({ type, system, summary, params: { compliance } }: ScaffoldModel): string {
+  if (summary.failCount > 0 || (type === 'platformOnPlant' && !compliance)) return '';
+  if (compliance?.kind === 'design') return designBases.engineered;
   return system === 'layher' ? designBases.manufacturer : designBases.standard;
 }
 
-function describeSize(type: ScaffoldType, params: ScaffoldParams): string {
-  const elevations = type === 'independent' ? params.elevations : [];
-  const liftCounts = elevations.map((elevation) => (elevation.lifts ?? params.lifts) + elevation.gableLifts);
-  return joinParts(
-    [
-      elevations.length > 0 && formatCount(elevations.length, 'elevation'),
-      formatCount(elevations.length > 0 ? Math.max(...liftCounts) : params.lifts, 'lift'),
-    ],
-    ', ',
-  );
+function describeSize({ type, measures }: ScaffoldModel): string {
+  const extent = type === 'independent' ? `${measures.runLength} m long` : `${measures.planArea} m² on plan`;
+  return `${extent}, ${measures.height} m high, ${formatCount(measures.liftCount, 'lift')}`;
 }
 
-/** The design basis is left for the writer to choose if the drawing fails a check. */
+function listFeatureTicks({ params, loadList }: ScaffoldModel): RamsTick[] {
+  return compact<RamsTick>([
+    accessTicks[params.access],
+    params.cladding !== 'none' && 'Sheeting or netting',
+    params.pavementLift && 'Pedestrian protection',
+    ...partTicks.map(([pattern, tick]) => loadList.lines.some((line) => pattern.test(line.name)) && tick),
+  ] as const);
+}
+
+/** A drawing that cannot be built gives only its name, system and type. */
 export function createScaffoldFromDrawing(drawing: Drawing): RamsScaffold {
-  const { id, type, system, loadList } = drawing;
-  const params = paramsSchemas[type].safeParse(drawing.params).data;
-  return scaffoldSchema.parse({
+  const { id, type, system } = drawing;
+  const identity = {
     id,
     name: drawing.name || typeTicks[type],
     system: scaffoldSystems[system],
     layherSystems: system === 'layher' ? ['Allround Lightweight'] : [],
-    types: compact([
-      typeTicks[type],
-      params && accessTicks[params.access],
-      params && params.cladding !== 'none' && 'Sheeting or netting',
-      params?.pavementLift && 'Pedestrian protection',
-      ...partTicks.map(([pattern, tick]) => loadList.some((line) => pattern.test(line.name)) && tick),
-    ]),
-    ...(params && {
-      tieMethods: tieTicks[params.tieType],
-      size: describeSize(type, params),
-      loadClass: LOAD_CLASSES[params.dutyClass - 1],
-      designBasis: getDesignBasis(drawing, params),
-      designReference: params.compliance?.reference,
-    }),
+    types: [typeTicks[type]],
+  };
+  const result = buildScaffold(drawing);
+  if (!result.ok) return scaffoldSchema.parse(identity);
+  const { model } = result;
+  return scaffoldSchema.parse({
+    ...identity,
+    types: [...identity.types, ...listFeatureTicks(model)],
+    tieMethods: tieTicks[model.params.tieType],
+    size: describeSize(model),
+    loadClass: LOAD_CLASSES[model.params.dutyClass - 1],
+    designBasis: getDesignBasis(model),
+    designReference: model.params.compliance?.reference,
   });
 }

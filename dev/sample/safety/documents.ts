@@ -121,19 +121,6 @@ export const addDocuments: SampleStep = async (context) => {
       scope:
         'Erect, hand over and later dismantle an independent scaffold to the front and gable of an occupied end terrace, for re-roofing by others.',
       duration: '1 day to erect, half a day to dismantle',
-      scaffolds: [
-        {
-          id: 'front',
-          name: 'Front and gable',
-          system: 'Tube and fitting',
-          layherSystems: [],
-          types: ['Independent', 'Internal ladder'],
-          tieMethods: ['Drilled anchors'],
-          size: '2 elevations, 3 lifts',
-          loadClass: 'Class 3, 2.0 kN/m²',
-          designBasis: 'TG20:21',
-        },
-      ],
       siteConditions: ['Occupied building', 'Built before 2000'],
       deliveries:
         'The lorry parks on Back Albion Terrace. Materials are stacked in the front garden, clear of the path.',

@@ -7,6 +7,7 @@ import { waitForDelivery } from '@/services/recordService';
 import { showToast } from '@/stores/overlayStore';
 import { emailDocumentSchema } from '@soleboard/core/records/company/message';
 import { getJobId } from '@soleboard/core/records/definition';
+import { getDefinition } from '@soleboard/core/records/registry';
 import { buildWhatsAppUrl } from '@soleboard/core/rules/links';
 import type { ReactElement } from 'react';
 import { ListRow, RowCard, Section } from '../common';
@@ -33,7 +34,8 @@ export function ShareDocumentSheet({
 }: ShareDocumentSheetProps): ReactElement {
   const record = useRecord(address.collection, address.id);
   const job = useRecord('jobs', address.collection === 'jobs' ? address.id : record && getJobId(record));
-  const client = useRecord('clients', job?.clientId);
+  const isConfidential = record && getDefinition(address.collection).isConfidential?.(record);
+  const client = useRecord('clients', isConfidential ? null : job?.clientId);
   const form = useDraftForm({
     schema: emailDocumentSchema,
     initialValues: { to: client?.email ?? '', message: initialMessage },
@@ -73,7 +75,12 @@ export function ShareDocumentSheet({
       </RowCard>
       <Section title="By e-mail">
         <TextField label="To" kind="email" {...form.bindField('to')} />
-        <TextField label="Message" lineCount={3} placeholder="Optional" {...form.bindField('message')} />
+        <TextField
+          label="Message"
+          lineCount={initialMessage ? 8 : 3}
+          placeholder="Optional"
+          {...form.bindField('message')}
+        />
       </Section>
     </Sheet>
   );

@@ -31,7 +31,7 @@ function PrefilledEditor({
       draftKey={draftKey}
       startedAt={startedAt}
       onRestart={onRestart}
-      onSigned={() => navigation.replace('SafetyDoc', { safetyDocId })}
+      onStored={() => navigation.replace('SafetyDoc', { safetyDocId })}
       extraRow={
         kind === 'rams' && (
           <TemplateRow value={params.templateId} onChange={(templateId) => navigation.setParams({ templateId })} />

@@ -10,10 +10,11 @@ import {
   TextField,
   TimeField,
 } from '@/components/fields';
+import { useLayout } from '@/hooks/useLayout';
 import { getAnswer, type Answers } from '@soleboard/core/safety/answers';
 import { groupAdjacent, hasLongOptions, listAsked, type Question } from '@soleboard/core/safety/questions';
 import { isScalarQuestion } from '@soleboard/core/safety/safetyDoc';
-import { xor } from 'lodash-es';
+import { chunk, xor } from 'lodash-es';
 import type { ReactElement } from 'react';
 import { HazardsField } from '../rams/HazardsField';
 import { MethodField } from '../rams/MethodField';
@@ -120,12 +121,18 @@ function sharesCard(question: Question): boolean {
   return isScalarQuestion(question) || ['ticks', 'photos', 'equipment'].includes(question.type);
 }
 
-function sharesRow({ type, requiredMessage }: Question): boolean {
-  return type === 'time' || (type === 'date' && requiredMessage !== undefined);
+/** Pairs neighbouring one-line fields. A phone has room only for a date beside its time. */
+function groupIntoRows(questions: readonly Question[], isWide: boolean): Question[][] {
+  const sharesRow = (question: Question): boolean => {
+    if (question.type === 'text') return isWide && question.lineCount === undefined;
+    return question.type === 'time' || (question.type === 'date' && (isWide || question.requiredMessage !== undefined));
+  };
+  return groupAdjacent(questions, sharesRow).flatMap((group) => chunk(group, 2));
 }
 
-/** Neighbouring simple questions share a card, and a date shares a row with its time. */
+/** Neighbouring simple questions share a card. */
 export function QuestionList({ questions, ...fieldProps }: QuestionListProps): ReactElement {
+  const { isWide } = useLayout();
   const renderField = (question: Question): ReactElement => (
     <QuestionField key={question.key} question={question} {...fieldProps} />
   );
@@ -135,7 +142,7 @@ export function QuestionList({ questions, ...fieldProps }: QuestionListProps): R
     <Stack gap="lg">
       {groupAdjacent(listAsked(questions, fieldProps.answers), sharesCard).map((group) =>
         sharesCard(group[0]) ? (
-          <Card key={group[0].key}>{groupAdjacent(group, sharesRow).map(renderRow)}</Card>
+          <Card key={group[0].key}>{groupIntoRows(group, isWide).map(renderRow)}</Card>
         ) : (
           renderField(group[0])
         ),

@@ -25,7 +25,8 @@ interface SafetyEditorProps extends SafetyEditorOptions {
   safetyDocId: string;
   /** Shown under the job on the first step. */
   extraRow?: ReactNode;
-  onSigned?(): void;
+  /** Runs once the record exists and the user is staying with it: after signing, and before a preview. */
+  onStored?(): void;
   /** Runs after the user discards the device's draft. */
   onRestart?(): void;
 }
@@ -33,7 +34,7 @@ interface SafetyEditorProps extends SafetyEditorOptions {
 export function SafetyEditor({
   safetyDocId,
   extraRow,
-  onSigned,
+  onStored,
   onRestart,
   ...options
 }: SafetyEditorProps): ReactElement {
@@ -49,6 +50,7 @@ export function SafetyEditor({
   const [inputToSign, setInputToSign] = useState<SafetyInput | null>(null);
   const step = steps[stepIndex];
   const nextStep = steps[stepIndex + 1];
+  const outcome = getOutcome(input);
 
   const storeDraft = async (): Promise<void> => {
     const [message] = Object.values(findFormatErrors(listQuestions(safetyForms[options.kind]), answers));
@@ -62,6 +64,7 @@ export function SafetyEditor({
   });
   const previewPdf = form.createSubmit(async () => {
     await storeDraft();
+    onStored?.();
     navigation.navigate('Document', { collection: 'safetyDocs', id: safetyDocId });
   });
   const discardDraft = (): void => {
@@ -80,7 +83,7 @@ export function SafetyEditor({
     await form.createSubmit(() =>
       signSafetyDoc(safetyDocId, signedInput, { userId: user.id, name: user.name, imageKey }),
     )();
-    onSigned?.();
+    onStored?.();
   };
 
   return (
@@ -88,6 +91,7 @@ export function SafetyEditor({
       title={name}
       subtitle={job?.siteAddress ?? (title === name ? undefined : title)}
       layout="fill"
+      bottom={outcome?.tone === 'danger' && <Notice tone="danger" title={outcome.title} />}
       actions={[
         { label: 'Save draft', onPress: saveDraft },
         nextStep
@@ -132,7 +136,7 @@ export function SafetyEditor({
           jobId={input.jobId}
           onChange={changeAnswer}
         />
-        <OutcomeNotice outcome={getOutcome(input)} />
+        {!nextStep && <OutcomeNotice outcome={outcome} />}
         {!nextStep && (
           <Notice tone="neutral" icon="lock-outline" title="Signing locks these answers" message={declaration} />
         )}

@@ -28,7 +28,7 @@ interface SafetyEditorState {
   input: SafetyInput;
   stepIndex: number;
   setStepIndex(index: number): void;
-  /** Whether each step has every answer that signing needs. */
+  /** Whether the user has been through each step and it has every answer that signing needs. */
   stepCompletion: boolean[];
   /** The current step's messages, once the user has tried to leave it. */
   visibleErrors: Record<string, string>;
@@ -82,7 +82,7 @@ export function useSafetyEditor({
     input: { kind, jobId, data, equipmentItemId: getAnswer(data, 'item', 'equipment')?.id ?? null },
     stepIndex,
     setStepIndex,
-    stepCompletion: stepErrors.map((messages) => isEmpty(messages)),
+    stepCompletion: stepErrors.map((messages, index) => checkedStepIndexes.includes(index) && isEmpty(messages)),
     visibleErrors: checkedStepIndexes.includes(stepIndex) ? stepErrors[stepIndex] : {},
     changeAnswer,
     assertStepsComplete,

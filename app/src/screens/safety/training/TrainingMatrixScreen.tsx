@@ -1,4 +1,4 @@
-import { EmptyState, ListRow, RowCard, Section, StatusTag } from '@/components/common';
+import { EmptyState, ListRow, Notice, RowCard, Section, StatusTag } from '@/components/common';
 import { Screen } from '@/components/frame';
 import { useIsOffice } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
@@ -7,13 +7,26 @@ import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/navigation/types';
 import { formatDate } from '@soleboard/core/rules/calendar';
 import { expiryStates, getExpiryState } from '@soleboard/core/rules/expiry';
-import { joinParts } from '@soleboard/core/rules/text';
+import { formatCount, joinParts } from '@soleboard/core/rules/text';
+import { listFlaggedCards } from '@soleboard/core/safety/training';
 import { compact } from 'lodash-es';
 import { useState, type ReactElement } from 'react';
 import { createStatus } from '../kindStyles';
 import { TrainingGrid, type TrainingViewProps } from './TrainingGrid';
 import { TrainingSheet, type TrainingTarget } from './TrainingSheet';
 import { useTrainingMatrix } from './useTrainingMatrix';
+
+/** Names the flagged cards, whose columns or rows may be scrolled out of view. */
+function ExpiryNotice({ matrix }: TrainingViewProps): ReactElement | null {
+  const today = useToday();
+  const lines = listFlaggedCards(matrix, today).map(
+    ({ name, course, expires }) =>
+      `${name}: ${course}, ${expiryStates[getExpiryState(expires, today)].label.toLowerCase()}`,
+  );
+  return lines.length > 0 ? (
+    <Notice tone="warning" title={`${formatCount(lines.length, 'card')} to renew`} message={lines.join('\n')} />
+  ) : null;
+}
 
 function TrainingList({ matrix, onSelect }: TrainingViewProps): ReactElement[] {
   const today = useToday();
@@ -66,6 +79,7 @@ export function TrainingMatrixScreen({ navigation }: ScreenProps<'TrainingMatrix
       title="Training matrix"
       actions={hasTraining ? [{ label: 'View PDF', icon: 'file-pdf-box', onPress: openPdf }, addAction] : []}
     >
+      <ExpiryNotice matrix={matrix} />
       {hasTraining ? (
         <TrainingView matrix={matrix} onSelect={isOffice ? setTarget : undefined} />
       ) : (
