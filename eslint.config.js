@@ -75,6 +75,13 @@ export default defineConfig(
       ],
     },
   },
+  {
+    // pdfmake's type definitions load the DOM's and Node's, so the type-checker does not catch these.
+    files: ['app/{src,native}/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-globals': ['error', 'window', 'document', 'location', 'localStorage', 'structuredClone', 'Buffer'],
+    },
+  },
   { files: ['**/*.cjs', 'app/*.config.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['test/phone/**/*.{js,jsx,cjs}'],

@@ -8,8 +8,10 @@ import { DateTimeInput } from './DateTimeInput';
 import { EmbeddedPage } from './EmbeddedPage';
 import { files } from './files';
 import { keystore } from './keystore';
+import { loadPdfFonts } from './pdfFonts';
 import { PdfView } from './PdfView';
 import { picker } from './picker';
+import { scanner } from './scanner';
 import { share } from './share';
 import { SignaturePad } from './SignaturePad';
 
@@ -27,7 +29,8 @@ const connectivity: ConnectivityService = {
   },
 };
 
-export const phoneDevice: DeviceServices = {
+/** The entry point adds `push`. */
+export const phoneDevice: Omit<DeviceServices, 'push'> = {
   serverUrl,
   storage: createAsyncStorage('soleboard'),
   keystore,
@@ -36,6 +39,8 @@ export const phoneDevice: DeviceServices = {
   share,
   connectivity,
   crashReporter: createCrashReporter(sentryDsn),
+  scanner,
+  loadPdfFonts,
   SignaturePad,
   DateTimeInput,
   PdfView,

@@ -15,6 +15,7 @@ interface SampleScaffold {
   leadEmail: string;
   /** Null if nobody was there to sign. */
   clientName: string | null;
+  ties?: string;
   restrictions?: string;
   /** Days before today. */
   handoverAge: number;
@@ -37,6 +38,7 @@ const standingScaffolds: SampleScaffold[] = [
     description: 'Birdcage, main hall',
     leadEmail: secondLeadLogin.email,
     clientName: 'Helen Driver',
+    ties: 'None: free-standing',
     restrictions: 'Hand tools and paint only. No stored materials.',
     handoverAge: 70,
     inspectionAges: range(63, 0, -7),
@@ -96,6 +98,7 @@ async function addHandover(
     items: handoverChecklist.map(({ label }) => ({ label, ok: true })),
     loadClass: 3,
     designBasis: 'Our drawing, revision A',
+    ties: sample.ties ?? 'Anchors, tested',
     restrictions: sample.restrictions,
     photoKeys: [await lead.uploadMedia(await drawSitePhoto(sample.handoverAge % 3))],
     signature,

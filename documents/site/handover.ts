@@ -4,6 +4,7 @@ import { formatInstant } from '@soleboard/core/rules/calendar';
 import {
   CLIENT_DECLARATION,
   CONTRACTOR_DECLARATION,
+  describeClientSigning,
   listHandoverFacts,
   type Fact,
 } from '@soleboard/core/rules/site/reportFacts';
@@ -20,11 +21,6 @@ function buildDeclaration(party: string, text: string): Content {
   return { text: [{ text: `${party}: `, bold: true }, text], fontSize: pointSizes.small, margin: [0, 0, 0, 5] };
 }
 
-function getClientCapacity({ clientSignedAt, clientEvidence }: Handover): string {
-  if (!clientSignedAt) return 'Not present at handover';
-  return clientEvidence ? 'For the client, signed online' : 'For the client';
-}
-
 function buildSignOff(handover: Handover): Content {
   const signatures = buildSignatures([
     {
@@ -35,7 +31,7 @@ function buildSignOff(handover: Handover): Content {
     },
     {
       name: handover.clientName || 'Client',
-      capacity: getClientCapacity(handover),
+      capacity: describeClientSigning(handover),
       imageKey: handover.clientSignature,
       signedAt: handover.clientSignedAt,
     },

@@ -16,7 +16,7 @@ module.exports = {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@react-native|react-native|@react-navigation|standard-navigation|@noble|lodash-es|uuid))',
+    'node_modules/(?!(@react-native|react-native|@react-navigation|standard-navigation|@noble|@notifee|lodash-es|uuid))',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/phone/setup.js'],
   globalSetup: '<rootDir>/test/phone/startServer.cjs',

@@ -3,11 +3,16 @@ import { installDevice } from '@/device/current';
 import { findEngine } from '@/services/sync/activeEngine';
 import { useSessionStore } from '@/stores/sessionStore';
 import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
 import { Dimensions, Linking, View } from 'react-native';
-import { createMemoryFiles, createMemoryStorage } from '../support/memoryDevice';
+import { createMemoryFiles, createMemoryPush, createMemoryStorage } from '../support/memoryDevice';
 
 export const windowSizes = { phone: { width: 390, height: 844 }, tablet: { width: 1180, height: 820 } };
 const urlListeners = new Set();
+
+function readFont(weight) {
+  return readFileSync(require.resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`), 'base64');
+}
 
 export function createFakeDevice() {
   let token = null;
@@ -24,6 +29,9 @@ export function createFakeDevice() {
     share: { shareFile: jest.fn(), saveFile: jest.fn(), copyText: jest.fn(), openUrl: jest.fn() },
     connectivity: { subscribe: () => () => undefined },
     crashReporter: { setCompanyId: jest.fn(), reportError: (error) => console.error(error.stack) },
+    push: createMemoryPush(),
+    scanner: { ScannerView: View, permissionHelp: '' },
+    loadPdfFonts: async () => ({ regular: readFont('400Regular'), bold: readFont('600SemiBold') }),
     SignaturePad: View,
     DateTimeInput: View,
     PdfView: View,

@@ -47,3 +47,21 @@ export function createMemoryFiles() {
     },
   };
 }
+
+/** `pending` maps each scheduled id to its time. `press(id)` simulates a tap on a notification. */
+export function createMemoryPush() {
+  const pending = new Map();
+  const listeners = new Set();
+  return {
+    pending,
+    press: (id) => listeners.forEach((listener) => listener(id)),
+    register: async () => true,
+    schedule: async (id, when) => void pending.set(id, when),
+    cancel: async (id) => void pending.delete(id),
+    listScheduledIds: async () => [...pending.keys()],
+    subscribeToPresses(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -19,3 +19,17 @@ export async function readPdfPages(bytes) {
 export async function readPdfText(bytes) {
   return (await readPdfPages(bytes)).join(' ').replace(/\s+/g, ' ');
 }
+
+/** Returns the first page as a PNG, at `scale` pixels a point. */
+export async function rasterizeFirstPage(bytes, scale) {
+  const pdf = await getDocument({ data: new Uint8Array(bytes) }).promise;
+  try {
+    const page = await pdf.getPage(1);
+    const viewport = page.getViewport({ scale });
+    const { canvas, context } = pdf.canvasFactory.create(viewport.width, viewport.height);
+    await page.render({ canvasContext: context, viewport }).promise;
+    return canvas.toBuffer('image/png');
+  } finally {
+    await pdf.destroy();
+  }
+}

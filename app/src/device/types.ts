@@ -69,9 +69,38 @@ export interface CrashReporter {
 }
 
 export interface PushService {
-  register(): Promise<void>;
+  /** Asks for permission to show notifications, and resolves with whether it is granted. */
+  register(): Promise<boolean>;
+  /** Replaces any notification already scheduled under `id`. `when` must be in the future. */
   schedule(id: string, when: Date, title: string, body: string): Promise<void>;
   cancel(id: string): Promise<void>;
+  /** Includes notifications scheduled before the app last started. */
+  listScheduledIds(): Promise<string[]>;
+  /** Also reports the press that launched the app. Returns an unsubscribe function. */
+  subscribeToPresses(listener: (id: string) => void): () => void;
+}
+
+export type ScannerFailure = 'denied' | 'unavailable';
+
+export interface ScannerViewProps {
+  /** Called with a QR code's text for every frame that shows one. */
+  onScan(text: string): void;
+  onFailure(failure: ScannerFailure): void;
+}
+
+export interface ScannerService {
+  /** Asks for the camera when it mounts, and fills its parent with the preview. */
+  ScannerView: ComponentType<ScannerViewProps>;
+  /** Tells the user how to allow the camera on this platform. */
+  permissionHelp: string;
+  /** Absent where the app cannot open the platform's settings. */
+  openSettings?(): Promise<void>;
+}
+
+/** TrueType files as base64. */
+export interface PdfFonts {
+  regular: string;
+  bold: string;
 }
 
 export interface SignaturePoint {
@@ -123,6 +152,9 @@ export interface DeviceServices {
   share: ShareService;
   connectivity: ConnectivityService;
   crashReporter: CrashReporter;
+  push: PushService;
+  scanner: ScannerService;
+  loadPdfFonts(): Promise<PdfFonts>;
   SignaturePad: ComponentType<SignaturePadProps>;
   /** Covers its parent invisibly and opens the platform's picker when pressed. */
   DateTimeInput: ComponentType<DateTimeInputProps>;

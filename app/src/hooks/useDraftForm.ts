@@ -32,6 +32,8 @@ export interface DraftForm<Values extends FieldValues> {
     onChange(value: FieldPathValue<Values, Path> | null): void;
     error?: string;
   };
+  /** Shows any errors beside their fields and throws the first, or returns the parsed values. It keeps the draft. */
+  validateValues(): Promise<Values>;
   /** Returns a press handler that validates, calls `save` with the parsed values and then drops the draft. */
   createSubmit(save: (values: Values) => unknown): () => Promise<void>;
   discardDraft(): void;
@@ -83,15 +85,20 @@ export function useDraftForm<Values extends FieldValues>({
     },
   });
 
-  const createSubmit: DraftForm<Values>['createSubmit'] = (save) => async () => {
-    const submitted = cloneDeep(methods.getValues());
-    const result = schema.safeParse(submitted);
+  const validateValues = async (): Promise<Values> => {
+    const result = schema.safeParse(cloneDeep(methods.getValues()));
     setIsSubmitted(true);
     await methods.trigger();
     // The first message is also thrown, because the field that shows it may be scrolled out of view.
     if (!result.success) throw new UserError(result.error.issues[0].message);
+    return result.data;
+  };
+
+  const createSubmit: DraftForm<Values>['createSubmit'] = (save) => async () => {
+    const submitted = cloneDeep(methods.getValues());
+    const parsedValues = await validateValues();
     try {
-      await save(result.data);
+      await save(parsedValues);
     } catch (error) {
       const fields = error instanceof UserError ? error.fields : {};
       for (const [path, message] of Object.entries(fields)) methods.setError(path as FieldPath<Values>, { message });
@@ -108,5 +115,5 @@ export function useDraftForm<Values extends FieldValues>({
     if (draftKey) removeDraft(draftKey);
   };
 
-  return { values, bindField, createSubmit, discardDraft, isRestored: draft !== undefined, methods };
+  return { values, bindField, validateValues, createSubmit, discardDraft, isRestored: draft !== undefined, methods };
 }

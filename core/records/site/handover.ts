@@ -6,6 +6,7 @@ import { ALL_ROLES, type Role } from '../roles';
 import { checklistSchema } from './checklistItem';
 import { loadClassSchema, scaffoldReference, scaffoldSnapshotSchema } from './scaffold';
 
+export const MAX_LOADED_LIFT_COUNT = 50;
 export const HANDOVER_ROLES: readonly Role[] = ['owner', 'manager', 'lead'];
 
 /** Every stored handover is signed by the contractor. The client signs with it, or later through a link. */
@@ -18,7 +19,7 @@ export const handoverDefinition = {
       .default([]),
     loadClass: loadClassSchema,
     /** How many lifts may carry the class's full load at once. */
-    loadedLiftCount: fields.createInteger(1, 50).default(1),
+    loadedLiftCount: fields.createInteger(1, MAX_LOADED_LIFT_COUNT).default(1),
     designBasis: fields.shortText.default(''),
     ties: fields.shortText.default(''),
     allowsSheeting: z.boolean().default(false),

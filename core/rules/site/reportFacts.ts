@@ -1,5 +1,5 @@
 /** The wording of reports and certificates, shared by their screens, client pages and PDFs. */
-import type { RecordOf } from '../../records/registry';
+import type { InputOf, RecordOf } from '../../records/registry';
 import type { ChecklistItem } from '../../records/site/checklistItem';
 import { formatCount, joinParts } from '../text';
 import { formatLoadClass, formatMaximumLoad } from './loadClass';
@@ -56,7 +56,8 @@ export function listInspectionPhotos(inspection: Inspection): { key: string; cap
   });
 }
 
-export function listHandoverFacts(handover: RecordOf<'handovers'>): Fact[] {
+/** What the signers of a certificate agree to. */
+export function listHandoverTerms(handover: InputOf<'handovers'> & { inspectorName: string }): Fact[] {
   const { loadClass, loadedLiftCount, inspectorName } = handover;
   return [
     ['Loading class', formatLoadClass(loadClass)],
@@ -66,6 +67,14 @@ export function listHandoverFacts(handover: RecordOf<'handovers'>): Fact[] {
     ['Sheeting or netting', handover.allowsSheeting ? 'Allowed, as designed' : 'Not designed for it. Do not fit any'],
     ['Restrictions', handover.restrictions || 'None'],
     ['Weekly inspections', inspectorName ? `By ${inspectorName}` : 'To be arranged by the client'],
-    ['Tag', handover.tagFitted ? 'Fitted' : 'Not yet fitted'],
   ];
+}
+
+export function listHandoverFacts(handover: RecordOf<'handovers'>): Fact[] {
+  return [...listHandoverTerms(handover), ['Tag', handover.tagFitted ? 'Fitted' : 'Not fitted at handover']];
+}
+
+export function describeClientSigning({ clientSignedAt, clientEvidence }: RecordOf<'handovers'>): string {
+  if (!clientSignedAt) return 'Not present at handover';
+  return clientEvidence ? 'For the client, signed online' : 'For the client';
 }

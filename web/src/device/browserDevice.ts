@@ -3,8 +3,11 @@ import { createCrashReporter } from './crashReporter';
 import { DateTimeInput } from './DateTimeInput';
 import { EmbeddedPage } from './EmbeddedPage';
 import { files } from './files';
+import { loadPdfFonts } from './pdfFonts';
 import { PdfView } from './PdfView';
 import { picker } from './picker';
+import { push } from './push';
+import { scanner } from './scanner';
 import { share } from './share';
 import { SignaturePad } from './SignaturePad';
 import { storage } from './storage';
@@ -41,6 +44,9 @@ export const browserDevice: DeviceServices = {
   share,
   connectivity,
   crashReporter: createCrashReporter(import.meta.env.VITE_SENTRY_DSN),
+  push,
+  scanner,
+  loadPdfFonts,
   SignaturePad,
   DateTimeInput,
   PdfView,

@@ -3,7 +3,7 @@ import { getEngine } from '@/services/sync/activeEngine';
 import { useQueueStore } from '@/stores/queueStore';
 import { radii, sizes, space } from '@/theme';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { StatusTag, Touchable } from '../common';
 import { Sheet } from '../overlay/Sheet';
 import { MediaImage } from './MediaImage';
@@ -13,17 +13,20 @@ export function PhotoThumbnail({
   mediaKey,
   label,
   onRemove,
+  style,
 }: {
   mediaKey: string;
   label: string;
   onRemove?: Action;
+  /** Overrides the thumbnail's size. */
+  style?: StyleProp<ViewStyle>;
 }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const hasFailed = useQueueStore((state) => state.media[mediaKey]?.state === 'failed');
   return (
     <View>
       <Touchable aria-label={label} onPress={() => setIsOpen(true)}>
-        <MediaImage mediaKey={mediaKey} label={label} style={styles.thumbnail} />
+        <MediaImage mediaKey={mediaKey} label={label} style={[styles.thumbnail, style]} />
       </Touchable>
       {hasFailed && (
         <Touchable

@@ -11,7 +11,6 @@ import { FactCard, IconRow, PhotoGallery, type PagePhoto } from './parts';
 import { siteStylesheet } from './stylesheet';
 
 export const COUNTERSIGN_LABEL = 'Accept the scaffold';
-const FORM_ID = 'countersign';
 
 interface CountersignPageProps {
   brand: PageBrand;
@@ -25,17 +24,11 @@ interface CountersignPageProps {
 export function CountersignPage({ brand, handover, photos, formAction, refusal }: CountersignPageProps): ReactElement {
   const { parties, scaffold } = handover;
   const defaultName = parties?.client?.isPrivate ? parties.client.name : '';
-  const submitButton = (
-    <button type="submit" form={FORM_ID} className="button primary">
-      {COUNTERSIGN_LABEL}
-    </button>
-  );
   return (
     <PageLayout
       title="Handover certificate"
       brand={brand}
       reference={scaffold?.tagCode}
-      actions={submitButton}
       stylesheet={siteStylesheet + signingStylesheet}
     >
       <h1>Handover certificate</h1>
@@ -54,9 +47,12 @@ export function CountersignPage({ brand, handover, photos, formAction, refusal }
       <FactCard facts={listHandoverFacts(handover)} />
       <PhotoGallery photos={photos} />
       <h2>Your acceptance</h2>
-      <form id={FORM_ID} method="post" action={formAction} className="card padded stack">
+      <form method="post" action={formAction} className="card padded stack">
         <p>{CLIENT_DECLARATION}</p>
         <SignerFields name={refusal?.name ?? defaultName} error={refusal?.error} offersEarlyStart={false} />
+        <button type="submit" className="button primary">
+          {COUNTERSIGN_LABEL}
+        </button>
       </form>
     </PageLayout>
   );

@@ -1,0 +1,74 @@
+import { AppText, Card, Fill, Icon, Inline, Section } from '@/components/common';
+import { MediaImage } from '@/components/media/MediaImage';
+import { tones } from '@/theme';
+import { siteSizes } from '@/theme/site';
+import type { ChecklistItem } from '@soleboard/core/records/site/checklistItem';
+import { formatInstant } from '@soleboard/core/rules/calendar';
+import { formatItemOutcome, type Fact } from '@soleboard/core/rules/site/reportFacts';
+import { isOpenDefect } from '@soleboard/core/rules/site/reports';
+import { joinParts } from '@soleboard/core/rules/text';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+/** Labels above their values, for text too long for a `FactRow`. Use it inside a `Card`. */
+export function FactList({ facts }: { facts: Fact[] }): ReactElement {
+  return (
+    <>
+      {facts.map(([label, value]) => (
+        <View key={label}>
+          <AppText variant="label">{label}</AppText>
+          <AppText>{value}</AppText>
+        </View>
+      ))}
+    </>
+  );
+}
+
+export function ChecklistSummary({ items }: { items: readonly ChecklistItem[] }): ReactElement | null {
+  if (items.length === 0) return null;
+  return (
+    <Section title="Checklist">
+      <Card>
+        {items.map((item, index) => {
+          const tone = isOpenDefect(item) ? 'danger' : 'good';
+          return (
+            <Inline key={index}>
+              <Icon name={tone === 'good' ? 'check-circle' : 'close-circle'} color={tones[tone].color} />
+              <Fill>
+                <AppText>{item.label}</AppText>
+              </Fill>
+              <AppText variant="caption" tone={tone}>
+                {formatItemOutcome(item)}
+              </AppText>
+            </Inline>
+          );
+        })}
+      </Card>
+    </Section>
+  );
+}
+
+interface SignatureRowProps {
+  name: string;
+  capacity: string;
+  signedAt: string | null;
+  mediaKey: string | null;
+}
+
+export function SignatureRow({ name, capacity, signedAt, mediaKey }: SignatureRowProps): ReactElement {
+  return (
+    <Inline>
+      <Fill>
+        <AppText variant="strong">{name}</AppText>
+        <AppText variant="small">{joinParts([capacity, signedAt && formatInstant(signedAt)], '\n')}</AppText>
+      </Fill>
+      {mediaKey !== null && (
+        <MediaImage mediaKey={mediaKey} label={`Signature of ${name}`} fit="contain" style={styles.signature} />
+      )}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  signature: { width: siteSizes.signatureWidth, height: siteSizes.signatureHeight },
+});

@@ -1,0 +1,24 @@
+import { formatDrawingReference } from '@soleboard/core/records/drawings/labels';
+import type { InputOf, RecordOf } from '@soleboard/core/records/registry';
+import { joinParts } from '@soleboard/core/rules/text';
+import { OPTION_LABELS } from '@soleboard/core/scaffold/options';
+import { paramsSchemas } from '@soleboard/core/scaffold/params';
+
+type DrawingDetails = Pick<InputOf<'handovers'>, 'loadClass' | 'designBasis' | 'ties' | 'allowsSheeting'>;
+
+/** Returns what a drawing says about the scaffold built from it, or null if its parameters are invalid. */
+export function readDrawingDetails(drawing: RecordOf<'drawings'>, job: RecordOf<'jobs'>): DrawingDetails | null {
+  const params = paramsSchemas[drawing.type].safeParse(drawing.params).data;
+  if (!params) return null;
+  const { compliance } = params;
+  const drawingReference = `Drawing ${formatDrawingReference(job.number, drawing.number)}, revision ${drawing.revision}`;
+  return {
+    loadClass: params.dutyClass,
+    designBasis: joinParts([
+      drawing.pdfKey ? drawingReference : `${drawingReference} (draft)`,
+      compliance && `${OPTION_LABELS.complianceKind[compliance.kind]} ${compliance.reference}`,
+    ]),
+    ties: OPTION_LABELS.tieType[params.tieType],
+    allowsSheeting: params.cladding !== 'none',
+  };
+}

@@ -1,0 +1,67 @@
+/** The documents that a device can build from its own records. */
+import { getDevice } from '@/device/current';
+import { useRecordStore } from '@/stores/recordStore';
+import { isVoided } from '@soleboard/core/records/definition';
+import { copyParties, type Parties } from '@soleboard/core/records/parties';
+import type { Collection, RecordOf } from '@soleboard/core/records/registry';
+import { getLondonDate } from '@soleboard/core/rules/calendar';
+import { createDrawingRequest, createLoadListRequest } from '@soleboard/documents/drawings/requests';
+import type { DocumentRequest } from '@soleboard/documents/registry';
+import {
+  createHandoverRequest,
+  createInspectionRequest,
+  createRegisterRequest,
+  createTagRequest,
+} from '@soleboard/documents/site/requests';
+import { findRecord } from '../recordService';
+
+type Query = Record<string, string>;
+type RequestBuilder<Name extends Collection> = (record: RecordOf<Name>, query: Query) => DocumentRequest | null;
+
+function getParties(jobId: string | null): Parties {
+  const job = findRecord('jobs', jobId);
+  const company = findRecord('companies', job?.companyId);
+  if (!job || !company) throw new Error(`Job "${jobId}" or its company is not in the record store`);
+  return copyParties(company, findRecord('clients', job.clientId), job);
+}
+
+/** A closed job's inspections may not all be on the device, and a partial register would mislead. */
+function buildRegisterRequest(job: RecordOf<'jobs'>): DocumentRequest | null {
+  if (job.status === 'closed') return null;
+  const inspections = [...useRecordStore.getState().inspections.values()].filter(({ jobId }) => jobId === job.id);
+  return createRegisterRequest(inspections, getParties(job.id));
+}
+
+/** Only the server issues a final. The device can reprint one that has been issued, from the content stored with it. */
+function buildDrawingRequest(drawing: RecordOf<'drawings'>, query: Query): DocumentRequest | null {
+  const drawnBy = findRecord('users', drawing.createdBy)?.name ?? '';
+  const source = { drawing, drawnBy, parties: getParties(drawing.jobId), date: getLondonDate(new Date()) };
+  if (query.document === 'load-list') return createLoadListRequest(source);
+  const revision = query.final === 'true' ? drawing.revision : query.revision;
+  if (!revision) return createDrawingRequest({ ...source, isFinal: false });
+  const final = drawing.finals.find((candidate) => candidate.revision === revision);
+  if (!final) return null;
+  const issued = { ...drawing, ...final.content, revision };
+  return createDrawingRequest({ ...source, drawing: issued, date: getLondonDate(final.issuedAt), isFinal: true });
+}
+
+const requestBuilders: { [Name in Collection]?: RequestBuilder<Name> } = {
+  drawings: buildDrawingRequest,
+  jobs: buildRegisterRequest,
+  scaffolds: (scaffold) => createTagRequest(scaffold, getParties(scaffold.jobId), getDevice().serverUrl),
+  handovers: (handover) => createHandoverRequest(handover, getParties(handover.jobId)),
+  inspections: (inspection) => createInspectionRequest(inspection, getParties(inspection.jobId)),
+};
+
+/** Returns null if only the server can make this document. */
+export function findLocalRequest<Name extends Collection>(
+  collection: Name,
+  id: string,
+  query: Query,
+): DocumentRequest | null {
+  const record = findRecord(collection, id);
+  const buildRequest: RequestBuilder<Name> | undefined = requestBuilders[collection];
+  const request = record && buildRequest?.(record, query);
+  if (!record || !request) return null;
+  return isVoided(record) ? { ...request, watermark: 'VOID' } : request;
+}
