@@ -1,5 +1,6 @@
 import type { Action } from '@/hooks/useAction';
-import { colors, sizes, space, tones, type Tone } from '@/theme';
+import { useLayout } from '@/hooks/useLayout';
+import { colors, sizes, space, textStyles, tones, type Tone } from '@/theme';
 import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
@@ -23,6 +24,7 @@ interface FigureTileProps {
 /** Sizes itself to share a wrapping row with other tiles. */
 export function FigureTile({ figure, label, detail, icon, tone, onPress }: FigureTileProps): ReactElement {
   const gradientId = useId();
+  const { isDesk } = useLayout();
   return (
     <Card onPress={onPress} style={styles.tile}>
       <View style={StyleSheet.absoluteFill} aria-hidden>
@@ -37,10 +39,15 @@ export function FigureTile({ figure, label, detail, icon, tone, onPress }: Figur
         </Svg>
       </View>
       <Inline isSpread gap="xs">
-        <AppText variant={figure.length > 8 ? 'title' : 'display'} tone={tone} numberOfLines={1}>
+        <AppText
+          style={styles.figure}
+          variant={!isDesk && figure.length > 8 ? 'title' : 'display'}
+          tone={tone}
+          numberOfLines={1}
+        >
           {figure}
         </AppText>
-        {figure.length <= MAX_LENGTH_BESIDE_ICON && (
+        {(isDesk || figure.length <= MAX_LENGTH_BESIDE_ICON) && (
           <Icon name={icon} size={sizes.iconLarge} color={tones[tone].color} />
         )}
       </Inline>
@@ -51,5 +58,6 @@ export function FigureTile({ figure, label, detail, icon, tone, onPress }: Figur
 }
 
 const styles = StyleSheet.create({
+  figure: { lineHeight: textStyles.display.lineHeight },
   tile: { flexGrow: 1, flexBasis: sizes.fieldColumn, padding: space.md, gap: 0 },
 });
