@@ -154,6 +154,37 @@ describe('corners', () => {
   });
 });
 
+describe('access', () => {
+  const listLadderFaces = (model, lift) =>
+    listParts(model, 'ladder')
+      .filter((part) => part.lift === lift)
+      .map((part) => part.faceIndex);
+
+  it('gives joined elevations one ladder a lift', () => {
+    expect(listLadderFaces(buildModel('independent', { elevations: [{}, {}, {}] }), 3)).toEqual([0]);
+  });
+
+  it('gives a ladder to each platform that a lower elevation separates', () => {
+    expect(listLadderFaces(buildModel('independent', { elevations: [{}, { lifts: 2 }, {}] }), 3)).toEqual([0, 2]);
+  });
+
+  it('gives a ladder to each side of a terrace', () => {
+    expect(listLadderFaces(buildModel('independent', { elevations: [{}, { join: 'opposite' }] }), 3)).toEqual([0, 1]);
+  });
+
+  it('puts the ladder in the chosen bay', () => {
+    const [{ shape }] = listParts(buildModel('independent', { elevations: [{ ladderBay: 2 }] }), 'ladder');
+    expect(Math.ceil(shape.start.x / 2000)).toBe(2);
+  });
+
+  it('keeps the ladders of a lift shaft inside it', () => {
+    const model = buildModel('liftShaft');
+    const [, rightWall, , leftWall] = model.layout.solids;
+    const isInWall = ({ shape }) => shape.end.x < leftWall.max.x || shape.end.x > rightWall.min.x;
+    expect(listParts(model, 'ladder').filter(isInWall)).toEqual([]);
+  });
+});
+
 describe('ground', () => {
   it('measures falls and steps from the highest ground', () => {
     const elevations = [{ groundFall: -400, groundSteps: [{ distance: 5000, drop: 1000 }] }];

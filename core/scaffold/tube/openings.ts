@@ -45,50 +45,61 @@ function layAroundOpenings(boards: BoardSpan[], openings: readonly { start: numb
   });
 }
 
-function positionOpening(lattice: Lattice, flight: Flight, boards: BoardSpan[]): Omit<Opening, 'strips'> {
-  const { block, bay } = flight.cell;
-  const bayStart = block.lineOffsets[bay];
-  const bayEnd = block.lineOffsets[bay + 1];
-  const lastStart = bayEnd - OPENING_LENGTH;
-  const climbsRight = flight.stackIndex % 2 === 0;
-  const run = Math.round((lattice.levels[flight.toLift] + DECK_SURFACE - getFootZ(lattice, flight)) / LADDER_SLOPE);
+type OpeningPosition = Omit<Opening, 'strips'>;
 
-  const firstOnModule = boards[0].start + Math.ceil((bayStart - boards[0].start) / BOARD_MODULE) * BOARD_MODULE;
-  const insetStarts = [bayStart + MIN_BOARD_LENGTH, lastStart - MIN_BOARD_LENGTH].filter(
-    (start) => start >= bayStart && start <= lastStart,
+function getBayExtent({ cell: { block, bay } }: Flight): { bayStart: number; bayEnd: number } {
+  return { bayStart: block.lineOffsets[bay], bayEnd: block.lineOffsets[bay + 1] };
+}
+
+/** `run` is the horizontal distance from the ladder's foot to its head at the recommended slope. */
+function createCandidate(flight: Flight, boards: BoardSpan[], nominalStart: number, run: number): OpeningPosition {
+  const { bayStart, bayEnd } = getBayExtent(flight);
+  const nominalEnd = nominalStart + OPENING_LENGTH;
+  // The trapdoor replaces a piece of deck that would be too short to support.
+  const start = nominalStart - boards[0].start < MIN_BOARD_LENGTH ? bayStart : nominalStart;
+  const end = getLast(boards).end - nominalEnd < MIN_BOARD_LENGTH ? bayEnd : nominalEnd;
+
+  // Where the other boards end at the far edge, their transom crosses the opening and the ladder rests on it.
+  const climbsRight = flight.stackIndex % 2 === 0;
+  const hasTransom = boards.some(
+    (board) => Math.abs(climbsRight ? board.end - end : board.start - start) < BOARD_OVERHANG.usual,
   );
-  const starts = [bayStart, lastStart, ...insetStarts, ...listIntegers(firstOnModule, lastStart, BOARD_MODULE)];
+  const inset = LADDER_INSETS.opening + (hasTransom ? BOARD_OVERHANG.usual : 0);
+  const head = climbsRight ? end - inset : start + inset;
+  const foot = clamp(climbsRight ? head - run : head + run, bayStart + LADDER_INSETS.foot, bayEnd - LADDER_INSETS.foot);
+  return { flight, start, end, head, foot };
+}
+
+function getCandidateCost(candidate: OpeningPosition, boards: BoardSpan[], run: number): number {
+  const { flight, start, end, head, foot } = candidate;
+  const { bayStart, bayEnd } = getBayExtent(flight);
+  const headClearance = head > foot ? bayEnd - head : head - bayStart;
+  return (
+    headClearance +
+    layAroundOpenings(boards, [candidate]).filter((board) => board.isCut).length * COSTS.cutBoard +
+    (headClearance < LADDER_INSETS.rails ? COSTS.ladderInRails : 0) +
+    (Math.abs(head - foot) < run ? COSTS.steepLadder : 0) +
+    (boards.some((board) => board.end > start && board.end < end) ? COSTS.obstructedOpening : 0) +
+    (end - start > OPENING_LENGTH ? COSTS.oversizedTrapdoor : 0)
+  );
+}
+
+function positionOpening(lattice: Lattice, flight: Flight, deckBoards: BoardSpan[]): OpeningPosition {
+  const { bayStart, bayEnd } = getBayExtent(flight);
+  const run = Math.round((lattice.levels[flight.toLift] + DECK_SURFACE - getFootZ(lattice, flight)) / LADDER_SLOPE);
   const isInBay = (board?: BoardSpan): boolean => board !== undefined && board.end > bayStart && board.start < bayEnd;
-  const nearbyBoards = boards.filter(
-    (board, index) => isInBay(boards[index - 1]) || isInBay(board) || isInBay(boards[index + 1]),
+  const boards = deckBoards.filter(
+    (board, index) => isInBay(deckBoards[index - 1]) || isInBay(board) || isInBay(deckBoards[index + 1]),
   );
-  const candidates = starts.map((start) => {
-    const end = start + OPENING_LENGTH;
-    // Where the other boards end at the far edge, their transom crosses the opening and the ladder rests on it.
-    const farEdge = climbsRight ? end : start;
-    const hasTransom = boards.some(
-      (board) => Math.abs((climbsRight ? board.end : board.start) - farEdge) < BOARD_OVERHANG.usual,
-    );
-    const inset = LADDER_INSETS.opening + (hasTransom ? BOARD_OVERHANG.usual : 0);
-    const head = climbsRight ? end - inset : start + inset;
-    const foot = clamp(
-      climbsRight ? head - run : head + run,
-      bayStart + LADDER_INSETS.foot,
-      bayEnd - LADDER_INSETS.foot,
-    );
-    // The trapdoor takes the place of a piece of deck that would be too short to support.
-    const trapStart = start - boards[0].start < MIN_BOARD_LENGTH ? bayStart : start;
-    const trapEnd = getLast(boards).end - end < MIN_BOARD_LENGTH ? bayEnd : end;
-    const cost =
-      (climbsRight ? lastStart - start : start - bayStart) +
-      layAroundOpenings(nearbyBoards, [{ start, end }]).filter((board) => board.isCut).length * COSTS.cutBoard +
-      (Math.min(head - bayStart, bayEnd - head) < LADDER_INSETS.rails ? COSTS.ladderInRails : 0) +
-      (boards.some((board) => board.end > start && board.end < end) ? COSTS.obstructedOpening : 0) +
-      (Math.abs(head - foot) < run ? COSTS.steepLadder : 0) +
-      (trapEnd - trapStart > OPENING_LENGTH ? COSTS.oversizedTrapdoor : 0);
-    return { opening: { flight, start: trapStart, end: trapEnd, head, foot }, cost };
-  });
-  return candidates.reduce((best, candidate) => (candidate.cost < best.cost ? candidate : best)).opening;
+
+  const lastStart = bayEnd - OPENING_LENGTH;
+  const insetStarts =
+    lastStart - bayStart < MIN_BOARD_LENGTH ? [] : [bayStart + MIN_BOARD_LENGTH, lastStart - MIN_BOARD_LENGTH];
+  const firstOnModule = boards[0].start + Math.ceil((bayStart - boards[0].start) / BOARD_MODULE) * BOARD_MODULE;
+  const starts = [bayStart, lastStart, ...insetStarts, ...listIntegers(firstOnModule, lastStart, BOARD_MODULE)];
+  const candidates = starts.map((start) => createCandidate(flight, boards, start, run));
+  const costs = candidates.map((candidate) => getCandidateCost(candidate, boards, run));
+  return candidates[costs.indexOf(getMin(costs))];
 }
 
 /** Replaces the boards of `strips` that an opening interrupts. `latestOpenings` holds each cell's opening below. */

@@ -44,7 +44,7 @@ const CASES = {
     ['bayLength', 'left blank on a design', { pass: withDesign({}), fail: { ...withBays(2001), ...withDesign({}) } }],
     ...[1200, 1200, 1200, 900].map((limit, index) => {
       const params = { dutyClass: index + 1, boardSupportSpacing: 1500, access: 'none' };
-      const withMiddleBay = (length) => ({ ...params, ...withBays(800, length, 800) });
+      const withMiddleBay = (length) => ({ ...params, ...withBays(800, length, 2100 - length) });
       return ['boardSupports', `class ${index + 1}`, { pass: withMiddleBay(limit), fail: withMiddleBay(limit + 1) }];
     }),
     [
