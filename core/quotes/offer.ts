@@ -35,7 +35,7 @@ export function createBlankOffer(context: OfferContext): Offer {
     reverseCharge: company.vatRegistered && !client.isPrivate && client.reverseCharge,
     cisRate: client.isPrivate ? null : client.cisRate,
     validUntil: addDays(today, company.quoteValidityDays),
-    termsText: company.termsText,
+    termsText: !client.isPrivate && company.businessTermsText.trim() ? company.businessTermsText : company.termsText,
     ...getDefaultHire(context),
   });
 }

@@ -9,11 +9,8 @@ export function formatQuantity({ qty, unit }: Line): string {
 
 /** Returns `102 m² × £11.00`, followed by the line's own VAT rate and materials mark. */
 export function describeLine(line: Line, showsVat: boolean): string {
-  return joinParts([`${formatQuantity(line)} × ${formatPence(line.unitPence)}`, describeLineTax(line, showsVat)]);
-}
-
-export function describeLineTax(line: Line, showsVat: boolean): string {
   return joinParts([
+    `${formatQuantity(line)} × ${formatPence(line.unitPence)}`,
     showsVat && typeof line.vatRate === 'number' && `VAT ${line.vatRate}%`,
     line.isMaterials && 'Materials',
   ]);

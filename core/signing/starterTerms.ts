@@ -43,7 +43,7 @@ const privateClauses: Clause[] = [
   ],
   [
     'Cancelling',
-    'You may cancel within 14 days, as the cancellation notice explains. We will not start in that time unless you ask us to.',
+    'If you are a private client, you may cancel within 14 days, as the cancellation notice explains. We will not start in that time unless you ask us to.',
   ],
   ['Complaints', 'If something is wrong, phone or e-mail us. We will answer within five working days.'],
 ];

@@ -27,6 +27,7 @@ const rates = [
 const addPrices: SampleStep = async ({ owner, companyId }) => {
   await owner.updateRecord('companies', companyId, {
     termsText: starterTerms.private,
+    businessTermsText: starterTerms.business,
     minimumChargePence: MINIMUM_CHARGE_PENCE,
   });
   for (const rate of rates) await owner.createRecord('prices', rate);
@@ -69,15 +70,11 @@ const addEarlierQuotes: SampleStep = async (context) => {
     signerName,
     orderNumber,
   });
-  const termsText = starterTerms.business;
+
   const acceptedQuotes: [RecordOf<'jobs'>, Partial<Offer>, object][] = [
     [jobs.chapelRow, { includedWeeks: 8, weeklyHireRate: 5000 }, buildDeviceSigning(-90)],
-    [jobs.cornExchange, { weeklyHireRate: 9000, termsText }, buildOfficeRecord(-84, 'Helen Marsh', 'KHT-0218')],
-    [
-      jobs.millLane,
-      { includedWeeks: 10, weeklyHireRate: 12_000, termsText },
-      buildOfficeRecord(-35, 'Dean Foster', 'CH-44710'),
-    ],
+    [jobs.cornExchange, { weeklyHireRate: 9000 }, buildOfficeRecord(-84, 'Helen Marsh', 'KHT-0218')],
+    [jobs.millLane, { includedWeeks: 10, weeklyHireRate: 12_000 }, buildOfficeRecord(-35, 'Dean Foster', 'CH-44710')],
     [jobs.parkView, { weeklyHireRate: 5500 }, buildDeviceSigning(-32)],
   ];
   for (const [job, offer, acceptance] of acceptedQuotes)
@@ -110,7 +107,6 @@ const addCurrentQuotes: SampleStep = async (context) => {
     await addQuote(context, jobs.oldBakery, {
       summary: 'Layher scaffold to the eaves for the re-roof. We can start within a week of your order.',
       lines: [{ desc: 'Weekly inspection', qty: 6, unit: 'wk', unitPence: 4500 }],
-      termsText: starterTerms.business,
     }),
   );
 };

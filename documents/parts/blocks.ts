@@ -2,11 +2,13 @@ import { colors, tones, type Tone } from '@soleboard/core/brand/tokens';
 import type { Parties } from '@soleboard/core/records/parties';
 import { formatInstant } from '@soleboard/core/rules/calendar';
 import { joinParts } from '@soleboard/core/rules/text';
-import { chunk } from 'lodash-es';
+import { chunk, compact } from 'lodash-es';
 import type { Column, Content } from 'pdfmake/interfaces';
 import { CONTENT_WIDTH, pointSizes } from './page';
 
 const COLUMN_GAP = 12;
+const PARTY_GAP = 20;
+const DETAILS_WIDTH = 180;
 
 export function buildHeading(text: string): Content {
   return { text, bold: true, fontSize: pointSizes.heading, headlineLevel: 1, margin: [0, 16, 0, 6] };
@@ -36,25 +38,17 @@ export function buildPartiesBlock(
   details: [label: string, value: string][],
   clientLabel: string = 'Client',
 ): Content {
-  const columns: Column[] = [];
-  if (client)
-    columns.push({
-      stack: [
-        { text: clientLabel, style: 'label' },
-        { text: client.name, bold: true },
-        joinParts([client.address, client.postcode], '\n'),
-      ],
-    });
-  if (job)
-    columns.push({
-      stack: [
-        { text: 'Site', style: 'label' },
-        { text: job.siteAddress, bold: true },
-        joinParts([job.town, job.postcode], ' '),
-      ],
-    });
+  const addresses = compact([
+    client && [clientLabel, client.name, joinParts([client.address, client.postcode], '\n')],
+    job && ['Site', job.siteAddress, joinParts([job.town, job.postcode], ' ')],
+  ]);
+  // A flexible column grows to its longest word, off the page if need be. A fixed one inside it wraps that word.
+  const width = (CONTENT_WIDTH - DETAILS_WIDTH) / addresses.length - PARTY_GAP;
+  const columns = addresses.map(([label, name, address]): Column => ({
+    columns: [{ width, stack: [{ text: label, style: 'label' }, { text: name, bold: true }, address] }],
+  }));
   columns.push({
-    width: 180,
+    width: DETAILS_WIDTH,
     stack: details.map(([label, value]) => ({
       columnGap: 8,
       columns: [
@@ -63,7 +57,7 @@ export function buildPartiesBlock(
       ],
     })),
   });
-  return { columns, columnGap: 20, margin: [0, 0, 0, 14] };
+  return { columns, columnGap: PARTY_GAP, margin: [0, 0, 0, 14] };
 }
 
 function buildGrid(cells: Content[], columnCount: number): Content[] {

@@ -1,12 +1,13 @@
 import { colors } from '@soleboard/core/brand/tokens';
 import type { Line } from '@soleboard/core/records/lines';
+import { formatQuantity } from '@soleboard/core/rules/lineText';
 import { formatPence } from '@soleboard/core/rules/money';
-import { joinParts } from '@soleboard/core/rules/text';
 import { calculateTotals, type PricedDocument } from '@soleboard/core/rules/totals';
 import { listTotalRows, type TotalRow } from '@soleboard/core/rules/totalRows';
+import { sumBy } from 'lodash-es';
 import type { Content, TableCell } from 'pdfmake/interfaces';
-import { pointSizes } from './page';
-import { buildTable, type TableColumn } from './tables';
+import { CONTENT_WIDTH, pointSizes } from './page';
+import { buildTable, CELL_PADDING, type TableColumn } from './tables';
 
 export function buildTotalRows(rows: readonly TotalRow[]): Content {
   const body = rows.map(({ label, pence, isEmphasised }): TableCell[] => {
@@ -24,17 +25,20 @@ export function buildPricedLines(document: PricedDocument & { lines: readonly Li
   const totals = calculateTotals(document);
   const lines: readonly Line[] = document.lines;
   const vatColumns: TableColumn[] = showsVat ? [{ title: 'VAT', width: 30, alignment: 'right' }] : [];
+  const figureColumns: TableColumn[] = [
+    { title: 'Quantity', width: 62, alignment: 'right' },
+    { title: 'Price', width: 68, alignment: 'right' },
+    ...vatColumns,
+    { title: 'Amount', width: 82, alignment: 'right' },
+  ];
+  // Fixed, so that a long unbroken word wraps instead of pushing the amounts off the page.
+  const descriptionWidth =
+    CONTENT_WIDTH - sumBy(figureColumns, 'width') - (figureColumns.length + 1) * 2 * CELL_PADDING;
   const table = buildTable(
-    [
-      { title: 'Description', width: '*' },
-      { title: 'Quantity', width: 62, alignment: 'right' },
-      { title: 'Price', width: 68, alignment: 'right' },
-      ...vatColumns,
-      { title: 'Amount', width: 76, alignment: 'right' },
-    ],
+    [{ title: 'Description', width: descriptionWidth }, ...figureColumns],
     lines.map((line, index) => [
-      line.desc,
-      joinParts([String(line.qty), line.unit], ' '),
+      line.isMaterials ? [line.desc, { text: 'Materials', style: 'muted' }] : line.desc,
+      formatQuantity(line),
       formatPence(line.unitPence),
       ...(showsVat ? [`${line.vatRate ?? document.vatRate}%`] : []),
       { text: formatPence(totals.linePence[index]), bold: true },

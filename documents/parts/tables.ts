@@ -7,12 +7,14 @@ export interface TableColumn {
   alignment?: 'left' | 'right' | 'center';
 }
 
+export const CELL_PADDING = 6;
+
 export const ruledLayout: CustomTableLayout = {
   hLineWidth: (index) => (index === 0 ? 0 : 0.6),
   vLineWidth: () => 0,
   hLineColor: () => colors.border,
-  paddingLeft: () => 6,
-  paddingRight: () => 6,
+  paddingLeft: () => CELL_PADDING,
+  paddingRight: () => CELL_PADDING,
   paddingTop: () => 5,
   paddingBottom: () => 4,
 };

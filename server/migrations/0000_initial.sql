@@ -35,6 +35,7 @@ CREATE TABLE "companies" (
 	"default_inspector_id" uuid,
 	"default_vat_rate" double precision DEFAULT 20 NOT NULL,
 	"terms_text" text DEFAULT '' NOT NULL,
+	"business_terms_text" text DEFAULT '' NOT NULL,
 	"bank_account_name" text DEFAULT '' NOT NULL,
 	"bank_sort_code" text,
 	"bank_account_number" text,

@@ -1,6 +1,6 @@
 export const quoteSizes = {
-  thumbnailWidth: 120,
-  thumbnailHeight: 96,
+  thumbnailWidth: 108,
+  thumbnailHeight: 88,
   pictureHeight: 240,
   totalColumn: 130,
   statusColumn: 130,

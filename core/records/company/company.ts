@@ -32,6 +32,8 @@ const identityShape = {
 const officeShape = {
   defaultVatRate: fields.percent.default(20),
   termsText: fields.longText.default(''),
+  /** Replaces `termsText` on a business client's quote, unless it is blank. */
+  businessTermsText: fields.longText.default(''),
   bankAccountName: fields.shortText.default(''),
   bankSortCode: fields.allowBlank(fields.createParsedText(parseSortCode, 'Enter six digits, like 12-34-56.')),
   bankAccountNumber: fields.allowBlank(fields.createParsedText(parseAccountNumber, 'Enter all eight digits.')),

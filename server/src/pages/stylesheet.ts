@@ -15,7 +15,7 @@ a{color:${colors.brand}}strong{font-weight:600}
 ${toneClasses}
 .column{width:100%;max-width:720px;margin:0 auto;padding:0 ${space.lg}px}
 .top{background:${colors.card};border-bottom:1px solid ${colors.border}}
-.top .column{display:flex;align-items:center;gap:${space.md}px;min-height:56px}
+.top .column{display:flex;align-items:center;gap:${space.md}px;min-height:56px;padding-block:${space.sm}px}
 .top b{flex:1;font-size:${fontSizes.heading}px}.top img{max-height:36px;max-width:96px}.top .muted{white-space:nowrap}
 .initials{display:grid;place-items:center;flex:none;width:34px;height:34px;border-radius:${radii.field}px;background:${colors.ink};color:${colors.card};font-size:${fontSizes.small}px;font-weight:700}
 main{flex:1}

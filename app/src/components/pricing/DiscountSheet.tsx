@@ -40,7 +40,13 @@ export function DiscountSheet({ lines, onAdd, onClose }: DiscountSheetProps): Re
       const message = `The discount must come to between £0.01 and ${formatPence(subtotalPence)}.`;
       throw new UserError(message, { [isSum ? 'pence' : 'percent']: message });
     }
-    onAdd(buildDiscountLines(lines, isSum ? values.desc : `${values.desc} (${values.percent}%)`, amountPence));
+    onAdd(
+      buildDiscountLines(
+        lines,
+        isSum ? values.desc : `${values.desc} (${values.percent}% of ${formatPence(subtotalPence)})`,
+        amountPence,
+      ),
+    );
     onClose();
   });
 

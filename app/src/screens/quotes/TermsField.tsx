@@ -1,43 +1,37 @@
-import { Button, Inline } from '@/components/common';
+import { Button, Card, Inline } from '@/components/common';
 import { TextField } from '@/components/fields';
 import type { FieldBinding } from '@/hooks/useDraftForm';
 import { STARTER_TERMS_CAUTION, starterTerms } from '@soleboard/core/signing/starterTerms';
 import type { ReactElement } from 'react';
 
 interface TermsFieldProps extends FieldBinding<string> {
-  /** Button labels of the starter wordings to offer while the field is empty. */
-  starters: Partial<Record<keyof typeof starterTerms, string>>;
-  lineCount: number;
+  /** Chooses the starter wording that is offered while the field is empty. */
+  clientKind: keyof typeof starterTerms;
 }
 
-export function TermsField({ starters, lineCount, ...binding }: TermsFieldProps): ReactElement {
+export function TermsField({ clientKind, ...binding }: TermsFieldProps): ReactElement {
   const isEmpty = binding.value.trim() === '';
-  const isStarter = Object.values(starterTerms).includes(binding.value);
-  const renderStarter = (kind: keyof typeof starterTerms): ReactElement | null =>
-    starters[kind] ? (
-      <Button
-        variant="secondary"
-        icon="text-box-plus-outline"
-        label={starters[kind]}
-        onPress={() => binding.onChange(starterTerms[kind])}
-      />
-    ) : null;
   return (
-    <>
+    <Card>
       <TextField
-        label="Terms"
+        label={`Terms for ${clientKind} clients`}
         hidesLabel
         placeholder="Type or paste your terms"
-        lineCount={isEmpty ? 2 : lineCount}
-        hint={isStarter ? STARTER_TERMS_CAUTION : undefined}
+        lineCount={isEmpty ? 2 : 10}
+        hint={Object.values(starterTerms).includes(binding.value) ? STARTER_TERMS_CAUTION : undefined}
         {...binding}
       />
       {isEmpty && (
-        <Inline wraps>
-          {renderStarter('private')}
-          {renderStarter('business')}
+        <Inline>
+          <Button
+            variant="secondary"
+            icon="text-box-plus-outline"
+            label="Use starter wording"
+            accessibilityLabel={`Use starter wording for ${clientKind} clients`}
+            onPress={() => binding.onChange(starterTerms[clientKind])}
+          />
         </Inline>
       )}
-    </>
+    </Card>
   );
 }

@@ -35,11 +35,13 @@ export const quotesFeature: AppFeature = {
     },
     Prices: {
       path: 'settings/prices',
+      parentSection: 'Settings',
       roles: OWNER_ROLES,
       component: createLazyComponent(() => import('./settings/PricesScreen'), 'PricesScreen'),
     },
     QuoteSettings: {
       path: 'settings/quotes',
+      parentSection: 'Settings',
       roles: OWNER_ROLES,
       component: createLazyComponent(() => import('./settings/QuoteSettingsScreen'), 'QuoteSettingsScreen'),
     },

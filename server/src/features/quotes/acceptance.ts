@@ -1,9 +1,8 @@
 import { acceptanceRequestSchema, FUTURE_AGREEMENT_MESSAGE, getAcceptedAt } from '@soleboard/core/quotes/acceptance';
 import { getQuoteContent, hasHireTerms } from '@soleboard/core/quotes/offer';
-import { ACCEPT_LABEL, acceptanceLabels } from '@soleboard/core/quotes/wording';
+import { ACCEPT_LABEL } from '@soleboard/core/quotes/wording';
 import type { Evidence } from '@soleboard/core/records/evidence';
 import type { QuoteContent } from '@soleboard/core/records/quotes/quote';
-import { joinParts } from '@soleboard/core/rules/text';
 import { getCancelUntil } from '@soleboard/core/signing/cancellation';
 import { pick } from 'lodash-es';
 import * as z from 'zod';
@@ -12,7 +11,6 @@ import { createEvidence } from '../../links/evidence';
 import type { Patch, SigningRequest } from '../../records/behaviour';
 import type { RecordTransaction } from '../../records/RecordTransaction';
 import { advanceJobStatus } from '../jobs/jobStatus';
-import { queueSignedCopies } from './mail';
 import { appendEvent, assertHasLines, getQuoteParties, quoteLinks, type Quote } from './quoteRecord';
 
 export interface Acceptance {
@@ -21,19 +19,19 @@ export interface Acceptance {
   orderNumber: string;
 }
 
-/** Spends the link, updates the job and queues both signed copies. Returns the fields to lock the quote with. */
+/** Spends the link and updates the job. Returns the fields to lock the quote with. */
 export async function applyAcceptance(
   transaction: RecordTransaction,
   quote: Quote,
   { evidence, content, orderNumber }: Acceptance,
 ): Promise<Patch<'quotes'>> {
-  const { signedAt, method, signerName } = evidence;
+  const { signedAt, signerName } = evidence;
   const cancelUntil = content.parties.client?.isPrivate ? getCancelUntil(signedAt) : null;
   await quoteLinks.close(transaction, quote.id, 'spent');
   if (hasHireTerms(quote))
     await transaction.update('jobs', quote.jobId, pick(quote, 'includedWeeks', 'weeklyHireRate'));
   await advanceJobStatus(transaction, quote.jobId, 'quoted');
-  await queueSignedCopies(transaction, quote, { evidence, content, cancelUntil });
+
   return {
     status: 'accepted',
     signedAt,
@@ -43,7 +41,7 @@ export async function applyAcceptance(
     revision: content.revision,
     cancelUntil,
     orderNumber,
-    history: appendEvent(quote, 'accepted', signedAt, joinParts([signerName, acceptanceLabels[method]])),
+    history: appendEvent(quote, 'accepted', signedAt, signerName),
   };
 }
 

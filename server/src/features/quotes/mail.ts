@@ -1,12 +1,13 @@
+import { getQuoteContent } from '@soleboard/core/quotes/offer';
 import { describeHireForClient, describeTotal, formatQuoteNumber } from '@soleboard/core/quotes/wording';
 import type { Evidence } from '@soleboard/core/records/evidence';
 import type { QuoteContent } from '@soleboard/core/records/quotes/quote';
-import { formatDate, formatInstant, type CalendarDate } from '@soleboard/core/rules/calendar';
+import { formatDate, formatInstant } from '@soleboard/core/rules/calendar';
 import { joinParts } from '@soleboard/core/rules/text';
 import { compact } from 'lodash-es';
 import { getCompanyEmail, queueCompanyMail, type CompanyMail } from '../../mail/companyMail';
 import type { RecordTransaction } from '../../records/RecordTransaction';
-import { findClientEmail, type Quote } from './quoteRecord';
+import { findClientEmail, getQuoteParties, type Quote } from './quoteRecord';
 
 function describeQuote(content: QuoteContent): string {
   return joinParts([`quote ${formatQuoteNumber(content)}`, content.parties.job?.siteAddress], ' for ');
@@ -43,8 +44,10 @@ export async function queueLinkMail(
 export async function queueSignedCopies(
   transaction: RecordTransaction,
   quote: Quote,
-  { content, evidence, cancelUntil }: { content: QuoteContent; evidence: Evidence; cancelUntil: CalendarDate | null },
+  evidence: Evidence,
 ): Promise<void> {
+  const { cancelUntil } = quote;
+  const content = getQuoteContent(quote, await getQuoteParties(transaction, quote));
   const attachment = { collection: 'quotes', id: quote.id } as const;
   const summary = `${evidence.signerName} accepted ${describeQuote(content)} on ${formatInstant(evidence.signedAt, 'D MMM YYYY')}, at ${describeTotal(content.offer)}.`;
   await queueOfficeMail(transaction, quote, {

@@ -20,6 +20,7 @@ import type { RecordBehaviour, Write } from '../../records/behaviour';
 import type { RecordTransaction } from '../../records/RecordTransaction';
 import { prepareStaffAcceptance } from './acceptance';
 import { getLateSignatureDocument, keepLateSignature } from './lateSignature';
+import { queueSignedCopies } from './mail';
 import { appendEvent, getQuoteParties, quoteLinks } from './quoteRecord';
 
 /** Fills the fields that a new quote's body omits from the settings, and derives the VAT and the weekly rate. */
@@ -44,8 +45,9 @@ async function completeOffer(transaction: RecordTransaction, write: Write<'quote
 export const quoteBehaviour: RecordBehaviour<'quotes'> = {
   async prepareWrite(transaction, write) {
     const { id, input, previous, isSigning } = write;
-    if (previous && isEqual(input, pickOffer(previous))) return;
-    const offer = await completeOffer(transaction, write);
+    const isUnchanged = (offer: Offer): boolean => previous !== null && isEqual(offer, pickOffer(previous));
+    const offer = isUnchanged(input) ? input : await completeOffer(transaction, write);
+    if (isUnchanged(offer)) return offer;
     const { subtotalPence, totalPence } = calculateTotals(offer);
     if (subtotalPence < 0) throw createRuleError('negativeTotal', NEGATIVE_TOTAL_MESSAGE);
 
@@ -75,8 +77,11 @@ export const quoteBehaviour: RecordBehaviour<'quotes'> = {
 
   async handleChange(transaction, { previous, current }) {
     if (!previous || !current) return;
-    if (current.pdfKey !== current.signedPdfKey)
+    if (current.acceptance && current.pdfKey !== current.signedPdfKey) {
       await transaction.update('quotes', current.id, { signedPdfKey: current.pdfKey });
+      // Queued only now, so that the mail tasks do not each render the PDF.
+      await queueSignedCopies(transaction, current, current.acceptance);
+    }
     if (current.invoiceId === previous.invoiceId) return;
     const invoice = current.invoiceId && (await transaction.get('invoices', current.invoiceId));
     const history = invoice

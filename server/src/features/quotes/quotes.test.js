@@ -50,6 +50,12 @@ describe('saving', () => {
     });
   });
 
+  it('gives each kind of client its own terms', async () => {
+    const company = await createOwner(server, { termsText: 'For homes', businessTermsText: 'For trade' });
+    const quotes = [await createQuote(company), await createQuote(company, { client: { isPrivate: false } })];
+    expect(quotes.map((quote) => quote.termsText)).toEqual(['For homes', 'For trade']);
+  });
+
   it('keeps a weekly rate given as a sum', async () => {
     expect(await createQuote(owner, { weeklyHireRate: 6000 })).toMatchObject({
       weeklyHireRate: 6000,

@@ -1,6 +1,6 @@
 import { Button, Notice } from '@/components/common';
 import { VoidNotice } from '@/components/records/VoidNotice';
-import { useRecordMap, useRecordsWhere } from '@/hooks/useRecords';
+import { useRecordMap } from '@/hooks/useRecords';
 import { useAppNavigation } from '@/navigation/hooks';
 import { saveQuote } from '@/services/quoteService';
 import { createBlankOffer } from '@soleboard/core/quotes/offer';
@@ -15,13 +15,11 @@ import type { QuoteProps } from '../quoteProps';
 export function QuoteNotices({ quote, context }: QuoteProps): ReactElement {
   const navigation = useAppNavigation();
   const drawings = useRecordMap('drawings');
-  const bookings = useRecordsWhere('bookings', 'jobId', quote.jobId);
   if (quote.voidedAt) return <VoidNotice record={quote} />;
 
   const isSigned = quote.signedAt !== null;
   const decline = findLast(quote.history, { kind: 'declined' });
   const hasStaleDrawing = quote.drawings.some((quoted) => hasDrawingChanged(quoted, drawings.get(quoted.id) ?? quoted));
-  const needsBooking = isSigned && bookings.length === 0 && ['enquiry', 'quoted'].includes(context.job.status);
   const renewQuote = (): Promise<unknown> =>
     saveQuote(quote.id, { ...quote, validUntil: createBlankOffer(context).validUntil });
 
@@ -59,15 +57,6 @@ export function QuoteNotices({ quote, context }: QuoteProps): ReactElement {
               onPress={() => navigation.navigate('EditQuote', { quoteId: quote.id })}
             />
           )}
-        </Notice>
-      )}
-      {needsBooking && (
-        <Notice tone="info" icon="calendar-plus" title="This job is not on the schedule yet">
-          <Button
-            variant="secondary"
-            label="Book the gang"
-            onPress={() => navigation.navigate('Job', { jobId: quote.jobId, tab: 'bookings' })}
-          />
         </Notice>
       )}
     </>

@@ -1,4 +1,4 @@
-import { AppText, Card, Columns, Stack } from '@/components/common';
+import { AppText, Card, Columns, Section, Stack } from '@/components/common';
 import { MissingRecordScreen, Screen, type MenuItems, type ScreenAction } from '@/components/frame';
 import { PricedLinesCard } from '@/components/pricing/PricedLinesCard';
 import { MessageLog } from '@/components/records/MessageLog';
@@ -28,7 +28,7 @@ export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>): ReactE
   const { quoteId, send } = route.params;
   const quote = useRecord('quotes', quoteId);
   const context = useOfferContext(quote?.jobId);
-  const { isDesk } = useLayout();
+  const { isWide, isDesk } = useLayout();
   const goBack = useGoBack();
   const [openSheet, setOpenSheet] = useState<'acceptance' | 'duplicate' | null>(null);
   if (!quote || !context) return <MissingRecordScreen label="quote" />;
@@ -90,6 +90,19 @@ export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>): ReactE
       ),
   ];
 
+  const attachments = (
+    <>
+      {quote.summary.trim() !== '' && (
+        <Section title="Note to the client">
+          <Card>
+            <AppText>{quote.summary}</AppText>
+          </Card>
+        </Section>
+      )}
+      <StreetPictureList offer={quote} />
+    </>
+  );
+
   return (
     <Screen
       title={quote.number === null ? 'New quote' : `Quote ${formatQuoteNumber(quote)}`}
@@ -105,16 +118,12 @@ export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>): ReactE
             document={quote}
             showsVat={shouldShowVat(quote, quote.parties?.company ?? context.company)}
           />
-          {quote.summary.trim() !== '' && (
-            <Card>
-              <AppText>{quote.summary}</AppText>
-            </Card>
-          )}
+          {isWide && attachments}
         </Stack>
         <Stack gap="lg">
           <QuoteDocuments quote={quote} />
           <QuoteHistory quote={quote} />
-          <StreetPictureList offer={quote} />
+          {!isWide && attachments}
           <MessageLog recordId={quoteId} />
         </Stack>
       </Columns>

@@ -1,46 +1,73 @@
-import { AppText, Card, Fill, Inline, Stack, StatusTag } from '@/components/common';
+import { AppText, Fill, Inline, ListRow, RowCard, Stack, StatusTag } from '@/components/common';
 import { ScaffoldPicture } from '@/components/scaffold/ScaffoldPicture';
 import { useLayout } from '@/hooks/useLayout';
+import { useAppNavigation } from '@/navigation/hooks';
+import { space } from '@/theme';
 import { quoteSizes } from '@/theme/quotes';
 import { getQuoteState } from '@soleboard/core/quotes/quoteState';
 import { describeHire } from '@soleboard/core/quotes/wording';
-import { formatDate } from '@soleboard/core/rules/calendar';
+import { formatDate, type CalendarDate } from '@soleboard/core/rules/calendar';
 import { joinParts } from '@soleboard/core/rules/text';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { QuoteProps } from '../quoteProps';
 import { quoteStatuses } from '../quoteStatuses';
 
-export function QuoteSummaryCard({ quote, context: { job, today } }: QuoteProps): ReactElement {
-  const { isDesk } = useLayout();
-  const [drawing] = quote.drawings;
-  const details = joinParts(
+function describeConditions(quote: QuoteProps['quote'], today: CalendarDate): string {
+  const { signedAt, validUntil, orderNumber, cancelUntil, acceptance } = quote;
+  return joinParts(
     [
       describeHire(quote),
-      !quote.signedAt && quote.validUntil && `Valid until ${formatDate(quote.validUntil)}`,
-      quote.orderNumber && `Order number ${quote.orderNumber}`,
-      quote.cancelUntil && quote.cancelUntil >= today && `Can cancel until ${formatDate(quote.cancelUntil)}`,
-      quote.acceptance?.earlyStart && 'Asked for an early start',
+      !signedAt && validUntil && `Valid until ${formatDate(validUntil)}`,
+      orderNumber && `Order number ${orderNumber}`,
+      cancelUntil &&
+        cancelUntil >= today &&
+        joinParts([
+          `Can cancel until ${formatDate(cancelUntil, 'D MMM')}`,
+          acceptance?.earlyStart && 'Asked to start early',
+        ]),
     ],
     '\n',
   );
+}
+
+export function QuoteSummaryCard({ quote, context: { job, client, today } }: QuoteProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { isDesk } = useLayout();
+  const [drawing] = quote.drawings;
+  const needsBooking = quote.status === 'accepted' && !quote.voidedAt && ['enquiry', 'quoted'].includes(job.status);
+  const conditions = <AppText variant="small">{describeConditions(quote, today)}</AppText>;
   return (
-    <Card>
-      <Inline>
-        <Fill>
-          <Stack gap="xs">
-            <StatusTag {...quoteStatuses[getQuoteState(quote, today)]} />
-            <AppText variant="title">{job.siteAddress}</AppText>
-            <AppText variant="small">{details}</AppText>
-          </Stack>
-        </Fill>
-        {drawing && <ScaffoldPicture drawing={drawing} style={isDesk ? styles.deskPicture : styles.thumbnail} />}
-      </Inline>
-    </Card>
+    <RowCard>
+      <Stack gap="xs" style={styles.summary}>
+        <Inline>
+          <Fill>
+            <Stack gap="xs">
+              <StatusTag {...quoteStatuses[getQuoteState(quote, today)]} />
+              <AppText variant="title">{job.siteAddress}</AppText>
+              <AppText>{client.name}</AppText>
+              {isDesk && conditions}
+            </Stack>
+          </Fill>
+          {drawing && <ScaffoldPicture drawing={drawing} style={isDesk ? styles.deskPicture : styles.thumbnail} />}
+        </Inline>
+        {!isDesk && conditions}
+      </Stack>
+      {needsBooking && (
+        <ListRow
+          title="Book the gang"
+          subtitle="This job is not on the schedule yet"
+          icon="calendar-plus"
+          tone="info"
+          onPress={() => navigation.navigate('BookingForm', { jobId: job.id })}
+        />
+      )}
+    </RowCard>
   );
 }
 
 const styles = StyleSheet.create({
+  summary: { padding: space.lg },
   thumbnail: { width: quoteSizes.thumbnailWidth, height: quoteSizes.thumbnailHeight },
   deskPicture: { width: 2 * quoteSizes.thumbnailWidth, height: 2 * quoteSizes.thumbnailHeight },
 });

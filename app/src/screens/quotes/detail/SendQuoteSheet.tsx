@@ -6,6 +6,7 @@ import { emailQuoteLink, saveQuote, shareQuoteLink } from '@/services/quoteServi
 import { saveRecord } from '@/services/recordService';
 import { showToast } from '@/stores/overlayStore';
 import { listDrawingWarnings } from '@soleboard/core/quotes/drawingWarnings';
+import { createBlankOffer } from '@soleboard/core/quotes/offer';
 import { describeHire, describeTotal } from '@soleboard/core/quotes/wording';
 import { canWrite } from '@soleboard/core/records/registry';
 import { joinParts } from '@soleboard/core/rules/text';
@@ -23,12 +24,16 @@ export function SendQuoteSheet({ quote, context, onClose }: QuoteProps & { onClo
     [isDraft, quote.drawings, rates],
   );
 
-  const addStarterTerms = async (): Promise<void> => {
-    const termsText = starterTerms[client.isPrivate ? 'private' : 'business'];
+  const companyTerms = createBlankOffer(context).termsText;
+  const hasCompanyTerms = companyTerms.trim() !== '';
+
+  /** Starter wording is also kept in the settings, for the next quote. */
+  const addTerms = async (): Promise<void> => {
+    const termsText = hasCompanyTerms ? companyTerms : starterTerms[client.isPrivate ? 'private' : 'business'];
     await saveQuote(quote.id, { ...quote, termsText });
-    // The business wording would be unfair to a consumer, so only the private one becomes the company's default.
-    if (client.isPrivate && company.termsText.trim() === '' && canWrite('companies', role))
-      await saveRecord('companies', company.id, { termsText });
+    if (hasCompanyTerms) return;
+    if (canWrite('companies', role))
+      await saveRecord('companies', company.id, client.isPrivate ? { termsText } : { businessTermsText: termsText });
     showToast(STARTER_TERMS_CAUTION);
   };
 
@@ -51,7 +56,11 @@ export function SendQuoteSheet({ quote, context, onClose }: QuoteProps & { onClo
       {warnings.length > 0 && <Notice tone="warning" message={warnings.join('\n')} />}
       {isDraft && quote.termsText.trim() === '' && (
         <Notice tone="info" title="This quote has no terms">
-          <Button variant="secondary" label="Add starter terms" onPress={addStarterTerms} />
+          <Button
+            variant="secondary"
+            label={hasCompanyTerms ? 'Add your terms' : 'Add starter terms'}
+            onPress={addTerms}
+          />
         </Notice>
       )}
     </SendLinkSheet>

@@ -56,7 +56,7 @@ export function MissingRateSheet({ drawing, measures, onPriced, onCancel }: Miss
 
   return (
     <Sheet title="What do you charge?" onClose={onCancel} actions={[{ label: 'Use this rate', onPress: submitRate }]}>
-      <AppText>{`There is no rate yet for this type: ${priceUses[type].label.toLowerCase()}.`}</AppText>
+      <AppText>{`${priceUses[type].label} is not in your prices yet.`}</AppText>
       <ChoiceField
         label="Charged"
         options={PRICE_UNITS.filter((value) => canPriceUse(value, type)).map((value) => ({

@@ -1,4 +1,4 @@
-import { Card, Columns, Notice, Section, Stack } from '@/components/common';
+import { Columns, Notice, Section, Stack } from '@/components/common';
 import { DraftNotice, TextField } from '@/components/fields';
 import { Screen } from '@/components/frame';
 import { useDraftForm } from '@/hooks/useDraftForm';
@@ -66,7 +66,7 @@ export function QuoteEditor({
       subtitle={joinParts([job.siteAddress, client.name])}
       onSubmit={createSaveHandler(false)}
       actions={[
-        { label: 'Preview', icon: 'file-eye-outline', onPress: createSaveHandler(true) },
+        { label: 'Save and preview', onPress: createSaveHandler(true) },
         { label: 'Save quote', onPress: createSaveHandler(false) },
       ]}
     >
@@ -97,13 +97,7 @@ export function QuoteEditor({
           <HireSection form={form} />
           <TaxSection form={form} context={context} />
           <Section title="Terms">
-            <Card>
-              <TermsField
-                starters={{ [client.isPrivate ? 'private' : 'business']: 'Use starter wording' }}
-                lineCount={6}
-                {...form.bindField('termsText')}
-              />
-            </Card>
+            <TermsField clientKind={client.isPrivate ? 'private' : 'business'} {...form.bindField('termsText')} />
           </Section>
         </Stack>
       </Columns>

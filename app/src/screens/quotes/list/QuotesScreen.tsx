@@ -15,7 +15,7 @@ import type { QuoteState } from '@soleboard/core/quotes/quoteState';
 import { formatPenceCompact } from '@soleboard/core/rules/money';
 import { createSearchMatcher } from '@soleboard/core/rules/search';
 import { formatCount } from '@soleboard/core/rules/text';
-import { sumBy } from 'lodash-es';
+import { round, sumBy } from 'lodash-es';
 import { useMemo, useState, type ReactElement } from 'react';
 import { JobPickerSheet } from '../JobPickerSheet';
 import { quoteStatuses } from '../quoteStatuses';
@@ -56,7 +56,7 @@ export function QuotesScreen(): ReactElement {
       <FigureTile
         {...quoteStatuses[state]}
         label={label}
-        figure={formatPenceCompact(sumBy(stateRows, 'totalPence'))}
+        figure={formatPenceCompact(round(sumBy(stateRows, 'totalPence'), -2))}
         detail={formatCount(stateRows.length, 'quote')}
         onPress={() => setFilter(state)}
       />

@@ -22,6 +22,7 @@ const schema = companyDefinition.input.pick({
   firstQuoteNumber: true,
   firstInvoiceNumber: true,
   termsText: true,
+  businessTermsText: true,
 });
 
 export function QuoteSettingsScreen(): ReactElement {
@@ -71,7 +72,7 @@ export function QuoteSettingsScreen(): ReactElement {
           )}
         </Card>
       </Section>
-      <Section title="Dates and numbers" hint="Numbers only go up: one below the last used has no effect.">
+      <Section title="Dates and numbers" hint="A starting number below the last one used has no effect.">
         <Card>
           <Columns>
             <NumberField label="Quotes are valid for" suffix="days" {...bindField('quoteValidityDays')} />
@@ -84,13 +85,10 @@ export function QuoteSettingsScreen(): ReactElement {
         </Card>
       </Section>
       <Section title="Quote terms" hint="Copied into each new quote, word for word.">
-        <Card>
-          <TermsField
-            starters={{ private: 'Starter wording for homes', business: 'Starter wording for trade' }}
-            lineCount={14}
-            {...bindField('termsText')}
-          />
-        </Card>
+        <TermsField clientKind="private" {...bindField('termsText')} />
+      </Section>
+      <Section title="Terms for business clients" hint="Leave this empty to use the terms above for everyone.">
+        <TermsField clientKind="business" {...bindField('businessTermsText')} />
       </Section>
     </Screen>
   );

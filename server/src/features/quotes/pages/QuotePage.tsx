@@ -6,6 +6,7 @@ import {
   getTermsHeading,
   getVatNote,
 } from '@soleboard/core/quotes/wording';
+import { describeScaffold } from '@soleboard/core/quotes/priceDrawing';
 import type { QuoteContent } from '@soleboard/core/records/quotes/quote';
 import { formatDate } from '@soleboard/core/rules/calendar';
 import { formatPence } from '@soleboard/core/rules/money';
@@ -17,9 +18,10 @@ import { CancellationNotice } from '../../../links/CancellationNotice';
 import { ContactCard } from '../../../pages/OutcomePage';
 import { PageIcon } from '../../../pages/PageIcon';
 import { PageLayout, type PageBrand } from '../../../pages/PageLayout';
+import { VIEWER_SCRIPT_PATH } from '../../drawings/viewerScript';
 import { ACCEPT_FORM_ID, AcceptForm, type RefusedForm } from './AcceptForm';
 import { PricedLines } from './PricedLines';
-import { ScaffoldScenes } from './ScaffoldScenes';
+import { ScaffoldScene } from './ScaffoldScene';
 import { quoteStylesheet, sceneStylesheet } from './stylesheet';
 
 export interface QuotePageProps {
@@ -86,7 +88,14 @@ export function QuotePage(props: QuotePageProps): ReactElement {
       title={`${title} from ${brand.name}`}
       brand={brand}
       reference={formatQuoteNumber(content)}
-      hero={hasDrawings && <ScaffoldScenes drawings={offer.drawings} path={path} />}
+      hero={
+        hasDrawings && (
+          <div className="hero">
+            <ScaffoldScene {...props} index={0} />
+            <script src={VIEWER_SCRIPT_PATH} defer />
+          </div>
+        )
+      }
       actions={actions}
       stylesheet={hasDrawings ? quoteStylesheet + sceneStylesheet : quoteStylesheet}
     >
@@ -100,6 +109,18 @@ export function QuotePage(props: QuotePageProps): ReactElement {
       </div>
       {offer.summary.trim() && <p className="typed">{offer.summary}</p>}
       <PricedLines content={content} />
+      {parties.client?.isPrivate && (
+        <p className="muted">
+          You have 14 days to cancel. Need it sooner? <a href={`#${ACCEPT_FORM_ID}`}>Ask for an early start</a> when you
+          accept.
+        </p>
+      )}
+      {offer.drawings.slice(1).map((drawing, index) => (
+        <div key={drawing.id} className="card">
+          <h2 className="row">{describeScaffold(drawing)}</h2>
+          <ScaffoldScene {...props} index={index + 1} />
+        </div>
+      ))}
       <StreetPictures {...props} />
       <Terms {...props} />
       <a className="card row" href={`${path}/pdf`}>

@@ -18,15 +18,12 @@ const DESK_COLUMN_PIXELS = 520;
 
 /** From a desk's width the scene stays in view at the left while the quote scrolls at the right. */
 export const sceneStylesheet = `
-.scenes{background:${colors.scene}}
-.scene{position:relative;height:min(72vw,420px)}.scene+.scene{border-top:1px solid ${colors.border}}
+.hero,.scene{background:${colors.scene}}.scene{position:relative;height:min(72vw,420px)}
 .scene img{display:block;width:100%;height:100%;padding:${space.md}px;object-fit:contain}
-.scene strong,.scene p{position:absolute;left:${space.lg}px;pointer-events:none}.scene strong{top:${space.md}px}
-.scene p:not([hidden]){bottom:${space.sm}px;display:flex;align-items:center;gap:${space.xs}px}
+.scene p:not([hidden]){position:absolute;left:${space.lg}px;bottom:${space.sm}px;display:flex;align-items:center;gap:${space.xs}px;pointer-events:none}
 @media(min-width:1000px){
 main{display:grid;grid-template-columns:minmax(0,1fr) ${DESK_COLUMN_PIXELS}px}
-.scenes{border-right:1px solid ${colors.border}}.scene{height:60vh}.scene:only-of-type{position:sticky;top:0;height:calc(100vh - 132px)}
-.scene img{padding:${space.xxxl}px}
+.hero{border-right:1px solid ${colors.border}}.hero .scene{position:sticky;top:0;height:calc(100vh - 132px)}.hero img{padding:${space.xxxl}px}
 .column{padding-inline:${space.xxl}px}main>.stack{padding-top:${space.xxl}px}.top .column{max-width:none}
 .bottom .column{max-width:${DESK_COLUMN_PIXELS}px;margin-right:0}
 }
