@@ -145,6 +145,8 @@ export interface WheelInputProps {
 export interface DeviceServices {
   /** The API's origin, without a trailing slash. */
   serverUrl: string;
+  /** Present in a phone's browser: passes a sign-in token to the installed app. */
+  openPhoneApp?(signInToken: string): void;
   storage: KeyValueStorage;
   keystore: Keystore;
   files: FileService;

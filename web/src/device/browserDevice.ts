@@ -35,8 +35,13 @@ const connectivity: ConnectivityService = {
   },
 };
 
+function openPhoneApp(signInToken: string): void {
+  location.assign(`soleboard://app/sign-in?token=${signInToken}`);
+}
+
 export const browserDevice: DeviceServices = {
   serverUrl: location.origin,
+  openPhoneApp: matchMedia('(pointer: coarse)').matches ? openPhoneApp : undefined,
   storage,
   keystore,
   files,

@@ -6,6 +6,7 @@ import { colors, sizes, space } from '@/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { JobPicture } from '../home/JobPicture';
 
 interface AuthFrameProps {
   title: string;
@@ -18,7 +19,7 @@ interface AuthFrameProps {
 
 /** The frame of every screen shown before a company is open. */
 export function AuthFrame({ title, message, action, secondaryActions = [], children }: AuthFrameProps): ReactElement {
-  const { isDesk } = useLayout();
+  const { isWide, isDesk } = useLayout();
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -28,6 +29,9 @@ export function AuthFrame({ title, message, action, secondaryActions = [], child
       >
         <View style={[styles.scene, isDesk && styles.deskScene, { paddingTop: insets.top + space.xxl }]}>
           <Wordmark />
+          <View style={isDesk ? styles.deskPicture : { height: isWide ? sizes.panelColumn : sizes.fieldColumn }}>
+            <JobPicture />
+          </View>
           <AppText variant={isDesk ? 'hero' : 'title'}>
             Draw it, price it, get it signed. With or without signal.
           </AppText>
@@ -72,6 +76,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 0,
     borderRightWidth: sizes.rule,
   },
+  deskPicture: { flex: 1, maxHeight: sizes.dialog },
   panel: { alignItems: 'center', padding: space.xxl },
   deskPanel: { flex: 1, justifyContent: 'center' },
   form: { width: '100%', maxWidth: sizes.dialog - 2 * space.xxxl },

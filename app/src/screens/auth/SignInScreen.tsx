@@ -1,5 +1,6 @@
 import { Notice } from '@/components/common';
 import { TextField } from '@/components/fields';
+import { getDevice } from '@/device/current';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { RequestError } from '@/services/errors';
 import { requestSignInLink, verifySignInLink } from '@/services/sessionService';
@@ -47,11 +48,13 @@ export function SignInScreen({
   };
 
   if (linkToken) {
+    const { openPhoneApp } = getDevice();
     return (
       <AuthFrame
         title="Nearly there"
         message="Press the button to sign in on this device."
         action={{ label: 'Sign in', onPress: () => verifyToken(linkToken) }}
+        secondaryActions={openPhoneApp && [{ label: 'Open in the phone app', onPress: () => openPhoneApp(linkToken) }]}
       />
     );
   }
