@@ -87,7 +87,7 @@ export function isUnusable(status: EquipmentState['status']): boolean {
   return status === 'quarantined' || status === 'overdue' || status === 'unchecked';
 }
 
-interface RegisterRecords {
+export interface RegisterRecords {
   items: readonly RecordOf<'equipmentItems'>[];
   safetyDocs: readonly SafetyDoc[];
   users: readonly RecordOf<'users'>[];

@@ -86,7 +86,7 @@ export function buildSafetyDocument({
   return buildA4Document({
     company: parties.company,
     title: form.title,
-    reference: formatSafetyReference(safetyDoc) || 'Draft',
+    reference: safetyDoc.signedAt ? formatSafetyReference(safetyDoc) : 'Draft',
     content: [
       buildDetails(safetyDoc, parties),
       ...buildOutcome(safetyDoc),
