@@ -177,6 +177,15 @@ describe('access', () => {
     expect(Math.ceil(shape.start.x / 2000)).toBe(2);
   });
 
+  it('moves a ladder aside where it would pass over the trapdoor below', () => {
+    const model = buildModel('independent', {
+      lifts: 2,
+      elevations: [{ bayLengths: [1675, 1675], groundFall: 900, ladderBay: 2 }],
+    });
+    const [lower, upper] = listParts(model, 'ladder').map((part) => part.shape);
+    expect(upper.start.y - lower.start.y).toBeGreaterThan(lower.width);
+  });
+
   it('keeps the ladders of a lift shaft inside it', () => {
     const model = buildModel('liftShaft');
     const [, rightWall, , leftWall] = model.layout.solids;

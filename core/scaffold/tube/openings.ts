@@ -117,13 +117,13 @@ export function cutOpenings(
       const fullStrips = strips.filter(
         ({ row, front, back }) => row === flight.cell.row && back - front === BOARD_WIDTH,
       );
-      // The ladder moves to the back of the deck if its foot would stand on the trapdoor below.
+      // The ladder moves to the back of the deck if it would stand on or pass over the trapdoor below.
       const below = latestOpenings.get(flight.cell);
       const isFrontBlocked =
         below?.flight.toLift === flight.fromLift &&
         below.strips[0].front === fullStrips[0].front &&
-        position.foot > below.start - LADDER_INSETS.foot &&
-        position.foot < below.end + LADDER_INSETS.foot;
+        Math.max(position.foot, position.head) > below.start - LADDER_INSETS.foot &&
+        Math.min(position.foot, position.head) < below.end + LADDER_INSETS.foot;
       const openStrips = isFrontBlocked
         ? fullStrips.slice(-OPENING_STRIP_COUNT)
         : fullStrips.slice(0, OPENING_STRIP_COUNT);

@@ -44,7 +44,9 @@ const CASES = {
     ['bayLength', 'left blank on a design', { pass: withDesign({}), fail: { ...withBays(2001), ...withDesign({}) } }],
     ...[1200, 1200, 1200, 900].map((limit, index) => {
       const params = { dutyClass: index + 1, boardSupportSpacing: 1500, access: 'none' };
-      const withMiddleBay = (length) => ({ ...params, ...withBays(800, length, 2100 - length) });
+      // The end bays make the deck one 10 ft board long, so only the transoms at the standards divide it.
+      const endBay = limit === 900 ? 900 : 800;
+      const withMiddleBay = (length) => ({ ...params, ...withBays(endBay, length, endBay) });
       return ['boardSupports', `class ${index + 1}`, { pass: withMiddleBay(limit), fail: withMiddleBay(limit + 1) }];
     }),
     [
