@@ -14,6 +14,7 @@ import {
   createTagRequest,
 } from '@soleboard/documents/site/requests';
 import { findRecord } from '../recordService';
+import { safetyRequestBuilders } from './safetyRequests';
 
 type Query = Record<string, string>;
 type RequestBuilder<Name extends Collection> = (record: RecordOf<Name>, query: Query) => DocumentRequest | null;
@@ -46,6 +47,7 @@ function buildDrawingRequest(drawing: RecordOf<'drawings'>, query: Query): Docum
 }
 
 const requestBuilders: { [Name in Collection]?: RequestBuilder<Name> } = {
+  ...safetyRequestBuilders,
   drawings: buildDrawingRequest,
   jobs: buildRegisterRequest,
   scaffolds: (scaffold) => createTagRequest(scaffold, getParties(scaffold.jobId), getDevice().serverUrl),

@@ -9,7 +9,7 @@ import {
   createSafetyDocRequest,
   createTrainingMatrixRequest,
 } from '@soleboard/documents/safety/requests';
-import { findRecord } from './recordService';
+import { findRecord } from '../recordService';
 
 function listRecords<Name extends Collection>(collection: Name): RecordOf<Name>[] {
   return [...useRecordStore.getState()[collection].values()];
