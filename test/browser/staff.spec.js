@@ -77,6 +77,23 @@ test('Acceptance check 9: A lead user logs in; they see only their booked jobs a
   }
 });
 
+test('a job appears on a lead’s open screen when they are booked, and goes when they are taken off', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const lead = await createMember(server, owner, 'lead');
+  const job = await createJob(owner);
+  await owner.createRecord('drawings', { jobId: job.id, name: 'Chimney tower', type: 'tower' });
+  await signInBrowser(page, server, lead, `jobs/${job.id}`);
+  await expect(getText(page, 'This job is not here')).toBeVisible();
+
+  const booking = await bookMember(owner, job, lead);
+  await expect(getText(page, 'Chimney tower')).toBeVisible();
+  await owner.updateRecord('bookings', booking.id, { gangUserIds: [] });
+  await expect(getText(page, 'This job is not here')).toBeVisible();
+});
+
 test('the first inspector invited becomes the default and joins on sign-in', async ({ page, server, owner }) => {
   const email = createEmail();
   await signInBrowser(page, server, owner, 'settings/staff');

@@ -7,7 +7,7 @@ export const scheduleSizes = {
   dragThreshold: 8,
   /** The width of an empty Saturday or Sunday, relative to a weekday's. */
   quietDayFlex: 0.5,
-  scene: 176,
+  scene: 184,
   panelPicture: 236,
   bookingPicture: 240,
 } as const;

@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     paddingLeft: space.lg,
     paddingRight: space.sm,
-    paddingBottom: space.xs,
+    paddingVertical: space.sm,
     backgroundColor: colors.scene,
     borderBottomWidth: sizes.rule,
     borderBottomColor: colors.brand,

@@ -5,8 +5,9 @@ import { useRecordsWhere } from '@/hooks/useRecords';
 import { useAppNavigation } from '@/navigation/hooks';
 import { colors, space } from '@/theme';
 import { scheduleSizes } from '@/theme/schedule';
+import { getDrawingTitle } from '@soleboard/core/records/drawings/labels';
 import type { RecordOf } from '@soleboard/core/records/registry';
-import { formatCount } from '@soleboard/core/rules/text';
+import { formatCount, joinParts } from '@soleboard/core/rules/text';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLoadWeight } from './useLoadWeight';
@@ -15,16 +16,15 @@ function DrawingCard({ drawing }: { drawing: RecordOf<'drawings'> }): ReactEleme
   const navigation = useAppNavigation();
   const weight = useLoadWeight([drawing]);
   const failCount = drawing.checkResults.filter(({ outcome }) => outcome === 'fail').length;
-  const state =
-    failCount > 0 ? formatCount(failCount, 'check fails', 'checks fail') : drawing.pdfKey ? 'Final' : 'Draft';
+  const revisionText = `Rev ${drawing.revision} ${drawing.pdfKey ? 'issued' : 'draft'}`;
   return (
     <RowCard>
       <View style={styles.picture}>
         <ScaffoldPicture drawing={drawing} />
       </View>
       <ListRow
-        title={drawing.name || 'Drawing'}
-        subtitle={`Rev ${drawing.revision} · ${state}`}
+        title={getDrawingTitle(drawing)}
+        subtitle={joinParts([revisionText, failCount > 0 && formatCount(failCount, 'check fails', 'checks fail')])}
         icon={failCount > 0 ? 'alert-circle' : 'pencil-ruler'}
         tone={failCount > 0 ? 'danger' : 'info'}
         onPress={() => navigation.navigate('Drawing', { drawingId: drawing.id })}

@@ -8,7 +8,7 @@ import { joinParts } from '@soleboard/core/rules/text';
 import type { Booking } from '@soleboard/core/schedule/bookings';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { bookingTypes, formatDay, formatGang, formatShortDay, getBookingStatus } from './bookingText';
+import { bookingTypes, formatGang, formatShortDay, getBookingStatus } from './bookingText';
 import { useBookingWarning } from './useBookings';
 
 export function BookingWarning({ booking }: { booking: Booking }): ReactElement | null {
@@ -51,7 +51,7 @@ export function BookingRow({ booking, listedBy }: BookingRowProps): ReactElement
         <Inline>
           <Fill>
             <AppText variant="strong" numberOfLines={2}>
-              {listedBy === 'job' ? formatDay(booking.date, today) : job?.siteAddress}
+              {listedBy === 'job' ? formatShortDay(booking.date, today) : job?.siteAddress}
             </AppText>
           </Fill>
           <StatusTag {...getBookingStatus(booking)} />

@@ -2,7 +2,6 @@ import {
   AppText,
   Button,
   Card,
-  Columns,
   Fill,
   IconButton,
   Inline,
@@ -24,7 +23,6 @@ import { useRecord, useRecordMap } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { useAppNavigation, useGoBack } from '@/navigation/hooks';
 import type { ScreenProps } from '@/navigation/types';
-import { sizes } from '@/theme';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { roleLabels } from '@soleboard/core/records/roles';
 import { formatInstant } from '@soleboard/core/rules/calendar';
@@ -33,6 +31,7 @@ import { formatJobReference, joinParts } from '@soleboard/core/rules/text';
 import type { Booking } from '@soleboard/core/schedule/bookings';
 import { compact } from 'lodash-es';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { confirmCancelBooking, markBookingDone, reopenBooking } from './bookingActions';
 import { BookingDrawings } from './BookingDrawings';
 import { BookingNotices } from './BookingNotices';
@@ -172,8 +171,8 @@ export function BookingScreen({ route, navigation }: ScreenProps<'Booking'>): Re
       {status === 'cancelled' && <Notice tone="danger" icon="close-circle" title="This booking is cancelled" />}
       {booking.doneAt !== null && <DoneNotice booking={booking} doneAt={booking.doneAt} />}
       <BookingNotices booking={booking} />
-      <Columns gap="lg" minWidth={sizes.panelColumn}>
-        <Stack gap="lg">
+      <Stack gap="lg" style={isWide && styles.columns}>
+        <Stack gap="lg" style={isWide && styles.mainColumn}>
           <Section
             title={joinParts([formatDay(booking.date, today), booking.arrivalTime])}
             link={isOffice && status !== 'cancelled' && { label: 'Edit', onPress: editBooking }}
@@ -184,9 +183,17 @@ export function BookingScreen({ route, navigation }: ScreenProps<'Booking'>): Re
           {isOffice && <ConsentNotice booking={booking} />}
           {isWide && <GangSection booking={booking} />}
         </Stack>
-        <BookingDrawings jobId={job.id} />
-      </Columns>
+        <View style={isWide && styles.sideColumn}>
+          <BookingDrawings jobId={job.id} />
+        </View>
+      </Stack>
       {!isWide && <GangSection booking={booking} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row' },
+  mainColumn: { flex: 6 },
+  sideColumn: { flex: 5 },
+});

@@ -21,7 +21,7 @@ export function NoBookings({ title, date }: { title: string; date?: CalendarDate
   ) : (
     <EmptyState
       {...common}
-      message="Every booking belongs to a job, so start with one."
+      message="Add a job, then book a gang on it."
       action={{ label: 'Add a job', onPress: () => navigation.navigate('JobForm') }}
     />
   );

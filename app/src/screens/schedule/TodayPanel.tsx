@@ -45,7 +45,7 @@ export function TodayPanel(): ReactElement {
             )}
             <Fill>
               {bookings.map((booking, index) => (
-                <View key={booking.id} style={index > 0 && styles.divided}>
+                <View key={booking.id} style={[styles.row, index > 0 && styles.divided]}>
                   <BookingRow booking={booking} listedBy={showsUpcoming ? undefined : 'day'} />
                 </View>
               ))}
@@ -61,8 +61,26 @@ export function TodayPanel(): ReactElement {
   );
 }
 
+/** A lead's next bookings after today. On a day with none, `TodayPanel` already lists them. */
+export function LaterPanel(): ReactElement | null {
+  const today = useToday();
+  const hasBookingsToday = useDayBookings(today).length > 0;
+  const later = useUpcomingBookings().filter(({ date }) => date > today);
+  if (!hasBookingsToday || later.length === 0) return null;
+  return (
+    <Section title="Coming up">
+      <RowCard>
+        {later.slice(0, UPCOMING_ROW_COUNT).map((booking) => (
+          <BookingRow key={booking.id} booking={booking} />
+        ))}
+      </RowCard>
+    </Section>
+  );
+}
+
 const styles = StyleSheet.create({
   panel: { flexDirection: 'row' },
   picture: { minHeight: scheduleSizes.scene, padding: space.sm, backgroundColor: colors.scene },
+  row: { flexGrow: 1, justifyContent: 'center' },
   divided: { borderTopWidth: sizes.border, borderTopColor: colors.border },
 });

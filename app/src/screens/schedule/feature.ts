@@ -2,7 +2,7 @@ import type { AppFeature } from '@/navigation/feature';
 import { createLazyComponent } from '@/navigation/lazyComponent';
 import { OFFICE_ROLES } from '@soleboard/core/records/roles';
 import { BookingsTile } from './BookingsTile';
-import { TodayPanel } from './TodayPanel';
+import { LaterPanel, TodayPanel } from './TodayPanel';
 
 export const scheduleFeature: AppFeature = {
   parentSection: 'Schedule',
@@ -35,5 +35,6 @@ export const scheduleFeature: AppFeature = {
   homeBlocks: [
     { key: 'bookingsToday', slot: 'tile', component: BookingsTile },
     { key: 'today', slot: 'panel', component: TodayPanel },
+    { key: 'laterBookings', slot: 'wide', roles: ['lead'], component: LaterPanel },
   ],
 };

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { bookMember, createJob, createMember, createOwner } from '../../../../test/support/fixtures';
+import { createQuote, signQuoteOnDevice } from '../../../../test/support/quotes';
 import { createScaffold } from '../../../../test/support/site';
 import { signHireTerms } from '../../../../test/support/terms';
 import { setUpTestServer } from '../../../../test/support/testServer';
@@ -20,6 +21,11 @@ async function createSignedJob(signing) {
 describe('the 14-day rule', () => {
   it.each(['2026-03-01', '2026-03-05', '2026-03-14'])('refuses a booking on %s', async (date) => {
     await expect(bookMember(owner, await createSignedJob(), lead, { date })).rejects.toThrow(CONSENT_REFUSAL);
+  });
+
+  it('runs from an accepted quote when no terms are signed', async () => {
+    const quote = await signQuoteOnDevice(owner, await createQuote(owner), { signedAt: '2026-03-01T10:00:00Z' });
+    await expect(bookMember(owner, { id: quote.jobId }, lead, { date: '2026-03-05' })).rejects.toThrow('15 Mar 2026');
   });
 
   it('allows a booking on the last day', async () => {
