@@ -8,6 +8,8 @@ export const chromiumArguments = [
   '--disable-component-update',
   '--disable-sync',
   '--disable-quic',
+  // Without a graphics card, emulated GPU compositing is several times slower than drawing on the CPU.
+  '--disable-gpu',
 ];
 
 /** Returns `CHROMIUM_PATH`, or the first Chromium on the `PATH`. */

@@ -1,8 +1,7 @@
 import type { Action } from '@/hooks/useAction';
 import { colors, sizes, space, type Tone } from '@/theme';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { IconTile, type IconName } from './Icon';
@@ -53,7 +52,7 @@ export function ErrorState({
 export function LoadingState({ message = 'Loading' }: { message?: string }): ReactElement {
   return (
     <View style={styles.container}>
-      <ActivityIndicator aria-label={message} />
+      <ActivityIndicator size="large" color={colors.brand} aria-label={message} />
       <AppText variant="small">{message}…</AppText>
     </View>
   );
