@@ -21,7 +21,7 @@ function listTexts(view) {
 
 const listStyles = (view) => view.shapes.map((shape) => shape.style);
 const semi = buildModel('independent', STARTING_POINTS.find(({ id }) => id === 'semi').params);
-const tallTower = buildModel('tower', { lifts: 4 });
+const tallTower = buildModel('tower', { lifts: 4, location: 'indoors' });
 
 describe('elevation', () => {
   test('dimensions each bay and lift, and the overall length and height', () => {

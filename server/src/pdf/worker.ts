@@ -1,18 +1,14 @@
 import { createFontDictionary } from '@soleboard/documents/fonts';
 import { buildDefinition } from '@soleboard/documents/registry';
-import { createRequire } from 'node:module';
 import pdfmake from 'pdfmake';
+import pdfFonts from '../../generated/pdfFonts.json';
 import type { RenderJob } from './renderer';
 
-const resolvePath = createRequire(import.meta.url).resolve;
-const fontPaths = {
-  regular: resolvePath('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
-  bold: resolvePath('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
-};
+const fonts = { regular: Buffer.from(pdfFonts.regular, 'base64'), bold: Buffer.from(pdfFonts.bold, 'base64') };
 
-pdfmake.setFonts(createFontDictionary(fontPaths));
+pdfmake.setFonts(createFontDictionary(fonts));
 pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy((path) => Object.values(fontPaths).includes(path));
+pdfmake.setLocalAccessPolicy(() => false);
 
 /** Piscina calls the default export. */
 export default function renderPdf({ request, images }: RenderJob): Promise<Uint8Array> {
