@@ -501,6 +501,7 @@ CREATE TABLE "scaffolds" (
 	"tag_fitted" boolean DEFAULT false NOT NULL,
 	"struck_at" timestamp with time zone,
 	"status" text DEFAULT 'building' NOT NULL,
+	"was_handed_over" boolean DEFAULT false NOT NULL,
 	"marked_unsafe_at" timestamp with time zone,
 	"planned_alterations" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"deleted_at" timestamp with time zone,

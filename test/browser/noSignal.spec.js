@@ -68,6 +68,7 @@ test('drawings, load lists, tags and certificates open with no signal, even when
   });
   const job = await createJob(owner);
   const drawing = await owner.createRecord('drawings', { jobId: job.id, type: 'tower', params: {} });
+  await owner.send('GET', `/drawings/${drawing.id}/pdf?final=true`);
   const scaffold = await createScaffold(owner, job);
   const handover = await signHandover(owner, scaffold, { clientName: 'Łucja Ștefan' });
   await signInBrowser(page, server, owner);
@@ -76,6 +77,7 @@ test('drawings, load lists, tags and certificates open with no signal, even when
 
   const expectedTexts = {
     [`drawings/${drawing.id}`]: /Tower.*DRAFT|DRAFT.*Tower/,
+    [`drawings/${drawing.id}?revision=A`]: /^(?!.*DRAFT).*Tower/,
     [`drawings/${drawing.id}?document=load-list`]: /Load list.*Tube/,
     [`scaffolds/${scaffold.id}`]: /Scaffold tag.*Rear elevation/,
     [`handovers/${handover.id}`]: /Handover certificate.*not on the device.*Łucja Ștefan/,

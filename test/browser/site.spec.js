@@ -7,6 +7,7 @@ import { passChecklist, signInspectionForm } from './steps/site';
 import {
   chooseFiles,
   chooseMenuItem,
+  disconnectApi,
   drawOnSignaturePad,
   expect,
   getButton,
@@ -162,6 +163,34 @@ test('a scaffold entered as already standing is due from its last inspection', a
   await getField(page, 'Last passed inspection on').fill(getLondonDate(getPastInstant(7)));
   await getButton(page, 'Save scaffold').click();
   await expect(page.getByText(/The next is due today/)).toBeVisible();
+});
+
+test('a job photo whose upload fails keeps a retry badge until it syncs', async ({ page, server, owner }) => {
+  await signInBrowser(page, server, owner, `jobs/${(await createJob(owner)).id}?tab=photos`);
+  const reconnect = await disconnectApi(page);
+  await chooseFiles(page, getButton(page, 'Choose photos'), [await drawSitePhoto()]);
+  await expect(getButton(page, 'Retry upload of Site photo')).toBeVisible();
+
+  await reconnect();
+  await expect(getButton(page, 'Retry upload of Site photo')).toBeHidden();
+  await expect.poll(() => owner.listRecords('photos')).toHaveLength(1);
+});
+
+test('a scaffold is altered, taken out of use and struck from its screen', async ({ page, server, owner }) => {
+  const scaffold = await createDueScaffold(owner);
+  await signInBrowser(page, server, owner, `scaffolds/${scaffold.id}`);
+  await getButton(page, 'Record an alteration').click();
+  await getButton(page, 'Make an inspection due').click();
+  await expect(page.getByRole('heading', { name: 'INSPECTION NEEDED' })).toBeVisible();
+
+  await chooseMenuItem(page, 'Take out of use');
+  await getField(page, 'What is wrong?').fill('Hit by a skip wagon');
+  await getButton(page, 'Take out of use').click();
+  await expect(page.getByRole('heading', { name: 'DO NOT USE' })).toBeVisible();
+
+  await chooseMenuItem(page, 'Strike scaffold');
+  await getButton(page, 'Mark as struck').click();
+  await expect.poll(() => owner.getRecord('jobs', scaffold.jobId)).toMatchObject({ status: 'struck' });
 });
 
 test.describe('in the office', () => {

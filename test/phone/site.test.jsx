@@ -15,6 +15,9 @@ jest.mock('react-native-vision-camera-barcode-scanner', () => ({ useBarcodeScann
 const ONE_PIXEL_PNG =
   'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
 
+// React Native defines this at start-up, and pdfmake reads it. The Jest preset omits it.
+globalThis.navigator ??= { product: 'ReactNative' };
+
 afterEach(unmountApp);
 
 async function signInInspector() {

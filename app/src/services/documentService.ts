@@ -1,3 +1,4 @@
+import { getDevice } from '@/device/current';
 import type { SharedFile } from '@/device/types';
 import { useQueueStore, type QueueItem } from '@/stores/queueStore';
 import { getDefinition, getRecordPath, type Collection } from '@soleboard/core/records/registry';
@@ -24,7 +25,7 @@ async function renderFallback(
   serverError: UserError,
 ): Promise<SharedFile> {
   const { renderOnDevice } = await import('./documents/renderOnDevice');
-  const file = await renderOnDevice(collection, id, query);
+  const file = await renderOnDevice(collection, id, query).catch(getDevice().crashReporter.reportError);
   if (!file) throw serverError;
   return file;
 }

@@ -33,10 +33,12 @@ export const scaffoldDefinition = {
   managed: z.object({
     /** Derived by `deriveTag`. A `status` in a request is translated into the fields that it is derived from. */
     status: scaffoldStatusSchema.default('building'),
+    /** Stays true if the handover is later withdrawn. */
+    wasHandedOver: z.boolean().default(false),
     /** When a request last set `status` to unsafe. Each change adds an alteration of that kind. */
     markedUnsafeAt: fields.allowBlank(fields.instant),
     /** The job's planned alter bookings, copied here for readers who are not in their gangs. */
-    plannedAlterations: z.array(z.object({ id: z.string(), date: z.string(), arrivalTime: z.string() })).default([]),
+    plannedAlterations: z.array(z.object({ id: z.string(), date: z.string() })).default([]),
   }),
   readers: ALL_ROLES,
   writers: ALL_ROLES,

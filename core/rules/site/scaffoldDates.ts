@@ -14,7 +14,7 @@ export function findScaffoldDateError(
   today: CalendarDate,
 ): FieldError | null {
   const recordedDate = previous ? getLondonDate(previous.createdAt) : today;
-  const latestHandoverDate = previous?.handedOverAt ? recordedDate : today;
+  const latestHandoverDate = previous?.wasHandedOver ? recordedDate : today;
   if (handedOverAt && handedOverAt !== previous?.handedOverAt && getLondonDate(handedOverAt) > latestHandoverDate)
     return { field: 'handedOverAt', message: `The handover date cannot be after ${formatDate(latestHandoverDate)}.` };
   if (priorInspectionDate && priorInspectionDate > recordedDate) {

@@ -3,13 +3,12 @@ import { deriveTag, sortByUrgency } from './tagState';
 
 const HANDED_OVER_AT = '2027-03-01T10:00:00.000Z';
 const getInstant = (day, time = '09:00') => `2027-03-${String(day).padStart(2, '0')}T${time}:00.000Z`;
-const buildInspection = (day, result, values) => ({ date: getInstant(day), result, reason: 'weekly', ...values });
+const buildInspection = (day, result, values) => ({ date: getInstant(day), result, ...values });
 const buildAlterBooking = (values) => ({
   id: 'booking',
   type: 'alter',
   status: 'planned',
   date: '2027-03-03',
-  arrivalTime: '11:00',
   ...values,
 });
 
@@ -147,15 +146,26 @@ describe('an alteration', () => {
   });
 
   test('a booking that the reader cannot see counts through the copy on the scaffold', () => {
-    const plannedAlterations = [{ id: 'booking', date: '2027-03-03', arrivalTime: '11:00' }];
+    const plannedAlterations = [{ id: 'booking', date: '2027-03-03' }];
     expect(deriveOnDay(4, { scaffold: { plannedAlterations } }).state).toBe('altered');
   });
 
-  test.each([
-    ['weekly', 'altered'],
-    ['alteration', 'safe'],
-  ])('an unfinished booking and an inspection that afternoon with reason %s give %s', (reason, expectedState) => {
-    const inspections = [{ date: getInstant(3, '15:00'), result: 'safe', reason }];
-    expect(deriveOnDay(4, { bookings: [buildAlterBooking()], inspections }).state).toBe(expectedState);
+  test('a booking that was never marked done is not cleared by an inspection on its day', () => {
+    const inspections = [{ date: getInstant(3, '15:00'), result: 'safe' }];
+    expect(deriveOnDay(4, { bookings: [buildAlterBooking()], inspections }).state).toBe('altered');
+  });
+
+  test('is not cleared by entering a later handover or inspection date', () => {
+    const scaffold = { handedOverAt: getInstant(4), priorInspectionDate: '2027-03-04' };
+    expect(deriveOnDay(4, { scaffold, alterations }).state).toBe('altered');
+  });
+
+  test('made during the build is covered by the first certificate', () => {
+    const history = { scaffold: { handedOverAt: null }, handovers: [{ signedAt: getInstant(4) }], alterations };
+    expect(deriveOnDay(4, history).state).toBe('handedOver');
+  });
+
+  test('made after the handover is not cleared by another certificate', () => {
+    expect(deriveOnDay(4, { handovers: [{ signedAt: getInstant(4) }], alterations }).state).toBe('altered');
   });
 });

@@ -1,5 +1,5 @@
 /** The one rule for what a tag shows and when its scaffold is next inspected. */
-import { compact, maxBy, min, sortBy, uniqBy } from 'lodash-es';
+import { compact, max, maxBy, min, sortBy, uniqBy } from 'lodash-es';
 import type { RecordOf } from '../../records/registry';
 import type { AlterationKind } from '../../records/site/alteration';
 import type { ScaffoldStatus } from '../../records/site/scaffold';
@@ -26,6 +26,8 @@ export interface ScaffoldHistory {
 export interface InspectionTrigger {
   kind: AlterationKind;
   date: string;
+  /** For staff only. A booking's trigger has none. */
+  note?: string;
 }
 
 export interface Tag {
@@ -48,6 +50,11 @@ function getLondonIsoTime(date: CalendarDate, time: string = '00:00'): string {
   return getLondonInstant(date, time).toISOString();
 }
 
+/** Returns an empty string, which precedes every instant, if `times` holds none. */
+export function getLatestTime(times: readonly (string | null | undefined)[]): string {
+  return max(compact(times)) ?? '';
+}
+
 function listCertificates({ handovers }: ScaffoldHistory): RecordOf<'handovers'>[] {
   return handovers.filter((handover) => !handover.voidedAt);
 }
@@ -67,20 +74,13 @@ function findLatestInspection(inspections: readonly Inspection[]): Inspection | 
   return sortBy(effective, ['date', isUnsafe]).pop() ?? null;
 }
 
-/**
- * A booking that is not marked done takes effect when its day ends, because the work may finish at any hour. An
- * inspection made for an alteration after the gang's arrival shows that it had finished.
- */
-function listBookingTriggers({ scaffold, bookings, inspections }: ScaffoldHistory): InspectionTrigger[] {
+/** A booking that is not marked done takes effect when its day ends, because the work may finish at any hour. */
+function listBookingTriggers({ scaffold, bookings }: ScaffoldHistory): InspectionTrigger[] {
   const copies = scaffold.plannedAlterations.map((copy) => ({ ...copy, type: 'alter', status: 'planned' }) as const);
   return uniqBy([...bookings, ...copies], 'id').flatMap((booking): InspectionTrigger[] => {
     if (booking.type !== 'alter' || booking.status === 'cancelled') return [];
     if (booking.status === 'done') return [{ kind: 'alteration', date: booking.doneAt ?? booking.updatedAt }];
-    const arrivedAt = getLondonIsoTime(booking.date, booking.arrivalTime);
-    const isInspected = inspections.some(
-      ({ reason, date, voidedAt }) => reason === 'alteration' && date > arrivedAt && !voidedAt,
-    );
-    return isInspected ? [] : [{ kind: 'alteration', date: getLondonIsoTime(addDays(booking.date, 1)) }];
+    return [{ kind: 'alteration', date: getLondonIsoTime(addDays(booking.date, 1)) }];
   });
 }
 
@@ -114,11 +114,13 @@ export function deriveTag(history: ScaffoldHistory, today: CalendarDate): Tag {
   if (!handedOverAt) return buildTag('building', null);
 
   const priorInspectionTime = scaffold.priorInspectionDate && getLondonIsoTime(scaffold.priorInspectionDate);
-  const [checkedAt] = compact([handedOverAt, priorInspectionTime, latestInspection?.date]).sort().reverse();
-  const isUninspected = (trigger: InspectionTrigger): boolean => trigger.date >= checkedAt;
-  const bookingTriggers = listBookingTriggers(history).filter(isUninspected);
+  const checkedAt = getLatestTime([handedOverAt, priorInspectionTime, latestInspection?.date]);
+  // An entered date can be edited, so only a signed document supersedes a recorded alteration.
+  const firstCertificate = listCertificates(history).find(({ signedAt }) => signedAt === handedOverAt);
+  const signedCheckAt = getLatestTime([firstCertificate?.signedAt, latestInspection?.date]);
+  const bookingTriggers = listBookingTriggers(history).filter(({ date }) => date >= checkedAt);
   const activeTriggers = [
-    ...alterations.filter(isUninspected),
+    ...alterations.filter(({ date }) => date >= signedCheckAt),
     ...bookingTriggers.filter(({ date }) => getLondonDate(date) <= today),
   ];
   const [dueDate] = [

@@ -62,6 +62,15 @@ describe('scaffolds', () => {
     await expect(update).rejects.toThrow(/422.*dateTooLate/);
   });
 
+  test('withdrawing the handover and entering it again cannot restart the inspection clock', async () => {
+    server.time = getPastInstant(10);
+    const scaffold = await createStandingScaffold({ handedOverAt: getPastInstant(11) });
+    server.time = null;
+    await owner.updateRecord('scaffolds', scaffold.id, { status: 'building' });
+    const update = owner.updateRecord('scaffolds', scaffold.id, { status: 'handedOver' });
+    await expect(update).rejects.toThrow(/422.*dateTooLate/);
+  });
+
   test('only striking the last scaffold ends the hire', async () => {
     const first = await createStandingScaffold();
     const second = await createScaffold(owner, { id: first.jobId }, { handedOverAt: getPastInstant(3) });
@@ -116,8 +125,8 @@ describe('alterations', () => {
   test('a lead sees on the scaffold an alteration booked for another gang', async () => {
     const scaffold = await createStandingScaffold();
     await bookMember(owner, { id: scaffold.jobId }, lead);
-    const { id, date, arrivalTime } = await bookMember(owner, { id: scaffold.jobId }, owner, { type: 'alter' });
-    expect((await lead.getRecord('scaffolds', scaffold.id)).plannedAlterations).toEqual([{ id, date, arrivalTime }]);
+    const { id, date } = await bookMember(owner, { id: scaffold.jobId }, owner, { type: 'alter' });
+    expect((await lead.getRecord('scaffolds', scaffold.id)).plannedAlterations).toEqual([{ id, date }]);
   });
 });
 

@@ -39,9 +39,10 @@ export async function refreshScaffold(transaction: RecordTransaction, scaffoldId
   const derived = {
     status: getScaffoldStatus(tag),
     handedOverAt: tag.handedOverAt,
+    wasHandedOver: scaffold.wasHandedOver || tag.handedOverAt !== null,
     plannedAlterations: history.bookings
       .filter((booking) => booking.status === 'planned')
-      .map(({ id, date, arrivalTime }) => ({ id, date, arrivalTime })),
+      .map(({ id, date }) => ({ id, date })),
   };
   if (!isEqual(derived, pick(scaffold, Object.keys(derived))))
     await transaction.update('scaffolds', scaffoldId, derived);

@@ -1,10 +1,9 @@
-import type { Tag } from '@soleboard/core/rules/site/tagState';
+import { getLatestTime, type Tag } from '@soleboard/core/rules/site/tagState';
 
 /**
  * Returns the time for a warning raised now. It is never before the last check that this device knows of, so a slow
  * clock cannot file the warning behind it and leave the tag green.
  */
 export function getWarningTime({ latestInspection, handedOverAt }: Tag): string {
-  const times = [new Date().toISOString(), latestInspection?.date ?? '', handedOverAt ?? ''];
-  return times.sort().reverse()[0];
+  return getLatestTime([new Date().toISOString(), latestInspection?.date, handedOverAt]);
 }

@@ -1,6 +1,7 @@
 import { FigureTile, ListRow, RowCard, Section, StatusTag } from '@/components/common';
 import { getTagStatus } from '@/components/site/tagStatus';
 import { useUser } from '@/hooks/useAccount';
+import { useLayout } from '@/hooks/useLayout';
 import { useStandingScaffolds, type ScaffoldRow } from '@/hooks/useScaffoldRows';
 import { openSection, useAppNavigation } from '@/navigation/hooks';
 import { formatDate } from '@soleboard/core/rules/calendar';
@@ -42,6 +43,7 @@ export function InspectionsTile(): ReactElement {
 
 export function InspectionsPanel(): ReactElement {
   const navigation = useAppNavigation();
+  const { isDesk } = useLayout();
   const rowScreen = useUser().role === 'inspector' ? 'InspectionForm' : 'Scaffold';
   const rows = useStandingScaffolds();
   const dueRows = rows.filter(({ tag }) => tag.isDue);
@@ -56,7 +58,7 @@ export function InspectionsPanel(): ReactElement {
           return (
             <ListRow
               key={scaffold.id}
-              icon={status.icon}
+              icon={isDesk ? status.icon : undefined}
               tone={status.tone}
               title={job.siteAddress}
               subtitle={scaffold.description}

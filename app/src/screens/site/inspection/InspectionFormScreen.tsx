@@ -13,6 +13,7 @@ import { siteSizes } from '@/theme/site';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { roleLabels } from '@soleboard/core/records/roles';
 import { inspectionTitles, isOpenDefect } from '@soleboard/core/rules/site/reports';
+import { alterationLabels } from '@soleboard/core/rules/site/tagWording';
 import { joinParts } from '@soleboard/core/rules/text';
 import { useState, type ReactElement } from 'react';
 import { ScaffoldHeading } from '../common/ScaffoldHeading';
@@ -79,6 +80,9 @@ function InspectionEditor({ row }: { row: ScaffoldRow }): ReactElement {
         <ScaffoldHeading scaffold={scaffold} siteAddress={job.siteAddress} />
         {showsChecklist && <DraftNotice form={form} />}
         {showsChecklist && tag.latestInspection && <OutstandingWorkNotice inspection={tag.latestInspection} />}
+        {showsChecklist && tag.trigger?.note ? (
+          <Notice tone="warning" title={alterationLabels[tag.trigger.kind]} message={tag.trigger.note} />
+        ) : null}
         <Columns gap="xl" minWidth={siteSizes.column}>
           {showsChecklist && <InspectionChecklist form={form} showsErrors={showsItemErrors} />}
           {showsResult && <InspectionResultFields form={form} />}

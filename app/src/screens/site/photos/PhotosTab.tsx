@@ -8,7 +8,7 @@ import type { JobTabProps } from '@/navigation/feature';
 import { createId } from '@/services/ids';
 import { pickPhotoKeys } from '@/services/mediaService';
 import { saveRecord } from '@/services/recordService';
-import { sizes, space } from '@/theme';
+import { space } from '@/theme';
 import { formatInstant } from '@soleboard/core/rules/calendar';
 import { limits } from '@soleboard/core/rules/limits';
 import { useState, type ReactElement } from 'react';
@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
   cell: { width: '50%', padding: space.sm },
   wideCell: { width: '25%' },
   image: { width: '100%', height: 'auto', aspectRatio: 4 / 3 },
-  caption: { minHeight: sizes.touch },
+  caption: { alignItems: 'flex-start' },
 });
