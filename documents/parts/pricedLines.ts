@@ -4,10 +4,9 @@ import { formatQuantity } from '@soleboard/core/rules/lineText';
 import { formatPence } from '@soleboard/core/rules/money';
 import { calculateTotals, type PricedDocument } from '@soleboard/core/rules/totals';
 import { listTotalRows, type TotalRow } from '@soleboard/core/rules/totalRows';
-import { sumBy } from 'lodash-es';
 import type { Content, TableCell } from 'pdfmake/interfaces';
-import { CONTENT_WIDTH, pointSizes } from './page';
-import { buildTable, CELL_PADDING, type TableColumn } from './tables';
+import { pointSizes } from './page';
+import { buildTable, type TableColumn } from './tables';
 
 export function buildTotalRows(rows: readonly TotalRow[]): Content {
   const body = rows.map(({ label, pence, isEmphasised }): TableCell[] => {
@@ -31,11 +30,8 @@ export function buildPricedLines(document: PricedDocument & { lines: readonly Li
     ...vatColumns,
     { title: 'Amount', width: 82, alignment: 'right' },
   ];
-  // Fixed, so that a long unbroken word wraps instead of pushing the amounts off the page.
-  const descriptionWidth =
-    CONTENT_WIDTH - sumBy(figureColumns, 'width') - (figureColumns.length + 1) * 2 * CELL_PADDING;
   const table = buildTable(
-    [{ title: 'Description', width: descriptionWidth }, ...figureColumns],
+    [{ title: 'Description', width: '*' }, ...figureColumns],
     lines.map((line, index) => [
       line.isMaterials ? [line.desc, { text: 'Materials', style: 'muted' }] : line.desc,
       formatQuantity(line),

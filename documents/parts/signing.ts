@@ -3,13 +3,22 @@ import type { Evidence } from '@soleboard/core/records/evidence';
 import type { Letterhead } from '@soleboard/core/records/parties';
 import { getCancellationForm, getCancellationNotice } from '@soleboard/core/signing/cancellation';
 import { listEvidenceFacts } from '@soleboard/core/signing/evidenceFacts';
+import { splitClauses } from '@soleboard/core/terms/wording';
 import type { Content } from 'pdfmake/interfaces';
-import { buildHeading } from './blocks';
+import { buildHeading, buildTypedText } from './blocks';
 import { CONTENT_WIDTH, pointSizes } from './page';
 import { buildFactTable } from './tables';
 
 const FORM_PADDING = 14;
 const EVIDENCE_LABEL_WIDTH = 118;
+
+/** Prints terms word for word, with each numbered heading in bold. */
+export function buildClauses(termsText: string): Content[] {
+  return splitClauses(termsText).flatMap(({ heading, text }): Content[] => [
+    ...(heading ? [{ text: heading, bold: true, headlineLevel: 1 }] : []),
+    { stack: [buildTypedText(text)], margin: [0, 0, 0, 7] },
+  ]);
+}
 
 /** The signature and its evidence, kept on one page. It ends a signed document. */
 export function buildEvidenceBlock(heading: string, evidence: Evidence): Content {

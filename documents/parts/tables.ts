@@ -7,7 +7,7 @@ export interface TableColumn {
   alignment?: 'left' | 'right' | 'center';
 }
 
-export const CELL_PADDING = 6;
+const CELL_PADDING = 6;
 
 export const ruledLayout: CustomTableLayout = {
   hLineWidth: (index) => (index === 0 ? 0 : 0.6),
@@ -29,6 +29,18 @@ function canKeepRowsWhole(rows: readonly Content[][]): boolean {
   });
 }
 
+const LONG_WORD_PATTERN = /\S{30}/;
+
+function hasLongWord(node: unknown): boolean {
+  if (typeof node === 'string') return LONG_WORD_PATTERN.test(node);
+  return typeof node === 'object' && node !== null && Object.values(node).some(hasLongWord);
+}
+
+/** A flexible column grows to its longest word, off the page if need be, so a cell with a long word may break anywhere. */
+function buildCell(content: Content, alignment?: TableColumn['alignment']): TableCell {
+  return { stack: [content], alignment, wordBreak: hasLongWord(content) ? 'break-all' : 'normal' };
+}
+
 /** A ruled table whose header repeats on each page. */
 export function buildTable(columns: readonly TableColumn[], rows: readonly Content[][]): Content {
   const header = columns.map(({ title, alignment }): TableCell => ({
@@ -37,9 +49,7 @@ export function buildTable(columns: readonly TableColumn[], rows: readonly Conte
     style: 'label',
     fillColor: colors.page,
   }));
-  const body = rows.map((row) =>
-    row.map((cell, index): TableCell => ({ stack: [cell], alignment: columns[index].alignment })),
-  );
+  const body = rows.map((row) => row.map((cell, index) => buildCell(cell, columns[index].alignment)));
   return {
     table: {
       headerRows: 1,
@@ -56,7 +66,7 @@ export function buildFactTable(facts: readonly [label: string, value: Content][]
   return {
     table: {
       widths: [labelWidth, '*'],
-      body: facts.map(([label, value]) => [{ text: label, color: colors.secondary }, { stack: [value] }]),
+      body: facts.map(([label, value]) => [{ text: label, color: colors.secondary }, buildCell(value)]),
     },
     layout: ruledLayout,
   };

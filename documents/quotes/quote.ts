@@ -10,7 +10,7 @@ import type { Content, TDocumentDefinitions } from 'pdfmake/interfaces';
 import { buildHeading, buildNotice, buildPartiesBlock, buildPhotoGrid, buildTypedText } from '../parts/blocks';
 import { buildA4Document } from '../parts/page';
 import { buildPricedLines } from '../parts/pricedLines';
-import { buildCancellationNotice, buildEvidenceBlock } from '../parts/signing';
+import { buildCancellationNotice, buildClauses, buildEvidenceBlock } from '../parts/signing';
 import { buildFurtherDrawings, buildPricePanel } from './pricePanel';
 
 export interface QuoteDocumentData {
@@ -78,7 +78,7 @@ export function buildQuoteDocument(data: QuoteDocumentData): TDocumentDefinition
       buildOutcome(data),
       ...buildPictureSection('Also in this quote', buildFurtherDrawings(content)),
       ...buildPictureSection('Street pictures', buildPhotoGrid(photos)),
-      ...(offer.termsText.trim() ? [buildHeading('Terms'), buildTypedText(offer.termsText)] : []),
+      ...(offer.termsText.trim() ? [buildHeading('Terms'), ...buildClauses(offer.termsText)] : []),
       ...(parties.client?.isPrivate ? buildCancellationNotice(parties.company) : []),
       ...(acceptance ? [buildEvidenceBlock('Record of acceptance', acceptance)] : []),
     ],

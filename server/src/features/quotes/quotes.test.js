@@ -289,10 +289,10 @@ describe('accepting online', () => {
   });
 
   it('retries a failed PDF without a second acceptance', async () => {
-    const quote = await createSentQuote(owner, { summary: 'Fails once' });
+    const quote = await createSentQuote(owner);
     let failureCount = 0;
     renderSpy.mockImplementation((job) => {
-      if (job.request.data.content?.offer.summary !== quote.summary || failureCount > 0) return renderPdf(job);
+      if (job.request.filename !== `Quote-${quote.number}-signed.pdf` || failureCount > 0) return renderPdf(job);
       failureCount += 1;
       return Promise.reject(new Error('Renderer failed'));
     });
@@ -532,6 +532,13 @@ describe('the PDF', () => {
     const termsText = clauses.map((clause) => `${clause} ${'The hirer agrees. '.repeat(12)}`).join('\n');
     const text = await readPdfText(await getPdf(await createQuote(owner, { lines, termsText })));
     expect(text.match(/(Item|Clause)-\d+\./g)).toEqual([...lines.map((line) => line.desc), ...clauses]);
+  });
+
+  it('keeps the date and amounts on the page beside long unbroken words', async () => {
+    const job = await createJob(owner, { siteAddress: 'W'.repeat(80) });
+    const lines = [{ desc: 'W'.repeat(120), qty: 3, unitPence: 12_345 }];
+    const text = await readPdfText(await getPdf(await createQuote(owner, { jobId: job.id, lines })));
+    expect(text).toMatch(/Valid until.*3 £123\.45 20% £370\.35/);
   });
 
   it('scales a sideways 12-megapixel photo down and turns it upright', async () => {

@@ -1,22 +1,14 @@
-import { AppText, ListRow, RowCard, Section } from '@/components/common';
+import { ListRow, RowCard } from '@/components/common';
 import { Sheet } from '@/components/frame';
 import { getTermsHeading } from '@soleboard/core/quotes/wording';
 import type { QuoteContent } from '@soleboard/core/records/quotes/quote';
-import { getCancellationForm, getCancellationNotice, type NoticeSection } from '@soleboard/core/signing/cancellation';
 import { useState, type ReactElement } from 'react';
-
-function listCancellationSections({ parties }: QuoteContent): NoticeSection[] {
-  if (!parties.client?.isPrivate) return [];
-  const { heading, instruction, addressee, prompts, footnote } = getCancellationForm(parties.company);
-  return [
-    ...getCancellationNotice(parties.company),
-    { heading, paragraphs: [instruction, addressee, ...prompts, footnote] },
-  ];
-}
+import { TermsWording } from '../../terms/TermsWording';
 
 /** Opens the terms and, for a private client, the cancellation notice and form. */
 export function TermsCard({ content }: { content: QuoteContent }): ReactElement | null {
   const [isOpen, setIsOpen] = useState(false);
+  const { offer, parties } = content;
   const title = getTermsHeading(content);
   if (!title) return null;
   return (
@@ -31,12 +23,13 @@ export function TermsCard({ content }: { content: QuoteContent }): ReactElement 
       </RowCard>
       {isOpen && (
         <Sheet title={title} isLarge onClose={() => setIsOpen(false)}>
-          {content.offer.termsText !== '' && <AppText>{content.offer.termsText}</AppText>}
-          {listCancellationSections(content).map(({ heading, paragraphs }) => (
-            <Section key={heading} title={heading}>
-              <AppText>{paragraphs.join('\n\n')}</AppText>
-            </Section>
-          ))}
+          <TermsWording
+            termsText={offer.termsText}
+            charges={null}
+            company={parties.company}
+            isPrivate={Boolean(parties.client?.isPrivate)}
+            isCollapsible={false}
+          />
         </Sheet>
       )}
     </>

@@ -12,6 +12,7 @@ import { formatDate } from '@soleboard/core/rules/calendar';
 import { formatPence } from '@soleboard/core/rules/money';
 import { joinParts } from '@soleboard/core/rules/text';
 import { calculateTotals } from '@soleboard/core/rules/totals';
+import { splitClauses } from '@soleboard/core/terms/wording';
 import { formatLegalFooter } from '@soleboard/documents/parts/page';
 import type { ReactElement } from 'react';
 import { CancellationNotice } from '../../../links/CancellationNotice';
@@ -61,7 +62,12 @@ function Terms({ content }: QuotePageProps): ReactElement | null {
         <PageIcon path={mdiChevronDown} />
       </summary>
       <div className="padded stack terms">
-        {offer.termsText && <p className="typed">{offer.termsText}</p>}
+        {splitClauses(offer.termsText).map((clause, index) => (
+          <section key={index}>
+            {clause.heading && <h2>{clause.heading}</h2>}
+            <p className="typed">{clause.text}</p>
+          </section>
+        ))}
         {parties.client?.isPrivate && <CancellationNotice company={parties.company} />}
       </div>
     </details>
