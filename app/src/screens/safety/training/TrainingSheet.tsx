@@ -22,10 +22,11 @@ export interface TrainingTarget {
   id?: string;
   userId?: string;
   course?: string;
+  showInWallet?: boolean;
 }
 
 export function TrainingSheet({
-  target: { id, userId = '', course = '' },
+  target: { id, userId = '', course = '', showInWallet = false },
   onClose,
 }: {
   target: TrainingTarget;
@@ -44,7 +45,7 @@ export function TrainingSheet({
       expires: null,
       fileKey: null,
       fileType: 'photo',
-      showInWallet: false,
+      showInWallet,
     },
   });
   const { values, bindField } = form;
