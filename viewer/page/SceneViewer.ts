@@ -18,7 +18,8 @@ import type { Palette } from './palettes';
 
 const MAX_PIXEL_RATIO = 2;
 const TAP_TOLERANCE_PIXELS = 6;
-const FRAME_FILL = 0.96;
+/** The share of the container that a fitted scene fills. */
+const FRAME_FILL = { width: 0.9, height: 0.98 };
 /** The camera counts as fitted while it is within this fraction of the fitted distance. */
 const FIT_TOLERANCE = 0.01;
 
@@ -135,8 +136,8 @@ export class SceneViewer {
     if (this.bounds.isEmpty() || clientWidth === 0 || clientHeight === 0) return;
     const clearHeight = Math.max(clientHeight - 2 * this.options.verticalInsetPixels, clientHeight / 2);
     const distance = calculateFitDistance(this.bounds, direction, {
-      width: (FRAME_FILL * clientWidth) / clientHeight,
-      height: (FRAME_FILL * clearHeight) / clientHeight,
+      width: (FRAME_FILL.width * clientWidth) / clientHeight,
+      height: (FRAME_FILL.height * clearHeight) / clientHeight,
     });
     const target = this.bounds.getCenter(new Vector3());
     this.fitted = { target, distance };

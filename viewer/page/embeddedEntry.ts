@@ -9,8 +9,8 @@ declare global {
   }
 }
 
-/** The app's controls cover this much of the top and bottom of the page. */
-const CONTROL_INSET_PIXELS = 44;
+/** Keeps the scaffold clear of the app's controls over the top and bottom of the page. */
+const CONTROL_INSET_PIXELS = 20;
 
 function sendEvent(event: ViewerEvent): void {
   const message = JSON.stringify(event);

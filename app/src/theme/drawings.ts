@@ -1,12 +1,12 @@
 export const drawingSizes = {
   paramsPanel: 324,
   checksPanel: 304,
-  phonePanel: 336,
-  tabletPanel: 420,
+  minPhoneFields: 200,
+  maxPhoneFields: 284,
+  tabletPanel: 400,
   gridCell: 24,
-  /** The height that floating controls cover at the top and at the bottom of the canvas. */
+  /** The height that the view tabs cover at the top of the canvas. */
   canvasControls: 56,
-  pagerLabel: 64,
   cardPicture: 180,
   startingPicture: 124,
   wideStartingPicture: 168,

@@ -18,6 +18,15 @@ interface StepperFieldProps extends FieldFrameProps {
   unit?: string;
 }
 
+interface TypedText {
+  text: string;
+  isValid: boolean;
+  /** The value that `text` was typed against, so that an outside change such as undo replaces the text. */
+  value: number;
+  /** The value before typing began. Invalid text restores it, so `5500` does not leave its valid prefix `55` applied. */
+  initialValue: number;
+}
+
 export function StepperField({
   value,
   onChange,
@@ -30,8 +39,7 @@ export function StepperField({
 }: StepperFieldProps): ReactElement {
   const { label } = frameProps;
   const isWhole = Number.isInteger(step);
-  // `value` records what the text was typed against, so that an outside change such as undo replaces it.
-  const [typed, setTyped] = useState<{ text: string; value: number; isValid: boolean } | null>(null);
+  const [typed, setTyped] = useState<TypedText | null>(null);
   const [isFocused, setIsFocused] = useState(false);
   const activeText = typed?.value === value ? typed : null;
 
@@ -46,8 +54,10 @@ export function StepperField({
       unit && trimmed.toLowerCase().endsWith(unit.toLowerCase()) ? trimmed.slice(0, -unit.length) : trimmed,
     );
     const isValid = parsed !== null && parsed >= min && parsed <= max && round(parsed, isWhole ? 0 : 3) === parsed;
-    setTyped({ text, value: isValid ? parsed : value, isValid });
-    if (isValid) onChange(parsed);
+    const initialValue = activeText?.initialValue ?? value;
+    const nextValue = isValid ? parsed : initialValue;
+    setTyped({ text, isValid, value: nextValue, initialValue });
+    if (nextValue !== value) onChange(nextValue);
   };
 
   const stepValue = (direction: 1 | -1): void => {

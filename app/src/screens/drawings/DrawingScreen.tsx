@@ -3,7 +3,7 @@ import { useRecord } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/navigation/types';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { buildScaffold } from '@soleboard/core/scaffold/build';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { DrawingWorkspace } from './editor/DrawingWorkspace';
 import { UnbuildableDrawingScreen } from './UnbuildableDrawingScreen';
 
@@ -13,7 +13,9 @@ function LoadedDrawingScreen({ drawing }: { drawing: RecordOf<'drawings'> }): Re
   return <DrawingWorkspace drawing={drawing} initialModel={initialResult.model} />;
 }
 
-export function DrawingScreen({ route }: ScreenProps<'Drawing'>): ReactElement {
+export function DrawingScreen({ route, navigation }: ScreenProps<'Drawing'>): ReactElement {
+  // On iOS, dragging the canvas to the right would otherwise start the swipe-back gesture.
+  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
   const drawing = useRecord('drawings', route.params.drawingId);
   return drawing ? <LoadedDrawingScreen key={drawing.id} drawing={drawing} /> : <MissingRecordScreen label="drawing" />;
 }

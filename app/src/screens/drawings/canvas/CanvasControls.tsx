@@ -1,15 +1,20 @@
 import { AppText, IconButton, Touchable, type IconName } from '@/components/common';
 import type { Action } from '@/hooks/useAction';
 import { canvasColors, colors, radii, sizes, space } from '@/theme';
-import { drawingSizes } from '@/theme/drawings';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 export const VIEW_MODE_LABELS = { elevation: 'Elevation', plan: 'Plan', section: 'Section', '3d': '3D' } as const;
 export type ViewMode = keyof typeof VIEW_MODE_LABELS;
 
-/** A row of controls floating over the top or bottom edge of the canvas. Touches between them reach the drawing. */
-export function ControlRow({ edge, children }: { edge: 'top' | 'bottom'; children: ReactNode }): ReactElement {
+/** A row of controls floating over the canvas. Touches between them reach the drawing. */
+export function ControlRow({
+  edge,
+  children,
+}: {
+  edge: 'top' | 'sides' | 'bottom';
+  children: ReactNode;
+}): ReactElement {
   return <View style={[styles.row, styles[edge]]}>{children}</View>;
 }
 
@@ -50,18 +55,22 @@ interface CanvasPagerProps {
   onChange(index: number): void;
 }
 
-/** Steps through `labels` in a loop. It renders nothing if there is only one. */
+/** Arrows at the sides of the canvas that step through `labels` in a loop. It renders nothing if there is only one. */
 export function CanvasPager({ noun, labels, index, onChange }: CanvasPagerProps): ReactElement | null {
   if (labels.length < 2) return null;
   const stepBy = (offset: number): void => onChange((index + offset + labels.length) % labels.length);
   return (
-    <View style={[styles.capsule, styles.pager]}>
-      <IconButton icon="chevron-left" label={`Previous ${noun}`} color={canvasColors.tube} onPress={() => stepBy(-1)} />
-      <AppText variant="label" color={colors.card} align="center" numberOfLines={1} style={styles.pagerLabel}>
-        {labels[index]}
-      </AppText>
-      <IconButton icon="chevron-right" label={`Next ${noun}`} color={canvasColors.tube} onPress={() => stepBy(1)} />
-    </View>
+    <>
+      <ControlRow edge="sides">
+        <IconButton icon="chevron-left" label={`Previous ${noun}`} color={colors.card} onPress={() => stepBy(-1)} />
+        <IconButton icon="chevron-right" label={`Next ${noun}`} color={colors.card} onPress={() => stepBy(1)} />
+      </ControlRow>
+      <View style={styles.pagerLabel}>
+        <AppText variant="caption" color={canvasColors.tube} numberOfLines={1}>
+          {labels[index]}
+        </AppText>
+      </View>
+    </>
   );
 }
 
@@ -75,7 +84,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   top: { top: space.sm, justifyContent: 'center', gap: space.xs },
-  bottom: { bottom: space.sm, gap: space.sm, paddingHorizontal: space.sm },
+  sides: { top: '50%', justifyContent: 'space-between', marginTop: -space.md },
+  bottom: { bottom: space.sm, justifyContent: 'flex-end', gap: space.sm, paddingHorizontal: space.sm },
   capsule: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -86,6 +96,15 @@ const styles = StyleSheet.create({
   tab: { flexShrink: 1, minHeight: sizes.touch - space.xs, paddingVertical: space.xs },
   tabLabel: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.md, borderRadius: radii.capsule },
   selectedTabLabel: { backgroundColor: colors.card },
-  pager: { flexShrink: 1 },
-  pagerLabel: { flexShrink: 1, minWidth: drawingSizes.pagerLabel, marginHorizontal: -space.md, pointerEvents: 'none' },
+  pagerLabel: {
+    position: 'absolute',
+    left: space.sm,
+    bottom: space.sm,
+    maxWidth: '40%',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radii.tag,
+    backgroundColor: canvasColors.panel,
+    pointerEvents: 'none',
+  },
 });

@@ -6,9 +6,10 @@ import type { Point2, ScaffoldModel } from '@soleboard/core/scaffold/model';
 import { drawElevation } from '@soleboard/core/scaffold/views/elevation';
 import { drawPlan } from '@soleboard/core/scaffold/views/plan';
 import { drawSection } from '@soleboard/core/scaffold/views/section';
+import type { View as ScaffoldViewData } from '@soleboard/core/scaffold/views/view';
 import { findTappedFace, fitView } from '@soleboard/core/scaffold/views/viewport';
 import { range } from 'lodash-es';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { CanvasButton, CanvasPager, ControlRow, VIEW_MODE_LABELS, type ViewMode } from './CanvasControls';
@@ -16,6 +17,7 @@ import { applyPanZoom, FITTED, zoomAtPoint } from './panZoom';
 import { PanZoomSurface } from './PanZoomSurface';
 
 const ZOOM_BUTTON_FACTOR = 1.5;
+const TOP_MARGIN_MM = 1500;
 
 export interface CanvasSize {
   width: number;
@@ -25,6 +27,8 @@ export interface CanvasSize {
 export interface CanvasViewProps {
   model: ScaffoldModel;
   onSelectFace(faceIndex: number): void;
+  /** Shown at the bottom right, after the view's own buttons. */
+  cornerControl?: ReactNode;
 }
 
 interface FlatViewProps extends CanvasViewProps {
@@ -43,18 +47,23 @@ function BackgroundGrid({ width, height }: CanvasSize): ReactElement {
   );
 }
 
+/** Upright views are bounded just above the scaffold, so that a tall roof does not shrink it. */
+function drawView(model: ScaffoldModel, mode: FlatViewProps['mode'], faceIndex: number): ScaffoldViewData {
+  if (mode === 'plan') return drawPlan(model, { selectedFaceIndex: faceIndex });
+  const view = mode === 'elevation' ? drawElevation(model, faceIndex) : drawSection(model, faceIndex);
+  const topZ = Math.max(...model.layout.faces[faceIndex].gridLines.map((line) => line.topZ)) + TOP_MARGIN_MM;
+  return { ...view, bounds: { ...view.bounds, top: Math.max(view.bounds.top, -topZ) } };
+}
+
 /** An elevation, plan or section. It stays fitted to the canvas until the user pans or zooms. */
-export function FlatView({ model, mode, faceIndex, size, onSelectFace }: FlatViewProps): ReactElement {
+export function FlatView({ model, mode, faceIndex, size, onSelectFace, cornerControl }: FlatViewProps): ReactElement {
   const { width, height } = size;
   const { isWide } = useLayout();
   const [panZoom, setPanZoom] = useState(FITTED);
-  const view = useMemo(() => {
-    if (mode === 'plan') return drawPlan(model, { selectedFaceIndex: faceIndex });
-    return mode === 'elevation' ? drawElevation(model, faceIndex) : drawSection(model, faceIndex);
-  }, [model, mode, faceIndex]);
+  const view = useMemo(() => drawView(model, mode, faceIndex), [model, mode, faceIndex]);
   const fitted = useMemo(() => {
-    const inset = Math.min(drawingSizes.canvasControls, height / 4);
-    return fitView(view, { left: space.md, top: inset, right: width - space.md, bottom: height - inset });
+    const top = Math.min(drawingSizes.canvasControls, height / 3);
+    return fitView(view, { left: space.xxxl, top, right: width - space.xxxl, bottom: height - space.sm });
   }, [view, width, height]);
   const viewport = applyPanZoom(fitted, panZoom);
   const faceNames = model.layout.faces.map((face) => face.name);
@@ -72,17 +81,14 @@ export function FlatView({ model, mode, faceIndex, size, onSelectFace }: FlatVie
         <ScaffoldView view={view} viewport={viewport} {...size} />
       </View>
       <PanZoomSurface label={`${VIEW_MODE_LABELS[mode]} drawing`} onPanZoom={setPanZoom} onTap={selectTappedFace} />
+      {mode !== 'plan' && <CanvasPager noun="elevation" labels={faceNames} index={faceIndex} onChange={onSelectFace} />}
       <ControlRow edge="bottom">
-        {mode !== 'plan' && (
-          <CanvasPager noun="elevation" labels={faceNames} index={faceIndex} onChange={onSelectFace} />
+        {panZoom !== FITTED && (
+          <CanvasButton icon="image-filter-center-focus" label="Fit to screen" onPress={() => setPanZoom(FITTED)} />
         )}
-        <View style={styles.zoomButtons}>
-          {panZoom !== FITTED && (
-            <CanvasButton icon="fit-to-screen-outline" label="Fit to screen" onPress={() => setPanZoom(FITTED)} />
-          )}
-          {isWide && <CanvasButton icon="minus" label="Zoom out" onPress={() => zoomBy(1 / ZOOM_BUTTON_FACTOR)} />}
-          {isWide && <CanvasButton icon="plus" label="Zoom in" onPress={() => zoomBy(ZOOM_BUTTON_FACTOR)} />}
-        </View>
+        {isWide && <CanvasButton icon="minus" label="Zoom out" onPress={() => zoomBy(1 / ZOOM_BUTTON_FACTOR)} />}
+        {isWide && <CanvasButton icon="plus" label="Zoom in" onPress={() => zoomBy(ZOOM_BUTTON_FACTOR)} />}
+        {cornerControl}
       </ControlRow>
     </View>
   );
@@ -96,5 +102,4 @@ const styles = StyleSheet.create({
     backgroundColor: canvasColors.background,
     userSelect: 'none',
   },
-  zoomButtons: { flexDirection: 'row', gap: space.sm, marginLeft: 'auto' },
 });

@@ -26,19 +26,25 @@ function sendCommand(page: RefObject<EmbeddedPageHandle | null>, command: Viewer
 }
 
 /** The 3D designer. While `isVisible` is false the page keeps its camera and receives no scenes. */
-export function OrbitView({ model, onSelectFace, isVisible }: CanvasViewProps & { isVisible: boolean }): ReactElement {
+export function OrbitView({
+  model,
+  onSelectFace,
+  cornerControl,
+  isVisible,
+}: CanvasViewProps & { isVisible: boolean }): ReactElement {
   const { EmbeddedPage } = getDevice();
   const page = useRef<EmbeddedPageHandle>(null);
   const html = useAsyncValue('page', loadPageHtml);
   const [pageStatus, setPageStatus] = useState<PageStatus>('loading');
   const [presetIndex, setPresetIndex] = useState(0);
   const status = html.error ? 'failed' : pageStatus;
+  const isInteractive = isVisible && status === 'ready';
 
   useEffect(() => {
-    if (status !== 'ready' || !isVisible) return;
+    if (!isInteractive) return;
     const failures = model.checks.filter((check) => !check.pass);
     sendCommand(page, { type: 'setScene', scene: buildScene(model, failures) });
-  }, [model, status, isVisible]);
+  }, [model, isInteractive]);
 
   useEffect(() => {
     if (status !== 'loading') return;
@@ -89,14 +95,17 @@ export function OrbitView({ model, onSelectFace, isVisible }: CanvasViewProps & 
           <Button label="Try again" icon="refresh" variant="secondary" onPress={reloadPage} />
         </View>
       )}
-      {isVisible && status === 'ready' && (
-        <ControlRow edge="bottom">
-          <CanvasPager noun="view" labels={PRESET_LABELS} index={presetIndex} onChange={showPreset} />
-          <View style={styles.trailing}>
-            <CanvasButton icon="fit-to-screen-outline" label="Fit to screen" onPress={() => showPreset(presetIndex)} />
-          </View>
-        </ControlRow>
-      )}
+      {isInteractive && <CanvasPager noun="view" labels={PRESET_LABELS} index={presetIndex} onChange={showPreset} />}
+      <ControlRow edge="bottom">
+        {isInteractive && (
+          <CanvasButton
+            icon="image-filter-center-focus"
+            label="Fit to screen"
+            onPress={() => showPreset(presetIndex)}
+          />
+        )}
+        {isVisible && cornerControl}
+      </ControlRow>
     </View>
   );
 }
@@ -112,5 +121,4 @@ const styles = StyleSheet.create({
     padding: space.lg,
     backgroundColor: canvasColors.background,
   },
-  trailing: { marginLeft: 'auto' },
 });

@@ -1,4 +1,6 @@
 import { AppText, Button, Fill, Icon, Inline, ListRow } from '@/components/common';
+import { getDevice } from '@/device/current';
+import { fetchMediaUrl } from '@/services/mediaService';
 import { colors, sizes, space, tones } from '@/theme';
 import { joinParts } from '@soleboard/core/rules/text';
 import type { CheckResult, ScaffoldModel } from '@soleboard/core/scaffold/model';
@@ -8,7 +10,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CheckRow } from './CheckRow';
 import { formatConfirmCount, getSummaryStatus } from './checkStatuses';
-import { openComplianceFile } from './ComplianceFileField';
 import type { CheckActions } from './FixButtons';
 
 export interface CheckListProps {
@@ -19,14 +20,17 @@ export interface CheckListProps {
 function ComplianceRow({ model, actions }: CheckListProps): ReactElement | null {
   const { compliance } = model.params;
   if (!compliance) {
-    return actions ? (
+    const isOfferedByFailure = model.checks.some((check) => !check.pass && check.needsCompliance);
+    return actions && !isOfferedByFailure ? (
       <View style={[styles.divided, styles.padded]}>
         <Button label="Add compliance sheet" icon="paperclip" variant="secondary" onPress={actions.editCompliance} />
       </View>
     ) : null;
   }
   const { fileKey } = compliance;
-  const openFile = fileKey ? (): Promise<void> => openComplianceFile(fileKey) : undefined;
+  const openFile = fileKey
+    ? async (): Promise<void> => getDevice().share.openUrl(await fetchMediaUrl(fileKey))
+    : undefined;
   return (
     <View style={styles.divided}>
       <ListRow

@@ -1,4 +1,4 @@
-import { AppText, Fill, Icon, Stack, Touchable } from '@/components/common';
+import { AppText, Fill, Icon, Inline, Stack, Touchable } from '@/components/common';
 import { colors, sizes, space, tones } from '@/theme';
 import type { CheckResult, ScaffoldModel } from '@soleboard/core/scaffold/model';
 import { useState, type ReactElement } from 'react';
@@ -42,9 +42,17 @@ export function CheckRow({ model, check, actions }: CheckRowProps): ReactElement
       >
         <Icon name={icon} color={tones[tone].color} />
         <Fill>
-          <AppText variant="strong">{check.title}</AppText>
+          <Inline>
+            <Fill>
+              <AppText variant="strong">{check.title}</AppText>
+            </Fill>
+            {check.outcome !== 'pass' && (
+              <AppText variant="caption" tone={tone}>
+                {label}
+              </AppText>
+            )}
+          </Inline>
           <AppText variant="small" numberOfLines={isOpen ? undefined : 2}>
-            {check.outcome !== 'pass' && <AppText variant="label" tone={tone}>{`${label} · `}</AppText>}
             {check.message}
           </AppText>
         </Fill>

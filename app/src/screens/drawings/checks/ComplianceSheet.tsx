@@ -1,5 +1,6 @@
 import { Section } from '@/components/common';
 import { ChoiceField, DraftNotice, MultiChoiceField, SelectField, TextField } from '@/components/fields';
+import { AttachmentField, type Attachment } from '@/components/fields/AttachmentField';
 import { Sheet } from '@/components/frame';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useLayout } from '@/hooks/useLayout';
@@ -9,7 +10,6 @@ import type { ReactElement } from 'react';
 import { Grid, GridCell } from '../Grid';
 import { listOptions } from '../params/paramFields';
 import { OptionalRangeField } from '../params/RangeFields';
-import { ComplianceFileField } from './ComplianceFileField';
 
 const EMPTY_COMPLIANCE: Compliance = { ...complianceSchema.omit({ reference: true }).parse({}), reference: '' };
 const NOT_STATED = { value: null, label: 'Not stated' };
@@ -48,6 +48,10 @@ export function ComplianceSheet({ drawingId, compliance, onChange, onClose }: Co
     onChange(values);
     onClose();
   };
+  const changeAttachment = ({ fileKey, fileType }: Attachment): void => {
+    form.bindField('fileKey').onChange(fileKey);
+    form.bindField('fileType').onChange(fileType);
+  };
   const removeCompliance = (): void => {
     form.discardDraft();
     saveCompliance(null);
@@ -70,7 +74,7 @@ export function ComplianceSheet({ drawingId, compliance, onChange, onClose }: Co
         {...form.bindField('kind')}
       />
       <TextField label="Reference" {...form.bindField('reference')} />
-      <ComplianceFileField savedKey={compliance?.fileKey ?? null} {...form.bindField('fileKey')} />
+      <AttachmentField label="Copy to keep with the drawing" value={form.values} onChange={changeAttachment} />
       <Section title="The most it allows" hint="Copy the limits it states. One left blank keeps the usual limit.">
         <Grid>
           {LIMIT_FIELDS.map(({ name, label, range }) => (

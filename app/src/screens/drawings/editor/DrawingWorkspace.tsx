@@ -11,6 +11,7 @@ import { extendLoadList } from '@soleboard/core/scaffold/loadList';
 import type { ScaffoldModel } from '@soleboard/core/scaffold/model';
 import { SCAFFOLD_TYPE_LABELS, SYSTEM_LABELS } from '@soleboard/core/scaffold/options';
 import { useState, type ReactElement } from 'react';
+import { CanvasButton } from '../canvas/CanvasControls';
 import { DrawingCanvas } from '../canvas/DrawingCanvas';
 import { BuildFailureBanner } from '../checks/BuildFailureBanner';
 import { CheckBanner } from '../checks/CheckBanner';
@@ -38,6 +39,7 @@ export function DrawingWorkspace({ drawing, initialModel }: DrawingWorkspaceProp
   const { actions, menu, sendLink, sheet } = useDrawingActions(drawing, editor);
   const [faceIndex, setFaceIndex] = useState(0);
   const [isEditingCompliance, setIsEditingCompliance] = useState(false);
+  const [isCanvasExpanded, setIsCanvasExpanded] = useState(false);
   const { model, failure } = editor;
   const price = useDrawingPrice(model);
   const form = createParamForm(editor, faceIndex, setFaceIndex);
@@ -50,6 +52,7 @@ export function DrawingWorkspace({ drawing, initialModel }: DrawingWorkspaceProp
   const failureBanner = failure && (
     <BuildFailureBanner message={failure.message} onRevert={() => editor.changeDesign(getDesign(model))} />
   );
+  const hasRoomForFigures = arrangement !== 'phone' || isCanvasExpanded || model.summary.failCount === 0;
   const ParamPanel = arrangement === 'desk' ? ParamColumn : ParamTabs;
 
   return (
@@ -62,12 +65,22 @@ export function DrawingWorkspace({ drawing, initialModel }: DrawingWorkspaceProp
     >
       <EditorLayout
         arrangement={arrangement}
+        isCanvasExpanded={isCanvasExpanded}
         canvas={
           <>
             <DrawingCanvas
               model={model}
               faceIndex={faceIndex}
               onSelectFace={setFaceIndex}
+              cornerControl={
+                arrangement === 'phone' && (
+                  <CanvasButton
+                    icon={isCanvasExpanded ? 'arrow-collapse' : 'arrow-expand'}
+                    label={isCanvasExpanded ? 'Shrink the drawing' : 'Enlarge the drawing'}
+                    onPress={() => setIsCanvasExpanded(!isCanvasExpanded)}
+                  />
+                )
+              }
               leading={
                 isOffice && (
                   <IconButton
@@ -91,15 +104,17 @@ export function DrawingWorkspace({ drawing, initialModel }: DrawingWorkspaceProp
                 )
               }
             />
-            <FigureStrip
-              model={model}
-              loadWeightKg={extendLoadList(model.loadList, drawing).totalWeightKg}
-              pricePence={price?.subtotalPence ?? null}
-              onSendLink={sendLink}
-            />
+            {hasRoomForFigures && (
+              <FigureStrip
+                model={model}
+                loadWeightKg={extendLoadList(model.loadList, drawing).totalWeightKg}
+                pricePence={price?.subtotalPence ?? null}
+                onSendLink={sendLink}
+              />
+            )}
           </>
         }
-        fields={isOffice ? <ParamPanel form={form} /> : <DrawingFacts model={model} />}
+        fields={isOffice ? <ParamPanel form={form} /> : <DrawingFacts drawing={drawing} model={model} />}
         checkList={failureBanner ?? <CheckList model={model} actions={checkActions} />}
         checkBanner={failureBanner ?? <CheckBanner model={model} actions={checkActions} />}
       />

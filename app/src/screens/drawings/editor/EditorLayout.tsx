@@ -1,8 +1,11 @@
 import { useLayout } from '@/hooks/useLayout';
 import { colors, sizes } from '@/theme';
 import { drawingSizes, THREE_COLUMN_BREAKPOINT } from '@/theme/drawings';
+import { clamp } from 'lodash-es';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+const PHONE_FIELDS_SHARE = 0.34;
 
 /** `landscape` is a phone on its side or a small laptop window. */
 export type EditorArrangement = 'phone' | 'landscape' | 'tablet' | 'desk';
@@ -20,13 +23,29 @@ interface EditorLayoutProps {
   arrangement: EditorArrangement;
   canvas: ReactNode;
   fields: ReactNode;
+  /** Hides the fields on a phone, to give their room to the canvas. */
+  isCanvasExpanded: boolean;
   /** Shown where there is room for a column of checks; `checkBanner` is shown elsewhere. */
   checkList: ReactNode;
   checkBanner: ReactNode;
 }
 
 /** The canvas keeps its position in the tree in every arrangement, so rotating the device keeps the view and camera. */
-export function EditorLayout({ arrangement, canvas, fields, checkList, checkBanner }: EditorLayoutProps): ReactElement {
+export function EditorLayout({
+  arrangement,
+  canvas,
+  fields,
+  isCanvasExpanded,
+  checkList,
+  checkBanner,
+}: EditorLayoutProps): ReactElement {
+  const { height } = useWindowDimensions();
+  // Fixed, so that a failure or the keyboard takes its room from the canvas and no field moves under the user's finger.
+  const phoneFieldsHeight = clamp(
+    height * PHONE_FIELDS_SHARE,
+    drawingSizes.minPhoneFields,
+    drawingSizes.maxPhoneFields,
+  );
   const isRow = arrangement === 'desk' || arrangement === 'landscape';
   const hasCheckColumn = arrangement === 'desk' || arrangement === 'tablet';
   return (
@@ -35,7 +54,10 @@ export function EditorLayout({ arrangement, canvas, fields, checkList, checkBann
       <View style={styles.canvas}>{canvas}</View>
       <View style={styles[arrangement]}>
         {!hasCheckColumn && checkBanner}
-        {arrangement !== 'desk' && fields}
+        {arrangement === 'phone' && !isCanvasExpanded && (
+          <View style={[styles.phone, { height: phoneFieldsHeight }]}>{fields}</View>
+        )}
+        {(arrangement === 'landscape' || arrangement === 'tablet') && fields}
         {hasCheckColumn && <ScrollView style={styles.checkColumn}>{checkList}</ScrollView>}
       </View>
     </View>
@@ -54,8 +76,7 @@ const styles = StyleSheet.create({
     borderLeftWidth: sizes.border,
     borderLeftColor: colors.border,
   },
-  // A fixed height, so that the keyboard takes its room from the canvas and not from the fields.
-  phone: { height: drawingSizes.phonePanel, flexShrink: 1 },
+  phone: { flexShrink: 1 },
   landscape: { width: sizes.panelColumn },
   tablet: { height: drawingSizes.tabletPanel, flexShrink: 1, flexDirection: 'row' },
   desk: { flexDirection: 'row' },

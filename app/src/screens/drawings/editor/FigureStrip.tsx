@@ -31,7 +31,7 @@ export function FigureStrip({ model, loadWeightKg, pricePence, onSendLink }: Fig
     pricePence !== null && { label: 'At your rates', value: formatPenceCompact(pricePence) },
   ]);
   return (
-    <View style={styles.strip}>
+    <View style={[styles.strip, isWide && styles.wideStrip]}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -70,5 +70,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     backgroundColor: canvasColors.grid,
   },
+  wideStrip: { paddingVertical: space.md, paddingRight: space.lg },
   button: { backgroundColor: colors.transparent, borderColor: canvasColors.label },
 });

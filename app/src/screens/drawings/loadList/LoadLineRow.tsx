@@ -21,7 +21,7 @@ export function LoadLineRow({ line, loadedQuantity, onTick, onEdit }: LoadLineRo
   const { isDesk } = useLayout();
   const isLoaded = loadedQuantity >= line.qty;
   const weight = line.weightKg > 0 ? `${groupThousands(Math.ceil(line.weightKg))} kg` : '';
-  const spares = line.spareQty > 0 && `includes ${groupThousands(line.spareQty)} spare`;
+  const spares = line.spareQty > 0 && `${groupThousands(line.spareQty)} spare included`;
   const details = joinParts(isDesk ? [spares] : [line.code, weight, spares]);
   const textColor = isLoaded ? colors.secondary : colors.ink;
 

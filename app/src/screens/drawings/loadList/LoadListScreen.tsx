@@ -20,6 +20,7 @@ import { LOAD_GROUP_LABELS, type LoadGroup } from '@soleboard/core/scaffold/mode
 import { groupBy } from 'lodash-es';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { ChangedSinceIssueNotice } from '../ChangedSinceIssueNotice';
 import { tickLoadLines } from '../drawingWrites';
 import { UnbuildableDrawingScreen } from '../UnbuildableDrawingScreen';
 import { useBuildResult } from '../useBuildResult';
@@ -73,6 +74,7 @@ function LoadedListScreen({ drawing }: { drawing: RecordOf<'drawings'> }): React
       ]}
     >
       {!isWide && <AppText variant="label">{subtitle}</AppText>}
+      <ChangedSinceIssueNotice drawing={drawing} />
       {result.model.summary.failCount > 0 && (
         <Notice tone="danger" title="The drawing fails a check" message="Putting it right may change this list." />
       )}

@@ -1,6 +1,8 @@
 import { AppText, Card, Fill, Inline, Stack } from '@/components/common';
 import { SelectField } from '@/components/fields';
+import { ScaffoldPicture } from '@/components/scaffold/ScaffoldPicture';
 import { useIsOffice } from '@/hooks/useAccount';
+import { useLayout } from '@/hooks/useLayout';
 import { saveRecord } from '@/services/recordService';
 import { colors, radii, tones } from '@/theme';
 import { drawingSizes } from '@/theme/drawings';
@@ -23,6 +25,7 @@ export function LoadSummary({
   loadList: LoadList;
 }): ReactElement {
   const isOffice = useIsOffice();
+  const { isWide } = useLayout();
   const { lines, totalWeightKg } = loadList;
   const loadedLines = lines.filter((line) => isLineLoaded(drawing.loadTicks, line));
   const isComplete = loadedLines.length === lines.length;
@@ -33,6 +36,7 @@ export function LoadSummary({
 
   return (
     <Card>
+      {isWide && <ScaffoldPicture drawing={drawing} style={styles.picture} />}
       <Inline>
         <Fill>
           <AppText variant="hero">{formatTonnes(totalWeightKg)}</AppText>
@@ -65,6 +69,7 @@ export function LoadSummary({
 }
 
 const styles = StyleSheet.create({
+  picture: { height: drawingSizes.cardPicture },
   spares: { width: drawingSizes.sparesField },
   track: { overflow: 'hidden', borderRadius: radii.capsule, backgroundColor: colors.border },
   bar: { height: drawingSizes.progressBar, backgroundColor: tones.good.color },

@@ -19,30 +19,27 @@ function countLifts({ lifts, elevations }: ScaffoldParams): number {
 
 export function TopDeckField({ form: { params, model, changeParams } }: CustomFieldProps): ReactElement {
   const { lowestZ } = model.layout;
+  const heights = listLiftHeights(params, lowestZ);
+  const minHeight = RANGES.liftHeight.min + (params.pavementLift ? heights[0] : 0);
   return (
     <RangeStepper
       label="Top deck"
-      range={{ ...RANGES.height, max: RANGES.lifts.max * params.liftHeight }}
-      value={sum(listLiftHeights(params, lowestZ))}
+      range={{ ...RANGES.height, min: minHeight, max: RANGES.lifts.max * params.liftHeight }}
+      value={sum(heights)}
       onChange={(height) => changeParams(fitLiftsToHeight(params, height, lowestZ), 'topDeck')}
     />
   );
 }
 
-export function ElevationLiftsField({ form, path }: CustomFieldProps): ReactElement {
-  const { value, error, onChange } = form.bindParam<number | null>(path);
+export function OwnHeightField({ form, path }: CustomFieldProps): ReactElement {
+  const { value, onChange } = form.bindParam<number | null>(path);
   return (
-    <Stack gap="sm">
-      <SwitchField
-        label="Its own height"
-        hint="For an extension or a taller wall"
-        value={value !== null}
-        onChange={(isOn) => onChange(isOn ? form.params.lifts : null)}
-      />
-      {value !== null && (
-        <RangeStepper label="Lifts on this wall" range={RANGES.lifts} value={value} error={error} onChange={onChange} />
-      )}
-    </Stack>
+    <SwitchField
+      label="Its own height"
+      hint="Off: all walls share one height"
+      value={value !== null}
+      onChange={(isOn) => onChange(isOn ? form.params.lifts : null)}
+    />
   );
 }
 

@@ -1,12 +1,11 @@
 import { Fill, Section, TabStrip } from '@/components/common';
 import { SelectField, SwitchField } from '@/components/fields';
 import { space } from '@/theme';
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Grid, GridCell } from '../Grid';
 import { customFields } from './customFields';
 import { ElevationChips, ElevationList } from './ElevationFields';
-import { getElevationName } from './paramEdits';
 import { getFieldPath, isElevationField, selectVisibleGroups, type ParamField, type ParamGroup } from './paramFields';
 import type { CustomFieldProps, ParamForm } from './paramForm';
 import { PARAM_GROUPS } from './paramGroups';
@@ -24,15 +23,29 @@ function ParamControl({ field, form, path }: CustomFieldProps & { field: ParamFi
   return <SelectField {...frameProps} options={field.getOptions(form)} {...form.bindParam<string | number>(path)} />;
 }
 
-function GroupFields({ group, form }: { group: ParamGroup; form: ParamForm }): ReactElement {
+interface GroupFieldsProps {
+  group: ParamGroup;
+  form: ParamForm;
+  hasElevationChips: boolean;
+}
+
+function GroupFields({ group, form, hasElevationChips }: GroupFieldsProps): ReactElement {
+  const firstElevationField = group.fields.find(isElevationField);
   return (
     <Grid>
       {group.fields.map((field) => {
         const path = getFieldPath(field, form.elevationIndex);
         return (
-          <GridCell key={path} columnCount={field.isFullWidth ? 1 : 2}>
-            <ParamControl field={field} form={form} path={path} />
-          </GridCell>
+          <Fragment key={`${field.kind}/${field.target}`}>
+            {hasElevationChips && field === firstElevationField && (
+              <GridCell columnCount={1}>
+                <ElevationChips form={form} />
+              </GridCell>
+            )}
+            <GridCell key={path} columnCount={field.isFullWidth ? 1 : 2}>
+              <ParamControl field={field} form={form} path={path} />
+            </GridCell>
+          </Fragment>
         );
       })}
     </Grid>
@@ -41,23 +54,12 @@ function GroupFields({ group, form }: { group: ParamGroup; form: ParamForm }): R
 
 /** Every group in one scrolling column. */
 export function ParamColumn({ form }: { form: ParamForm }): ReactElement {
-  const { params, elevationIndex, selectElevation } = form;
-  const elevationCount = params.elevations.length;
-  const elevationLink = {
-    label: `${getElevationName(params, elevationIndex)} ›`,
-    accessibilityLabel: 'Edit the next elevation',
-    onPress: () => selectElevation((elevationIndex + 1) % elevationCount),
-  };
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
       {form.type === 'independent' && <ElevationList form={form} />}
       {selectVisibleGroups(PARAM_GROUPS, form).map((group, index) => (
-        <Section
-          key={group.title}
-          title={group.title}
-          link={index > 0 && elevationCount > 1 && group.fields.some(isElevationField) && elevationLink}
-        >
-          <GroupFields group={group} form={form} />
+        <Section key={group.title} title={group.title}>
+          <GroupFields group={group} form={form} hasElevationChips={index > 0 && form.params.elevations.length > 1} />
         </Section>
       ))}
     </ScrollView>
@@ -82,8 +84,7 @@ export function ParamTabs({ form }: { form: ParamForm }): ReactElement {
         keyboardDismissMode="interactive"
         contentContainerStyle={styles.tab}
       >
-        {group.fields.some(isElevationField) && <ElevationChips form={form} />}
-        <GroupFields group={group} form={form} />
+        <GroupFields group={group} form={form} hasElevationChips />
       </ScrollView>
     </Fill>
   );

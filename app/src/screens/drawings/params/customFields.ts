@@ -8,13 +8,7 @@ import {
 } from './BayFields';
 import { ElevationNameField } from './ElevationFields';
 import { GroundStepsField, LegLevelsField, PlantLegCapacityField } from './GroundFields';
-import {
-  BoardedLiftsField,
-  ElevationLiftsField,
-  LiftHeightsField,
-  PavementLiftField,
-  TopDeckField,
-} from './LiftFields';
+import { BoardedLiftsField, OwnHeightField, LiftHeightsField, PavementLiftField, TopDeckField } from './LiftFields';
 
 /** Fields that need more than one stepper, select or switch. Each takes `CustomFieldProps`. */
 export const customFields = {
@@ -25,7 +19,7 @@ export const customFields = {
   bayWidths: BayWidthsField,
   ladderBay: LadderBayField,
   topDeck: TopDeckField,
-  elevationLifts: ElevationLiftsField,
+  ownHeight: OwnHeightField,
   liftHeights: LiftHeightsField,
   pavementLift: PavementLiftField,
   boardedLifts: BoardedLiftsField,

@@ -1,7 +1,10 @@
-/** The editor's fields, in order. A field shows when the drawing reads its parameter and its `isShown` holds. */
+/**
+ * The editor's fields, in order. A field shows when the drawing reads its parameter and its `isShown` holds.
+ * The elevation chooser is placed above a group's first `elevation.` field, so list whole-scaffold fields before it.
+ */
 import { DUTY_CLASSES, OPTION_LABELS, RANGES, TIE_TYPES } from '@soleboard/core/scaffold/options';
 import { formatAreaLoad } from '@soleboard/core/scaffold/format';
-import { pick } from 'lodash-es';
+import { negate, omit, pick } from 'lodash-es';
 import {
   defineCustom,
   defineSelect,
@@ -12,7 +15,7 @@ import {
   type ParamGroup,
 } from './paramFields';
 
-export const dutyClassOptions = Object.entries(DUTY_CLASSES).map(([dutyClass, { name, load }]) => ({
+const dutyClassOptions = Object.entries(DUTY_CLASSES).map(([dutyClass, { name, load }]) => ({
   value: Number(dutyClass),
   label: `${dutyClass} · ${name} · ${formatAreaLoad(load)}`,
 }));
@@ -20,6 +23,11 @@ export const dutyClassOptions = Object.entries(DUTY_CLASSES).map(([dutyClass, { 
 const isTied = ({ params }: FieldScope): boolean => params.tieType !== 'none';
 const hasWallTies = (scope: FieldScope): boolean => isTied(scope) && scope.params.tieType !== 'raker';
 const isBesideWall = (scope: FieldScope): boolean => scope.type !== 'tower' || isTied(scope);
+const hasOwnHeight = ({ params, elevationIndex }: FieldScope): boolean =>
+  params.elevations[elevationIndex].lifts !== null;
+/** Where every wall meets the next at an outside corner, their lengths already give the building's depth. */
+const hasWallWithoutReturn = ({ params: { elevations } }: FieldScope): boolean =>
+  elevations.length === 1 || elevations.slice(1).some(({ join }) => join !== 'outside');
 
 export const PARAM_GROUPS: readonly ParamGroup[] = [
   {
@@ -30,26 +38,30 @@ export const PARAM_GROUPS: readonly ParamGroup[] = [
       defineCustom('width', 'gridWidth'),
       defineStepper('shaftLength', 'Shaft width', RANGES.shaftLength),
       defineStepper('shaftWidth', 'Shaft depth', RANGES.shaftWidth),
-      defineCustom('liftHeights', 'topDeck'),
-      defineStepper('lifts', 'Lifts', RANGES.lifts),
+      defineCustom('liftHeights', 'topDeck', { isShown: negate(hasOwnHeight) }),
+      defineStepper('lifts', 'Lifts', RANGES.lifts, { isShown: negate(hasOwnHeight) }),
+      defineStepper('elevation.lifts', 'Lifts on this wall', RANGES.lifts, { isShown: hasOwnHeight }),
       defineStepper('elevation.gableLifts', 'Extra gable lifts', RANGES.gableLifts),
+      defineCustom('elevation.lifts', 'ownHeight', {
+        isFullWidth: true,
+        isShown: (scope) => scope.params.elevations.length > 1 || hasOwnHeight(scope),
+      }),
       defineSelect('location', 'Stands', () => listOptions(OPTION_LABELS.location)),
     ],
   },
   {
     title: 'Building',
     fields: [
-      defineCustom('elevation.name', 'elevationName', { isFullWidth: true }),
-      defineSelect('elevation.join', 'Meets the last wall at', () => listOptions(OPTION_LABELS.join), {
-        isShown: ({ elevationIndex }) => elevationIndex > 0,
-      }),
-      defineCustom('elevation.lifts', 'elevationLifts', { isFullWidth: true }),
       defineSwitch('allRound', 'All round', {
         hint: 'The last elevation joins the first',
         isShown: ({ params }) => params.allRound || params.elevations.length >= 4,
       }),
       defineSelect('roof', 'Roof', () => listOptions(OPTION_LABELS.roof), { isFullWidth: false }),
-      defineStepper('buildingDepth', 'Front to back', RANGES.buildingDepth),
+      defineStepper('buildingDepth', 'Front to back', RANGES.buildingDepth, { isShown: hasWallWithoutReturn }),
+      defineCustom('elevation.name', 'elevationName', { isFullWidth: true }),
+      defineSelect('elevation.join', 'Meets the last wall at', () => listOptions(OPTION_LABELS.join), {
+        isShown: ({ elevationIndex }) => elevationIndex > 0,
+      }),
     ],
   },
   {
@@ -94,11 +106,14 @@ export const PARAM_GROUPS: readonly ParamGroup[] = [
     title: 'Ground',
     fields: [
       defineSelect('shaftBase', 'Stands on', () => listOptions(OPTION_LABELS.shaftBase)),
-      defineSelect('groundType', 'Surface', () => listOptions(OPTION_LABELS.groundType), { isFullWidth: false }),
-      defineStepper('elevation.groundFall', 'Fall, left to right', RANGES.groundFall),
+      defineSelect('groundType', 'Surface', () => listOptions(OPTION_LABELS.groundType)),
+      defineSwitch('soleBoards', 'Sole boards'),
+      defineStepper('elevation.groundFall', 'Fall, left to right', RANGES.groundFall, {
+        hint: 'Below zero, the ground rises',
+        isFullWidth: true,
+      }),
       defineStepper('groundFall', 'Fall, left to right', RANGES.groundFall),
       defineStepper('groundFallAcross', 'Fall, front to back', RANGES.groundFall),
-      defineSwitch('soleBoards', 'Sole boards'),
       defineCustom('elevation.groundSteps', 'groundSteps', { isFullWidth: true }),
       defineCustom('groundSteps', 'groundSteps', { isFullWidth: true }),
     ],
@@ -106,7 +121,9 @@ export const PARAM_GROUPS: readonly ParamGroup[] = [
   {
     title: 'Access',
     fields: [
-      defineSelect('access', 'Ladders', () => listOptions(OPTION_LABELS.access)),
+      defineSelect('access', 'Ladders', ({ type }) =>
+        listOptions(omit(OPTION_LABELS.access, type === 'liftShaft' ? ['outsideLadder'] : [])),
+      ),
       defineStepper('landingEveryLifts', 'Lifts per landing', RANGES.landingEveryLifts, {
         isShown: ({ params }) => params.access === 'insideLadder',
       }),
