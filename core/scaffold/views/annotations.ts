@@ -1,7 +1,7 @@
 import { clamp } from 'lodash-es';
 import { layoutRow, type LayoutContext } from './annotationRows';
-import { getCentre, getHeight, getWidth, mergeBoxes, scaleBox } from './boxes';
-import { estimateTextWidth, LabelSet } from './labels';
+import { expandBox, getCentre, getHeight, getWidth, mergeBoxes, scaleBox } from './boxes';
+import { estimateTextWidth, getLabelBox, LabelSet } from './labels';
 import { encloseShapes, ShapeBatch } from './shapes';
 import type { Annotations, Box, Label, Point, Shape, Side, View } from './view';
 
@@ -77,11 +77,13 @@ function layoutLimit(context: LayoutContext, limit: NonNullable<Annotations['lim
   labelSet.addLabel({ x, y: y - fontSize * 0.8, text: limit.text, style: 'limit', isVertical: false });
 }
 
-function layoutCaptions({ scale, fontSize, labelSet }: LayoutContext, captions: Annotations['captions']): void {
-  for (const { text, box } of captions) {
+function layoutCaptions({ scale, fontSize, batch, labelSet }: LayoutContext, captions: Annotations['captions']): void {
+  for (const { text, box, hasMask } of captions) {
     const area = scaleBox(box, scale);
-    if (estimateTextWidth(text, fontSize) + fontSize <= getWidth(area) && fontSize * 1.5 <= getHeight(area))
-      labelSet.addLabel({ ...getCentre(area), text, style: 'dimension', isVertical: false });
+    const label: Label = { ...getCentre(area), text, style: 'dimension', isVertical: false };
+    const labelBox = expandBox(getLabelBox(label, fontSize), fontSize * 0.15);
+    if (getWidth(labelBox) > getWidth(area) || getHeight(labelBox) > getHeight(area)) continue;
+    if (labelSet.addLabel(label) && hasMask) batch.addBox('mask', labelBox);
   }
 }
 

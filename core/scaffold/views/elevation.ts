@@ -1,12 +1,9 @@
 import type { Face, ScaffoldModel } from '../model';
+import { formatLevel, listDrawnSolids } from './levels';
 import { collectFaults, listFaceParts, type ViewOptions } from './partStyles';
 import { createUprightProjection } from './projection';
 import { createDimensionRows, drawUprightView, listLiftLevels } from './uprightView';
 import type { AnnotationRow, View } from './view';
-
-function formatLevel(z: number): string {
-  return `${z < 0 ? '−' : '+'}${(Math.abs(z) / 1000).toFixed(3)}`;
-}
 
 function createRows(face: Face, liftLevels: readonly number[], isForSheet: boolean): AnnotationRow[] {
   const offsets = face.gridLines.map((line) => line.offset);
@@ -14,7 +11,7 @@ function createRows(face: Face, liftLevels: readonly number[], isForSheet: boole
   const lowestZ = Math.min(...face.ground.map((point) => point.z));
   const levelMarks = [lowestZ, ...liftLevels].map((z) => ({ position: -z, text: formatLevel(z) }));
   return [
-    ...createDimensionRows('bottom', offsets),
+    ...createDimensionRows('bottom', offsets, !isForSheet),
     { kind: 'grid', side: 'bottom', marks: gridMarks, isDetail: !isForSheet },
     { kind: 'dimensions', side: 'right', positions: [-lowestZ, -Math.max(...liftLevels)] },
     { kind: 'levels', side: 'right', marks: levelMarks, isDetail: !isForSheet },
@@ -33,11 +30,12 @@ export function drawElevation(model: ScaffoldModel, faceIndex: number, options: 
     title: /elevation/i.test(face.name) ? face.name : `${face.name} elevation`,
     projection: createUprightProjection(face.origin, face.direction),
     parts,
-    solids: model.layout.solids,
+    solids: listDrawnSolids(model.layout),
     faults: collectFaults(model, options),
     ground: face.ground.map(({ offset, z }) => ({ x: offset, y: -z })),
     liftLevels,
     rows: createRows(face, liftLevels, options.isForSheet ?? false),
+    isForSheet: options.isForSheet,
   });
   return { ...view, hitAreas: [{ faceIndex, box: view.bounds }] };
 }

@@ -4,6 +4,7 @@ import { createAnnotations } from './annotations';
 import { expandBox, hasOverlap, mergeBoxes } from './boxes';
 import { isInFront, IsometricScene, type Occluder } from './IsometricScene';
 import { drawSolid, drawTerrain, listCorners } from './isometricScenery';
+import { listDrawnSolids } from './levels';
 import { ROLE_STYLES } from './partStyles';
 import { listLadderSegments, planProjection, projectBounds } from './projection';
 import { encloseShapes } from './shapes';
@@ -13,6 +14,8 @@ import type { ShapeStyle, View } from './view';
 const OMITTED_ROLES: ReadonlySet<PartRole> = new Set(['boardTransom', 'basePlate', 'splice']);
 /** Boards within this height of one another, such as lapped boards, form one deck. */
 const DECK_THICKNESS = 150;
+/** Hiding costs a pass for each solid, so past this count the plinths under raised legs are omitted. */
+const MAX_OCCLUDER_COUNT = 30;
 const MAX_ROOF_OVERHANG = 500;
 
 function listDeckLevels(parts: readonly Part[]): number[] {
@@ -32,7 +35,10 @@ function sortBackToFront(solids: readonly Solid[]): Solid[] {
 }
 
 /** Cuts away the two near walls of a shaft, and paints each roof with the nearest block under it. */
-function listOccluders({ layout: { solids, legs } }: ScaffoldModel): Occluder[] {
+function listOccluders({ layout }: ScaffoldModel): Occluder[] {
+  const { legs } = layout;
+  const drawnSolids = listDrawnSolids(layout);
+  const solids = drawnSolids.length <= MAX_OCCLUDER_COUNT ? drawnSolids : layout.solids;
   const isNearShaftWall = (solid: Solid): boolean =>
     solid.kind === 'shaftWall' && (solid.max.y <= legs[0].y || solid.min.x >= legs[0].x);
   const blocks = sortBackToFront(solids.filter((solid) => solid.kind !== 'roof' && !isNearShaftWall(solid)));

@@ -1,7 +1,8 @@
 import { groupBy, maxBy } from 'lodash-es';
 import type { Face, Part, PartRole, ScaffoldModel, Solid } from '../model';
 import { createAnnotations } from './annotations';
-import { enclosePoints, expandBox, getHeight, getWidth, intersectBoxes, mergeBoxes } from './boxes';
+import { createBox, enclosePoints, expandBox, getHeight, getWidth, intersectBoxes, mergeBoxes } from './boxes';
+import { formatLevel, listRaisedLegs } from './levels';
 import { projectParts } from './orthographic';
 import { collectFaults, listFaceParts, type ViewOptions } from './partStyles';
 import { getFacePoint, planProjection, projectBounds } from './projection';
@@ -21,6 +22,7 @@ const HIT_MARGIN = 250;
 const SECTION_OVERRUN = 300;
 /** How far a building is drawn past the scaffold. */
 const BUILDING_MARGIN = 2500;
+const LEG_LEVEL_BOX = { width: 1150, height: 500 };
 
 /** Drawn at the top deck only; the lifts below lie underneath it. */
 const TOP_DECK_ROLES: ReadonlySet<PartRole> = new Set([
@@ -44,20 +46,23 @@ function getSide({ normal }: Face): Side {
   return normal.y > 0 ? 'top' : 'bottom';
 }
 
-/** Faces that look the same way share the rows on that side. */
-function createRows(faces: readonly Face[], isForSheet: boolean): AnnotationRow[] {
-  const facesBySide = Object.values(groupBy(faces, getSide));
-  // Full rows on opposite sides would leave no room for the plan itself on a phone.
-  const isCrowded = !isForSheet && faces.some((face) => face.normal.y > 0);
-  return facesBySide.flatMap((sideFaces): AnnotationRow[] => {
+/**
+ * Faces that look the same way share the rows on that side.
+ * A small view on a screen keeps only the overall sizes, and the grid marks by which the legs of a platform are named.
+ */
+function createRows({ type, layout }: ScaffoldModel, isForSheet: boolean): AnnotationRow[] {
+  return Object.values(groupBy(layout.faces, getSide)).flatMap((sideFaces): AnnotationRow[] => {
     const side = getSide(sideFaces[0]);
     const axis = side === 'top' || side === 'bottom' ? 'x' : 'y';
     const marks = sideFaces.flatMap((face) =>
       face.gridLines.map(({ offset, label }) => ({ position: getPlanPoint(face, offset, 0)[axis], text: label })),
     );
     const positions = marks.map((mark) => mark.position);
-    const grid: AnnotationRow = { kind: 'grid', side, marks, isDetail: isCrowded };
-    return [...createDimensionRows(side, positions, isCrowded), grid];
+    const dimensionRows = createDimensionRows(side, positions).map((row, index, rows) => ({
+      ...row,
+      isDetail: !isForSheet && (side === 'top' || index < rows.length - 1),
+    }));
+    return [...dimensionRows, { kind: 'grid', side, marks, isDetail: !isForSheet && type !== 'platformOnPlant' }];
   });
 }
 
@@ -98,7 +103,14 @@ function createCaptions(model: ScaffoldModel): Annotations['captions'] {
     .filter(({ kind }) => kind === 'building')
     .map((solid) => projectSolid(model, solid));
   const box = maxBy(boxes, (candidate) => getWidth(candidate) * getHeight(candidate));
-  return box ? [{ text: 'BUILDING', box }] : [];
+  const legLevels = listRaisedLegs(model.layout).map(({ x, y, baseZ }) => {
+    const { width, height } = LEG_LEVEL_BOX;
+    // The text goes on the side of the leg that is towards the middle of the platform.
+    const left = 2 * x < model.bounds.min.x + model.bounds.max.x ? x : x - width;
+    const top = 2 * y < model.bounds.min.y + model.bounds.max.y ? -y - height : -y;
+    return { text: formatLevel(baseZ), box: createBox(left, top, width, height), hasMask: true };
+  });
+  return box ? [{ text: 'BUILDING', box }, ...legLevels] : legLevels;
 }
 
 /** Draws the top deck from above, with the front at the bottom. */
@@ -126,7 +138,7 @@ export function drawPlan(model: ScaffoldModel, options: PlanOptions = {}): View 
     bounds: mergeBoxes([encloseShapes(shapes), ...hitAreas.map((area) => area.box)]),
     shapes,
     annotations: createAnnotations({
-      rows: createRows(faces, options.isForSheet ?? false),
+      rows: createRows(model, options.isForSheet ?? false),
       ties,
       standards: legs.map(({ x, y }) => ({ x, y: -y })),
       captions: createCaptions(model),

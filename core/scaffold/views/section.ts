@@ -2,6 +2,7 @@ import { sortBy, sortedUniqBy } from 'lodash-es';
 import { getShapeBounds } from '../geometry';
 import type { Bounds, Face, GridLine, Part, PartRole, ScaffoldModel } from '../model';
 import { listCallouts } from './callouts';
+import { listDrawnSolids } from './levels';
 import { collectFaults, listFaceParts, type ViewOptions } from './partStyles';
 import { createUprightProjection, projectBounds } from './projection';
 import { createDimensionRows, drawUprightView, listLiftLevels } from './uprightView';
@@ -40,7 +41,7 @@ export function chooseSectionCut(face: Face, faceParts: readonly Part[]): Sectio
 
 /** Draws a cut across one face, with the wall on the left and x measured from the outer standards. */
 export function drawSection(model: ScaffoldModel, faceIndex: number, options: ViewOptions = {}): View {
-  const { legs, solids, faces } = model.layout;
+  const { legs, faces } = model.layout;
   const face = faces[faceIndex];
   const faceParts = listFaceParts(model, faceIndex);
   const { offset, frame } = chooseSectionCut(face, faceParts);
@@ -53,7 +54,7 @@ export function drawSection(model: ScaffoldModel, faceIndex: number, options: Vi
 
   const frameBases = legs
     .filter((leg) => along.getX(leg) === frame.offset)
-    .map((leg) => ({ x: projection.getX(leg), y: -leg.baseZ }))
+    .map((leg) => ({ x: projection.getX(leg), y: -Math.min(leg.baseZ, 0) }))
     .filter(({ x }) => x >= -face.depth && x <= 0);
   const bases = sortedUniqBy(sortBy(frameBases, 'x'), 'x');
   const ground = face.wall ? [{ x: -face.wall.distance, y: bases[0].y }, ...bases] : bases;
@@ -67,11 +68,12 @@ export function drawSection(model: ScaffoldModel, faceIndex: number, options: Vi
     title: `Section ${SECTION_LETTER}–${SECTION_LETTER}`,
     projection,
     parts,
-    solids: solids.filter(isInSlice),
+    solids: listDrawnSolids(model.layout).filter(isInSlice),
     faults: collectFaults(model, options),
     ground,
     liftLevels: listLiftLevels(face, parts).filter((z) => z <= frame.topZ),
     rows: [...widthRows, { kind: 'callouts', side: 'right', callouts: listCallouts(parts, projection) }],
+    isForSheet: options.isForSheet,
   });
   return { ...view, hitAreas: [{ faceIndex, box: view.bounds }] };
 }

@@ -1,6 +1,6 @@
 import { createAnnotations } from './annotations';
 import type { Face, Part, Solid } from '../model';
-import { enclosePoints, mergeBoxes } from './boxes';
+import { enclosePoints, expandBox, mergeBoxes } from './boxes';
 import { cropPolygon, cropShapes } from './crop';
 import { projectParts, projectSolids } from './orthographic';
 import type { Faults } from './partStyles';
@@ -21,6 +21,8 @@ export interface UprightContent {
   liftLevels: readonly number[];
   /** The rows of every side but the left, which dimensions the lifts. */
   rows: AnnotationRow[];
+  /** A screen fits the scaffold alone, and lets the roof run off the top. */
+  isForSheet?: boolean;
 }
 
 /** How far the ground and the building continue past the scaffold. */
@@ -29,8 +31,9 @@ const CONTEXT_MARGIN = 450;
 const MIN_DIMENSIONED_LIFT = 400;
 /** Ledgers that cross one another differ in level by less than this. */
 const LEVEL_TOLERANCE = 150;
-/** The earth extends this far past a building, to cover its outline. */
+/** The earth extends this far past what it hides, to cover the outlines. */
 const EARTH_OVERLAP = 40;
+const SOLE_BOARD_DEPTH = 65;
 
 /** Returns a chain of dimensions, and the overall dimension if the chain has several spans. */
 export function createDimensionRows(
@@ -54,20 +57,13 @@ export function listLiftLevels(face: Face, parts: readonly Part[]): number[] {
   return levels;
 }
 
-/** Returns the earth that covers the part of a building below sloping ground. */
-function coverBelowGround(ground: readonly Point[], context: readonly Shape[]): Shape[] {
-  const { left, right, bottom } = encloseShapes(context);
-  if (ground.every((point) => point.y >= bottom)) return [];
-  const base = bottom + EARTH_OVERLAP;
-  const outline = [...ground.flatMap(({ x, y }) => [x, y]), ground[ground.length - 1].x, base, ground[0].x, base];
-  return [
-    {
-      style: 'earth',
-      segments: [],
-      polygons: [cropPolygon(outline, left - EARTH_OVERLAP, right + EARTH_OVERLAP)],
-      circles: [],
-    },
-  ];
+/** Returns the earth that hides whatever of `shapes` lies more than `depth` below sloping ground. */
+function coverBelowGround(ground: readonly Point[], shapes: readonly Shape[], depth: number): Shape[] {
+  const { left, right, bottom } = expandBox(encloseShapes(shapes), EARTH_OVERLAP);
+  if (ground.every(({ y }) => y + depth + EARTH_OVERLAP >= bottom)) return [];
+  const surface = ground.flatMap(({ x, y }) => [x, Math.min(y + depth, bottom)]);
+  const outline = [...surface, ground[ground.length - 1].x, bottom, ground[0].x, bottom];
+  return [{ style: 'mask', segments: [], polygons: [cropPolygon(outline, left, right)], circles: [] }];
 }
 
 export function drawUprightView(content: UprightContent): View {
@@ -81,11 +77,17 @@ export function drawUprightView(content: UprightContent): View {
     { x: right, y: content.ground[content.ground.length - 1].y },
   ];
   const context = cropShapes(projectSolids(solids, projection, enclosePoints(ground).bottom), left, right);
+  const top = content.isForSheet ? Math.min(scaffoldBox.top, encloseShapes(context).top) : scaffoldBox.top;
   const liftPositions = liftLevels.map((z) => -z).filter((y) => y < ground[0].y - MIN_DIMENSIONED_LIFT);
   return {
     title,
-    bounds: { ...mergeBoxes([scaffoldBox, encloseShapes(context)]), left, right },
-    shapes: [...context, ...coverBelowGround(ground, context), ...partShapes],
+    bounds: { left, top, right, bottom: scaffoldBox.bottom },
+    shapes: [
+      ...context,
+      ...coverBelowGround(ground, context, 0),
+      ...partShapes,
+      ...coverBelowGround(ground, partShapes, SOLE_BOARD_DEPTH),
+    ],
     annotations: createAnnotations({
       rows: [{ kind: 'dimensions', side: 'left', positions: [ground[0].y, ...liftPositions] }, ...rows],
       ties,

@@ -1,7 +1,7 @@
 /** A flat view of a scaffold. Coordinates are millimetres, with x to the right and y downwards. */
 export interface View {
   title: string;
-  /** Encloses `shapes`. Dimensions and grid marks are laid out around it. */
+  /** Encloses the scaffold. Dimensions and grid marks are laid out around it. */
   bounds: Box;
   /** In painting order. */
   shapes: Shape[];
@@ -30,7 +30,7 @@ export const SHAPE_STYLES = [
   'window',
   'shadedRoof',
   'roof',
-  'earth',
+  'mask',
   'selection',
   'ground',
   'deck',
@@ -106,8 +106,8 @@ export interface Annotations {
   standards: Point[];
   /** Vertices of the ground line from left to right. It is hatched underneath. */
   ground: Point[];
-  /** Each is centred in its box, and omitted when it does not fit. */
-  captions: { text: string; box: Box }[];
+  /** Each is centred in its box, and omitted when it does not fit. `hasMask` blanks the lines behind the text. */
+  captions: { text: string; box: Box; hasMask?: boolean }[];
   limit?: { y: number; text: string };
   /** `direction` is the unit vector in which the section looks. */
   sectionLine?: { start: Point; end: Point; direction: Point; text: string };
