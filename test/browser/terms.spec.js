@@ -78,6 +78,8 @@ test('a client signs hire terms on a phone with no signal', async ({ page, serve
   await drawOnSignaturePad(page);
   await getButton(page, 'Sign and agree to pay').click();
   await expect(getText(page, formatCancelUntilFromToday())).toBeVisible();
+  await getText(page, 'Signed PDF').click();
+  await expect(getText(page, 'Hire-terms-J-0001-signed.pdf')).toBeVisible();
 
   await reconnectApi();
   await expect

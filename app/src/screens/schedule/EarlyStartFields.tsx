@@ -39,7 +39,7 @@ export function EarlyStartFields({ period, consent, method }: EarlyStartFieldsPr
     <>
       <Notice
         tone="warning"
-        title={`The client can cancel until ${formatDate(period.cancelUntil)}`}
+        title={`They can cancel until ${formatDate(period.cancelUntil)}`}
         message="If you start sooner without being asked and they cancel, they owe you nothing."
       />
       <CheckboxField label="Client asked to start early" hint="Your name and the time are recorded." {...consent} />

@@ -1,4 +1,4 @@
-import { Card, Fill, RowCard, Section } from '@/components/common';
+import { Fill, RowCard, Section } from '@/components/common';
 import { useLayout } from '@/hooks/useLayout';
 import { useToday } from '@/hooks/useToday';
 import { openSection, useAppNavigation } from '@/navigation/hooks';
@@ -8,7 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { JobPicture } from '../home/JobPicture';
 import { BookingRow } from './BookingRow';
-import { NoBookings } from './NoBookings';
+import { NoBookingsRow } from './NoBookings';
 import { useDayBookings, useUpcomingBookings } from './useBookings';
 
 const MAX_TODAY_ROW_COUNT = 6;
@@ -53,9 +53,7 @@ export function TodayPanel(): ReactElement {
           </View>
         </RowCard>
       ) : (
-        <Card>
-          <NoBookings title="Nothing booked today" />
-        </Card>
+        <NoBookingsRow title="Nothing booked today" />
       )}
     </Section>
   );

@@ -2,7 +2,7 @@ import { getToday } from '@/hooks/useToday';
 import { signRecord } from '@/services/recordService';
 import type { Evidence } from '@soleboard/core/records/evidence';
 import type { InputOf, RecordOf } from '@soleboard/core/records/registry';
-import { hireTermsDefinition, termsSignerSchema } from '@soleboard/core/records/terms/hireTerms';
+import { hireTermsDefinition, TERMS_DECLARATION, termsSignerSchema } from '@soleboard/core/records/terms/hireTerms';
 import { getLondonInstant } from '@soleboard/core/rules/calendar';
 import { getCancelUntil } from '@soleboard/core/signing/cancellation';
 import type * as z from 'zod';
@@ -51,7 +51,7 @@ export async function signTerms(
     receivedAt: signedAt,
     ipAddress: '',
     contentHash: '',
-    declaration: '',
+    declaration: content.method === 'device' ? TERMS_DECLARATION : '',
     recordedBy: null,
     note: '',
   };

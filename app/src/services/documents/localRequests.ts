@@ -13,6 +13,7 @@ import {
   createRegisterRequest,
   createTagRequest,
 } from '@soleboard/documents/site/requests';
+import { createHireTermsRequest } from '@soleboard/documents/terms/requests';
 import { findRecord } from '../recordService';
 import { safetyRequestBuilders } from './safetyRequests';
 
@@ -50,6 +51,7 @@ const requestBuilders: { [Name in Collection]?: RequestBuilder<Name> } = {
   ...safetyRequestBuilders,
   drawings: buildDrawingRequest,
   jobs: buildRegisterRequest,
+  hireTerms: (terms, query) => (query.scan ? null : createHireTermsRequest(terms, getParties(terms.jobId))),
   scaffolds: (scaffold) => createTagRequest(scaffold, getParties(scaffold.jobId), getDevice().serverUrl),
   handovers: (handover) => createHandoverRequest(handover, getParties(handover.jobId)),
   inspections: (inspection) => createInspectionRequest(inspection, getParties(inspection.jobId)),

@@ -2,8 +2,8 @@ import { getDefaultVatRate } from '@soleboard/core/records/company/company';
 import { collectMediaKeys } from '@soleboard/core/records/mediaKeys';
 import type { InputOf } from '@soleboard/core/records/registry';
 import { hireTermsDefinition } from '@soleboard/core/records/terms/hireTerms';
-import { formatJobReference } from '@soleboard/core/rules/text';
 import { listTemplatesFor } from '@soleboard/core/terms/templates';
+import { createHireTermsRequest, formatTermsFilename } from '@soleboard/documents/terms/requests';
 import { difference, isMatch, pick } from 'lodash-es';
 import { randomUUID } from 'node:crypto';
 import { createLockedError } from '../../http/errors';
@@ -55,17 +55,9 @@ export const hireTermsBehaviour: RecordBehaviour<'hireTerms'> = {
   },
 
   async buildDocument(records, terms, query) {
-    const parties = terms.parties ?? (await records.getParties(terms.jobId));
-    const name = `Hire-terms-${formatJobReference(parties.job?.number ?? null)}`;
-    if (query.scan === 'true' && terms.scanPdfKey) return { filename: `${name}-scan.pdf`, mediaKey: terms.scanPdfKey };
-    return {
-      kind: 'hireTerms',
-      filename: terms.signedAt ? `${name}-signed.pdf` : `${name}.pdf`,
-      data: {
-        ...pick(terms, 'termsText', 'charges', 'evidence', 'cancelUntil', 'scanKeys'),
-        hasScanPdf: terms.scanPdfKey !== null,
-        parties,
-      },
-    };
+    const parties = await records.getParties(terms.jobId);
+    return query.scan === 'true' && terms.scanPdfKey
+      ? { filename: formatTermsFilename(parties, '-scan'), mediaKey: terms.scanPdfKey }
+      : createHireTermsRequest(terms, parties);
   },
 };

@@ -69,6 +69,13 @@ describe('signed terms', () => {
     expect(await readTermsPdf(await signHireTerms(owner, job))).not.toContain('Cancellation form');
   });
 
+  it('serve a scanned PDF beside the signed one', async () => {
+    const scannedTerms = await signHireTerms(owner, await createJob(owner), { termsText: 'Scanned wording' });
+    const scanPdfKey = await owner.uploadMedia(await owner.send('GET', `/hire-terms/${scannedTerms.id}/pdf`));
+    const { id } = await signHireTerms(owner, await createJob(owner), { scanPdfKey });
+    expect(await readPdfText(await owner.send('GET', `/hire-terms/${id}/pdf?scan=true`))).toContain('Scanned wording');
+  });
+
   it('cancel only the listed bookings of their own job', async () => {
     const job = await createJob(owner);
     const terms = await signHireTerms(owner, job);
