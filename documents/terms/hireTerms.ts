@@ -4,11 +4,11 @@ import type { RecordOf } from '@soleboard/core/records/registry';
 import { formatDate, formatInstant } from '@soleboard/core/rules/calendar';
 import { formatJobReference } from '@soleboard/core/rules/text';
 import { EARLY_START_WORDING } from '@soleboard/core/signing/cancellation';
-import { listChargeFacts, splitClauses } from '@soleboard/core/terms/wording';
+import { listChargeFacts } from '@soleboard/core/terms/wording';
 import type { Column, Content, TDocumentDefinitions } from 'pdfmake/interfaces';
-import { buildNotice, buildPartiesBlock, buildTypedText } from '../parts/blocks';
+import { buildNotice, buildPartiesBlock } from '../parts/blocks';
 import { buildA4Document, CONTENT_WIDTH, pointSizes } from '../parts/page';
-import { buildCancellationNotice, buildEvidenceBlock } from '../parts/signing';
+import { buildCancellationNotice, buildClauses, buildEvidenceBlock } from '../parts/signing';
 
 type PrintedFields = 'termsText' | 'charges' | 'evidence' | 'cancelUntil' | 'scanKeys';
 export type HireTermsDocument = Pick<RecordOf<'hireTerms'>, PrintedFields> & { parties: Parties; hasScanPdf: boolean };
@@ -16,13 +16,6 @@ export type HireTermsDocument = Pick<RecordOf<'hireTerms'>, PrintedFields> & { p
 const TICK_BOX_SIZE = 11;
 const LINE_GAP = 16;
 const SCAN_HEIGHT = 700;
-
-function buildClauses(termsText: string): Content[] {
-  return splitClauses(termsText).flatMap(({ heading, text }): Content[] => [
-    ...(heading ? [{ text: heading, bold: true, headlineLevel: 1 }] : []),
-    { stack: [buildTypedText(text)], margin: [0, 0, 0, 7] },
-  ]);
-}
 
 function buildCancellationSummary({ cancelUntil }: HireTermsDocument): Content {
   const title = cancelUntil
