@@ -9,22 +9,26 @@ import subsetFont from 'subset-font';
 const SUBSET_OPTIONS = {
   targetFormat: 'sfnt',
   keepAllGlyphs: true,
-  keepFeatures: ['kern', 'mark'],
-  dropTables: ['GSUB'],
   noHinting: true,
   // A character that the font lacks must print as a box, not as a blank.
   notdefOutline: true,
 } as const;
+const TEXT_OPTIONS = { ...SUBSET_OPTIONS, keepFeatures: ['kern', 'mark'], dropTables: ['GSUB'] };
+const LETTERING_OPTIONS = { ...SUBSET_OPTIONS, dropTables: ['GSUB', 'GPOS', 'GDEF'] };
 
-async function encodeFont(path: string): Promise<string> {
+async function encodeFont(path: string, options: typeof SUBSET_OPTIONS): Promise<string> {
   const font = await readFile(createRequire(import.meta.url).resolve(`@expo-google-fonts/inter/${path}`));
-  return (await subsetFont(font, '', SUBSET_OPTIONS)).toString('base64');
+  return (await subsetFont(font, '', options)).toString('base64');
 }
 
-const fonts = {
-  regular: await encodeFont('400Regular/Inter_400Regular.ttf'),
-  bold: await encodeFont('600SemiBold/Inter_600SemiBold.ttf'),
-};
+async function encodeFamily(options: typeof SUBSET_OPTIONS): Promise<{ regular: string; bold: string }> {
+  return {
+    regular: await encodeFont('400Regular/Inter_400Regular.ttf', options),
+    bold: await encodeFont('600SemiBold/Inter_600SemiBold.ttf', options),
+  };
+}
+
+const fonts = { text: await encodeFamily(TEXT_OPTIONS), lettering: await encodeFamily(LETTERING_OPTIONS) };
 const outputDirectory = new URL('generated/', import.meta.url);
 await mkdir(outputDirectory, { recursive: true });
 await writeFile(new URL('pdfFonts.json', outputDirectory), JSON.stringify(fonts));

@@ -1,12 +1,14 @@
-import { createFontDictionary } from '@soleboard/documents/fonts';
+import { createFontDictionary, type FontFiles } from '@soleboard/documents/fonts';
 import { buildDefinition } from '@soleboard/documents/registry';
 import pdfmake from 'pdfmake';
 import pdfFonts from '../../generated/pdfFonts.json';
 import type { RenderJob } from './renderer';
 
-const fonts = { regular: Buffer.from(pdfFonts.regular, 'base64'), bold: Buffer.from(pdfFonts.bold, 'base64') };
+function decodeFamily({ regular, bold }: typeof pdfFonts.text): FontFiles {
+  return { regular: Buffer.from(regular, 'base64'), bold: Buffer.from(bold, 'base64') };
+}
 
-pdfmake.setFonts(createFontDictionary(fonts));
+pdfmake.setFonts(createFontDictionary(decodeFamily(pdfFonts.text), decodeFamily(pdfFonts.lettering)));
 pdfmake.setUrlAccessPolicy(() => false);
 pdfmake.setLocalAccessPolicy(() => false);
 
