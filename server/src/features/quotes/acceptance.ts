@@ -8,6 +8,7 @@ import { pick } from 'lodash-es';
 import * as z from 'zod';
 import { createRuleError, parseOrRefuse } from '../../http/errors';
 import { createEvidence } from '../../links/evidence';
+import { assertPictures } from '../../media/assertPictures';
 import type { Patch, SigningRequest } from '../../records/behaviour';
 import type { RecordTransaction } from '../../records/RecordTransaction';
 import { advanceJobStatus } from '../jobs/jobStatus';
@@ -60,6 +61,8 @@ export async function readStaffAcceptance(
   });
   if (request.method === 'office' && request.agreedOn > transaction.today)
     throw createRuleError('futureDate', FUTURE_AGREEMENT_MESSAGE, { fields: { agreedOn: FUTURE_AGREEMENT_MESSAGE } });
+
+  if (request.method === 'device') await assertPictures(transaction, 'signatureKey', [request.signatureKey]);
 
   const acceptedAt = getAcceptedAt(request, signedAt);
   // An offline device may have shown an earlier revision than the stored one.

@@ -14,8 +14,9 @@ import type { Offer, QuoteEvent } from '@soleboard/core/records/quotes/quote';
 import { formatInvoiceReference } from '@soleboard/core/rules/text';
 import { calculateTotals } from '@soleboard/core/rules/totals';
 import { buildScaffold } from '@soleboard/core/scaffold/build';
-import { differenceWith, isEqual, omit } from 'lodash-es';
+import { difference, differenceWith, isEqual, omit } from 'lodash-es';
 import { createRuleError } from '../../http/errors';
+import { assertPictures } from '../../media/assertPictures';
 import type { RecordBehaviour, Write } from '../../records/behaviour';
 import type { RecordTransaction } from '../../records/RecordTransaction';
 import { prepareStaffAcceptance } from './acceptance';
@@ -50,6 +51,8 @@ export const quoteBehaviour: RecordBehaviour<'quotes'> = {
     if (isUnchanged(offer)) return offer;
     const { subtotalPence, totalPence } = calculateTotals(offer);
     if (subtotalPence < 0) throw createRuleError('negativeTotal', NEGATIVE_TOTAL_MESSAGE);
+
+    await assertPictures(transaction, 'photoKeys', difference(offer.photoKeys, previous?.photoKeys ?? []));
 
     const history = [...(previous?.history ?? [])];
     const addEvent = (kind: QuoteEvent['kind'], detail: string): void =>

@@ -88,6 +88,15 @@ describe('saving', () => {
     expect(response).toMatchObject({ status: 422, body: { code: 'invalidDrawing' } });
   });
 
+  it('refuses a PDF as a street picture', async () => {
+    const { id } = await createQuote(owner);
+    const photoKeys = [await owner.uploadMedia(Buffer.from('%PDF-1.7'))];
+    expect(await owner.request('PUT', `/quotes/${id}`, { photoKeys })).toMatchObject({
+      status: 400,
+      body: { fields: { photoKeys: 'This has to be a picture.' } },
+    });
+  });
+
   it('charges and shows no VAT for an unregistered company', async () => {
     const soleTrader = await createOwner(server, { vatRegistered: false });
     const quote = await createSentQuote(soleTrader, { vatRate: 20 });
