@@ -4,7 +4,7 @@ import type { Parties } from '@soleboard/core/records/parties';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { formatLoadClass, formatMaximumLoad } from '@soleboard/core/rules/site/loadClass';
 import { formatJobReference, formatSiteAddress, joinParts } from '@soleboard/core/rules/text';
-import { truncate } from 'lodash-es';
+import { times, truncate } from 'lodash-es';
 import type { Content, TableCell, TDocumentDefinitions } from 'pdfmake/interfaces';
 import { buildA4Document, pointSizes } from '../parts/page';
 import { buildFactTable } from '../parts/tables';
@@ -16,6 +16,7 @@ interface TagData {
 }
 
 const INSTRUCTION = 'SCAN BEFORE YOU CLIMB';
+const INSERT_ROW_COUNT = 3;
 const INSERT_TEXT_LENGTH = 60;
 
 function buildBanner(): Content {
@@ -51,15 +52,15 @@ function buildInsert({ scaffold, parties, url }: TagData): TableCell {
   };
 }
 
-/** Two small copies to cut out for tag holders. */
+/** Small copies to cut out for tag holders. They have their own page because several QR codes in view confuse a scanner. */
 function buildInserts(data: TagData): Content {
   const dashedLine = { dash: { length: 4 } };
   return {
-    unbreakable: true,
+    pageBreak: 'before',
     stack: [
-      { text: 'Cut these out for the tag holder at each ladder or stair.', style: 'muted', margin: [0, 14, 0, 4] },
+      { text: 'Cut these out for the tag holder at each ladder or stair.', style: 'muted', margin: [0, 0, 0, 6] },
       {
-        table: { widths: ['*', '*'], body: [[buildInsert(data), buildInsert(data)]] },
+        table: { widths: ['*', '*'], body: times(INSERT_ROW_COUNT, () => [buildInsert(data), buildInsert(data)]) },
         layout: {
           hLineColor: () => colors.fieldBorder,
           vLineColor: () => colors.fieldBorder,
@@ -80,7 +81,7 @@ export function buildTagDocument(data: TagData): TDocumentDefinitions {
     content: [
       buildBanner(),
       // Level Q still scans with a quarter of the code torn or dirty.
-      { qr: url, eccLevel: 'Q', fit: 230, alignment: 'center', margin: [0, 26, 0, 16] },
+      { qr: url, eccLevel: 'Q', fit: 300, alignment: 'center', margin: [0, 40, 0, 30] },
       { text: scaffold.tagCode, bold: true, fontSize: 34, characterSpacing: 2, lineHeight: 1, alignment: 'center' },
       { text: url, style: 'muted', alignment: 'center', margin: [0, 0, 0, 10] },
       buildFactTable(

@@ -124,10 +124,13 @@ describe('PDFs', () => {
     );
   });
 
-  test('a tag is one page with its code and maximum load', async () => {
+  test('a tag is a sign with its code and maximum load, and a page of inserts', async () => {
     const { id, tagCode } = await createStandingScaffold({ loadClass: 4 });
     const pages = await readPdfPages(await owner.send('GET', `/scaffolds/${id}/pdf`));
-    expect(pages).toEqual([expect.stringMatching(new RegExp(`${tagCode}.*3\\.0 kN/m`, 's'))]);
+    expect(pages).toEqual([
+      expect.stringMatching(new RegExp(`${tagCode}.*3\\.0 kN/m`, 's')),
+      expect.stringContaining('Cut these out'),
+    ]);
   });
 });
 
