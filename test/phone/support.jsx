@@ -39,10 +39,10 @@ export function createFakeDevice() {
   };
 }
 
-export function mountApp({ device = createFakeDevice(), size = windowSizes.phone } = {}) {
+export function mountApp({ device = createFakeDevice(), size = windowSizes.phone, initialUrl = null } = {}) {
   const dimensions = { ...size, scale: 2, fontScale: 1 };
   Dimensions.set({ window: dimensions, screen: dimensions });
-  Linking.getInitialURL.mockResolvedValue(null);
+  Linking.getInitialURL.mockResolvedValue(initialUrl);
   Linking.addEventListener.mockImplementation((_type, listener) => {
     urlListeners.add(listener);
     return { remove: () => urlListeners.delete(listener) };
