@@ -7,6 +7,9 @@ export const drawingSizes = {
   gridCell: 24,
   /** The height that the view tabs cover at the top of the canvas. */
   canvasControls: 56,
+  viewTabs: 260,
+  /** From this width the figure strip has room for every figure. */
+  roomyFigures: 540,
   cardPicture: 180,
   startingPicture: 124,
   wideStartingPicture: 168,

@@ -1,6 +1,7 @@
 import { AppText, IconButton, Touchable, type IconName } from '@/components/common';
 import type { Action } from '@/hooks/useAction';
 import { canvasColors, colors, radii, sizes, space } from '@/theme';
+import { drawingSizes } from '@/theme/drawings';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -92,9 +93,15 @@ const styles = StyleSheet.create({
     borderRadius: radii.capsule,
     backgroundColor: canvasColors.panel,
   },
-  tabs: { flexShrink: 1, paddingHorizontal: space.xs },
-  tab: { flexShrink: 1, minHeight: sizes.touch - space.xs, paddingVertical: space.xs },
-  tabLabel: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.md, borderRadius: radii.capsule },
+  tabs: { width: drawingSizes.viewTabs, flexShrink: 1, paddingHorizontal: space.xs },
+  tab: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touch - space.xs, paddingVertical: space.xs },
+  tabLabel: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radii.capsule,
+  },
   selectedTabLabel: { backgroundColor: colors.card },
   pagerLabel: {
     position: 'absolute',

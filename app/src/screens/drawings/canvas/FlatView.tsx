@@ -6,7 +6,6 @@ import type { Point2, ScaffoldModel } from '@soleboard/core/scaffold/model';
 import { drawElevation } from '@soleboard/core/scaffold/views/elevation';
 import { drawPlan } from '@soleboard/core/scaffold/views/plan';
 import { drawSection } from '@soleboard/core/scaffold/views/section';
-import type { View as ScaffoldViewData } from '@soleboard/core/scaffold/views/view';
 import { findTappedFace, fitView } from '@soleboard/core/scaffold/views/viewport';
 import { range } from 'lodash-es';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
@@ -17,7 +16,6 @@ import { applyPanZoom, FITTED, zoomAtPoint } from './panZoom';
 import { PanZoomSurface } from './PanZoomSurface';
 
 const ZOOM_BUTTON_FACTOR = 1.5;
-const TOP_MARGIN_MM = 1500;
 
 export interface CanvasSize {
   width: number;
@@ -47,20 +45,15 @@ function BackgroundGrid({ width, height }: CanvasSize): ReactElement {
   );
 }
 
-/** Upright views are bounded just above the scaffold, so that a tall roof does not shrink it. */
-function drawView(model: ScaffoldModel, mode: FlatViewProps['mode'], faceIndex: number): ScaffoldViewData {
-  if (mode === 'plan') return drawPlan(model, { selectedFaceIndex: faceIndex });
-  const view = mode === 'elevation' ? drawElevation(model, faceIndex) : drawSection(model, faceIndex);
-  const topZ = Math.max(...model.layout.faces[faceIndex].gridLines.map((line) => line.topZ)) + TOP_MARGIN_MM;
-  return { ...view, bounds: { ...view.bounds, top: Math.max(view.bounds.top, -topZ) } };
-}
-
 /** An elevation, plan or section. It stays fitted to the canvas until the user pans or zooms. */
 export function FlatView({ model, mode, faceIndex, size, onSelectFace, cornerControl }: FlatViewProps): ReactElement {
   const { width, height } = size;
   const { isWide } = useLayout();
   const [panZoom, setPanZoom] = useState(FITTED);
-  const view = useMemo(() => drawView(model, mode, faceIndex), [model, mode, faceIndex]);
+  const view = useMemo(() => {
+    if (mode === 'plan') return drawPlan(model, { selectedFaceIndex: faceIndex });
+    return mode === 'elevation' ? drawElevation(model, faceIndex) : drawSection(model, faceIndex);
+  }, [model, mode, faceIndex]);
   const fitted = useMemo(() => {
     const top = Math.min(drawingSizes.canvasControls, height / 3);
     return fitView(view, { left: space.xxxl, top, right: width - space.xxxl, bottom: height - space.sm });
