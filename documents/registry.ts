@@ -7,6 +7,7 @@ import { safetyDocuments } from './safety/documents';
 import { siteDocuments } from './site/documents';
 import { termsDocuments } from './terms/documents';
 import { timesheetsDocuments } from './timesheets/documents';
+import { walletDocuments } from './wallet/documents';
 
 /** Each builder is a pure function from JSON data to a definition. An `image` node names a media key found in that data. */
 const builders = {
@@ -17,6 +18,7 @@ const builders = {
   ...moneyDocuments,
   ...safetyDocuments,
   ...timesheetsDocuments,
+  ...walletDocuments,
 };
 
 type Builders = typeof builders;

@@ -65,6 +65,12 @@ export function getWeekStart(date: CalendarDate): CalendarDate {
   return addDays(date, -((dayjs.utc(date).day() + 6) % 7));
 }
 
+/** Returns Monday to Sunday of the week that holds `date`. */
+export function listWeekDates(date: CalendarDate): CalendarDate[] {
+  const weekStart = getWeekStart(date);
+  return Array.from({ length: 7 }, (_, index) => addDays(weekStart, index));
+}
+
 /** `pattern` is a dayjs format string. */
 export function formatDate(date: CalendarDate, pattern: string = 'D MMM YYYY'): string {
   return dayjs.utc(date).format(pattern);

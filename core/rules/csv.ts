@@ -16,9 +16,14 @@ function formatCell(cell: CsvCell): string {
   return FORMULA_PATTERN.test(cell) ? `'${cell}` : cell;
 }
 
+/** Formats one or more rows, for appending to the result of `buildCsv`. */
+export function formatCsvRows(rows: readonly (readonly CsvCell[])[]): string {
+  return `${Papa.unparse(rows.map((row) => row.map(formatCell)))}\r\n`;
+}
+
 /** Returns CSV text for Excel. A string that a spreadsheet would evaluate as a formula gets a leading apostrophe. */
 export function buildCsv(header: readonly string[], rows: readonly (readonly CsvCell[])[]): string {
-  return `${BYTE_ORDER_MARK}${Papa.unparse([header, ...rows].map((row) => row.map(formatCell)))}\r\n`;
+  return BYTE_ORDER_MARK + formatCsvRows([header, ...rows]);
 }
 
 /** Encodes the result of `buildCsv` as a UTF-8 file for the device's share service. */

@@ -1,1 +1,3 @@
-export const timesheetsDocuments = {};
+import { buildTimesheetDocument } from './timesheet';
+
+export const timesheetsDocuments = { timesheet: buildTimesheetDocument };

@@ -588,6 +588,65 @@ CREATE TABLE "terms_templates" (
 	CONSTRAINT "terms_templates_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "timesheets" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"user_id" uuid NOT NULL,
+	"week_start" date NOT NULL,
+	"days" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"signed_at" timestamp with time zone,
+	"parties" jsonb,
+	"pdf_key" text,
+	"voided_at" timestamp with time zone,
+	"voided_by" uuid,
+	"void_reason" text,
+	"signature_key" text,
+	"status" text DEFAULT 'open' NOT NULL,
+	"signed_by" uuid,
+	"worker_name" text,
+	"signer_name" text,
+	"job_names" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "timesheets_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "wallet_items" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"issuer" text DEFAULT '' NOT NULL,
+	"reference" text DEFAULT '' NOT NULL,
+	"expires" date,
+	"file_key" text,
+	"file_type" text DEFAULT 'photo' NOT NULL,
+	"is_shared" boolean DEFAULT true NOT NULL,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "wallet_items_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "wallet_links" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"sync_revision" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"created_by" uuid,
+	"share_token" text DEFAULT '' NOT NULL,
+	"share_url" text DEFAULT '' NOT NULL,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "wallet_links_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -669,6 +728,7 @@ ALTER TABLE "scaffolds" ADD CONSTRAINT "scaffolds_job_id_fk" FOREIGN KEY ("compa
 ALTER TABLE "scaffolds" ADD CONSTRAINT "scaffolds_drawing_id_fk" FOREIGN KEY ("company_id","drawing_id") REFERENCES "public"."drawings"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_user_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hire_terms" ADD CONSTRAINT "hire_terms_job_id_fk" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "timesheets" ADD CONSTRAINT "timesheets_user_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_links" ADD CONSTRAINT "media_links_media_fk" FOREIGN KEY ("company_id","key") REFERENCES "public"."media"("company_id","key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_email_index" ON "sessions" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "companies_sync_index" ON "companies" USING btree ("company_id","sync_revision");--> statement-breakpoint
@@ -749,6 +809,16 @@ CREATE INDEX "hire_terms_created_index" ON "hire_terms" USING btree ("company_id
 CREATE INDEX "hire_terms_job_id_index" ON "hire_terms" USING btree ("company_id","job_id");--> statement-breakpoint
 CREATE INDEX "terms_templates_sync_index" ON "terms_templates" USING btree ("company_id","sync_revision");--> statement-breakpoint
 CREATE INDEX "terms_templates_created_index" ON "terms_templates" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "timesheets_sync_index" ON "timesheets" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "timesheets_created_index" ON "timesheets" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "timesheets_user_id_index" ON "timesheets" USING btree ("company_id","user_id");--> statement-breakpoint
+CREATE INDEX "timesheets_week_index" ON "timesheets" USING btree ("company_id","week_start");--> statement-breakpoint
+CREATE UNIQUE INDEX "timesheets_user_week_unique" ON "timesheets" USING btree ("company_id","user_id","week_start") WHERE deleted_at is null and voided_at is null;--> statement-breakpoint
+CREATE INDEX "wallet_items_sync_index" ON "wallet_items" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "wallet_items_created_index" ON "wallet_items" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "wallet_links_sync_index" ON "wallet_links" USING btree ("company_id","sync_revision");--> statement-breakpoint
+CREATE INDEX "wallet_links_created_index" ON "wallet_links" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "wallet_links_company_unique" ON "wallet_links" USING btree ("company_id") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "client_links_record_index" ON "client_links" USING btree ("company_id","record_id");--> statement-breakpoint
 CREATE INDEX "media_links_record_index" ON "media_links" USING btree ("company_id","record_id");--> statement-breakpoint
 CREATE INDEX "job_access_job_index" ON "job_access" USING btree ("company_id","job_id");

@@ -74,6 +74,9 @@ export const collectionRules = {
   },
   'equipment-items': { read: STAFF, write: STAFF, hasPdf: true, isShared: true },
   'training-records': { read: STAFF, write: OFFICE, hasPdf: true, isShared: true },
+  timesheets: { read: STAFF, write: STAFF, hasPdf: true, actions: { sign: OFFICE_AND_LEAD, void: OFFICE } },
+  'wallet-items': { read: OFFICE, write: OFFICE, hasPdf: true },
+  'wallet-links': { read: OFFICE },
 };
 
 const otherRoutes = {
@@ -93,6 +96,12 @@ const otherRoutes = {
   'POST /auth/leave': STAFF,
   'POST /companies': SESSION,
   'POST /invites': OWNER,
+  'POST /wallet/share': OFFICE,
+  'DELETE /wallet/share': OFFICE,
+  'POST /imports/clients': OFFICE,
+  'POST /imports/prices': OWNER,
+  'POST /exports': OWNER,
+  'GET /exports/:companyId/:userId': TOKEN,
   'GET /sync': STAFF,
   'POST /media': STAFF,
   'GET /media/:key': STAFF,
@@ -113,6 +122,8 @@ const otherRoutes = {
   'POST /h/:token/sign': TOKEN,
   'GET /t/:tagCode': TOKEN,
   'GET /t/:tagCode/report': TOKEN,
+  'GET /w/:token': TOKEN,
+  'GET /w/:token/files/:id': TOKEN,
 };
 
 function expandCollectionRule([path, { read, write, hasPdf, actions = {} }]) {

@@ -1,1 +1,3 @@
-export const timesheetRecords = {};
+import { timesheetDefinition } from './timesheet';
+
+export const timesheetRecords = { timesheets: timesheetDefinition };

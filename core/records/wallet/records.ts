@@ -1,1 +1,4 @@
-export const walletRecords = {};
+import { walletItemDefinition } from './walletItem';
+import { walletLinkDefinition } from './walletLink';
+
+export const walletRecords = { walletItems: walletItemDefinition, walletLinks: walletLinkDefinition };

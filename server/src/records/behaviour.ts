@@ -55,6 +55,8 @@ export interface RecordBehaviour<Name extends Collection> {
   handleBlockedDelete?(transaction: RecordTransaction, record: RecordOf<Name>): Promise<void>;
   /** Runs after every insert, update and delete, including the server's own. */
   handleChange?(transaction: RecordTransaction, change: RecordChange<Name>): Promise<void>;
+  /** For ids derived from a natural key: true if `body` creates `deleted` anew. Any other write to it gets 409. */
+  canRecreate?(transaction: RecordTransaction, deleted: RecordOf<Name>, body: Body): Promise<boolean>;
   /** Set on a deleted record when late signed work restores it. */
   restoredFields?: Patch<Name>;
   /** Replaces the default row filter for site roles, which is `buildJobScope` on `jobId`. */

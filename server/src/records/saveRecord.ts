@@ -20,14 +20,17 @@ import { getVisibleRecord, type Viewer } from './visibility';
 async function findWritableRecord<Name extends Collection>(
   transaction: RecordTransaction,
   viewer: Viewer,
-  { collection, id }: RecordAddress<Name>,
+  { collection, id, body }: RecordAddress<Name> & { body: Body },
 ): Promise<RecordOf<Name> | null> {
   const { label } = getDefinition(collection);
   const record = await transaction.find(collection, id);
   if (!record) {
-    const isDeleted = await transaction.find(collection, id, { isDeleted: true });
-    if (isDeleted) throw new ApiError(409, 'deleted', `This ${label} has been deleted, so the change was not saved.`);
-    return null;
+    const deleted = await transaction.find(collection, id, { isDeleted: true });
+    if (!deleted) return null;
+    for (const behaviour of listBehaviours(transaction.services, collection)) {
+      if (await behaviour.canRecreate?.(transaction, deleted, body)) return transaction.restore(collection, id, {});
+    }
+    throw new ApiError(409, 'deleted', `This ${label} has been deleted, so the change was not saved.`);
   }
   if (!isOfficeRole(viewer.user.role)) await getVisibleRecord(transaction, viewer, collection, id);
   if (isSigned(record)) throw createLockedError(label);

@@ -1,3 +1,6 @@
+import type { ImportCollection } from '@soleboard/core/transfer/importer';
+
 export type TransferRoutes = {
   Transfer: undefined;
+  Import: { collection: ImportCollection };
 };

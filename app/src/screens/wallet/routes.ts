@@ -1,3 +1,6 @@
+import type { WalletKind } from '@soleboard/core/records/wallet/walletItem';
+
 export type WalletRoutes = {
-  WalletItem: { walletItemId?: string } | undefined;
+  /** Without `walletItemId`, adds a document of `kind`. */
+  WalletItem: { walletItemId?: string; kind?: WalletKind } | undefined;
 };

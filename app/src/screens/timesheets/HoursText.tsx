@@ -1,0 +1,30 @@
+import { AppText } from '@/components/common';
+import { colors, tones, type textStyles } from '@/theme';
+import type { ReactElement } from 'react';
+
+interface HoursTextProps {
+  hours: number;
+  variant?: keyof typeof textStyles;
+  isInvalid?: boolean;
+}
+
+/** A figure in a grid of hours. Zero shows as a dash. */
+export function HoursText({ hours, variant, isInvalid }: HoursTextProps): ReactElement {
+  if (hours === 0)
+    return (
+      <AppText tone="neutral" maxFontSizeMultiplier={1.2}>
+        –
+      </AppText>
+    );
+  return (
+    <AppText
+      variant={variant}
+      color={isInvalid ? tones.danger.color : colors.ink}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={1.2}
+    >
+      {String(hours)}
+    </AppText>
+  );
+}

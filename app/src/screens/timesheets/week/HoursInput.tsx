@@ -1,0 +1,51 @@
+import { fieldStyles } from '@/components/fields/FieldFrame';
+import { SubmitContext } from '@/components/frame/ActionButtons';
+import { useAction } from '@/hooks/useAction';
+import { fonts, tones } from '@/theme';
+import { useContext, useState, type ReactElement } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+interface HoursInputProps {
+  label: string;
+  value: string;
+  onChange(text: string): void;
+  isBooked: boolean;
+  isInvalid: boolean;
+}
+
+/** One cell of the hours grid. */
+export function HoursInput({ label, value, onChange, isBooked, isInvalid }: HoursInputProps): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
+  const submitAction = useAction(useContext(SubmitContext));
+  return (
+    <View
+      style={[
+        fieldStyles.box,
+        styles.box,
+        isBooked && styles.booked,
+        isFocused && fieldStyles.focused,
+        isInvalid && styles.invalid,
+      ]}
+    >
+      <TextInput
+        aria-label={label}
+        keyboardType="decimal-pad"
+        selectTextOnFocus
+        maxFontSizeMultiplier={1.2}
+        value={value}
+        onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        onSubmitEditing={submitAction.run}
+        style={[fieldStyles.input, styles.input]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { alignSelf: 'stretch' },
+  booked: { backgroundColor: tones.info.tint },
+  invalid: { borderColor: tones.danger.color, backgroundColor: tones.danger.tint },
+  input: { textAlign: 'center', fontFamily: fonts.medium },
+});

@@ -1,0 +1,66 @@
+import { ListRow } from '@/components/common';
+import { PickerSheet } from '@/components/fields';
+import { Sheet } from '@/components/frame';
+import { useRecordMap } from '@/hooks/useRecords';
+import { useAppNavigation } from '@/navigation/hooks';
+import { saveRecord } from '@/services/recordService';
+import { WALLET_KINDS, type WalletKind } from '@soleboard/core/records/wallet/walletItem';
+import { walletKinds } from '@soleboard/core/wallet/entries';
+import { compact } from 'lodash-es';
+import { useState, type ReactElement } from 'react';
+import { TrainingSheet } from '../safety/training/TrainingSheet';
+import { useTrainingMatrix } from '../safety/training/useTrainingMatrix';
+import { kindOptions } from './kindOptions';
+
+/** Asks what to add. A team card is a training record, either new or chosen from the matrix. */
+export function AddEntrySheet({ onClose }: { onClose(): void }): ReactElement {
+  const navigation = useAppNavigation();
+  const trainingRecords = useRecordMap('trainingRecords');
+  const [cardSource, setCardSource] = useState<'new' | 'matrix' | null>(null);
+  const unlistedCards = useTrainingMatrix().rows.flatMap(({ name, cards }) =>
+    compact(cards)
+      .filter(({ id }) => !trainingRecords.get(id)?.showInWallet)
+      .map(({ id, course }) => ({ value: id, label: name, hint: course })),
+  );
+
+  const selectKind = (kind: WalletKind): void => {
+    if (kind === 'card') return setCardSource('new');
+    onClose();
+    navigation.navigate('WalletItem', { kind });
+  };
+
+  return (
+    <Sheet title="Add to the wallet" layout="list" onClose={onClose}>
+      {WALLET_KINDS.map((kind) => {
+        const { icon, tone, hint } = kindOptions[kind];
+        return (
+          <ListRow
+            key={kind}
+            icon={icon}
+            tone={tone}
+            title={walletKinds[kind].label}
+            subtitle={hint}
+            onPress={() => selectKind(kind)}
+          />
+        );
+      })}
+      {unlistedCards.length > 0 && (
+        <ListRow
+          icon="table-account"
+          title="From the training matrix"
+          subtitle="Show a card you have already entered"
+          onPress={() => setCardSource('matrix')}
+        />
+      )}
+      {cardSource === 'new' && <TrainingSheet target={{ showInWallet: true }} onClose={onClose} />}
+      {cardSource === 'matrix' && (
+        <PickerSheet
+          title="Which card?"
+          options={unlistedCards}
+          onSelect={(id) => saveRecord('trainingRecords', id, { showInWallet: true })}
+          onClose={onClose}
+        />
+      )}
+    </Sheet>
+  );
+}

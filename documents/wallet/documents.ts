@@ -1,0 +1,3 @@
+import { buildWalletItemDocument } from './walletItem';
+
+export const walletDocuments = { walletItem: buildWalletItemDocument };
