@@ -3,7 +3,7 @@ import { ErrorBoundary } from '@/components/frame/ErrorBoundary';
 import { OverlayProvider } from '@/components/overlay/OverlayProvider';
 import { getDevice } from '@/device/current';
 import { RootNavigator } from '@/navigation/RootNavigator';
-import { restoreSession } from '@/services/sessionService';
+import { followOtherTabs, restoreSession } from '@/services/sessionService';
 import { findEngine } from '@/services/sync/activeEngine';
 import { paperTheme } from '@/theme/libraryThemes';
 import { useEffect, type ComponentProps, type ReactElement } from 'react';
@@ -21,6 +21,7 @@ export function App(): ReactElement {
     void restoreSession();
     return getDevice().connectivity.subscribe(() => findEngine()?.reconnect());
   }, []);
+  useEffect(followOtherTabs, []);
 
   return (
     <SafeAreaProvider>

@@ -5,7 +5,15 @@ import type { Collection, RecordOf } from './registry';
 
 /** Response header holding the company's change counter after a write. */
 export const REVISION_HEADER = 'x-sync-revision';
+/** Response header holding the id of the commit that reached that revision. */
+export const COMMIT_HEADER = 'x-sync-commit';
+/** Request header holding the latest commit ids that the device has seen, separated by commas. */
+export const KNOWN_COMMITS_HEADER = 'x-sync-known-commits';
 export const IDEMPOTENCY_HEADER = 'idempotency-key';
+/** Request header that changes only when the user sends a refused write again. */
+export const ATTEMPT_HEADER = 'x-sync-attempt';
+/** The error code of a request that names a commit which the database has lost. */
+export const RESTORED_ERROR_CODE = 'databaseRestored';
 
 export interface ErrorBody {
   code: string;
@@ -32,6 +40,8 @@ export interface SyncPage {
   changes: Change[];
   /** The `since` value for the next request. */
   cursor: number;
+  /** The company's latest commit. */
+  commitId: string | null;
   hasMore: boolean;
   user: RecordOf<'users'>;
 }

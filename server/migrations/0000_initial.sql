@@ -681,9 +681,16 @@ CREATE TABLE "media_links" (
 	CONSTRAINT "media_links_pk" PRIMARY KEY("company_id","key","collection","record_id")
 );
 --> statement-breakpoint
+CREATE TABLE "commits" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	CONSTRAINT "commits_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"company_id" uuid NOT NULL,
 	"request_hash" text NOT NULL,
+	"status_code" integer NOT NULL,
 	"response" jsonb NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "idempotency_keys_company_id_request_hash_pk" PRIMARY KEY("company_id","request_hash")
@@ -706,7 +713,8 @@ CREATE TABLE "number_counters" (
 --> statement-breakpoint
 CREATE TABLE "revision_counters" (
 	"company_id" uuid PRIMARY KEY NOT NULL,
-	"revision" bigint NOT NULL
+	"revision" bigint NOT NULL,
+	"commit_id" uuid
 );
 --> statement-breakpoint
 ALTER TABLE "drawings" ADD CONSTRAINT "drawings_job_id_fk" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

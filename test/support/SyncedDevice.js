@@ -15,15 +15,24 @@ const SYNC_TIMEOUT_MS = 50_000;
 export class SyncedDevice {
   /** Receives each request's axios config. Returning true makes the request fail as it does without signal. */
   shouldDropRequest = () => false;
+  /** The reason that the engine last gave for ending the session. */
+  sessionEnd = null;
 
-  constructor(member, { storage = createMemoryStorage(), files = createMemoryFiles() } = {}) {
-    Object.assign(this, { member, storage, files });
+  constructor(member, options = {}) {
+    const defaults = {
+      storage: createMemoryStorage(),
+      files: createMemoryFiles(),
+      sendRequest: getAdapter('http'),
+      backoff: { firstDelayMs: 50, maxDelayMs: 200 },
+      reportError: console.error,
+    };
+    Object.assign(this, { member }, defaults, options);
     onTestFinished(() => this.engine?.stop());
   }
 
   /** Returns a device that has completed its first sync. */
-  static async start(member, services) {
-    const device = new SyncedDevice(member, services);
+  static async start(member, options) {
+    const device = new SyncedDevice(member, options);
     await device.restart();
     await device.syncAll();
     return device;
@@ -38,12 +47,13 @@ export class SyncedDevice {
       http: this.createHttp(),
       storage: this.storage,
       files: this.files,
+      tabs: this.tabs,
       recordStore: this.recordStore,
       queueStore: this.queueStore,
-      backoff: { firstDelayMs: 50, maxDelayMs: 200 },
+      backoff: this.backoff,
       handleUser: noop,
-      handleSessionEnd: noop,
-      reportError: console.error,
+      handleSessionEnd: (reason) => (this.sessionEnd = reason),
+      reportError: this.reportError,
     });
     await this.engine.start();
   }
@@ -53,10 +63,14 @@ export class SyncedDevice {
     this.engine.reconnect();
   }
 
-  /** Restores the signal, and waits until the queue is empty and the device has every change. */
-  async syncAll() {
+  restoreSignal() {
     this.shouldDropRequest = () => false;
     this.engine.reconnect();
+  }
+
+  /** Restores the signal, and waits until the queue is empty and the device has every change. */
+  async syncAll() {
+    this.restoreSignal();
     await expect.poll(() => this.engine.queue.items, { timeout: SYNC_TIMEOUT_MS }).toEqual([]);
     const { cursor } = await this.member.send('GET', `/sync?since=${this.engine.cache.position.cursor}`);
     await expect
@@ -71,12 +85,16 @@ export class SyncedDevice {
   /** Returns the new record's id. */
   async createRecord(collection, values) {
     const id = randomUUID();
-    await this.engine.enqueue(buildSave(this.getWriteContext(), collection, id, values));
+    await this.saveRecord(collection, id, values);
     return id;
   }
 
-  signRecord(collection, values) {
-    return this.engine.enqueue(buildSign(this.getWriteContext(), collection, randomUUID(), values));
+  saveRecord(collection, id, values) {
+    return this.engine.enqueue(buildSave(this.getWriteContext(), collection, id, values));
+  }
+
+  signRecord(collection, values, { id = randomUUID(), preview } = {}) {
+    return this.engine.enqueue(buildSign(this.getWriteContext(), collection, id, values, preview));
   }
 
   deleteRecord(collection, id) {
@@ -99,11 +117,10 @@ export class SyncedDevice {
 
   createHttp() {
     const http = createHttpClient(() => this.member);
-    const sendRequest = getAdapter('http');
     http.defaults.adapter = (config) =>
       this.shouldDropRequest(config)
         ? Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config))
-        : sendRequest(config);
+        : this.sendRequest(config);
     return http;
   }
 }

@@ -1,22 +1,22 @@
 /** In-memory device services. Reuse an instance across engines to simulate a restart. */
 
 /** Android cannot read back a value above about this size. */
-const MAX_VALUE_LENGTH = 2_000_000;
+const MAX_VALUE_BYTES = 2_000_000;
 
 /** Set `isFull` to make writes fail. */
-export function createMemoryStorage() {
-  const values = new Map();
+export function createMemoryStorage(values = new Map()) {
   return {
+    values,
     isFull: false,
     getAllKeys: async () => [...values.keys()],
     async getMany(keys) {
-      const oversizedKey = keys.find((key) => values.get(key)?.length > MAX_VALUE_LENGTH);
+      const oversizedKey = keys.find((key) => Buffer.byteLength(values.get(key) ?? '') > MAX_VALUE_BYTES);
       if (oversizedKey) throw new Error(`Value of key "${oversizedKey}" is too large to read`);
       return Object.fromEntries(keys.map((key) => [key, values.get(key) ?? null]));
     },
     async setMany(entries) {
       if (this.isFull) throw new Error('Storage quota exceeded');
-      for (const [key, value] of Object.entries(entries)) values.set(key, value);
+      for (const [key, value] of Object.entries(entries)) values.set(key, value.toWellFormed());
     },
     async removeMany(keys) {
       for (const key of keys) values.delete(key);
@@ -32,6 +32,7 @@ export function createMemoryFiles() {
     return contents.get(path);
   };
   return {
+    contents,
     readBytes,
     importFile: async (uri, path) => void contents.set(path, Buffer.from(uri.split(',')[1], 'base64')),
     writeBytes: async (path, bytes) => void contents.set(path, bytes),

@@ -8,23 +8,32 @@ import { afterAll, afterEach } from 'vitest';
 import { createSandbox } from '../../dev/sandbox';
 
 /** Starts the server in this process on real PostgreSQL and SMTP. Set `server.time` to an ISO instant to fix its clock. */
-export async function startTestServer({ environment, ...dependencies } = {}) {
-  const sandbox = await createSandbox();
+export async function startTestServer({ sandbox, environment, ...dependencies } = {}) {
+  sandbox ??= await createSandbox();
   const settings = readSettings({ ...sandbox.environment, ...environment });
   const database = connectDatabase(settings.databaseUrl);
   await migrateDatabase(database);
   const server = { ...sandbox, database, time: null };
-  server.api = await createServer({
-    settings,
-    database,
-    mailer: createSmtpMailer(settings.smtpUrl, settings.mailFrom),
-    fileStore: createDiskFileStore(settings.mediaDirectory),
-    clock: { now: () => (server.time ? new Date(server.time) : new Date()) },
-    renderPdf,
-    logLevel: 'warn',
-    ...dependencies,
-  });
-  await server.api.listen({ host: settings.host, port: settings.port });
+  const startApi = async () => {
+    server.api = await createServer({
+      settings,
+      database,
+      mailer: createSmtpMailer(settings.smtpUrl, settings.mailFrom),
+      fileStore: createDiskFileStore(settings.mediaDirectory),
+      clock: { now: () => (server.time ? new Date(server.time) : new Date()) },
+      renderPdf,
+      logLevel: 'warn',
+      ...dependencies,
+    });
+    await server.api.listen({ host: settings.host, port: settings.port });
+  };
+  await startApi();
+  /** Cuts every open request, and runs `duringDowntime` before starting again. */
+  server.restart = async (duringDowntime) => {
+    await server.api.close();
+    await duringDowntime?.();
+    await startApi();
+  };
   server.dispose = async () => {
     await server.api.close();
     await database.$client.end();

@@ -63,6 +63,18 @@ export interface ConnectivityService {
   subscribe(listener: (isConnected: boolean) => void): () => void;
 }
 
+export type TabEvent = 'queueChanged' | 'sessionChanged';
+
+/** Coordinates the tabs of one browser, which share its storage, files and keystore. */
+export interface TabService {
+  /** Waits until no other tab holds the lock `name`, and resolves with a function that releases it. */
+  acquireLock(name: string, signal?: AbortSignal): Promise<() => void>;
+  /** Reaches every tab but this one. */
+  broadcast(event: TabEvent): void;
+  /** Returns an unsubscribe function. */
+  subscribe(event: TabEvent, listener: () => void): () => void;
+}
+
 export interface CrashReporter {
   setCompanyId(companyId: string | null): void;
   reportError(error: unknown): void;
@@ -153,6 +165,8 @@ export interface DeviceServices {
   picker: PickerService;
   share: ShareService;
   connectivity: ConnectivityService;
+  /** Absent on a phone. */
+  tabs?: TabService;
   crashReporter: CrashReporter;
   push: PushService;
   scanner: ScannerService;

@@ -9,6 +9,11 @@ export async function loadDrafts(): Promise<void> {
   drafts = new Map(await getEngine().storage.readAll<object>(DRAFT_NAMESPACE));
 }
 
+/** Includes the drafts of other tabs. */
+export async function countStoredDrafts(): Promise<number> {
+  return (await findEngine()?.storage.readAll(DRAFT_NAMESPACE))?.length ?? 0;
+}
+
 export function findDraft(key: string): object | undefined {
   return drafts.get(key);
 }

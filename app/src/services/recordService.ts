@@ -1,5 +1,5 @@
 /** Every write to a record. Each resolves once it is stored on the device and shown, without waiting for the network. */
-import { useQueueStore, type Effect, type QueueItem, type QueueState } from '@/stores/queueStore';
+import { isSignedWork, useQueueStore, type Effect, type QueueItem, type QueueState } from '@/stores/queueStore';
 import { useRecordStore } from '@/stores/recordStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import type { BaseFields } from '@soleboard/core/records/definition';
@@ -133,7 +133,7 @@ export async function waitForDelivery(item: QueueItem | null): Promise<boolean> 
   const findItem = (state: QueueState): QueueItem | undefined => state.items.find(({ id }) => id === item.id);
   const latest = findItem(await waitForQueue((state) => (findItem(state)?.state ?? 'refused') === 'refused'));
   if (!latest?.error) return !latest;
-  if (!latest.path.endsWith('/sign')) await getEngine().queue.remove([latest.id]);
+  if (!isSignedWork(latest)) await getEngine().queue.remove([latest.id]);
   throw new RequestError(422, latest.error);
 }
 

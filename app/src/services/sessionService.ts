@@ -1,14 +1,16 @@
 import { getDevice } from '@/device/current';
-import { useQueueStore } from '@/stores/queueStore';
+import { isSignedWork, useQueueStore, type QueueItem } from '@/stores/queueStore';
 import { useRecordStore } from '@/stores/recordStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import type { SessionBody } from '@soleboard/core/records/protocol';
 import type { RecordOf } from '@soleboard/core/records/registry';
+import { formatCount } from '@soleboard/core/rules/text';
 import { isEqual, noop } from 'lodash-es';
 import { api } from './api';
 import { loadDrafts } from './draftService';
 import { RequestError } from './errors';
 import { findEngine, setActiveEngine } from './sync/activeEngine';
+import { Mutex } from './sync/Mutex';
 import { SyncEngine } from './sync/SyncEngine';
 
 const ACCOUNT_KEY = 'v1/account';
@@ -18,10 +20,30 @@ interface Account {
   user: RecordOf<'users'> | null;
 }
 
-const endNotices = {
-  expired: 'Your sign-in has expired. Sign in again and anything waiting on this device will be sent.',
-  deactivated: 'Your access to this company has ended, and its records have been removed from this device.',
+interface SessionEnd {
+  /** Erases the account's data, except undelivered items that match. Without it, nothing is erased. */
+  isKept?(item: QueueItem): boolean;
+  getNotice?(keptCount: number): string;
+}
+
+const sessionEnds: Record<'expired' | 'deactivated', SessionEnd> = {
+  expired: {
+    getNotice: () => 'Your sign-in has expired. Sign in again and anything waiting on this device will be sent.',
+  },
+  deactivated: {
+    isKept: isSignedWork,
+    getNotice(keptCount) {
+      const notice = 'Your access to this company has ended, and its records have been removed from this device.';
+      if (keptCount === 0) return notice;
+      return `${notice} ${formatCount(keptCount, 'signed record has', 'signed records have')} not reached the office and will stay here. Ask the office to give your access back, then sign in and open Needs attention.`;
+    },
+  },
 };
+
+/** Opening and closing a session can each be started by the user, the server or another tab. */
+const sessionMutex = new Mutex('session');
+/** While true, the feed's 401 is the expected result of signing out, not an expiry. */
+let isSigningOut = false;
 
 function storeAccount(account: Account): Promise<void> {
   return getDevice().storage.setMany({ [ACCOUNT_KEY]: JSON.stringify(account) });
@@ -43,43 +65,58 @@ function updateUser(user: RecordOf<'users'>): void {
   storeAccount({ email, user }).catch(reportSyncError);
 }
 
-async function closeSession(options: { erasesData: boolean; notice: string | null }): Promise<void> {
-  const { keystore, storage, crashReporter } = getDevice();
-  const engine = findEngine();
-  useSessionStore.setState({ status: 'loading' });
-  try {
-    await engine?.stop();
-    setActiveEngine(null);
-    await keystore.clearToken();
-    await storage.removeMany([ACCOUNT_KEY]);
-    if (options.erasesData) await engine?.eraseData();
-  } finally {
-    crashReporter.setCompanyId(null);
-    useSessionStore.setState({ status: 'signedOut', token: null, user: null, notice: options.notice });
-  }
+async function stopEngine(): Promise<void> {
+  await findEngine()?.stop();
+  setActiveEngine(null);
+}
+
+function showSignedOut(notice: string | null): void {
+  getDevice().crashReporter.setCompanyId(null);
+  useSessionStore.setState({ status: 'signedOut', token: null, user: null, notice });
+}
+
+function closeSession(engine: SyncEngine | null, { isKept, getNotice }: SessionEnd): Promise<void> {
+  const { keystore, storage } = getDevice();
+  const { token } = useSessionStore.getState();
+  return sessionMutex.runExclusive(async () => {
+    const storedToken = await keystore.readToken();
+    useSessionStore.setState({ status: 'loading' });
+    // Another tab has signed in since this session opened.
+    if (storedToken && storedToken !== token) return openStoredSession();
+    let keptCount = 0;
+    try {
+      await stopEngine();
+      await keystore.clearToken();
+      await storage.removeMany([ACCOUNT_KEY]);
+      if (engine && isKept) keptCount = await engine.eraseData(isKept);
+    } finally {
+      showSignedOut(getNotice?.(keptCount) ?? null);
+    }
+  });
 }
 
 async function openSession(token: string, account: Account): Promise<void> {
-  const { storage, files, crashReporter } = getDevice();
+  const { storage, files, tabs, crashReporter } = getDevice();
   useSessionStore.setState({ token, ...account, notice: null });
   if (!account.user) {
     useSessionStore.setState({ status: 'needsCompany' });
     return;
   }
-  const engine = new SyncEngine({
+  const engine: SyncEngine = new SyncEngine({
     userId: account.user.id,
     http: api,
     storage,
     files,
+    tabs,
     recordStore: useRecordStore,
     queueStore: useQueueStore,
     backoff: { firstDelayMs: 1000, maxDelayMs: 20_000 },
     handleUser: updateUser,
-    handleSessionEnd: (reason) =>
-      void closeSession({ erasesData: reason === 'deactivated', notice: endNotices[reason] }).catch(reportSyncError),
+    handleSessionEnd(reason) {
+      if (!isSigningOut) closeSession(engine, sessionEnds[reason]).catch(reportSyncError);
+    },
     reportError: reportSyncError,
   });
-  await findEngine()?.stop();
   setActiveEngine(engine);
   crashReporter.setCompanyId(account.user.companyId);
   await loadDrafts();
@@ -87,18 +124,39 @@ async function openSession(token: string, account: Account): Promise<void> {
   useSessionStore.setState({ status: 'signedIn' });
 }
 
-/** Opens the stored session without using the network. */
-export async function restoreSession(): Promise<void> {
+async function openStoredSession(): Promise<void> {
   const { keystore, storage, crashReporter } = getDevice();
   try {
+    await stopEngine();
     const [token, stored] = await Promise.all([keystore.readToken(), storage.getMany([ACCOUNT_KEY])]);
     const accountJson = stored[ACCOUNT_KEY];
     if (token && accountJson) await openSession(token, JSON.parse(accountJson));
-    else useSessionStore.setState({ status: 'signedOut' });
+    else showSignedOut(null);
   } catch (error) {
     crashReporter.reportError(error);
     useSessionStore.setState({ status: 'unreadable' });
   }
+}
+
+/** Opens the stored session without using the network. */
+export function restoreSession(): Promise<void> {
+  return sessionMutex.runExclusive(openStoredSession);
+}
+
+async function reopenChangedSession(): Promise<void> {
+  const storedToken = await getDevice().keystore.readToken();
+  const { token, status } = useSessionStore.getState();
+  if (storedToken === token && status === 'signedIn') return;
+  useSessionStore.setState({ status: 'loading' });
+  await openStoredSession();
+}
+
+/** Signs this tab in or out when another tab does. Returns an unsubscribe function where there are tabs. */
+export function followOtherTabs(): (() => void) | undefined {
+  return getDevice().tabs?.subscribe(
+    'sessionChanged',
+    () => void sessionMutex.runExclusive(reopenChangedSession).catch(reportSyncError),
+  );
 }
 
 export async function requestSignInLink(email: string): Promise<void> {
@@ -111,6 +169,7 @@ export async function verifySignInLink(linkToken: string, onVerified: () => void
   const { token, ...account } = (await api.post<SessionBody & Account>('/auth/verify', { token: linkToken })).data;
   await getDevice().keystore.writeToken(token);
   await storeAccount(account);
+  getDevice().tabs?.broadcast('sessionChanged');
   useSessionStore.setState({ status: 'loading' });
   onVerified();
   await restoreSession();
@@ -130,7 +189,8 @@ async function enterCompany(user: RecordOf<'users'>): Promise<void> {
   const { token, email } = useSessionStore.getState();
   if (!token) throw new Error('Cannot enter a company: session token is null');
   await storeAccount({ email, user });
-  await openSession(token, { email, user });
+  getDevice().tabs?.broadcast('sessionChanged');
+  await restoreSession();
 }
 
 export async function createCompany(values: object): Promise<void> {
@@ -142,9 +202,28 @@ export async function joinCompany(companyId: string): Promise<void> {
   await enterCompany((await api.post<{ user: RecordOf<'users'> }>('/auth/join', { companyId })).data.user);
 }
 
-/** Signing out of this device works offline; signing out everywhere needs the server. */
-export async function signOut(everywhere: boolean = false): Promise<void> {
+/** Lists the writes of every tab that have not reached the server. */
+export async function listUnsentItems(): Promise<QueueItem[]> {
+  await findEngine()?.queue.load();
+  return useQueueStore.getState().items.filter((item) => item.state !== 'delivered');
+}
+
+/**
+ * Signing out of this device works offline; signing out everywhere needs the server. Unsent writes that are not among
+ * `discardedItems`, such as one that another tab has just made, stay on the device for the account's next sign-in.
+ */
+export async function signOut(
+  everywhere: boolean = false,
+  discardedItems: QueueItem[] = useQueueStore.getState().items,
+): Promise<void> {
+  const engine = findEngine();
   const request = api.post('/auth/sign-out', { everywhere }, { timeout: 5000 });
-  await (everywhere ? request : request.catch(noop));
-  await closeSession({ erasesData: true, notice: null });
+  isSigningOut = true;
+  try {
+    await (everywhere ? request : request.catch(noop));
+    await closeSession(engine, { isKept: (item) => !discardedItems.some(({ id }) => id === item.id) });
+  } finally {
+    isSigningOut = false;
+    getDevice().tabs?.broadcast('sessionChanged');
+  }
 }

@@ -29,7 +29,11 @@ export interface QueueItem extends QueuedWrite {
   /** A delivered item keeps its effects until the feed reaches `revision`. */
   state: 'pending' | 'delivered' | 'refused';
   revision?: number;
+  /** The server's commit that reached `revision`. */
+  commitId?: string;
   error?: ErrorBody;
+  /** Replaced when the user sends a refused item again. The server repeats its refusal to the same attempt. */
+  attemptId?: string;
 }
 
 export interface LocalMedia {
@@ -54,6 +58,10 @@ export function createQueueStore(): UseBoundStore<StoreApi<QueueState>> {
 }
 
 export const useQueueStore = createQueueStore();
+
+export function isSignedWork(item: QueuedWrite): boolean {
+  return item.path.endsWith('/sign');
+}
 
 export function countItems(state: QueueState, itemState: QueueItem['state']): number {
   return state.items.filter((item) => item.state === itemState).length;

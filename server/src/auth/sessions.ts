@@ -4,6 +4,7 @@ import type { Executor } from '../database/connection';
 import { users } from '../features/staff/tables';
 import { getRecordColumns } from '../records/CompanyRecords';
 import type { Services } from '../services';
+import { CHANGE_CHANNEL } from '../sync/ChangeListener';
 import { sessions } from './tables';
 import { createToken, hashToken } from './tokens';
 
@@ -73,8 +74,10 @@ export async function attachUserToSession(executor: Executor, session: Session, 
     .where(eq(sessions.tokenHash, session.tokenHash));
 }
 
+/** Also ends the company's long polls, so that a revoked device is signed out at once. */
 export async function revokeSessions(executor: Executor, session: Session, scope: 'current' | 'all'): Promise<void> {
   await executor
     .delete(sessions)
     .where(scope === 'all' ? eq(sessions.email, session.email) : eq(sessions.tokenHash, session.tokenHash));
+  if (session.user) await executor.execute(sql`select pg_notify(${CHANGE_CHANNEL}, ${session.user.companyId})`);
 }

@@ -1,5 +1,6 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 import { noop } from 'lodash-es';
 import pg from 'pg';
 import { MIGRATIONS_DIRECTORY } from '../paths';
@@ -30,15 +31,16 @@ export async function migrateDatabase(database: Database): Promise<void> {
   }
 }
 
-/** Unlike `database.transaction`, exposes the pg client, which pg-boss needs to enqueue in the same transaction. */
+/** Unlike `database.transaction`, exposes the pg client, which pg-boss and named statements need. */
 export async function runTransaction<Result>(
   database: Database,
   run: (connection: Connection) => Promise<Result>,
+  config?: PgTransactionConfig,
 ): Promise<Result> {
   const client = await database.$client.connect();
   try {
     const connection = drizzle(client);
-    return await connection.transaction(() => run(connection));
+    return await connection.transaction(() => run(connection), config);
   } finally {
     client.release();
   }

@@ -7,7 +7,7 @@ import { getTable } from '../database/recordTable';
 import { parseOrRefuse } from '../http/errors';
 import { updateMediaLinks } from '../media/links';
 import type { Services } from '../services';
-import { CHANGE_CHANNEL } from '../sync/ChangeListener';
+import { publishCommit } from '../sync/commitLog';
 import type { Task } from '../tasks/TaskQueue';
 import { listBehaviours, type Patch, type RecordChange } from './behaviour';
 import { CompanyRecords, getRecordColumns } from './CompanyRecords';
@@ -19,6 +19,7 @@ import { numberCounters, revisionCounters } from './tables';
  */
 export class RecordTransaction extends CompanyRecords {
   readonly enqueuedTaskNames = new Set<string>();
+  private readonly ownCommitId = randomUUID();
 
   constructor(
     services: Services,
@@ -27,12 +28,15 @@ export class RecordTransaction extends CompanyRecords {
     /** Null for a client page or a background task. */
     readonly user: User | null,
     public revision: number,
+    /** The commit that reaches `revision`: this transaction's, once it has changed a record. */
+    public commitId: string | null,
   ) {
     super(services, companyId, connection);
   }
 
   takeRevision(): number {
     this.revision += 1;
+    this.commitId = this.ownCommitId;
     return this.revision;
   }
 
@@ -139,15 +143,16 @@ export async function runRecordTransaction<Result>(
       .values({ companyId, revision: 0 })
       .onConflictDoUpdate({ target: revisionCounters.companyId, set: { revision: revisionCounters.revision } })
       .returning();
-    const transaction = new RecordTransaction(services, companyId, connection, user, counter.revision);
+    const transaction = new RecordTransaction(
+      services,
+      companyId,
+      connection,
+      user,
+      counter.revision,
+      counter.commitId,
+    );
     const result = await write(transaction);
-    if (transaction.revision !== counter.revision) {
-      await connection
-        .update(revisionCounters)
-        .set({ revision: transaction.revision })
-        .where(eq(revisionCounters.companyId, companyId));
-      await connection.execute(sql`select pg_notify(${CHANGE_CHANNEL}, ${companyId})`);
-    }
+    if (transaction.revision !== counter.revision) await publishCommit(connection, transaction);
     return { result, taskNames: transaction.enqueuedTaskNames };
   });
   for (const taskName of taskNames) services.tasks.notifyWorker(taskName);

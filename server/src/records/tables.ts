@@ -1,11 +1,20 @@
-import { bigint, boolean, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../database/columns';
 
 /** One row per company. Every write transaction locks it first, so revisions commit in order. */
 export const revisionCounters = pgTable('revision_counters', {
   companyId: uuid('company_id').primaryKey(),
   revision: bigint('revision', { mode: 'number' }).notNull(),
+  /** The commit that reached `revision`. */
+  commitId: uuid('commit_id'),
 });
+
+/** One row for each transaction that changed a company's records. */
+export const commits = pgTable(
+  'commits',
+  { companyId: uuid('company_id').notNull(), id: uuid('id').notNull() },
+  (columns) => [primaryKey({ columns: [columns.companyId, columns.id] })],
+);
 
 export const numberCounters = pgTable(
   'number_counters',
@@ -21,8 +30,9 @@ export const idempotencyKeys = pgTable(
   'idempotency_keys',
   {
     companyId: uuid('company_id').notNull(),
-    /** SHA-256 of the user id, method, URL and `Idempotency-Key` header. */
+    /** SHA-256 of the user id, method, URL and `Idempotency-Key` header; for a refusal, also of the attempt id. */
     requestHash: text('request_hash').notNull(),
+    statusCode: integer('status_code').notNull(),
     response: jsonb('response').$type<object>().notNull(),
     createdAt: instant('created_at').notNull(),
   },

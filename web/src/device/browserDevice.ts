@@ -11,6 +11,7 @@ import { scanner } from './scanner';
 import { share } from './share';
 import { SignaturePad } from './SignaturePad';
 import { storage } from './storage';
+import { tabs } from './tabs';
 import { WheelInput } from './WheelInput';
 
 const TOKEN_KEY = 'soleboard.session';
@@ -48,6 +49,7 @@ export const browserDevice: DeviceServices = {
   picker,
   share,
   connectivity,
+  tabs,
   crashReporter: createCrashReporter(import.meta.env.VITE_SENTRY_DSN),
   push,
   scanner,

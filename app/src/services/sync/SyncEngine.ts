@@ -1,23 +1,29 @@
-import type { FileService, KeyValueStorage } from '@/device/types';
+import type { FileService, KeyValueStorage, TabService } from '@/device/types';
 import type { QueuedWrite, QueueItem, QueueState } from '@/stores/queueStore';
 import { createEmptyTables, type RecordTables } from '@/stores/recordStore';
-import { IDEMPOTENCY_HEADER, REVISION_HEADER, type Change, type SyncPage } from '@soleboard/core/records/protocol';
+import { collectMediaKeys } from '@soleboard/core/records/mediaKeys';
+import { RESTORED_ERROR_CODE, type Change } from '@soleboard/core/records/protocol';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import type { AxiosInstance } from 'axios';
+import { compact, maxBy, uniq } from 'lodash-es';
 import type { StoreApi } from 'zustand';
 import { RequestError, UserError } from '../errors';
+import { createId } from '../ids';
 import { AccountStorage } from './AccountStorage';
 import { applyEffects } from './applyEffects';
-import { MediaLibrary } from './MediaLibrary';
+import { getMediaStorageKey, MediaLibrary } from './MediaLibrary';
+import { Mutex } from './Mutex';
 import { RecordCache } from './RecordCache';
 import { RetryLoop } from './RetryLoop';
-import { WriteQueue } from './WriteQueue';
+import { fetchPage, sendItem, type RequestContext } from './syncRequests';
+import { getItemStorageKey, WriteQueue } from './WriteQueue';
 
 export interface SyncOptions {
   userId: string;
   http: AxiosInstance;
   storage: KeyValueStorage;
   files: FileService;
+  tabs?: TabService;
   recordStore: StoreApi<RecordTables>;
   queueStore: StoreApi<QueueState>;
   backoff: { firstDelayMs: number; maxDelayMs: number };
@@ -31,6 +37,14 @@ const LONG_POLL_SECONDS = 25;
 /** An item that keeps failing while the feed works is set aside, so that it cannot block the queue. */
 const MAX_SERVER_ERROR_COUNT = 6;
 
+function isRestoredError(error: unknown): boolean {
+  return error instanceof RequestError && error.body.code === RESTORED_ERROR_CODE;
+}
+
+function listMediaKeys(items: QueueItem[]): string[] {
+  return collectMediaKeys(items.map((item) => item.body));
+}
+
 /** Sends one account's queued writes in order and follows the server's change feed. */
 export class SyncEngine {
   readonly storage: AccountStorage;
@@ -39,52 +53,69 @@ export class SyncEngine {
   readonly media: MediaLibrary;
   private readonly sendLoop: RetryLoop;
   private readonly feedLoop: RetryLoop;
-  private unsubscribe: (() => void) | undefined;
+  /** Held while an item is in flight, so that tabs take turns to send. */
+  private readonly sendMutex: Mutex;
+  private unsubscribers: (() => void)[] = [];
   private serverErrorCount = 0;
   private isCaughtUp = false;
   private isDeactivated = false;
 
   constructor(private readonly options: SyncOptions) {
     this.storage = new AccountStorage(options.storage, options.userId);
-    this.cache = new RecordCache(this.storage);
-    this.queue = new WriteQueue(this.storage, options.queueStore);
-    this.media = new MediaLibrary(this.storage, options.files, options.queueStore, options.userId);
+    this.cache = new RecordCache(this.storage, options.tabs);
+    this.queue = new WriteQueue(this.storage, options.queueStore, this.cache, options.tabs);
+    this.media = new MediaLibrary(this.storage, options.files, options.queueStore, `${options.userId}-media`);
+    this.sendMutex = new Mutex('send', options.tabs);
     this.sendLoop = new RetryLoop({
       ...options.backoff,
-      runStep: (signal) => this.sendNextItem(signal),
+      runStep: (signal) => this.sendMutex.runExclusive(() => this.sendNextItem(signal), signal),
       handleError: (error) => this.handleSendError(error),
     });
     this.feedLoop = new RetryLoop({
       ...options.backoff,
-      runStep: (signal) => this.readNextPage(signal),
+      runStep: (signal) => this.followFeed(signal),
       handleError: (error) => this.handleFeedError(error),
     });
   }
 
   /** Resolves once stored data is on screen; it does not wait for the network. */
   async start(): Promise<void> {
-    const { queueStore } = this.options;
+    const { queueStore, tabs, reportError } = this.options;
     await Promise.all([this.cache.load(), this.queue.load(), this.media.load()]);
     queueStore.setState({ syncedAt: this.cache.position.syncedAt, connection: 'online' });
     this.publishRecords();
-    this.unsubscribe = queueStore.subscribe((state, previous) => {
-      if (state.items !== previous.items) this.publishRecords();
-    });
+    this.unsubscribers = compact([
+      queueStore.subscribe((state, previous) => {
+        if (state.items !== previous.items) this.publishRecords();
+      }),
+      tabs?.subscribe('queueChanged', () => void this.followSharedQueue().catch(reportError)),
+    ]);
     this.reconnect();
-    this.media.removeExpiredFiles().catch(this.options.reportError);
+    this.media.removeExpiredFiles().catch(reportError);
   }
 
   async stop(): Promise<void> {
+    for (const unsubscribe of this.unsubscribers) unsubscribe();
     await Promise.all([this.sendLoop.stop(), this.feedLoop.stop()]);
-    this.unsubscribe?.();
-    this.options.recordStore.setState(createEmptyTables());
-    this.options.queueStore.setState(this.options.queueStore.getInitialState());
+    this.resetStores();
   }
 
-  /** Removes everything that this account stored on the device. Call `stop` first. */
-  async eraseData(): Promise<void> {
-    await this.storage.removeAll('');
+  /**
+   * Removes what this account stored on the device, except undelivered items that match `isKept` and their files.
+   * Returns how many items it kept. Call `stop` first.
+   */
+  async eraseData(isKept: (item: QueueItem) => boolean): Promise<number> {
+    await this.cache.clear();
     await this.options.files.remove(this.options.userId);
+    return this.queue.runExclusive(async () => {
+      const items = this.queue.items.filter((item) => item.state !== 'delivered' && isKept(item));
+      const mediaKeys = listMediaKeys(items);
+      const keptKeys = [...items.map((item) => getItemStorageKey(item.id)), ...mediaKeys.map(getMediaStorageKey)];
+      this.resetStores();
+      await this.media.removeFilesExcept(mediaKeys);
+      await this.storage.removeAll('', keptKeys);
+      return items.length;
+    });
   }
 
   reconnect(): void {
@@ -100,15 +131,13 @@ export class SyncEngine {
   }
 
   async retryItem(id: string): Promise<void> {
-    await this.queue.update(id, { state: 'pending', error: undefined });
+    await this.queue.update(id, { state: 'pending', error: undefined, attemptId: createId() });
     this.reconnect();
   }
 
   /** Stores records fetched outside the feed, such as a closed job's archive. */
   async storeFetchedRecords(changes: Change[]): Promise<void> {
-    const isNewer = ({ collection, id, record }: Change): boolean =>
-      (record?.syncRevision ?? 0) > (this.cache.tables[collection].get(id)?.syncRevision ?? 0);
-    await this.cache.applyChanges(changes.filter(isNewer));
+    await this.cache.applyFetchedRecords(changes);
     this.publishRecords();
   }
 
@@ -116,20 +145,46 @@ export class SyncEngine {
     this.options.recordStore.setState(applyEffects(this.cache.tables, this.queue.items));
   }
 
+  private resetStores(): void {
+    this.queue.unload();
+    this.options.recordStore.setState(createEmptyTables());
+    this.options.queueStore.setState(this.options.queueStore.getInitialState());
+  }
+
   private removeConfirmedItems(): Promise<void> {
     const { cursor } = this.cache.position;
-    const confirmed = this.queue.items.filter((item) => item.state === 'delivered' && (item.revision ?? 0) <= cursor);
-    return this.queue.remove(confirmed.map((item) => item.id));
+    return this.queue.removeMatching((item) => item.state === 'delivered' && (item.revision ?? 0) <= cursor);
+  }
+
+  /** Shows what another tab changed in the queue, and sends it in case that tab closes first. */
+  private async followSharedQueue(): Promise<void> {
+    await this.queue.load();
+    await this.media.loadEntries(listMediaKeys(this.queue.items));
+    await this.removeConfirmedItems();
+    this.sendLoop.wake();
+  }
+
+  private async getRequestContext(signal: AbortSignal): Promise<RequestContext> {
+    const checkpoints = [
+      this.cache.position,
+      await this.cache.readStoredPosition(),
+      maxBy(this.queue.items, 'revision'),
+    ];
+    const knownCommitIds = uniq(compact(checkpoints.map((checkpoint) => checkpoint?.commitId)));
+    return { http: this.options.http, knownCommitIds, signal };
   }
 
   private async sendNextItem(signal: AbortSignal): Promise<boolean> {
+    await this.queue.load();
     const item = this.queue.items.find((candidate) => candidate.state === 'pending');
     if (!item) {
       if (this.isDeactivated) this.options.handleSessionEnd('deactivated');
       return false;
     }
     try {
-      await this.queue.update(item.id, { state: 'delivered', revision: await this.deliverItem(item, signal) });
+      await this.media.uploadFiles(this.options.http, item.body, signal);
+      const receipt = await sendItem(await this.getRequestContext(signal), item);
+      await this.queue.update(item.id, { state: 'delivered', ...receipt });
     } catch (error) {
       if (!(error instanceof RequestError) || !this.isRefusal(error)) throw error;
       await this.queue.update(item.id, { state: 'refused', error: error.body });
@@ -140,49 +195,55 @@ export class SyncEngine {
     return true;
   }
 
-  /** Returns the revision at which the feed includes the write. */
-  private async deliverItem(item: QueueItem, signal: AbortSignal): Promise<number> {
-    const { http } = this.options;
-    await this.media.uploadFiles(http, item.body, signal);
-    const response = await http.request({
-      method: item.method,
-      url: item.path,
-      data: item.body,
-      headers: { [IDEMPOTENCY_HEADER]: item.id },
-      signal,
-    });
-    const revision = Number(response.headers[REVISION_HEADER]);
-    // A captive portal can answer 200 to anything, so only the API's own header counts as delivery.
-    if (Number.isNaN(revision)) throw new Error(`Response to ${item.method} has no ${REVISION_HEADER} header`);
-    return revision;
-  }
-
   private isRefusal(error: RequestError): boolean {
+    if (isRestoredError(error)) return false;
     if (error.status === 401) return error.body.code === 'deactivated';
     if (error.status === 500 && this.isCaughtUp) this.serverErrorCount += 1;
     return !error.isRetryable || this.serverErrorCount >= MAX_SERVER_ERROR_COUNT;
   }
 
-  private async readNextPage(signal: AbortSignal): Promise<boolean> {
+  private async followFeed(signal: AbortSignal): Promise<boolean> {
+    try {
+      await this.readNextPage(signal);
+    } catch (error) {
+      if (!isRestoredError(error)) throw error;
+      await this.sendMutex.runExclusive(() => this.recoverFromRestore(), signal);
+    }
+    return true;
+  }
+
+  /** The server has lost commits that this device saw, so it downloads afresh and sends its unconfirmed writes again. */
+  private async recoverFromRestore(): Promise<void> {
+    this.isCaughtUp = false;
+    await this.queue.load();
+    await this.media.markWaiting(listMediaKeys(this.queue.items));
+    await this.cache.clear();
+    for (const item of this.queue.items.filter(({ state }) => state === 'delivered'))
+      await this.queue.update(item.id, { state: 'pending', revision: undefined, commitId: undefined });
+    this.options.queueStore.setState({ syncedAt: null });
+    this.publishRecords();
+    this.sendLoop.wake();
+  }
+
+  private async readNextPage(signal: AbortSignal): Promise<void> {
     const { cursor, role, syncedAt } = this.cache.position;
     const params = { since: cursor, wait: this.isCaughtUp ? LONG_POLL_SECONDS : 0 };
-    const { data: page } = await this.options.http.get<SyncPage>('/sync', { params, signal });
+    const page = await fetchPage(await this.getRequestContext(signal), params);
     const hasNewRole = role !== null && role !== page.user.role;
-    const needsFullSync = hasNewRole || page.cursor < cursor;
-    if (needsFullSync) await this.cache.clear();
+    if (hasNewRole) await this.cache.clear();
     else
-      await this.cache.applyChanges(page.changes, {
+      await this.cache.applyPage(page.changes, {
         cursor: page.cursor,
+        commitId: page.commitId,
         role: page.user.role,
         syncedAt: page.hasMore ? syncedAt : new Date().toISOString(),
       });
 
-    this.isCaughtUp = !needsFullSync && !page.hasMore && !signal.aborted;
+    this.isCaughtUp = !hasNewRole && !page.hasMore && !signal.aborted;
     this.options.handleUser(page.user);
-    if (needsFullSync || page.changes.length > 0) this.publishRecords();
+    if (hasNewRole || page.changes.length > 0) this.publishRecords();
     this.options.queueStore.setState({ connection: 'online', syncedAt: this.cache.position.syncedAt });
     await this.removeConfirmedItems();
-    return true;
   }
 
   /** Restarts the feed, whose result tells a failed item from a lost connection or an ended session. */
