@@ -10,19 +10,17 @@ import { drawSignature } from './pictures';
 const SITE_HOURS = [8, 8.5, 9, 8, 6.5];
 const LOADING_HOURS = 1;
 
-/** Puts each weekday up to `lastDate` on the worker's latest booked job, with loading in the yard on Monday. */
-function buildEntries(bookings: readonly Booking[], weekStart: CalendarDate, lastDate: CalendarDate): TimeEntry[] {
+/** Puts each weekday before `today` on the worker's latest booked job, with loading in the yard on Monday. */
+function buildEntries(bookings: readonly Booking[], weekStart: CalendarDate, today: CalendarDate): TimeEntry[] {
   const latestFirst = orderBy(bookings, 'date', 'desc');
   const siteEntries = SITE_HOURS.map((hours, dayIndex) => {
     const date = addDays(weekStart, dayIndex);
     return { date, hours, jobId: latestFirst.find((booking) => booking.date <= date)?.jobId ?? null };
   });
-  return [...siteEntries, { date: weekStart, hours: LOADING_HOURS, jobId: null }].filter(
-    ({ date }) => date <= lastDate,
-  );
+  return [...siteEntries.filter(({ date }) => date < today), { date: weekStart, hours: LOADING_HOURS, jobId: null }];
 }
 
-/** Last week is signed off. This week is open, with today's hours still to enter. */
+/** Last week is signed off. This week is open, with today's site hours still to enter. */
 const addTimesheets: SampleStep = async ({ owner, today }) => {
   const bookings = await owner.listRecords('bookings');
   const signatureKey = await owner.uploadMedia(await drawSignature());
@@ -31,8 +29,8 @@ const addTimesheets: SampleStep = async ({ owner, today }) => {
     const workerBookings = bookings.filter(({ gangUserIds }) => gangUserIds.includes(userId));
     for (const weekStart of [addDays(thisWeekStart, -7), thisWeekStart]) {
       const id = deriveTimesheetId(userId, weekStart, 0);
-      const days = buildEntries(workerBookings, weekStart, addDays(today, -1));
-      if (days.length > 0) await owner.updateRecord('timesheets', id, { userId, weekStart, days });
+      const days = buildEntries(workerBookings, weekStart, today);
+      await owner.updateRecord('timesheets', id, { userId, weekStart, days });
       if (weekStart < thisWeekStart) await owner.runAction('timesheets', id, 'sign', { signatureKey });
     }
   }

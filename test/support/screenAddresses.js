@@ -1,7 +1,19 @@
 import { SAFETY_KINDS } from '@soleboard/core/records/safety/safetyDoc';
 import { uniqBy } from 'lodash-es';
 
-const SECTIONS = ['home', 'jobs', 'schedule', 'quotes', 'inspections', 'safety', 'money', 'settings', 'more'];
+const SECTIONS = [
+  'home',
+  'jobs',
+  'schedule',
+  'quotes',
+  'inspections',
+  'safety',
+  'timesheets',
+  'money',
+  'wallet',
+  'settings',
+  'more',
+];
 const JOB_TABS = [
   'drawings',
   'quotes',
@@ -23,6 +35,9 @@ const SETTINGS = [
   'reminders',
   'staff',
   'person',
+  'data',
+  'import/clients',
+  'import/prices',
 ];
 const FIXED_ADDRESSES = [
   'job-form',
@@ -66,6 +81,7 @@ export async function listScreenAddresses(listRecords) {
     `handovers/${await findId('handovers')}`,
     `drawings/${await findId('drawings')}/load-list`,
     `safety/equipment/${await findId('equipmentItems')}`,
+    `wallet/document/${await findId('walletItems')}`,
     `pdf/invoices/${await findId('invoices')}`,
     ...(await listVariants(
       'drawings',
@@ -79,5 +95,6 @@ export async function listScreenAddresses(listRecords) {
     ...(await listVariants('inspections', 'result', ({ id }) => `inspections/${id}`)),
     ...(await listVariants('invoices', 'status', ({ id }) => `invoices/${id}`)),
     ...(await listVariants('safetyDocs', 'kind', ({ id }) => `safety/documents/${id}`)),
+    ...(await listVariants('timesheets', 'status', ({ userId, weekStart }) => `timesheets/${userId}/${weekStart}`)),
   ];
 }

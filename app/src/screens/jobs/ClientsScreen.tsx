@@ -19,6 +19,11 @@ export function ClientsScreen({ navigation }: ScreenProps<'Clients'>): ReactElem
     formatCount(jobsByClient.get(client.id)?.length ?? 0, 'job');
   const openClient = (client: RecordOf<'clients'>): void => navigation.navigate('ClientForm', { clientId: client.id });
   const addAction = { label: 'Add client', icon: 'plus' as const, onPress: () => navigation.navigate('ClientForm') };
+  const importAction = {
+    label: 'Import clients',
+    icon: 'file-import-outline' as const,
+    onPress: () => navigation.navigate('Import', { collection: 'clients' }),
+  };
   const searchProps = {
     label: 'Search clients',
     placeholder: 'Name, address or phone',
@@ -32,9 +37,24 @@ export function ClientsScreen({ navigation }: ScreenProps<'Clients'>): ReactElem
       layout="fill"
       headerRight={isWide && <SearchField {...searchProps} isInHeader />}
       actions={[isWide && addAction]}
+      menu={[importAction]}
       bottom={!isWide && <FloatingSearchBar {...searchProps} add={addAction} />}
     >
       <RecordList
+        header={
+          !query &&
+          clients.length === 0 && (
+            <RowCard>
+              <ListRow
+                title={importAction.label}
+                subtitle="From Excel, Xero, QuickBooks, Google or Outlook"
+                icon={importAction.icon}
+                tone="info"
+                onPress={importAction.onPress}
+              />
+            </RowCard>
+          )
+        }
         items={clients}
         getKey={(client) => client.id}
         onPress={openClient}

@@ -8,7 +8,7 @@ import type { SectionRoute, SectionRoutes } from '@/navigation/types';
 import { colors, space } from '@/theme';
 import { useNavigation, useRoute, type NavigationProp } from '@react-navigation/native';
 import * as fields from '@soleboard/core/records/fields';
-import type { CalendarDate } from '@soleboard/core/rules/calendar';
+import { listWeekDates, type CalendarDate } from '@soleboard/core/rules/calendar';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AgendaView } from './AgendaView';
@@ -17,7 +17,7 @@ import { DaySection } from './DaySection';
 import { NoBookings } from './NoBookings';
 import { useDayBookings } from './useBookings';
 import { WeekBoard } from './WeekBoard';
-import { DayStrip, listWeekDates, WeekNavigator } from './WeekNavigator';
+import { DayStrip, WeekNavigator } from './WeekNavigator';
 
 const views = [
   { value: 'agenda', label: 'Agenda' },

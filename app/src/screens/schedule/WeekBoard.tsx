@@ -7,7 +7,7 @@ import { useToday } from '@/hooks/useToday';
 import { useAppNavigation } from '@/navigation/hooks';
 import { colors, radii, sizes, space, tones } from '@/theme';
 import { scheduleSizes } from '@/theme/schedule';
-import { formatDate, type CalendarDate } from '@soleboard/core/rules/calendar';
+import { formatDate, listWeekDates, type CalendarDate } from '@soleboard/core/rules/calendar';
 import type { Booking } from '@soleboard/core/schedule/bookings';
 import { sum } from 'lodash-es';
 import { useState, type ReactElement } from 'react';
@@ -17,7 +17,7 @@ import { moveBooking } from './bookingActions';
 import { formatDay } from './bookingText';
 import { listScheduled } from './useBookings';
 import { useColumnDrag } from './useColumnDrag';
-import { DayNumber, listWeekDates } from './WeekNavigator';
+import { DayNumber } from './WeekNavigator';
 
 const SATURDAY_INDEX = 5;
 

@@ -3,9 +3,8 @@ import { getDevice } from '@/device/current';
 import { useToday } from '@/hooks/useToday';
 import { colors, radii, sizes, space, tones } from '@/theme';
 import { scheduleSizes } from '@/theme/schedule';
-import { addDays, formatDate, getWeekStart, type CalendarDate } from '@soleboard/core/rules/calendar';
+import { addDays, formatDate, getWeekStart, listWeekDates, type CalendarDate } from '@soleboard/core/rules/calendar';
 import { formatCount } from '@soleboard/core/rules/text';
-import { times } from 'lodash-es';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDay, getBookingStatus } from './bookingText';
@@ -17,11 +16,6 @@ const MAX_DOT_COUNT = 4;
 interface DateChoiceProps {
   date: CalendarDate;
   onChange(date: CalendarDate): void;
-}
-
-/** Returns Monday to Sunday of the week that holds `date`. */
-export function listWeekDates(date: CalendarDate): CalendarDate[] {
-  return times(WEEK_LENGTH, (index) => addDays(getWeekStart(date), index));
 }
 
 function formatWeek(date: CalendarDate): string {

@@ -53,7 +53,14 @@ export function PricesScreen({ navigation }: ScreenProps<'Prices'>): ReactElemen
     <Screen
       title="Prices"
       subtitle="Quotes already priced do not change"
-      actions={[{ label: 'Add rate', icon: 'plus', onPress: () => setTarget({}) }]}
+      actions={[
+        {
+          label: 'Import',
+          icon: 'file-import-outline',
+          onPress: () => navigation.navigate('Import', { collection: 'prices' }),
+        },
+        { label: 'Add rate', icon: 'plus', onPress: () => setTarget({}) },
+      ]}
     >
       <Columns gap="lg" minWidth={sizes.panelColumn}>
         <Section
