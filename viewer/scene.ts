@@ -4,6 +4,7 @@ export type Material =
   | 'brace'
   | 'rail'
   | 'board'
+  | 'metalDeck'
   | 'toeBoard'
   | 'fitting'
   | 'ladder'

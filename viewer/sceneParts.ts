@@ -1,13 +1,19 @@
+import { listNodes } from '@soleboard/core/scaffold/geometry';
 import type { LadderShape, Part, PartRole, Point3 } from '@soleboard/core/scaffold/model';
 import type { Material } from './scene';
 import type { SceneBuilder } from './SceneBuilder';
 
 const RUNG_SPACING = 280;
+const NODE_THICKNESS = 14;
 /** Sizes as multiples of the tube diameter. */
-const SYMBOL_SCALES = { fitting: 1.7, tie: 3.4, stile: 0.9, rung: 0.6 };
+const SYMBOL_SCALES = { fitting: 1.7, tie: 3.4, stile: 0.9, rung: 0.6, node: 2.6 };
 
 const ROLE_MATERIALS: Record<PartRole, Material> = {
   standard: 'tube',
+  jack: 'fitting',
+  collar: 'tube',
+  post: 'tube',
+  bracket: 'tube',
   ledger: 'tube',
   transom: 'tube',
   boardTransom: 'tube',
@@ -20,13 +26,17 @@ const ROLE_MATERIALS: Record<PartRole, Material> = {
   tieTube: 'tie',
   tie: 'tie',
   board: 'board',
+  deckLock: 'fitting',
   toeBoard: 'toeBoard',
   soleBoard: 'toeBoard',
   basePlate: 'fitting',
   fitting: 'fitting',
   ladder: 'ladder',
+  stair: 'ladder',
+  stairRail: 'rail',
   gate: 'gate',
   brickGuard: 'guard',
+  catchNet: 'netting',
   netting: 'netting',
   sheeting: 'sheeting',
 };
@@ -53,14 +63,22 @@ function addLadder(builder: SceneBuilder, material: Material, shape: LadderShape
 /** Draws `part` from its shape and role alone, so every scaffold system shares this code. */
 export function addPart(
   builder: SceneBuilder,
-  { role, shape }: Part,
+  { role, shape, isMetal }: Part,
   { tubeDiameter, isAtFault }: { tubeDiameter: number; isAtFault: boolean },
 ): void {
-  const isSeeThrough = role === 'netting' || role === 'sheeting';
+  const isSeeThrough = role === 'netting' || role === 'sheeting' || role === 'catchNet';
   const faultMaterial = isSeeThrough ? 'faultCladding' : 'fault';
-  const material = isAtFault ? faultMaterial : ROLE_MATERIALS[role];
+  const usualMaterial = isMetal ? 'metalDeck' : ROLE_MATERIALS[role];
+  const material = isAtFault ? faultMaterial : usualMaterial;
   switch (shape.kind) {
     case 'tube':
+      for (const node of listNodes(shape))
+        builder.addCylinder(
+          material,
+          { ...node, z: node.z - NODE_THICKNESS / 2 },
+          { ...node, z: node.z + NODE_THICKNESS / 2 },
+          tubeDiameter * SYMBOL_SCALES.node,
+        );
       return builder.addCylinder(material, shape.start, shape.end, tubeDiameter);
     case 'box':
       return builder.addBox(material, shape);

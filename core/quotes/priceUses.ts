@@ -49,6 +49,14 @@ export const priceUses: Record<PriceUse, UseDefinition> = {
   sheeting: defineExtra('Sheeting', 'squareMetre', 'sheetingArea'),
   brickGuards: defineExtra('Brick guards', 'metreLift', 'brickGuardLength'),
   pavementLift: defineExtra('Pavement lift', 'metreLift', 'pavementLiftLength'),
+  stairs: {
+    label: 'Stairtower flights',
+    quantities: { item: 'stairCount' },
+    presence: 'stairCount',
+    isUsuallyCharged: true,
+  },
+  brackets: defineExtra('Brackets', 'metreLift', 'bracketLength'),
+  roofCatch: defineExtra('Roof catch', 'metreLift', 'roofCatchLength'),
   ladders: { label: 'Ladders', quantities: { item: 'ladderCount' }, presence: 'ladderCount' },
   ties: { label: 'Ties', quantities: { item: 'tieCount' }, presence: 'tieCount' },
 };

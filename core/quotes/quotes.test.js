@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { buildScaffold } from '../scaffold/build';
 import { offerSchema } from '../records/quotes/quote';
 import { calculateWeeklyHireRate, copyOffer, createBlankOffer } from './offer';
 import { applyDrawingPrice, hasDrawingChanged, listUnpricedExtras, priceDrawing } from './priceDrawing';
@@ -14,6 +15,9 @@ const measures = {
   sheetingArea: 0,
   brickGuardLength: 0,
   pavementLiftLength: 0,
+  stairCount: 0,
+  bracketLength: 0,
+  roofCatchLength: 0,
 };
 const scaffoldRate = {
   name: 'Scaffold',
@@ -44,6 +48,19 @@ describe('priceDrawing', () => {
   it('uses a Layher rate where one is set, and the usual rate where not', () => {
     const lines = priceDrawing({ ...drawing, system: 'layher' }, { ...measures, nettingArea: 90 }, priceList);
     expect(lines.map((line) => line.unitPence)).toEqual([1400, 150]);
+  });
+
+  it('prices the stairs, brackets and roof catch of a Layher drawing', () => {
+    const params = { access: 'stair', insideBrackets: 'narrow', elevations: [{ length: 7710, roofCatch: true }] };
+    const { model } = buildScaffold({ type: 'independent', system: 'layher', params });
+    const extraRates = Object.entries({ stairs: 'item', brackets: 'metreLift', roofCatch: 'metreLift' }).map(
+      ([use, unit]) => ({ ...nettingRate, unit, uses: [use] }),
+    );
+    const lines = priceDrawing({ ...drawing, system: 'layher' }, model.measures, {
+      ...priceList,
+      rates: [scaffoldRate, ...extraRates],
+    });
+    expect(lines.map((line) => line.qty)).toEqual([48.2, 3, 23.1, 10.5]);
   });
 
   it('adds no line for a fixed-price extra that is not drawn', () => {

@@ -268,18 +268,18 @@ describe('load list', () => {
   });
 
   it('rounds spares up, and adds none to a line added by hand', () => {
-    const { lines } = extendLoadList(loadList, { sparesPercent: 7, extraLines: [ginWheel] });
+    const { lines } = extendLoadList(loadList, { sparesPercent: 7, extraLines: [ginWheel] }, []);
     expect(lines.map((line) => line.qty)).toEqual([22, 33, 27, 107, 65, 11, 13, 2]);
   });
 
   it('keeps the key of an added line when an earlier one is removed', () => {
-    const getLastKey = (extraLines) => extendLoadList(loadList, { sparesPercent: 0, extraLines }).lines.at(-1).key;
+    const getLastKey = (extraLines) => extendLoadList(loadList, { sparesPercent: 0, extraLines }, []).lines.at(-1).key;
     expect(getLastKey([{ ...ginWheel, name: 'Rope' }, ginWheel])).toBe(getLastKey([ginWheel]));
   });
 
   it('exports CSV in which a typed formula stays text', () => {
     const extraLines = [{ ...ginWheel, name: '=SUM(A1)' }];
-    const rows = formatLoadListCsv(extendLoadList(loadList, { sparesPercent: 0, extraLines }))
+    const rows = formatLoadListCsv(extendLoadList(loadList, { sparesPercent: 0, extraLines }, []))
       .trim()
       .split('\r\n');
     expect([rows[1], ...rows.slice(-2)]).toEqual([

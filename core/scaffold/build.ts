@@ -1,23 +1,35 @@
 import { createResult } from './checks/result';
+import { layherSystem } from './layher/layherSystem';
 import { createLayout } from './layout/createLayout';
 import { createLoadList } from './loadList';
 import { calculateMeasures } from './measures';
 import type { Bounds, BuildResult, CheckOutcome, DrawingInput, Part, Point3, ScaffoldModel } from './model';
-import { SYSTEM_LABELS, type ScaffoldSystem, type ScaffoldType } from './options';
-import { PARAM_NAMES } from './paramNames';
-import { paramsSchemas, type ScaffoldParams } from './params';
+import {
+  listAccessTypes,
+  listTieTypes,
+  OPTION_LABELS,
+  SYSTEM_LABELS,
+  type ScaffoldSystem,
+  type ScaffoldType,
+} from './options';
+import { listParamNames } from './paramNames';
+import { applyDefaults, paramsSchemas, type ScaffoldParams } from './params';
 import { ScaffoldError } from './ScaffoldError';
 import type { SystemDefinition } from './system';
 import { createTitleBlock } from './titleBlock';
 import { tubeSystem } from './tube/tubeSystem';
 
-const SYSTEMS: Partial<Record<ScaffoldSystem, SystemDefinition>> = { tube: tubeSystem };
+const SYSTEMS: Record<ScaffoldSystem, SystemDefinition> = { tube: tubeSystem, layher: layherSystem };
 const OUTCOME_ORDER: CheckOutcome[] = ['fail', 'confirm', 'asEntered', 'toDesign', 'pass'];
 
+export function getDefaultParams(type: ScaffoldType, system: ScaffoldSystem): ScaffoldParams {
+  return paramsSchemas[type].parse(SYSTEMS[system].defaults?.[type] ?? {});
+}
+
 /** A parameter that the type's editor does not show must not affect the drawing. */
-function resetUnusedParams(type: ScaffoldType, params: ScaffoldParams): ScaffoldParams {
-  const usedEntries = PARAM_NAMES[type].map((name) => [name, params[name]]);
-  return { ...paramsSchemas[type].parse({}), ...Object.fromEntries(usedEntries) };
+function resetUnusedParams(type: ScaffoldType, system: ScaffoldSystem, params: ScaffoldParams): ScaffoldParams {
+  const usedEntries = listParamNames(type, system).map((name) => [name, params[name]]);
+  return { ...getDefaultParams(type, system), ...Object.fromEntries(usedEntries) };
 }
 
 function calculateBounds(parts: readonly Part[]): Bounds {
@@ -41,9 +53,23 @@ function calculateBounds(parts: readonly Part[]): Bounds {
   return { min, max };
 }
 
+function assertChoicesOffered(type: ScaffoldType, system: ScaffoldSystem, { tieType, access }: ScaffoldParams): void {
+  const describeRefusal = (choice: string): string =>
+    `“${choice}” cannot be drawn here in ${SYSTEM_LABELS[system]}. Choose another.`;
+  if (!listTieTypes(type, system).includes(tieType))
+    throw new ScaffoldError('tieType', describeRefusal(OPTION_LABELS.tieType[tieType]));
+  if (listAccessTypes(type, system).includes(access)) return;
+  const message =
+    type === 'liftShaft'
+      ? 'There is no room for outside access in a shaft. Use inside ladders.'
+      : describeRefusal(OPTION_LABELS.access[access]);
+  throw new ScaffoldError('access', message);
+}
+
 function createModel(type: ScaffoldType, system: ScaffoldSystem, params: ScaffoldParams): ScaffoldModel {
   const definition = SYSTEMS[system];
-  if (!definition) throw new ScaffoldError('system', `${SYSTEM_LABELS[system]} cannot be drawn in this version.`);
+  assertChoicesOffered(type, system, params);
+  definition.assertBuildable?.(params);
   const { catalogue } = definition;
   const { lattice, layout } = createLayout(type, params, definition.getDimensions(params));
   const assembly = definition.assembleParts(type, params, lattice);
@@ -56,7 +82,7 @@ function createModel(type: ScaffoldType, system: ScaffoldSystem, params: Scaffol
     type,
     system,
     params,
-    layout,
+    layout: { ...layout, legs: [...layout.legs, ...assembly.addedLegs] },
     parts: assembly.parts,
     bounds: calculateBounds(assembly.parts),
     checks: OUTCOME_ORDER.flatMap((outcome) => results.filter((check) => check.outcome === outcome)),
@@ -69,20 +95,20 @@ function createModel(type: ScaffoldType, system: ScaffoldSystem, params: Scaffol
     },
     loadList,
     measures: calculateMeasures(scaffold),
-    titleBlock: createTitleBlock(scaffold, system, definition.listNotes(scaffold)),
+    titleBlock: createTitleBlock(scaffold, system, definition),
   };
 }
 
 /** Builds the whole model. Invalid, impossible and oversized drawings are returned as refusals, not thrown. */
 export function buildScaffold({ type, system, params }: DrawingInput): BuildResult {
-  const parsed = paramsSchemas[type].safeParse(params);
+  const parsed = paramsSchemas[type].safeParse(applyDefaults(SYSTEMS[system].defaults?.[type] ?? {}, params));
   if (!parsed.success) {
     const { issues } = parsed.error;
     const fields = Object.fromEntries(issues.map((issue) => [issue.path.join('.'), issue.message]));
     return { ok: false, message: issues[0].message, fields };
   }
   try {
-    return { ok: true, model: createModel(type, system, resetUnusedParams(type, parsed.data)) };
+    return { ok: true, model: createModel(type, system, resetUnusedParams(type, system, parsed.data)) };
   } catch (error) {
     if (!(error instanceof ScaffoldError)) throw error;
     return { ok: false, message: error.message, fields: { [error.path]: error.message } };

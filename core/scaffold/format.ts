@@ -10,6 +10,12 @@ export function formatMetres(millimetres: number): string {
   return `${formatDecimal(millimetres / 1000, 3)} m`;
 }
 
+/** Describes how bays meet the wall or size that they were fitted to. */
+export function describeOverrun(millimetres: number): string {
+  if (millimetres === 0) return 'exact fit';
+  return `${Math.abs(millimetres)} mm ${millimetres > 0 ? 'over' : 'short'}`;
+}
+
 export function formatForce(kilonewtons: number): string {
   return `${formatDecimal(kilonewtons, 2)} kN`;
 }

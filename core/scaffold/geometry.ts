@@ -1,4 +1,5 @@
-import type { Bounds, BoxShape, PartShape, Point2, Point3 } from './model';
+import type { Bounds, BoxShape, PartShape, Point2, Point3, TubeShape } from './model';
+import { listIntegers } from './sequences';
 
 export type Axis = 'x' | 'y';
 
@@ -52,6 +53,10 @@ export function createBox({ x: x1, y: y1, z: z1 }: Point3, { x: x2, y: y2, z: z2
 export function getShapeBounds(shape: PartShape): Bounds {
   if (shape.kind === 'box') return shape;
   return shape.kind === 'point' ? { min: shape.position, max: shape.position } : createBox(shape.start, shape.end);
+}
+
+export function listNodes({ start, end, nodes }: TubeShape): Point3[] {
+  return nodes ? listIntegers(start.z + nodes.offset, end.z, nodes.spacing).map((z) => createPoint(start, z)) : [];
 }
 
 export function expandBounds({ min, max }: Bounds, margin: number): Bounds {

@@ -1,8 +1,9 @@
+import type { PartOverride } from '../records/company/partOverride';
 import { getPanelArea } from './measures';
 import { LOAD_GROUP_LABELS, type LoadLine, type LoadList, type Part } from './model';
 import type { ExtraLine } from './params';
 import { getSum } from './sequences';
-import { getCatalogueItem, type Catalogue } from './system';
+import type { Catalogue } from './system';
 
 const GROUP_ORDER = Object.keys(LOAD_GROUP_LABELS);
 
@@ -18,32 +19,40 @@ function totalLines(unweighedLines: readonly Omit<LoadLine, 'weightKg'>[]): Load
   return { lines, totalWeightKg: roundWeight(getSum(lines.map((line) => line.weightKg))) };
 }
 
+/** A line's `key` stays the catalogue's code, so a tick outlives a change of number. */
+function applyPartOverride(line: LoadLine, overrides: readonly PartOverride[]): LoadLine {
+  const override = overrides.find(({ catalogueCode }) => catalogueCode === line.key);
+  return { ...line, code: override?.code ?? line.code, unitWeightKg: override?.weightKg ?? line.unitWeightKg };
+}
+
 /** Counts `parts` by code. Material on a roll is counted in whole rolls from the area of its panels. */
 export function createLoadList(parts: readonly Part[], catalogue: Catalogue): LoadList {
   const counts = new Map<string, number>();
-  parts.forEach(({ code }) => counts.set(code, (counts.get(code) ?? 0) + 1));
-  const codeOrder = [...catalogue.keys()];
+  parts.forEach(({ code, isDetail }) => {
+    if (!isDetail) counts.set(code, (counts.get(code) ?? 0) + 1);
+  });
   const countRolls = (code: string, coverage: number): number =>
     Math.ceil(getSum(parts.filter((part) => part.code === code).map(getPanelArea)) / coverage);
 
-  const lines = [...counts]
-    .sort(([first], [second]) => codeOrder.indexOf(first) - codeOrder.indexOf(second))
-    .map(([key, count]) => {
-      const { code, name, group, weightKg, coverage } = getCatalogueItem(catalogue, key);
-      const qty = coverage === undefined ? count : countRolls(key, coverage);
-      return { key, code, name, group, qty, spareQty: 0, unitWeightKg: weightKg };
+  const lines = [...catalogue.values()]
+    .filter(({ code }) => counts.has(code))
+    .map(({ code, name, group, weightKg, coverage }) => {
+      const qty = coverage === undefined ? (counts.get(code) ?? 0) : countRolls(code, coverage);
+      return { key: code, code, name, group, qty, spareQty: 0, unitWeightKg: weightKg };
     });
+  if (lines.length !== counts.size) throw new Error('A part has a code that is not in the catalogue.');
   return totalLines(lines);
 }
 
-/** Adds spares, rounded up, to each drawn line of `loadList`, and appends `extraLines` without spares. */
+/** Applies the company's `overrides` and adds spares, rounded up, to each drawn line. Appends `extraLines` as they are. */
 export function extendLoadList(
   loadList: LoadList,
   { sparesPercent, extraLines }: { sparesPercent: number; extraLines: readonly ExtraLine[] },
+  overrides: readonly PartOverride[],
 ): LoadList {
   const drawnLines = loadList.lines.map((line) => {
     const spareQty = Math.ceil((line.qty * sparesPercent) / 100);
-    return { ...line, qty: line.qty + spareQty, spareQty };
+    return { ...applyPartOverride(line, overrides), qty: line.qty + spareQty, spareQty };
   });
   // The key comes from the name, so removing one line does not move a tick to another.
   const addedLines = extraLines.map(({ code, name, qty, unitWeightKg }, index) => {

@@ -54,5 +54,8 @@ export function calculateMeasures({ type, params, lattice, layout, assembly }: B
     liftCount: levels.length - 1,
     tieCount: assembly.ties.length,
     ladderCount: assembly.ladders.length,
+    stairCount: assembly.parts.filter((part) => part.role === 'stair' && !part.isDetail).length,
+    bracketLength: sumRounded(assembly.bracketDecks, ({ edge }) => edge.length / 1000),
+    roofCatchLength: sumRounded(listPanels('catchNet'), getPanelLength),
   };
 }

@@ -27,6 +27,8 @@ export interface TubeShape {
   kind: 'tube';
   start: Point3;
   end: Point3;
+  /** The connection points of a vertical system tube: the first `offset` above `start`, then every `spacing`. */
+  nodes?: { offset: number; spacing: number };
 }
 
 /** An axis-aligned box: a board, plate, gate or thin panel. */
@@ -52,6 +54,11 @@ export type PartShape = TubeShape | BoxShape | PointShape | LadderShape;
 
 export type PartRole =
   | 'standard'
+  | 'jack'
+  | 'collar'
+  /** A standard on the tip of a bracket. */
+  | 'post'
+  | 'bracket'
   | 'ledger'
   | 'transom'
   | 'boardTransom'
@@ -65,14 +72,19 @@ export type PartRole =
   | 'tie'
   | 'splice'
   | 'board'
+  /** A lift-off preventer. */
+  | 'deckLock'
   | 'toeBoard'
   | 'soleBoard'
   | 'basePlate'
   | 'fitting'
   | 'ladder'
+  | 'stair'
+  | 'stairRail'
   /** A trapdoor lying on a deck, or a gate in a guardrail. */
   | 'gate'
   | 'brickGuard'
+  | 'catchNet'
   | 'netting'
   | 'sheeting';
 
@@ -89,6 +101,10 @@ export interface Part<Shape extends PartShape = PartShape> {
   joins?: readonly number[];
   /** True if no stock length fits, so the part is cut down from `code`. */
   isCut?: boolean;
+  /** True for a further shape of a part that is already listed, such as a deck's hatch. It is not counted. */
+  isDetail?: boolean;
+  /** True for a `board` that is a metal deck. */
+  isMetal?: boolean;
 }
 
 /** The position of one line of standards. */
@@ -132,6 +148,8 @@ export interface Face {
   wall: { length: number; distance: number } | null;
   /** Bay lengths without corner bays: the initial value for editing bays one by one. */
   bayLengths: number[];
+  /** How much longer the bays are than the wall or size entered. Negative if they fall short. */
+  overrun: number;
   gridLines: GridLine[];
   levels: LiftLevel[];
   /** The ground line from left to right. A step is two points with the same offset. */
@@ -202,6 +220,11 @@ export interface CheckSummary {
 
 /** In loading order. */
 export const LOAD_GROUP_LABELS = {
+  standards: 'Standards',
+  ledgers: 'Ledgers and transoms',
+  braces: 'Braces',
+  decks: 'Decks and toe boards',
+  brackets: 'Brackets',
   tube: 'Tube',
   boards: 'Boards',
   fittings: 'Fittings',
@@ -252,6 +275,10 @@ export interface Measures {
   liftCount: number;
   tieCount: number;
   ladderCount: number;
+  stairCount: number;
+  /** The length of bracket deck summed over every lift. */
+  bracketLength: number;
+  roofCatchLength: number;
 }
 
 export interface ScaffoldModel {

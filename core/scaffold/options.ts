@@ -33,25 +33,50 @@ export const OPTION_LABELS = {
     clamp: 'Girder clamps',
     none: 'None',
   },
+  tiePattern: { auto: 'Automatic', staggered: '8 m staggered', every4m: 'Every 4 m', every2m: 'Every 2 m' },
+  brackets: { none: 'None', narrow: '0.39 m', wide: '0.73 m' },
+  bracketLifts: { top: 'Top lift', all: 'Every decked lift' },
   frameBracing: { every: 'Every frame', alternate: 'Alternate frames', ends: 'End frames only', none: 'None' },
   couplerClass: { A: 'Class A', B: 'Class B' },
-  access: { insideLadder: 'Inside ladders', outsideLadder: 'Outside ladder', none: 'None' },
+  access: { insideLadder: 'Inside ladders', outsideLadder: 'Outside ladder', stair: 'Stairtower', none: 'None' },
   cladding: { none: 'None', netting: 'Debris netting', sheeting: 'Sheeting' },
   groundType: { soil: 'Soil', tarmac: 'Tarmac', paving: 'Paving', concrete: 'Concrete', steel: 'Steel' },
   location: { indoors: 'Indoors, fully enclosed', outdoors: 'Outdoors or open-sided' },
   shaftBase: { pit: 'Pit floor', beams: 'Beams or brackets' },
   roof: { pitched: 'Pitched', flat: 'Flat' },
   complianceKind: { sheet: 'Compliance sheet', design: 'Engineer’s design' },
-  designCovers: { bracing: 'Bracing', rakers: 'Rakers', shaftBase: 'Standing off the pit floor' },
+  designCovers: {
+    bracing: 'Bracing',
+    rakers: 'Rakers',
+    shaftBase: 'Standing off the pit floor',
+    stairtower: 'Stairtower',
+    roofCatch: 'Roof catch class',
+  },
 } as const;
 export type Option<Name extends keyof typeof OPTION_LABELS> = keyof (typeof OPTION_LABELS)[Name] & string;
 
-export const TIE_TYPES: Record<ScaffoldType, readonly Option<'tieType'>[]> = {
+const TIE_TYPES: Record<ScaffoldType, readonly Option<'tieType'>[]> = {
   independent: ['anchor', 'through', 'halfReveal', 'reveal', 'raker', 'none'],
   birdcage: ['none'],
   liftShaft: ['butt', 'anchor', 'none'],
   tower: ['none', 'anchor', 'through', 'halfReveal', 'reveal'],
   platformOnPlant: ['none', 'clamp'],
+};
+
+const LAYHER_TIE_TYPES: readonly Option<'tieType'>[] = ['anchor', 'clamp', 'none'];
+
+export function listTieTypes(type: ScaffoldType, system: ScaffoldSystem): Option<'tieType'>[] {
+  return TIE_TYPES[type].filter((tieType) => system === 'tube' || LAYHER_TIE_TYPES.includes(tieType));
+}
+
+export function listAccessTypes(type: ScaffoldType, system: ScaffoldSystem): Option<'access'>[] {
+  if (type === 'liftShaft') return ['insideLadder', 'none'];
+  return ['insideLadder', system === 'tube' ? 'outsideLadder' : 'stair', 'none'];
+}
+
+export const DESIGN_COVERS: Record<ScaffoldSystem, readonly Option<'designCovers'>[]> = {
+  tube: ['bracing', 'rakers', 'shaftBase'],
+  layher: ['bracing', 'shaftBase', 'stairtower', 'roofCatch'],
 };
 
 export interface Range {
@@ -60,7 +85,7 @@ export interface Range {
   /** The increment of a stepper. Typed values need not be a multiple of it. */
   step: number;
   /** `mm` and `count` values are integers. */
-  unit: 'mm' | 'count' | 'kN' | 'kg' | 'ratio';
+  unit: 'mm' | 'count' | 'kN' | 'kg' | '°' | 'ratio';
 }
 
 const createLengthRange = (min: number, max: number, step: number): Range => ({ min, max, step, unit: 'mm' });
@@ -85,6 +110,9 @@ export const RANGES = {
   loadedLifts: createCountRange(1, 10),
   mainBoards: createCountRange(2, 7),
   insideBoards: createCountRange(0, 4),
+  roofPitch: { min: 0, max: 80, step: 2.5, unit: '°' },
+  eavesOverhang: createLengthRange(0, 1500, 50),
+  eavesHeight: createLengthRange(100, 2500, 50),
   wallGap: createLengthRange(50, 1000, 25),
   boardSupportSpacing: createLengthRange(900, 2000, 100),
   tieEveryLifts: createCountRange(1, 6),

@@ -1,4 +1,4 @@
-import type { ScaffoldType } from './options';
+import type { ScaffoldSystem, ScaffoldType } from './options';
 import type { ParamName } from './params';
 
 const COMMON: ParamName[] = [
@@ -23,8 +23,7 @@ const ON_GROUND: ParamName[] = ['bayLengths', 'bayWidths', 'groundFall', 'ground
 const TIES: ParamName[] = ['tieType', 'tieEveryLifts', 'tieTopLift'];
 const WALL: ParamName[] = ['wallGap', 'insideGuardrails'];
 
-/** The parameters that each type reads. The others are reset to their defaults before a build. */
-export const PARAM_NAMES: Record<ScaffoldType, readonly ParamName[]> = {
+const TUBE_PARAM_NAMES: Record<ScaffoldType, readonly ParamName[]> = {
   independent: [
     ...COMMON,
     ...TIES,
@@ -57,3 +56,36 @@ export const PARAM_NAMES: Record<ScaffoldType, readonly ParamName[]> = {
     'legLevels',
   ],
 };
+
+const TUBE_ONLY: readonly ParamName[] = [
+  'boardSupportSpacing',
+  'landingEveryLifts',
+  'pavementLift',
+  'mainBoards',
+  'insideBoards',
+  'tieEveryBays',
+  'checkCouplers',
+  'couplerClass',
+];
+const BRACKETS: ParamName[] = ['insideBrackets', 'insideBracketLifts', 'outsideBrackets', 'outsideBracketLifts'];
+const EAVES: ParamName[] = ['roofPitch', 'eavesOverhang', 'eavesHeight'];
+
+/** How each type's Layher parameters differ from its tube parameters, besides `TUBE_ONLY`. */
+const LAYHER_CHANGES: Record<ScaffoldType, { added: ParamName[]; removed: ParamName[] }> = {
+  independent: {
+    added: ['frameWidth', 'tiePattern', 'planBracing', ...BRACKETS, ...EAVES],
+    removed: ['tieEveryLifts', 'frameBracing'],
+  },
+  birdcage: { added: ['planBracing'], removed: [] },
+  tower: { added: ['tiePattern'], removed: ['tieEveryLifts'] },
+  liftShaft: { added: ['planBracing'], removed: [] },
+  platformOnPlant: { added: [], removed: [] },
+};
+
+/** Returns the parameters that a drawing reads. The others are reset to their defaults before a build. */
+export function listParamNames(type: ScaffoldType, system: ScaffoldSystem): readonly ParamName[] {
+  if (system === 'tube') return TUBE_PARAM_NAMES[type];
+  const { added, removed } = LAYHER_CHANGES[type];
+  const shared = TUBE_PARAM_NAMES[type].filter((name) => !TUBE_ONLY.includes(name) && !removed.includes(name));
+  return [...shared, ...added, 'liftOffPreventers', 'longJacks'];
+}

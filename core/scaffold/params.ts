@@ -2,7 +2,7 @@
 import * as z from 'zod';
 import * as fields from '../records/fields';
 import { formatMetres } from './format';
-import { OPTION_LABELS, RANGES, TIE_TYPES, type Option, type Range, type ScaffoldType } from './options';
+import { listTieTypes, OPTION_LABELS, RANGES, type Option, type Range, type ScaffoldType } from './options';
 
 const CHOICE_MESSAGE = 'Choose one from the list.';
 
@@ -42,6 +42,10 @@ const groundSteps = createList(
   20,
 );
 
+const liftNumbers = z.array(createNumber(RANGES.lifts)).max(RANGES.lifts.max);
+/** A preset, or 1-based lift numbers. Only boarded lifts take brackets. */
+const bracketLifts = z.union([createChoice('bracketLifts'), liftNumbers], CHOICE_MESSAGE);
+
 /** One wall of an independent. Each elevation starts at the right-hand end of the previous one, seen from outside. */
 export const elevationSchema = z.object({
   name: fields.shortText.max(40, 'Keep this to 40 characters.').default(''),
@@ -55,8 +59,10 @@ export const elevationSchema = z.object({
   join: createChoice('join').default('outside'),
   /** Bays one by one, without corner bays. Empty gives even bays no longer than `bayLength`. */
   bayLengths,
-  /** The 1-based bay that holds a ladder. If no joined elevation names one, the layout chooses. */
+  /** The 1-based bay that holds a ladder or stairtower. If no joined elevation names one, the layout chooses. */
   ladderBay: createOptionalNumber(RANGES.ladderBay),
+  /** Layher only: a net wall along the outside of the top deck. */
+  roofCatch: flag.default(false),
   groundFall,
   groundSteps,
 });
@@ -87,7 +93,7 @@ export const complianceSchema = z.object({
   tieDuty: createOptionalNumber(RANGES.force),
   legLoad: createOptionalNumber(RANGES.force),
   /** Ignored unless `kind` is `design`. */
-  designCovers: createList(createChoice('designCovers'), 3),
+  designCovers: createList(createChoice('designCovers'), Object.keys(OPTION_LABELS.designCovers).length),
 });
 export type Compliance = z.output<typeof complianceSchema>;
 
@@ -112,6 +118,12 @@ const baseSchema = z.object(
     /** Front to back. Used where the elevations do not determine it. */
     buildingDepth: createNumber(RANGES.buildingDepth).default(7000),
     roof: createChoice('roof').default('pitched'),
+    /** In degrees. It is checked against a roof catch, and does not shape the drawn roof. */
+    roofPitch: createNumber(RANGES.roofPitch).default(35),
+    /** From the wall to the edge of the roof. */
+    eavesOverhang: createNumber(RANGES.eavesOverhang).default(300),
+    /** Above the top lift. */
+    eavesHeight: createNumber(RANGES.eavesHeight).default(400),
 
     /** Between the centres of the end standards. Ignored when `bayLengths` is not empty. */
     length: createNumber(RANGES.length).default(1800),
@@ -149,11 +161,16 @@ const baseSchema = z.object(
     /** Lifts in use at one time. Capped at the number of boarded lifts. */
     loadedLifts: createNumber(RANGES.loadedLifts).default(2),
     /** A preset, or 1-based lift numbers. The top lift is always boarded. */
-    boardedLifts: z
-      .union([createChoice('boardedLifts'), z.array(createNumber(RANGES.lifts)).max(RANGES.lifts.max)], CHOICE_MESSAGE)
-      .default('topTwo'),
+    boardedLifts: z.union([createChoice('boardedLifts'), liftNumbers], CHOICE_MESSAGE).default('topTwo'),
     mainBoards: createNumber(RANGES.mainBoards).default(5),
     insideBoards: createNumber(RANGES.insideBoards).default(0),
+    /** Between the inner and outer standards of a Layher independent. */
+    frameWidth: createNumber(RANGES.bayLength).default(1090),
+    insideBrackets: createChoice('brackets').default('none'),
+    insideBracketLifts: bracketLifts.default('all'),
+    outsideBrackets: createChoice('brackets').default('none'),
+    outsideBracketLifts: bracketLifts.default('top'),
+    liftOffPreventers: flag.default(true),
     /** From the wall to the nearest edge of the deck. */
     wallGap: createNumber(RANGES.wallGap).default(200),
     boardSupportSpacing: createNumber(RANGES.boardSupportSpacing).default(1200),
@@ -163,6 +180,8 @@ const baseSchema = z.object(
     cladding: createChoice('cladding').default('none'),
 
     tieType: createChoice('tieType').default('anchor'),
+    /** `auto` takes the lightest of Layher's patterns that suits the cladding and brackets. */
+    tiePattern: createChoice('tiePattern').default('auto'),
     tieEveryLifts: createNumber(RANGES.tieEveryLifts).default(2),
     tieEveryBays: createNumber(RANGES.tieEveryBays).default(2),
     tieTopLift: flag.default(true),
@@ -180,6 +199,8 @@ const baseSchema = z.object(
 
     groundType: createChoice('groundType').default('soil'),
     soleBoards: flag.default(true),
+    /** Uses Layher's 80 jack where the 60 jack has too little travel. */
+    longJacks: flag.default(true),
     groundFall,
     /** An even fall from front to back. */
     groundFallAcross: groundFall,
@@ -217,15 +238,20 @@ const TYPE_DEFAULTS: Record<ScaffoldType, ScaffoldParamsInput> = {
   platformOnPlant: { ...GRID_DEFAULTS, length: 5400, width: 3600, groundType: 'steel', soleBoards: false },
 };
 
+/** Fills the keys that `value` lacks. Anything but an object is left for the schema to refuse. */
+export function applyDefaults(defaults: ScaffoldParamsInput, value: unknown): unknown {
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
+  const definedEntries = Object.entries(value).filter(([, entry]) => entry !== undefined);
+  return { ...defaults, ...Object.fromEntries(definedEntries) };
+}
+
 function createParamsSchema(type: ScaffoldType): z.ZodType<ScaffoldParams, unknown> {
-  const applyDefaults = (value: unknown): unknown => {
-    if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
-    const definedEntries = Object.entries(value).filter(([, entry]) => entry !== undefined);
-    return { ...TYPE_DEFAULTS[type], ...Object.fromEntries(definedEntries) };
-  };
   return z
-    .preprocess(applyDefaults, baseSchema)
-    .refine((params) => TIE_TYPES[type].includes(params.tieType), { path: ['tieType'], error: CHOICE_MESSAGE });
+    .preprocess((value) => applyDefaults(TYPE_DEFAULTS[type], value), baseSchema)
+    .refine((params) => listTieTypes(type, 'tube').includes(params.tieType), {
+      path: ['tieType'],
+      error: CHOICE_MESSAGE,
+    });
 }
 
 export const paramsSchemas: Record<ScaffoldType, z.ZodType<ScaffoldParams, unknown>> = {

@@ -1,4 +1,4 @@
-import type { ScaffoldType } from './options';
+import type { ScaffoldSystem, ScaffoldType } from './options';
 import type { ScaffoldParamsInput } from './params';
 
 export interface StartingPoint {
@@ -7,6 +7,8 @@ export interface StartingPoint {
   name: string;
   description: string;
   params: ScaffoldParamsInput;
+  /** Added to `params` when drawing in that system. */
+  systemParams?: Partial<Record<ScaffoldSystem, ScaffoldParamsInput>>;
 }
 
 export const STARTING_POINTS: readonly StartingPoint[] = [
@@ -63,7 +65,14 @@ export const STARTING_POINTS: readonly StartingPoint[] = [
       ],
     },
   },
-  { id: 'tower', type: 'tower', name: 'Tower', description: 'Free-standing or tied', params: {} },
+  {
+    id: 'tower',
+    type: 'tower',
+    name: 'Tower',
+    description: 'Free-standing or tied',
+    params: {},
+    systemParams: { layher: { tieType: 'anchor', width: 1400 } },
+  },
   { id: 'birdcage', type: 'birdcage', name: 'Birdcage', description: 'A full deck under a ceiling', params: {} },
   { id: 'liftShaft', type: 'liftShaft', name: 'Lift shaft', description: 'Fitted to the shaft', params: {} },
   {

@@ -1,9 +1,9 @@
 /** What a scaffold system supplies. The layout before it and everything after the parts are shared. */
 import type { Finding } from './checks/result';
 import type { Block, Edge, Flight, Lattice, LatticeLeg, SystemDimensions } from './layout/lattice';
-import type { Layout, LoadGroup, Part } from './model';
+import type { Fact, Layout, Leg, LoadGroup, Part } from './model';
 import type { ScaffoldType } from './options';
-import type { ScaffoldParams } from './params';
+import type { ScaffoldParams, ScaffoldParamsInput } from './params';
 
 export interface CatalogueItem {
   code: string;
@@ -33,6 +33,8 @@ export interface BuiltTie {
   lift: number;
   z: number;
   isReveal: boolean;
+  /** Defaults to 1. A V-tie has 2. */
+  anchorCount?: number;
   partIndex: number;
 }
 
@@ -58,26 +60,51 @@ export interface Assembly {
   legsWithCheckCouplers: Set<LatticeLeg>;
   /** The indexes of the standards of each leg, and of the ledgers or transoms of each edge. */
   memberIndexes: Map<LatticeLeg | Edge, number[]>;
+  /** Legs that stand outside the lattice, such as a stairtower's. */
+  addedLegs: Leg[];
+  /** One entry for each bay and lift that is decked on brackets. */
+  bracketDecks: { edge: Edge; width: number }[];
 }
 
-export interface BuiltScaffold {
+export function createAssembly(): Assembly {
+  return {
+    parts: [],
+    decks: [],
+    ties: [],
+    ladders: [],
+    bracedLifts: new Map(),
+    planBracedLifts: new Set(),
+    legsWithCheckCouplers: new Set(),
+    memberIndexes: new Map(),
+    addedLegs: [],
+    bracketDecks: [],
+  };
+}
+
+export interface BuiltScaffold<SystemAssembly extends Assembly = Assembly> {
   type: ScaffoldType;
   params: ScaffoldParams;
   lattice: Lattice;
   layout: Layout;
-  assembly: Assembly;
+  assembly: SystemAssembly;
   catalogue: Catalogue;
 }
 
-export interface SystemDefinition {
+export interface SystemDefinition<SystemAssembly extends Assembly = Assembly> {
   /** The name of the rule set, shown with its results. */
   checkName: string;
   catalogue: Catalogue;
-  getDimensions: (params: ScaffoldParams) => SystemDimensions;
-  assembleParts: (type: ScaffoldType, params: ScaffoldParams, lattice: Lattice) => Assembly;
-  runChecks: (scaffold: BuiltScaffold) => Finding[];
+  /** Replaces the schema's defaults. */
+  defaults?: Record<ScaffoldType, ScaffoldParamsInput>;
+  /** Throws `ScaffoldError` for parameters that are in range but that the system has no parts for. */
+  assertBuildable?(params: ScaffoldParams): void;
+  getDimensions(params: ScaffoldParams): SystemDimensions;
+  assembleParts(type: ScaffoldType, params: ScaffoldParams, lattice: Lattice): SystemAssembly;
+  runChecks(scaffold: BuiltScaffold<SystemAssembly>): Finding[];
+  /** Returns the title block's row for the width of an independent. */
+  describeWidth(scaffold: BuiltScaffold<SystemAssembly>): Fact;
   /** Returns the system's own notes for the sheet. */
-  listNotes: (scaffold: BuiltScaffold) => string[];
+  listNotes(scaffold: BuiltScaffold<SystemAssembly>): string[];
 }
 
 export function getCatalogueItem(catalogue: Catalogue, code: string): CatalogueItem {

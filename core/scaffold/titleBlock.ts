@@ -3,8 +3,8 @@ import { countLoadedLifts, formatDutyClass } from './checks/loading';
 import { formatForce, formatMetres } from './format';
 import type { Fact, ScaffoldModel } from './model';
 import { OPTION_LABELS, SCAFFOLD_TYPE_LABELS, SYSTEM_LABELS, type ScaffoldSystem } from './options';
-import { findRuns, getLast, getMax, listIntegers, getIntervals } from './sequences';
-import type { BuiltScaffold } from './system';
+import { findRuns, getLast, getMax, getSum, listIntegers, getIntervals } from './sequences';
+import type { BuiltScaffold, SystemDefinition } from './system';
 
 const MIN_PROOF_TESTS = 3;
 const ANCHORS_PER_PROOF_TEST = 20;
@@ -18,7 +18,7 @@ export function countProofTests(anchorCount: number): number {
 function describeTies({ params: { tieType }, assembly: { ties } }: BuiltScaffold): string {
   if (ties.length === 0) return tieType === 'raker' ? 'Rakers' : 'None';
   const revealCount = ties.filter((tie) => tie.isReveal).length;
-  const anchorCount = ties.length - revealCount;
+  const anchorCount = getSum(ties.map((tie) => tie.anchorCount ?? 1)) - revealCount;
   if (tieType === 'butt') return formatCount(ties.length, 'butt');
   if (tieType !== 'anchor' && tieType !== 'halfReveal')
     return `${ties.length} ${OPTION_LABELS.tieType[tieType].toLowerCase()}`;
@@ -41,20 +41,16 @@ function describeLoadedLifts(liftCount: number): string {
   return `${liftCount === 2 ? 'One' : liftCount - 1} at 100%, one at 50%`;
 }
 
-function listScaffoldFacts(scaffold: BuiltScaffold, system: ScaffoldSystem): Fact[] {
-  const { type, params, lattice, layout, assembly } = scaffold;
+function listScaffoldFacts(scaffold: BuiltScaffold, system: ScaffoldSystem, width: Fact): Fact[] {
+  const { type, params, lattice, layout } = scaffold;
   const bayLengths = layout.faces.flatMap((face) => face.bayLengths);
-  const mainBoardCount = getMax(assembly.decks.map((deck) => deck.mainBoardCount));
-  const insideBoardCount = getMax(assembly.decks.map((deck) => deck.insideBoardCount));
   return [
     { label: 'Type', value: `${SCAFFOLD_TYPE_LABELS[type]} · ${SYSTEM_LABELS[system]}` },
     { label: 'Duty', value: formatDutyClass(params.dutyClass) },
     { label: 'Height to top lift', value: formatMetres(layout.height) },
     { label: 'Boarded', value: describeBoardedLifts(scaffold) },
     { label: 'Lifts in use', value: describeLoadedLifts(countLoadedLifts(scaffold)) },
-    type === 'independent'
-      ? { label: 'Boards', value: `${mainBoardCount} + ${insideBoardCount}` }
-      : { label: 'Stands', value: OPTION_LABELS.location[params.location] },
+    type === 'independent' ? width : { label: 'Stands', value: OPTION_LABELS.location[params.location] },
     { label: 'Longest bay / lift', value: `${getMax(bayLengths)} / ${getMax(getIntervals(lattice.levels))}` },
     { label: 'Cladding', value: OPTION_LABELS.cladding[params.cladding] },
     { label: 'Ties', value: describeTies(scaffold) },
@@ -89,11 +85,11 @@ function listSharedNotes({ params, lattice, assembly }: BuiltScaffold): string[]
 export function createTitleBlock(
   scaffold: BuiltScaffold,
   system: ScaffoldSystem,
-  systemNotes: readonly string[],
+  definition: SystemDefinition,
 ): ScaffoldModel['titleBlock'] {
   return {
-    scaffold: listScaffoldFacts(scaffold, system),
+    scaffold: listScaffoldFacts(scaffold, system, definition.describeWidth(scaffold)),
     compliance: listComplianceFacts(scaffold),
-    notes: [...listSharedNotes(scaffold), ...systemNotes],
+    notes: [...listSharedNotes(scaffold), ...definition.listNotes(scaffold)],
   };
 }

@@ -1,4 +1,4 @@
-import type { ScaffoldType } from '@soleboard/core/scaffold/options';
+import type { ScaffoldSystem, ScaffoldType } from '@soleboard/core/scaffold/options';
 import type { ScaffoldParamsInput } from '@soleboard/core/scaffold/params';
 import type { SampleContext, SampleStep } from './context';
 import type { SampleJobs } from './jobs';
@@ -7,6 +7,7 @@ interface SampleDrawing {
   job: keyof SampleJobs;
   name: string;
   type: ScaffoldType;
+  system?: ScaffoldSystem;
   params: ScaffoldParamsInput;
   isIssued?: boolean;
   sparesPercent?: number;
@@ -78,12 +79,15 @@ const drawings: SampleDrawing[] = [
     job: 'oldBakery',
     name: 'Street front and yard side',
     type: 'independent',
+    system: 'layher',
     params: {
       lifts: 4,
       groundType: 'tarmac',
+      access: 'stair',
+      insideBrackets: 'narrow',
       elevations: [
-        { name: 'Street front', length: 13_000 },
-        { name: 'Yard side', length: 7500 },
+        { name: 'Street front', length: 13_400, groundFall: 700, ladderBay: 1, roofCatch: true },
+        { name: 'Yard side', length: 8200 },
       ],
     },
   },

@@ -1,3 +1,4 @@
+import type { PartOverride } from '@soleboard/core/records/company/partOverride';
 import type { LoadTick } from '@soleboard/core/records/drawings/drawing';
 import type { Parties } from '@soleboard/core/records/parties';
 import type { CalendarDate } from '@soleboard/core/rules/calendar';
@@ -20,6 +21,7 @@ export interface DrawingDocumentData extends DrawingInput {
   drawnBy: string;
   sparesPercent: number;
   extraLines: ExtraLine[];
+  partOverrides?: PartOverride[];
   /** Omitted on the A3 drawing, whose tick boxes stay empty. */
   loadTicks?: LoadTick[];
 }
@@ -42,7 +44,7 @@ export function buildDrawing(data: DrawingDocumentData): BuiltDrawing {
   return {
     data,
     model,
-    loadList: extendLoadList(model.loadList, data),
+    loadList: extendLoadList(model.loadList, data, data.partOverrides ?? []),
     isDraft: !data.isFinal || model.summary.failCount > 0,
     fullReference: joinParts([data.reference, `Rev ${data.revision}`]),
   };

@@ -43,12 +43,13 @@ function buildList(heading: string, subheading: Content, table: Content): Conten
 /** The load list beside every check. Both run on to further sheets if they need to. */
 function buildListSheet(drawing: BuiltDrawing): Content {
   const { checks, summary } = drawing.model;
+  const checksHeading = summary.name.endsWith('check') ? summary.name : `Checks: ${summary.name}`;
   const loadTable = buildLoadTable(drawing, LOAD_LIST_WIDTH, sheetFontSizes.table);
   const checkTable = buildCheckTable(checks, CHECK_LIST_WIDTH, sheetFontSizes.table);
   return {
     columns: [
       { width: LOAD_LIST_WIDTH, stack: buildList('Load list', describeLoadList(drawing), loadTable) },
-      { stack: buildList(`Checks: ${summary.name}`, buildCheckSummary(summary), checkTable) },
+      { stack: buildList(checksHeading, buildCheckSummary(summary), checkTable) },
     ],
     columnGap: LIST_GAP,
   };

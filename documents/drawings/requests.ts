@@ -1,4 +1,5 @@
 /** Maps a drawing record to its documents' input, for the server and for a device without signal. */
+import type { PartOverride } from '@soleboard/core/records/company/partOverride';
 import { formatDrawingReference, getDrawingTitle } from '@soleboard/core/records/drawings/labels';
 import { getDrawingContent } from '@soleboard/core/records/drawings/revisions';
 import type { Parties } from '@soleboard/core/records/parties';
@@ -10,11 +11,15 @@ import type { DrawingDocumentData } from './data';
 export interface DrawingSource {
   drawing: RecordOf<'drawings'>;
   parties: Parties;
+  partOverrides: PartOverride[];
   date: CalendarDate;
   drawnBy: string;
 }
 
-function createDocumentData({ drawing, parties, date, drawnBy }: DrawingSource, isFinal: boolean): DrawingDocumentData {
+function createDocumentData(
+  { drawing, parties, partOverrides, date, drawnBy }: DrawingSource,
+  isFinal: boolean,
+): DrawingDocumentData {
   const { revision, sparesPercent, extraLines } = drawing;
   return {
     ...getDrawingContent(drawing),
@@ -27,6 +32,7 @@ function createDocumentData({ drawing, parties, date, drawnBy }: DrawingSource, 
     drawnBy,
     sparesPercent,
     extraLines,
+    partOverrides,
   };
 }
 

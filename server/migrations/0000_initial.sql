@@ -33,6 +33,7 @@ CREATE TABLE "companies" (
 	"vat_number" text,
 	"rescue_plan" text DEFAULT '' NOT NULL,
 	"default_inspector_id" uuid,
+	"part_overrides" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"default_vat_rate" double precision DEFAULT 20 NOT NULL,
 	"terms_text" text DEFAULT '' NOT NULL,
 	"business_terms_text" text DEFAULT '' NOT NULL,

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { buildScaffold } from '@soleboard/core/scaffold/build';
-import { OPTION_LABELS, TIE_TYPES } from '@soleboard/core/scaffold/options';
+import { BAY_LENGTHS, FRAME_WIDTHS } from '@soleboard/core/scaffold/layher/sizes';
+import { listAccessTypes, listTieTypes, OPTION_LABELS } from '@soleboard/core/scaffold/options';
 
 export function buildModel(type, params = {}, system = 'tube') {
   const result = buildScaffold({ type, system, params });
@@ -20,6 +21,16 @@ export function listFailedRules(model) {
 
 export function listParts(model, ...roles) {
   return model.parts.filter((part) => roles.includes(part.role));
+}
+
+export function sumQuantities(entries) {
+  const totals = {};
+  for (const [code, quantity] of entries) totals[code] = (totals[code] ?? 0) + quantity;
+  return totals;
+}
+
+export function getQuantities(model) {
+  return sumQuantities(model.loadList.lines.map((line) => [line.code, line.qty]));
 }
 
 const createInteger = (min, max) => fc.noBias(fc.integer({ min, max }));
@@ -87,8 +98,39 @@ const SHAPES = {
   ),
 };
 
+const bracketLifts = fc.oneof(createChoice('bracketLifts'), fc.array(createInteger(1, 6), { maxLength: 3 }));
+const layherOptions = createRecord(
+  {},
+  {
+    liftHeight: fc.constantFrom(1500, 2000),
+    liftHeights: fc.array(fc.constantFrom(1000, 1500, 2000, 2500), { maxLength: 1 }),
+    bayLength: fc.constantFrom(1570, 2070, 2570, 3070),
+    frameWidth: fc.constantFrom(...FRAME_WIDTHS),
+    insideBrackets: createChoice('brackets'),
+    insideBracketLifts: bracketLifts,
+    outsideBrackets: createChoice('brackets'),
+    outsideBracketLifts: bracketLifts,
+    tiePattern: createChoice('tiePattern'),
+    liftOffPreventers: fc.boolean(),
+    longJacks: fc.boolean(),
+    roofCatch: fc.boolean(),
+  },
+);
+
+/** Rounds the bays of `params` up to catalogue lengths, and moves `roofCatch` to each elevation. */
+function adaptToLayher({ roofCatch, ...params }) {
+  const roundBays = (lengths) => lengths?.map((length) => BAY_LENGTHS.find((bayLength) => bayLength >= length));
+  // Random bays would rarely span from one corner to the next, so only an open-ended first wall keeps them.
+  const elevations = params.elevations?.map((side, index) => ({
+    ...side,
+    roofCatch,
+    bayLengths: index === 0 && !params.allRound ? roundBays(side.bayLengths) : [],
+  }));
+  return { ...params, elevations, bayLengths: roundBays(params.bayLengths) };
+}
+
 /** Returns an arbitrary of valid parameters for `type`, both inside and outside the limits of the checks. */
-export function createParamsArbitrary(type) {
+export function createParamsArbitrary(type, system = 'tube') {
   const options = createRecord(
     { lifts: createInteger(1, 6) },
     {
@@ -106,7 +148,7 @@ export function createParamsArbitrary(type) {
       insideGuardrails: fc.boolean(),
       brickGuards: fc.boolean(),
       cladding: createChoice('cladding'),
-      tieType: fc.constantFrom(...TIE_TYPES[type]),
+      tieType: fc.constantFrom(...listTieTypes(type, system)),
       tieEveryLifts: createInteger(1, 3),
       tieEveryBays: createInteger(1, 3),
       tieTopLift: fc.boolean(),
@@ -114,12 +156,16 @@ export function createParamsArbitrary(type) {
       facadeBraceEveryBays: createInteger(0, 8),
       planBracing: fc.boolean(),
       checkCouplers: fc.boolean(),
-      access: type === 'liftShaft' ? fc.constantFrom('insideLadder', 'none') : createChoice('access'),
+      access: fc.constantFrom(...listAccessTypes(type, system)),
       landingEveryLifts: createInteger(1, 4),
       location: createChoice('location'),
       groundType: createChoice('groundType'),
       soleBoards: fc.boolean(),
     },
   );
-  return fc.tuple(SHAPES[type], options).map(([shape, rest]) => JSON.parse(JSON.stringify({ ...shape, ...rest })));
+  const isLayher = system === 'layher';
+  return fc
+    .tuple(SHAPES[type], options, ...(isLayher ? [layherOptions] : []))
+    .map((groups) => Object.assign({}, ...groups))
+    .map((params) => JSON.parse(JSON.stringify(isLayher ? adaptToLayher(params) : params)));
 }

@@ -30,7 +30,7 @@ function isNearInPlan({ min, max }, { x, y }, margin) {
 }
 
 export function findUnsupportedLegs(model) {
-  const standards = listParts(model, 'standard').map((part) => part.shape);
+  const standards = listParts(model, 'standard', 'jack', 'collar').map((part) => part.shape);
   const plates = listParts(model, 'basePlate');
   const strays = standards.filter(
     ({ start }) => !model.layout.legs.some((leg) => leg.x === start.x && leg.y === start.y),

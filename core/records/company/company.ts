@@ -3,6 +3,7 @@ import { parseAccountNumber, parseSortCode, parseVatNumber } from '../../rules/i
 import type { RecordDefinition } from '../definition';
 import * as fields from '../fields';
 import { ALL_ROLES, OWNER_ROLES } from '../roles';
+import { partOverridesSchema } from './partOverride';
 
 const MAX_DOCUMENT_NUMBER = 99_999_999;
 
@@ -27,6 +28,7 @@ const identityShape = {
   ),
   rescuePlan: fields.longText.default(''),
   defaultInspectorId: fields.allowBlank(fields.id),
+  partOverrides: partOverridesSchema,
 };
 
 const officeShape = {

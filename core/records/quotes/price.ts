@@ -7,7 +7,18 @@ export const PRICE_UNITS = ['squareMetre', 'cubicMetre', 'metreLift', 'item', 'h
 export type PriceUnit = (typeof PRICE_UNITS)[number];
 
 export const SCAFFOLD_USES = ['independent', 'birdcage', 'tower', 'liftShaft', 'platformOnPlant'] as const;
-export const EXTRA_USES = ['boards', 'netting', 'sheeting', 'brickGuards', 'pavementLift', 'ladders', 'ties'] as const;
+export const EXTRA_USES = [
+  'boards',
+  'netting',
+  'sheeting',
+  'brickGuards',
+  'pavementLift',
+  'stairs',
+  'brackets',
+  'roofCatch',
+  'ladders',
+  'ties',
+] as const;
 export const PRICE_USES = [...SCAFFOLD_USES, ...EXTRA_USES] as const;
 export type PriceUse = (typeof PRICE_USES)[number];
 

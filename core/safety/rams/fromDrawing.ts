@@ -20,6 +20,7 @@ const typeTicks: Record<ScaffoldType, RamsTick> = {
 const accessTicks: Record<string, RamsTick | undefined> = {
   insideLadder: 'Internal ladder',
   outsideLadder: 'External ladder',
+  stair: 'Stair bay',
 };
 
 const tieTicks: Record<string, RamsTick[] | undefined> = {
@@ -33,12 +34,6 @@ const tieTicks: Record<string, RamsTick[] | undefined> = {
   none: ['Free-standing'],
 };
 
-/** Ticks implied by the name of a part on the load list. */
-const partTicks: [RegExp, RamsTick][] = [
-  [/stair/i, 'Four-leg stairtower'],
-  [/bracket/i, 'Brackets or cantilever'],
-];
-
 /** Returns an empty string, for the writer to fill, if a check fails or the type has no standard design. */
 function getDesignBasis({ type, system, summary, params: { compliance } }: ScaffoldModel): string {
   if (summary.failCount > 0 || (type === 'platformOnPlant' && !compliance)) return '';
@@ -51,12 +46,14 @@ function describeSize({ type, measures }: ScaffoldModel): string {
   return `${extent}, ${measures.height} m high, ${formatCount(measures.liftCount, 'lift')}`;
 }
 
-function listFeatureTicks({ params, loadList }: ScaffoldModel): RamsTick[] {
+function listFeatureTicks({ params, measures }: ScaffoldModel): RamsTick[] {
   return compact<RamsTick>([
     accessTicks[params.access],
     params.cladding !== 'none' && 'Sheeting or netting',
     params.pavementLift && 'Pedestrian protection',
-    ...partTicks.map(([pattern, tick]) => loadList.lines.some((line) => pattern.test(line.name)) && tick),
+    params.access === 'stair' && measures.ladderCount > 0 && 'Internal ladder',
+    measures.bracketLength > 0 && 'Brackets or cantilever',
+    measures.roofCatchLength > 0 && 'Roof catch',
   ] as const);
 }
 

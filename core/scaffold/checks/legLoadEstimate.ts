@@ -49,6 +49,7 @@ function addSelfWeight(
 ): void {
   const tributaries = lattice.blocks.map(createTributaries);
   assembly.parts.forEach((part) => {
+    if (part.isDetail) return;
     const { xBoundaries, yBoundaries, weightsKg } = tributaries[part.faceIndex];
     const { weightKg, coverage } = getCatalogueItem(catalogue, part.code);
     if (part.shape.kind === 'point') {
@@ -94,6 +95,10 @@ export function estimateLegLoads(scaffold: BuiltScaffold): Map<LatticeLeg, numbe
     if (!cell.back.wall) continue;
     const { start, end, length } = cell.back;
     for (const leg of [start, end]) addLoad(leg, (factor * insideBoardCount * INSIDE_BOARD_LOAD * length) / 2);
+  }
+  // One lift of bracket decks is taken as loaded.
+  for (const [{ start, end, length }, width] of new Map(assembly.bracketDecks.map((deck) => [deck.edge, deck.width]))) {
+    for (const leg of [start, end]) addLoad(leg, (DUTY_CLASSES[params.dutyClass].load * length * width) / 2e6);
   }
   return loads;
 }

@@ -78,7 +78,8 @@ export function checkLiftHeight(scaffold: BuiltScaffold, firstLimit: Limit, uppe
         ),
         ...findParts(
           scaffold,
-          ({ role, lift }) => role === 'ledger' && lift > 0 && heights[lift - 1] > getLimit(lift - 1),
+          ({ role, lift }) =>
+            (role === 'ledger' || role === 'transom') && lift > 0 && heights[lift - 1] > getLimit(lift - 1),
         ),
       ],
       remedies: [{ label: `Lower to ${formatMetres(worst.limit.value)}`, changes: { liftHeight, liftHeights } }],
@@ -119,7 +120,7 @@ export function checkBayLength(scaffold: BuiltScaffold, builtInLimit: Limit, bas
 }
 
 /** Returns the narrowest width of the base, which is less than the shorter side if plant cuts into it. */
-function measureShorterSide({ lattice }: BuiltScaffold): number {
+export function measureShorterSide({ lattice }: BuiltScaffold): number {
   return getMin(lattice.frames.map((frame) => getSum(frame.edges.map((edge) => edge.length))));
 }
 

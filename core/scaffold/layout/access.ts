@@ -1,10 +1,14 @@
 /** Plans the flights that reach every separate working platform, and marks their landings as decked. */
 import type { ScaffoldParams } from '../params';
 import { getMax, getMin, listIntegers } from '../sequences';
-import { listNeighbours, type Block, type Cell, type Flight } from './lattice';
-
-/** A longer bay is no better for a ladder. */
-const AMPLE_BAY_LENGTH = 1600;
+import {
+  isAtReentrantCorner,
+  listNeighbours,
+  type Block,
+  type Cell,
+  type Flight,
+  type SystemDimensions,
+} from './lattice';
 
 /** Returns the connected groups of cells that are boarded at `lift`. */
 function findPlatforms(cells: readonly Cell[], lift: number): Cell[][] {
@@ -26,19 +30,22 @@ function isEndBay({ bay, block }: Cell): boolean {
   return bay === 0 || bay === block.bayCount - 1;
 }
 
-/** Returns the ground level to the nearest metre. Higher ground shortens the first climb. */
-function getGroundRank({ legs }: Cell): number {
-  return Math.round(getMin(legs.map((leg) => leg.baseZ)) / 1000);
+/** Returns the ground level to the nearest `resolution`. Higher ground shortens the first climb. */
+function getGroundRank({ legs }: Cell, resolution: number): number {
+  return Math.round(getMin(legs.map((leg) => leg.baseZ)) / resolution);
 }
 
 /** Orders cells by preference for a ladder. The last term keeps it away from the first facade brace. */
-function compareLadderCells(first: Cell, second: Cell): number {
+function compareLadderCells(first: Cell, second: Cell, dimensions: SystemDimensions): number {
+  const ampleLength = dimensions.ampleAccessBayLength;
+  // A modular climb starts from the base frame, so any fall in the ground becomes a step up to it.
+  const resolution = dimensions.isModular ? 100 : 1000;
   return (
     Number(first.isCorner) - Number(second.isCorner) ||
     first.row - second.row ||
     first.firstLift - second.firstLift ||
-    Math.min(second.front.length, AMPLE_BAY_LENGTH) - Math.min(first.front.length, AMPLE_BAY_LENGTH) ||
-    getGroundRank(second) - getGroundRank(first) ||
+    Math.min(second.front.length, ampleLength) - Math.min(first.front.length, ampleLength) ||
+    getGroundRank(second, resolution) - getGroundRank(first, resolution) ||
     first.block.faceIndex - second.block.faceIndex ||
     Number(isEndBay(first)) - Number(isEndBay(second)) ||
     second.bay - first.bay
@@ -52,13 +59,28 @@ function listChosenCells(blocks: readonly Block[], params: ScaffoldParams): Cell
   });
 }
 
-export function planFlights(blocks: readonly Block[], cells: readonly Cell[], params: ScaffoldParams): Flight[] {
+export function planFlights(
+  blocks: readonly Block[],
+  cells: readonly Cell[],
+  params: ScaffoldParams,
+  dimensions: SystemDimensions,
+): Flight[] {
   if (params.access === 'none') return [];
-  const isOutside = params.access === 'outsideLadder';
+  const hasStairs = params.access === 'stair';
   const flightCounts = new Map(listChosenCells(blocks, params).map((cell) => [cell, 0]));
+  const stairCells = new Set(hasStairs ? flightCounts.keys() : []);
   const flights: Flight[] = [];
 
-  const addFlight = (cell: Cell, toLift: number): void => {
+  // A platform above one that is already reached, such as a gable step, takes a ladder instead of a second stair.
+  const chooseCell = (platform: Cell[], lift: number): Cell => {
+    const isAboveDeck = (cell: Cell): boolean => [...cell.deckedLifts].some((deckedLift) => deckedLift < lift);
+    platform.sort((first, second) => compareLadderCells(first, second, dimensions));
+    if (!hasStairs || isAboveDeck(platform[0])) return platform[0];
+    const cell = platform.find(({ front }) => !isAtReentrantCorner(front)) ?? platform[0];
+    stairCells.add(cell);
+    return cell;
+  };
+  const addFlight = (cell: Cell, toLift: number, isOutside: boolean): void => {
     const fromLift = isOutside ? 0 : getMax([...cell.deckedLifts].filter((lift) => lift < toLift));
     const stackIndex = flightCounts.get(cell) ?? 0;
     flights.push({ cell, fromLift, toLift, stackIndex, isOutside });
@@ -67,15 +89,16 @@ export function planFlights(blocks: readonly Block[], cells: readonly Cell[], pa
   };
   const addClimb = (cell: Cell, toLift: number): void => {
     const startLift = getMax([cell.firstLift - 1, ...cell.deckedLifts].filter((lift) => lift < toLift));
+    const isOutside = params.access === 'outsideLadder' || stairCells.has(cell);
     const step = params.landingEveryLifts;
     const landingLifts = isOutside ? [] : listIntegers(startLift + step, toLift - 1, step);
-    for (const lift of [...landingLifts, toLift]) addFlight(cell, lift);
+    for (const lift of [...landingLifts, toLift]) addFlight(cell, lift, isOutside);
   };
 
   for (const lift of listIntegers(1, getMax(cells.map((cell) => cell.lastLift)))) {
     for (const platform of findPlatforms(cells, lift)) {
       const ladderCells = platform.filter((cell) => flightCounts.has(cell));
-      if (ladderCells.length === 0) ladderCells.push(platform.sort(compareLadderCells)[0]);
+      if (ladderCells.length === 0) ladderCells.push(chooseCell(platform, lift));
       for (const cell of ladderCells) addClimb(cell, lift);
     }
   }

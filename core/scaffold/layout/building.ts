@@ -6,8 +6,6 @@ import { getMin } from '../sequences';
 import { toWorld, type Wall } from './lattice';
 import { getScaffoldZone, type WallPlan } from './walls';
 
-/** The height of the eaves above the top lift. */
-const EAVES_HEIGHT = 400;
 /** How far an inferred wall keeps from the scaffold of another elevation. */
 const SCAFFOLD_CLEARANCE = 1000;
 const MIN_WALL_THICKNESS = 100;
@@ -47,7 +45,12 @@ function createWing(input: BuildingInput, index: number): Wing {
   const wall = input.walls[index];
   const { min, max } = createBox(
     toWorld(wall, 0, wall.offset, input.lowestZ),
-    toWorld(wall, wall.length, wall.offset + getWingDepth(input, index), input.levels[wall.liftCount] + EAVES_HEIGHT),
+    toWorld(
+      wall,
+      wall.length,
+      wall.offset + getWingDepth(input, index),
+      input.levels[wall.liftCount] + input.params.eavesHeight,
+    ),
   );
   const ridgeDirection = wall.gableRise > 0 ? wall.inward : wall.direction;
   return { min, max, ridgeAxis: ridgeDirection.x === 0 ? 'y' : 'x', gableRise: wall.gableRise };

@@ -9,7 +9,7 @@ import { layOutBirdcage, layOutLiftShaft, layOutTower } from './grid';
 import { layOutIndependent } from './independent';
 import { listNeighbours, type Cell, type Edge, type Lattice, type SystemDimensions } from './lattice';
 import { findFrames, LatticeBuilder } from './LatticeBuilder';
-import { BASE_CLEARANCE, calculateFootLevels, findLiftAbove } from './levels';
+import { BASE_CLEARANCE, findLiftAbove } from './levels';
 import { crossesPlant, layOutPlatform, PLANT_TOP_CLEARANCE } from './platform';
 
 type LayOutSite = (builder: LatticeBuilder, params: ScaffoldParams, dimensions: SystemDimensions) => Site;
@@ -72,9 +72,9 @@ export function createLayout(
   const legs = [...builder.legs.values()].filter(isBuilt);
   for (const edge of edges) {
     // Without a foot lift, the standards of a single lift could pivot about their one ledger.
-    edge.footLevels = calculateFootLevels(edge, levels, params, hasFootLift || edge.lastLift === 1);
+    edge.footLevels = dimensions.calculateFootLevels(edge, levels, params, hasFootLift || edge.lastLift === 1);
   }
-  const flights = planFlights(blocks, cells, params);
+  const flights = planFlights(blocks, cells, params, dimensions);
   // Planning flights adds landings, which also continue around corners.
   corners.forEach(matchCornerToNeighbours);
 

@@ -8,6 +8,7 @@ export interface FacePlan extends Placement {
   depth: number;
   wall: Face['wall'];
   bayLengths: number[];
+  overrun: number;
   /** The legs of each line are ordered from the viewer inwards. */
   lines: { label: string; offset: number; legs: LatticeLeg[] }[];
   cells: Cell[];
@@ -34,6 +35,7 @@ export function createFace(plan: FacePlan, levels: readonly number[]): Face {
     depth: plan.depth,
     wall: plan.wall,
     bayLengths: plan.bayLengths,
+    overrun: plan.overrun,
     gridLines: plan.lines.map(({ label, offset, legs }) => ({
       label,
       offset: offset - first,

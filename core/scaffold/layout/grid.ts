@@ -1,22 +1,24 @@
 /** The layouts that are one rectangular grid: birdcage, tower and lift shaft. */
 import { formatMetres } from '../format';
-import type { Solid } from '../model';
+import type { Point2, Solid } from '../model';
 import { RANGES } from '../options';
 import type { ScaffoldParams } from '../params';
 import { assertPartCount, ScaffoldError } from '../ScaffoldError';
 import { accumulateOffsets, getIntervals, getLast, getMax, getMin } from '../sequences';
 import type { FacePlan, Site } from './faces';
 import { assertStepsWithin, getGroundZ, type GroundProfile } from './ground';
-import { listSides, type Block, type SystemDimensions } from './lattice';
+import { listSides, type Block, type SpanFit, type SystemDimensions } from './lattice';
 import { formatRowLabel, type BlockPlan, type LatticeBuilder } from './LatticeBuilder';
 import { calculateLevels, listBoardedLifts } from './levels';
-import { getWallDistance } from './walls';
+import { getWallDistance, MIN_WALL_DISTANCE } from './walls';
 
 const SHAFT_WALL_THICKNESS = 200;
 /** How far the drawn walls extend above the top lift and, for a tied tower, to each side and behind. */
 const WALL_MARGIN = 1500;
 /** A standard, a base plate and two couplers. */
 const MIN_PARTS_PER_LEG = 4;
+const GRID_FIT: SpanFit = { under: 90, over: 500, fallback: 'over' };
+const MAX_SHAFT_UNDERRUN = 500;
 
 export interface Grid extends Site {
   block: Block;
@@ -28,6 +30,9 @@ export interface Grid extends Site {
 export interface GridPlan {
   bayLengths: number[];
   bayWidths: number[];
+  baseLevel: number;
+  /** The length and width that the bays were fitted to, or null if they were not fitted to one. */
+  targets: (number | null)[];
   /** Replaces the sloping ground. */
   getBaseZ?: BlockPlan['getBaseZ'];
 }
@@ -69,6 +74,7 @@ export function layOutGrid(builder: LatticeBuilder, params: ScaffoldParams, plan
     depth: width,
     wall: null,
     bayLengths: getIntervals(lineOffsets),
+    overrun: length - (plan.targets[0] ?? length),
     lines: lineOffsets.map((offset, line) => ({ label: String(line + 1), offset, legs: block.legs[line] })),
     cells,
     ground: along,
@@ -81,6 +87,7 @@ export function layOutGrid(builder: LatticeBuilder, params: ScaffoldParams, plan
     depth: length,
     wall: null,
     bayLengths: getIntervals(rowOffsets),
+    overrun: width - (plan.targets[1] ?? width),
     lines: rowOffsets.map((offset, row) => ({
       label: formatRowLabel(row),
       offset,
@@ -90,16 +97,18 @@ export function layOutGrid(builder: LatticeBuilder, params: ScaffoldParams, plan
     ground: { ...across, startZ: getGroundZ(along, length) },
   };
   const lowestZ = getMin(block.legs.flat().map((leg) => leg.baseZ));
-  const levels = calculateLevels(params, params.lifts, lowestZ);
+  const levels = calculateLevels(params, params.lifts, lowestZ, plan.baseLevel);
   return { block, length, width, lowestZ, levels, faces: [frontFace, sideFace], solids: [] };
 }
 
 export function layOutBirdcage(builder: LatticeBuilder, params: ScaffoldParams, dimensions: SystemDimensions): Grid {
   const getBays = (entered: number[], span: number): number[] =>
-    entered.length > 0 ? entered : dimensions.divideSpan(span, params.bayLength);
+    entered.length > 0 ? entered : dimensions.divideSpan(span, params.bayLength, GRID_FIT);
   return layOutGrid(builder, params, {
     bayLengths: getBays(params.bayLengths, params.length),
     bayWidths: getBays(params.bayWidths, params.width),
+    baseLevel: dimensions.baseLevel,
+    targets: [params.bayLengths.length > 0 ? null : params.length, params.bayWidths.length > 0 ? null : params.width],
   });
 }
 
@@ -121,11 +130,11 @@ export function layOutTower(builder: LatticeBuilder, params: ScaffoldParams, dim
   return { ...grid, solids: [{ kind: 'building', min, max }] };
 }
 
-function createShaftWalls({ lowestZ, levels }: Grid, params: ScaffoldParams, wallDistance: number): Solid[] {
+function createShaftWalls({ lowestZ, levels }: Grid, params: ScaffoldParams, margin: Point2): Solid[] {
   const createWall = (x: number, y: number, length: number, width: number): Solid => ({
     kind: 'shaftWall',
-    min: { x: x - wallDistance, y: y - wallDistance, z: lowestZ },
-    max: { x: x + length - wallDistance, y: y + width - wallDistance, z: getLast(levels) + WALL_MARGIN },
+    min: { x: x - margin.x, y: y - margin.y, z: lowestZ },
+    max: { x: x + length - margin.x, y: y + width - margin.y, z: getLast(levels) + WALL_MARGIN },
   });
   const { shaftLength, shaftWidth } = params;
   const thickness = SHAFT_WALL_THICKNESS;
@@ -138,23 +147,30 @@ function createShaftWalls({ lowestZ, levels }: Grid, params: ScaffoldParams, wal
 }
 
 export function layOutLiftShaft(builder: LatticeBuilder, params: ScaffoldParams, dimensions: SystemDimensions): Site {
-  if (params.access === 'outsideLadder') {
-    throw new ScaffoldError('access', 'There is no room for an outside ladder in a shaft. Use inside ladders.');
-  }
   const wallDistance = getWallDistance(params, dimensions);
+  const fit: SpanFit = { under: MAX_SHAFT_UNDERRUN, over: 2 * (wallDistance - MIN_WALL_DISTANCE), fallback: 'under' };
   const getBays = (name: 'shaftLength' | 'shaftWidth'): number[] => {
     const span = params[name] - 2 * wallDistance;
-    if (span >= RANGES.bayLength.min) return dimensions.divideSpan(span, params.bayLength);
+    if (span >= RANGES.bayLength.min) return dimensions.divideSpan(span, params.bayLength, fit);
     const minSize = formatMetres(RANGES.bayLength.min + 2 * wallDistance);
     throw new ScaffoldError(name, `With this wall gap the shaft must be at least ${minSize} each way.`);
   };
-  const grid = layOutGrid(builder, params, { bayLengths: getBays('shaftLength'), bayWidths: getBays('shaftWidth') });
+  const grid = layOutGrid(builder, params, {
+    bayLengths: getBays('shaftLength'),
+    bayWidths: getBays('shaftWidth'),
+    baseLevel: dimensions.baseLevel,
+    targets: [],
+  });
+  const margin = {
+    x: Math.floor((params.shaftLength - grid.length) / 2),
+    y: Math.floor((params.shaftWidth - grid.width) / 2),
+  };
 
   for (const edge of builder.cells.flatMap(listSides).filter((side) => side.cells.length === 1)) {
-    const [position, shaftSize] =
-      edge.axis === 'x' ? [edge.start.y, params.shaftWidth] : [edge.start.x, params.shaftLength];
-    const distance = position === 0 ? wallDistance : shaftSize - wallDistance - position;
+    const [position, shaftSize, nearDistance] =
+      edge.axis === 'x' ? [edge.start.y, params.shaftWidth, margin.y] : [edge.start.x, params.shaftLength, margin.x];
+    const distance = position === 0 ? nearDistance : shaftSize - nearDistance - position;
     edge.wall = { gap: distance - dimensions.deckReach, lastLift: params.lifts };
   }
-  return { ...grid, solids: createShaftWalls(grid, params, wallDistance) };
+  return { ...grid, solids: createShaftWalls(grid, params, margin) };
 }

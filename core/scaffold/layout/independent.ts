@@ -1,3 +1,4 @@
+import { SHARED_LIMITS } from '../checks/limits';
 import { formatMetres } from '../format';
 import type { ScaffoldParams } from '../params';
 import { ScaffoldError } from '../ScaffoldError';
@@ -75,6 +76,12 @@ function assignLifts(block: Block, wall: WallPlan & Wall, params: ScaffoldParams
   }
 }
 
+/** True if `bay` runs far enough past an open end of `wall` to leave a gap on its inner side. */
+function runsPastWall({ lineOffsets, length, startCorner, endCorner }: WallPlan, bay: number): boolean {
+  const maxGap = SHARED_LIMITS.wallGap.value;
+  return (!startCorner && lineOffsets[bay] < -maxGap) || (!endCorner && lineOffsets[bay + 1] > length + maxGap);
+}
+
 function planFace(block: Block, wall: WallPlan, ground: GroundProfile, firstLineNumber: number): FacePlan {
   const depth = getLast(block.rowOffsets);
   const cells = listStraightCells(block);
@@ -92,6 +99,7 @@ function planFace(block: Block, wall: WallPlan, ground: GroundProfile, firstLine
     depth,
     wall: { length: wall.length, distance: wall.offset },
     bayLengths: getIntervals(wall.lineOffsets),
+    overrun: wall.overrun,
     lines: lines.map((line, index) => ({ ...line, label: String(firstLineNumber + index) })),
     cells,
     ground,
@@ -104,7 +112,7 @@ export function layOutIndependent(builder: LatticeBuilder, params: ScaffoldParam
   const profiles = createGroundProfiles(plans, params.allRound);
   const lowestZ = getMin(listBaseLevels(plans, profiles));
   const topLifts = params.elevations.map(({ lifts, gableLifts }) => (lifts ?? params.lifts) + gableLifts);
-  const levels = calculateLevels(params, getMax(topLifts), lowestZ);
+  const levels = calculateLevels(params, getMax(topLifts), lowestZ, dimensions.baseLevel);
 
   const walls = plans.map((plan, index) => {
     const liftCount = plan.elevation.lifts ?? params.lifts;
@@ -133,11 +141,12 @@ export function layOutIndependent(builder: LatticeBuilder, params: ScaffoldParam
     });
     assignLifts(block, wall, params, levels);
 
-    const gap = wall.offset - frameWidth - dimensions.deckReach;
+    const getGap = ({ offset }: WallPlan): number => offset - frameWidth - dimensions.deckReach;
+    const nextWall = walls[(index + 1) % walls.length];
     for (const [cell] of block.cells) {
       if (cell.isCorner && endCorner === 'outside') continue;
-      cell.back.wall = { gap, lastLift: wall.liftCount };
-      if (cell.isCorner) cell.right.wall = { gap, lastLift: walls[(index + 1) % walls.length].liftCount };
+      cell.back.wall = { gap: getGap(wall), lastLift: runsPastWall(wall, cell.bay) ? 0 : wall.liftCount };
+      if (cell.isCorner) cell.right.wall = { gap: getGap(nextWall), lastLift: nextWall.liftCount };
     }
     return block;
   });

@@ -1,6 +1,7 @@
 /** The system-neutral structure that a builder fills with parts: legs, the edges between them, and cells. */
 import type { Axis } from '../geometry';
 import type { Bounds, Point2, Point3, Solid } from '../model';
+import type { ScaffoldParams } from '../params';
 
 export interface LatticeLeg extends Point2 {
   index: number;
@@ -109,20 +110,42 @@ export interface Lattice {
   cells: Cell[];
   frames: Frame[];
   flights: Flight[];
-  /** The ledger level of each lift, indexed by lift. `levels[0]` is the datum. */
+  /** The ledger level of each lift, indexed by lift. `levels[0]` is `SystemDimensions.baseLevel`. */
   levels: number[];
   solids: Solid[];
   plant: Bounds | null;
 }
 
+/** How far the sum of a span's bays may differ from its length. */
+export interface SpanFit {
+  under: number;
+  over: number;
+  /** The tolerance that gives way if no bays fit within both. */
+  fallback: 'under' | 'over';
+  /** The least length of the first and last bay where they meet an outside corner, otherwise 0. */
+  minCornerBays?: number[];
+}
+
 /** The sizes that a system imposes on the layout. */
 export interface SystemDimensions {
+  /** True if bays come in fixed lengths. A wall then keeps its length when its bays are entered one by one. */
+  isModular?: boolean;
   /** Between the centres of an independent's inner and outer standards. */
   frameWidth: number;
   /** How far the deck reaches past the centre of the standards towards a wall. Negative if it stops short. */
   deckReach: number;
-  /** Returns bay lengths for a span. Where their sum differs from `length`, the layout follows the sum. */
-  divideSpan: (length: number, maxBayLength: number) => number[];
+  /** The level that the first lift is measured from, above the highest ground. */
+  baseLevel: number;
+  /** A longer bay is no better for access. */
+  ampleAccessBayLength: number;
+  divideSpan: (length: number, maxBayLength: number, fit: SpanFit) => number[];
+  /** Returns `Edge.footLevels`. */
+  calculateFootLevels: (
+    edge: Edge,
+    levels: readonly number[],
+    params: ScaffoldParams,
+    isFootLiftRequired: boolean,
+  ) => number[];
 }
 
 export function toWorld({ origin, direction, inward }: Placement, u: number, v: number, z: number): Point3 {
@@ -149,6 +172,19 @@ export function listLegs(edges: readonly Edge[]): LatticeLeg[] {
 /** True for a leg with a cell on all four sides. */
 export function isInternalLeg(leg: LatticeLeg): boolean {
   return leg.edges.length === 4 && leg.edges.every((edge) => edge.cells.length === 2);
+}
+
+/** Returns the unit vector across `edge` that points away from its first cell. */
+export function getOutwardNormal({ axis, start, cells: [{ legs }] }: Edge): Point2 {
+  const crossAxis = axis === 'x' ? 'y' : 'x';
+  return { x: 0, y: 0, [crossAxis]: Math.sign(2 * start[crossAxis] - legs[0][crossAxis] - legs[2][crossAxis]) };
+}
+
+/** True if the scaffold turns outwards at either end of the boundary edge `edge`. */
+export function isAtReentrantCorner(edge: Edge): boolean {
+  const normal = getOutwardNormal(edge);
+  const isOutside = ({ x, y }: Point2): boolean => (x - edge.start.x) * normal.x + (y - edge.start.y) * normal.y > 0;
+  return [...edge.start.edges, ...edge.end.edges].some(({ start, end }) => isOutside(start) || isOutside(end));
 }
 
 /** Returns the front-row cells of `block` without its corner bay. */

@@ -11,11 +11,16 @@ const FOOT_LIFT_STEP = 500;
 const MIN_FOOT_LIFT_HEIGHT = 400;
 
 /** Returns the level of each lift, indexed by lift. A pavement lift is measured from the lowest ground, `lowestZ`. */
-export function calculateLevels(params: ScaffoldParams, liftCount: number, lowestZ: number): number[] {
+export function calculateLevels(
+  params: ScaffoldParams,
+  liftCount: number,
+  lowestZ: number,
+  baseLevel: number = 0,
+): number[] {
   const pavementHeight = Math.max(PAVEMENT_LIFT_HEIGHT + lowestZ, NORMAL_LIFT_HEIGHT);
   const getHeight = (index: number): number =>
     params.liftHeights[index] ?? (index === 0 && params.pavementLift ? pavementHeight : params.liftHeight);
-  return accumulateOffsets(listIntegers(0, liftCount - 1).map(getHeight));
+  return accumulateOffsets(listIntegers(0, liftCount - 1).map(getHeight), baseLevel);
 }
 
 export function listBoardedLifts({ boardedLifts }: ScaffoldParams, liftCount: number): number[] {

@@ -3,10 +3,10 @@ import type { Bounds, Point2 } from '../model';
 import { RANGES } from '../options';
 import type { ScaffoldParams } from '../params';
 import { ScaffoldError } from '../ScaffoldError';
-import { getIntervals, getLast, getMax } from '../sequences';
+import { getIntervals, getLast, getMax, getSum } from '../sequences';
 import type { Site } from './faces';
 import { layOutGrid } from './grid';
-import type { SystemDimensions } from './lattice';
+import type { SpanFit, SystemDimensions } from './lattice';
 import type { LatticeBuilder } from './LatticeBuilder';
 import { BASE_CLEARANCE, findLiftAbove } from './levels';
 
@@ -17,6 +17,9 @@ export const PLANT_TOP_CLEARANCE = 300;
 /** Half a base plate: a leg nearer than this to the plant's outline is neither beside it nor on it. */
 export const LEG_CLEARANCE = 75;
 
+/** Bays that fell short would put a leg in the plant. */
+const PLANT_FIT: SpanFit = { under: 0, over: 500, fallback: 'over' };
+
 /** True if the plan rectangle between `first` and `second` comes within `LEG_CLEARANCE` of `plant`. */
 export function crossesPlant(plant: Bounds, first: Point2, second: Point2): boolean {
   return overlapsInPlan(expandBounds(plant, LEG_CLEARANCE), createBox(createPoint(first, 0), createPoint(second, 0)));
@@ -26,25 +29,38 @@ export function isOnPlant(plant: Bounds, position: Point2): boolean {
   return containsInPlan(expandBounds(plant, 1 - LEG_CLEARANCE), position);
 }
 
-function createPlant(params: ScaffoldParams): Bounds {
-  const x = Math.round((params.length - params.plantLength) / 2) + params.plantOffsetX;
-  const y = Math.round((params.width - params.plantWidth) / 2) + params.plantOffsetY;
-  return { min: { x, y, z: 0 }, max: { x: x + params.plantLength, y: y + params.plantWidth, z: params.plantHeight } };
+/** Divides one axis at the plant's sides. Where fixed bays overrun before the plant, it moves with them. */
+function divideAxis(
+  params: ScaffoldParams,
+  dimensions: SystemDimensions,
+  { span, plantSize, plantOffset }: { span: number; plantSize: number; plantOffset: number },
+): { bays: number[]; plantStart: number } {
+  const plantStart = Math.round((span - plantSize) / 2) + plantOffset;
+  const lines = [plantStart - PLANT_SIDE_CLEARANCE, plantStart + plantSize + PLANT_SIDE_CLEARANCE].filter(
+    (offset) => offset >= RANGES.bayLength.min && offset <= span - RANGES.bayLength.min,
+  );
+  const sections = getIntervals([0, ...lines, span]).map((length) =>
+    dimensions.divideSpan(length, params.bayLength, PLANT_FIT),
+  );
+  const overrun = lines[0] < plantStart ? getSum(sections[0]) - lines[0] : 0;
+  return { bays: sections.flat(), plantStart: plantStart + overrun };
 }
 
 /** Grid lines run along each side of the plant. A leg inside its outline stands on it unless a level is entered. */
 export function layOutPlatform(builder: LatticeBuilder, params: ScaffoldParams, dimensions: SystemDimensions): Site {
-  const plant = createPlant(params);
-  const getBays = (span: number, plantStart: number, plantEnd: number): number[] => {
-    const lines = [plantStart - PLANT_SIDE_CLEARANCE, plantEnd + PLANT_SIDE_CLEARANCE].filter(
-      (offset) => offset >= RANGES.bayLength.min && offset <= span - RANGES.bayLength.min,
-    );
-    return getIntervals([0, ...lines, span]).flatMap((length) => dimensions.divideSpan(length, params.bayLength));
+  const { length, width, plantLength, plantWidth } = params;
+  const x = divideAxis(params, dimensions, { span: length, plantSize: plantLength, plantOffset: params.plantOffsetX });
+  const y = divideAxis(params, dimensions, { span: width, plantSize: plantWidth, plantOffset: params.plantOffsetY });
+  const plant: Bounds = {
+    min: { x: x.plantStart, y: y.plantStart, z: 0 },
+    max: { x: x.plantStart + plantLength, y: y.plantStart + plantWidth, z: params.plantHeight },
   };
   const enteredLevels = new Map(params.legLevels.map(({ leg, level }) => [leg, level]));
   const grid = layOutGrid(builder, params, {
-    bayLengths: getBays(params.length, plant.min.x, plant.max.x),
-    bayWidths: getBays(params.width, plant.min.y, plant.max.y),
+    bayLengths: x.bays,
+    bayWidths: y.bays,
+    baseLevel: dimensions.baseLevel,
+    targets: [length, width],
     getBaseZ: (x, y, label) => enteredLevels.get(label) ?? (isOnPlant(plant, { x, y }) ? plant.max.z : 0),
   });
 

@@ -1,4 +1,5 @@
 /** Traces an independent's walls in plan and divides the scaffold along each into bays. */
+import { SHARED_LIMITS } from '../checks/limits';
 import { formatMetres } from '../format';
 import { createBox, overlapsInPlan } from '../geometry';
 import type { Bounds, Point2 } from '../model';
@@ -6,12 +7,16 @@ import { RANGES } from '../options';
 import type { ElevationParams, ScaffoldParams } from '../params';
 import { ScaffoldError } from '../ScaffoldError';
 import { accumulateOffsets, getLast, getSum } from '../sequences';
-import { toWorld, type Corner, type Placement, type SystemDimensions } from './lattice';
+import { toWorld, type Corner, type Placement, type SpanFit, type SystemDimensions } from './lattice';
 
 /** Half the width of a sole board, which lies between the standard and the wall. */
-const MIN_WALL_DISTANCE = 115;
+export const MIN_WALL_DISTANCE = 115;
 const MIN_WALL_OVERLAP = 350;
 const MIN_SCAFFOLD_SEPARATION = 150;
+const OPEN_END_FIT: SpanFit = { under: 150, over: SHARED_LIMITS.wallGap.value, fallback: 'over' };
+const EXACT_FIT: SpanFit = { under: 0, over: 0, fallback: 'over' };
+/** How much a railed deck may stand farther from its wall so that fixed bays can turn a corner. */
+const RAILED_GAP_TOLERANCE = 150;
 
 export interface WallPlan extends Placement {
   elevation: ElevationParams;
@@ -21,6 +26,8 @@ export interface WallPlan extends Placement {
   offset: number;
   /** The u coordinates of the pairs of standards, without corner bays. */
   lineOffsets: number[];
+  /** The sum of the bays less the span that the wall and its corners call for. */
+  overrun: number;
   startCorner: Corner | null;
   endCorner: Corner | null;
 }
@@ -65,11 +72,11 @@ function assertReachesWall(bayLength: number, wallDistance: number, path: string
 
 /** Returns the plan area that the scaffold along `wall` occupies, up to the wall's face. */
 export function getScaffoldZone(wall: WallPlan, frameWidth: number): Bounds {
-  const end = getLast(wall.lineOffsets) + (wall.endCorner ? frameWidth : 0);
-  return createBox(
-    toWorld(wall, wall.lineOffsets[0] - 1, -MIN_SCAFFOLD_SEPARATION, 0),
-    toWorld(wall, end + 1, wall.offset - 1, 0),
-  );
+  const [first, last] = [wall.lineOffsets[0], getLast(wall.lineOffsets)];
+  // Where bays stop short of an open end, the rest of the wall is still in the way of other elevations.
+  const start = wall.startCorner ? first : Math.min(first, 0);
+  const end = wall.endCorner ? last + frameWidth : Math.max(last, wall.length);
+  return createBox(toWorld(wall, start - 1, -MIN_SCAFFOLD_SEPARATION, 0), toWorld(wall, end + 1, wall.offset - 1, 0));
 }
 
 function assertNoOverlap(walls: readonly WallPlan[], frameWidth: number): void {
@@ -87,47 +94,98 @@ function assertNoOverlap(walls: readonly WallPlan[], frameWidth: number): void {
   });
 }
 
+/** Between two corners, bays that over- or under-run move the next elevation away from or towards its wall. */
+function getCornerFit(params: ScaffoldParams, wallDistance: number, endCorner: Corner): SpanFit {
+  const nearer = Math.min(wallDistance - MIN_WALL_DISTANCE, params.wallGap - RANGES.wallGap.min);
+  const farther = params.insideGuardrails
+    ? RAILED_GAP_TOLERANCE
+    : Math.max(0, SHARED_LIMITS.wallGap.value - params.wallGap);
+  return endCorner === 'outside'
+    ? { under: nearer, over: farther, fallback: 'over' }
+    : { under: farther, over: nearer, fallback: 'under' };
+}
+
+function assertTurnsCorner(name: string, overrun: number, fit: SpanFit, maxExcess: number, path: string): void {
+  const maxUnder = fit.under + (fit.fallback === 'under' ? maxExcess : 0);
+  const maxOver = fit.over + (fit.fallback === 'over' ? maxExcess : 0);
+  if (overrun >= -maxUnder && overrun <= maxOver) return;
+  throw new ScaffoldError(
+    path,
+    `The bays of ${name} are ${formatMetres(Math.abs(overrun))} too ${overrun > 0 ? 'long' : 'short'} to meet the next corner. Change a bay or a wall length.`,
+  );
+}
+
 export function planWalls(params: ScaffoldParams, dimensions: SystemDimensions): WallPlan[] {
   if (params.allRound) assertLoopCloses(params);
-  const wallDistance = getWallDistance(params, dimensions);
-  const offset = dimensions.frameWidth + wallDistance;
-  // How far the straight bays run past the end of the wall.
-  const getExtension = (corner: Corner | null): number =>
-    corner ? { outside: wallDistance, inside: -offset }[corner] : 0;
+  const { frameWidth } = dimensions;
+  const wallCount = params.elevations.length;
+  const wallDistances = params.elevations.map(() => getWallDistance(params, dimensions));
+  // How far the straight bays run past the end of the wall, to meet the elevation at `wallDistance` from the next.
+  const getExtension = (corner: Corner | null, wallDistance: number): number =>
+    corner ? { outside: wallDistance, inside: -frameWidth - wallDistance }[corner] : 0;
 
-  let start: Point2 = { x: 0, y: offset };
+  const firstStart: Point2 = { x: 0, y: frameWidth + wallDistances[0] };
+  let start = firstStart;
   let direction: Point2 = { x: 1, y: 0 };
   const walls = params.elevations.map((elevation, index): WallPlan => {
     if (index > 0) direction = turnDirection(direction, elevation.join);
     const name = elevation.name || `Elevation ${index + 1}`;
+    const path = `elevations.${index}.length`;
+    const nextIndex = (index + 1) % wallCount;
     const startCorner = getCorner(params, index);
     const endCorner = getCorner(params, index + 1);
-    const extension = getExtension(startCorner) + getExtension(endCorner);
+    const startExtension = getExtension(startCorner, wallDistances[(index + wallCount - 1) % wallCount]);
+    const endExtension = getExtension(endCorner, wallDistances[nextIndex]);
+    const extension = startExtension + endExtension;
 
     const enteredSpan = getSum(elevation.bayLengths);
-    const closesLoop = params.allRound && index >= params.elevations.length - 2;
-    const closingLength = -start.x * direction.x + (offset - start.y) * direction.y;
-    const span = closesLoop ? closingLength + extension : enteredSpan || elevation.length + extension;
+    const closesLoop = params.allRound && index >= wallCount - 2;
+    const closingLength = (firstStart.x - start.x) * direction.x + (firstStart.y - start.y) * direction.y;
+    const enteredLength = enteredSpan > 0 && !dimensions.isModular ? enteredSpan - extension : elevation.length;
+    const length = closesLoop ? closingLength : enteredLength;
+    const span = length + extension;
     const minLength = RANGES.bayLength.min + Math.max(0, -extension);
-    if (span - extension < minLength) {
+    if (length < minLength) {
       const message = `${name} is too short for a bay and its corners. It needs at least ${formatMetres(minLength)} of wall.`;
-      throw new ScaffoldError(`elevations.${index}.length`, message);
+      throw new ScaffoldError(path, message);
     }
 
-    const bayLengths = enteredSpan === span ? elevation.bayLengths : dimensions.divideSpan(span, params.bayLength);
-    const cornerBays = [
-      startCorner === 'outside' ? bayLengths[0] : Infinity,
-      endCorner === 'outside' ? getLast(bayLengths) : Infinity,
-    ];
-    assertReachesWall(Math.min(...cornerBays), wallDistance, `elevations.${index}.length`);
-    const length = getSum(bayLengths) - extension;
-    const lineOffsets = accumulateOffsets(bayLengths, 0 - getExtension(startCorner));
+    const cornerFit = startCorner && endCorner && getCornerFit(params, wallDistances[nextIndex], endCorner);
+    const fit = closesLoop ? EXACT_FIT : (cornerFit ?? OPEN_END_FIT);
+    const minCornerBays = [startExtension, endExtension].map((value) => (value > 0 ? value + MIN_WALL_OVERLAP : 0));
+    const usesEnteredBays = closesLoop ? enteredSpan === span : enteredSpan > 0;
+    const bayLengths = usesEnteredBays
+      ? elevation.bayLengths
+      : dimensions.divideSpan(span, params.bayLength, { ...fit, minCornerBays });
+    const overrun = getSum(bayLengths) - span;
+    if (cornerFit) {
+      assertTurnsCorner(name, overrun, fit, closesLoop ? 0 : RANGES.bayLength.min, path);
+      wallDistances[nextIndex] += endCorner === 'outside' ? overrun : -overrun;
+    }
+    if (startCorner === 'outside') assertReachesWall(bayLengths[0], startExtension, path);
+    if (endCorner === 'outside') assertReachesWall(getLast(bayLengths), wallDistances[nextIndex], path);
+
+    // An overrun goes to the open end, which is the right-hand one if both are open.
+    const lineOffsets = accumulateOffsets(bayLengths, 0 - startExtension - (endCorner && !startCorner ? overrun : 0));
+    const offset = frameWidth + wallDistances[index];
     const inward = turnDirection(direction, 'outside');
     const origin = { x: start.x - inward.x * offset, y: start.y - inward.y * offset };
-    const wall = { elevation, name, origin, direction, inward, length, offset, lineOffsets, startCorner, endCorner };
+    const wall = {
+      elevation,
+      name,
+      origin,
+      direction,
+      inward,
+      length,
+      offset,
+      lineOffsets,
+      overrun,
+      startCorner,
+      endCorner,
+    };
     start = toWorld(wall, length, endCorner ? offset : offset + params.buildingDepth, 0);
     return wall;
   });
-  assertNoOverlap(walls, dimensions.frameWidth);
+  assertNoOverlap(walls, frameWidth);
   return walls;
 }

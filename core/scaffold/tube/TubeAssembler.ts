@@ -13,7 +13,7 @@ import type { ScaffoldType } from '../options';
 import type { ScaffoldParams } from '../params';
 import { assertPartCount } from '../ScaffoldError';
 import { countAtMost, getLast, sortUnique } from '../sequences';
-import type { Assembly } from '../system';
+import { createAssembly, type Assembly } from '../system';
 import { findStock, ITEMS, TUBES, type StockLength } from './catalogue';
 import { MIN_TUBE_OVERHANG, TUBE_RADIUS } from './dimensions';
 import { chooseTubes, shareExcess, type JointProblem } from './tubeLengths';
@@ -58,16 +58,7 @@ export class TubeAssembler {
   readonly type: ScaffoldType;
   readonly params: ScaffoldParams;
   readonly lattice: Lattice;
-  readonly assembly: Assembly = {
-    parts: [],
-    decks: [],
-    ties: [],
-    ladders: [],
-    bracedLifts: new Map(),
-    planBracedLifts: new Set(),
-    legsWithCheckCouplers: new Set(),
-    memberIndexes: new Map(),
-  };
+  readonly assembly: Assembly = createAssembly();
   /** Indexed by `LatticeLeg.index`. */
   readonly standards: Member[] = [];
   private readonly horizontals: (Map<number, Member> | undefined)[] = [];

@@ -91,7 +91,7 @@ function braceFrame(assembler: TubeAssembler, edges: readonly Edge[], faceIndex:
   }
 }
 
-function selectBracedFrames<Item>(frames: readonly Item[], pattern: Option<'frameBracing'>): Item[] {
+export function selectBracedFrames<Item>(frames: readonly Item[], pattern: Option<'frameBracing'>): Item[] {
   if (pattern === 'none') return [];
   return selectEveryNth(frames, { every: 1, alternate: 2, ends: frames.length }[pattern]);
 }

@@ -1,4 +1,5 @@
 import type { SystemDimensions } from '../layout/lattice';
+import { calculateFootLevels } from '../layout/levels';
 import { TUBE_DIAMETER } from '../model';
 import type { ScaffoldParams } from '../params';
 import { divideEvenly } from '../sequences';
@@ -22,6 +23,7 @@ export const DECK_SURFACE = DECK_UNDERSIDE + BOARD_THICKNESS;
 export const MID_RAIL_HEIGHT = DECK_SURFACE + 500;
 export const TOP_RAIL_HEIGHT = DECK_SURFACE + 1000;
 
+const AMPLE_LADDER_BAY_LENGTH = 1600;
 /** Five boards give the customary 1.2 m between standards. */
 const FRAME_ALLOWANCE = 75;
 
@@ -38,6 +40,9 @@ export function getTubeDimensions(params: ScaffoldParams): SystemDimensions {
   return {
     frameWidth: getFrameWidth(params.mainBoards),
     deckReach: getInsideReach(params) || -TUBE_RADIUS,
+    baseLevel: 0,
+    ampleAccessBayLength: AMPLE_LADDER_BAY_LENGTH,
     divideSpan: divideEvenly,
+    calculateFootLevels,
   };
 }

@@ -4,7 +4,7 @@ import { getWallExtent } from '../layout/independent';
 import { toWorld, type Block, type Cell, type Wall } from '../layout/lattice';
 import { TUBE_DIAMETER, type Point3 } from '../model';
 import { getLast, getMax, getMin, listIntegers, selectEveryNth, sortUnique } from '../sequences';
-import type { BuiltTie } from '../system';
+import type { BuiltScaffold, BuiltTie } from '../system';
 import { ITEMS, TUBES } from './catalogue';
 import { MIN_TUBE_OVERHANG } from './dimensions';
 import { LIMITS } from './limits';
@@ -114,10 +114,14 @@ function findTiePosition(
 }
 
 /** Returns the lifts to tie, up to `lastLift`. The pattern starts lower where the ground falls to `baseZ`. */
-export function listTiedLifts({ params, lattice }: TubeAssembler, lastLift: number, baseZ: number): number[] {
+export function listTiedLifts(
+  { params, lattice }: Pick<BuiltScaffold, 'params' | 'lattice'>,
+  lastLift: number,
+  baseZ: number,
+): number[] {
   const { levels } = lattice;
   const usualLift = Math.min(params.tieEveryLifts, lastLift);
-  const maxHeight = Math.max(levels[usualLift], LIMITS.tieSpacingUp.value);
+  const maxHeight = Math.max(levels[usualLift] - levels[0], LIMITS.tieSpacingUp.value);
   const reachableLift = getMax(listIntegers(1, usualLift).filter((lift) => levels[lift] - baseZ <= maxHeight));
   const lifts = listIntegers(params.pavementLift ? 1 : Math.max(1, reachableLift), lastLift, params.tieEveryLifts);
   return params.tieTopLift ? sortUnique([...lifts, lastLift]) : lifts;

@@ -1,27 +1,9 @@
-import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import {
-  buildModel,
-  createParamsArbitrary,
-  getCheck,
-  listFailedRules,
-  listParts,
-} from '../../../test/support/scaffold.js';
+import { buildModel, getCheck, getQuantities, listParts, sumQuantities } from '../../../test/support/scaffold.js';
 import * as invariants from '../../../test/support/scaffoldInvariants.js';
-import { buildScaffold } from '../build';
-import { findFixes } from '../fixes';
+import { defineSharedProperties } from '../../../test/support/scaffoldProperties.js';
 import { SCAFFOLD_TYPE_LABELS } from '../options';
 import { BOARDS, TUBES } from './catalogue';
-
-function sumQuantities(entries) {
-  const totals = {};
-  for (const [code, quantity] of entries) totals[code] = (totals[code] ?? 0) + quantity;
-  return totals;
-}
-
-function getQuantities(model) {
-  return sumQuantities(model.loadList.lines.map((line) => [line.code, line.qty]));
-}
 
 describe('take-offs', () => {
   it('matches a 3.8 m independent of two bays and two lifts, boarded at the top', () => {
@@ -119,36 +101,15 @@ const CURABLE_RULES = [
 ];
 
 describe.each(Object.keys(SCAFFOLD_TYPE_LABELS))('random drawings of type %s', (type) => {
-  const sampleCount = type === 'independent' ? 40 : 15;
-  const models = fc
-    .sample(createParamsArbitrary(type), { seed: 20, numRuns: sampleCount })
-    .flatMap((params) => buildScaffold({ type, system: 'tube', params }).model ?? []);
-
-  it('builds most of them', () => {
-    expect(models.length).toBeGreaterThan(sampleCount * 0.7);
-  });
-
-  it.each([
-    ['every standard runs unbroken from its base plate to the top', invariants.findUnsupportedLegs],
-    ['every tube is held by at least two fittings', invariants.findLooseParts],
-    ['every fitting touches the parts that it joins', invariants.findDetachedFittings],
-    ['no part is doubled', invariants.findDoubledParts],
-    ['every open edge is guarded', invariants.findUnguardedEdges],
-    ['nothing but a tie enters a wall', invariants.findPartsInWalls],
-    ['every tie is on a wall or the plant', invariants.findFloatingTies],
-    ['every coordinate is an integer', invariants.findNonIntegerParts],
-    ['every tube and board is drawn at its stock length, or marked as cut', findNonStockParts],
-  ])('%s', (_description, findViolations) => {
-    for (const model of models) expect(findViolations(model), JSON.stringify(model.params)).toEqual([]);
-  });
-
-  it('the load list equals the parts drawn', () => {
-    for (const model of models) {
-      const { NET, SHT, ...counted } = getQuantities(model);
-      const pieces = model.parts.filter((part) => part.role !== model.params.cladding);
-      expect(counted).toEqual(sumQuantities(pieces.map((part) => [part.code, 1])));
-      expect((NET ?? SHT) > 0).toBe(pieces.length < model.parts.length);
-    }
+  const models = defineSharedProperties({
+    type,
+    system: 'tube',
+    curableRules: CURABLE_RULES,
+    systemInvariants: [
+      ['every tube is held by at least two fittings', invariants.findLooseParts],
+      ['every open edge is guarded', invariants.findUnguardedEdges],
+      ['every tube and board is drawn at its stock length, or marked as cut', findNonStockParts],
+    ],
   });
 
   it('every board overhangs its end supports by 50 to 150 mm, and overspans only if the check fails', () => {
@@ -168,24 +129,6 @@ describe.each(Object.keys(SCAFFOLD_TYPE_LABELS))('random drawings of type %s', (
       const isReached = ({ lift, shape }) =>
         ladders.some((ladder) => ladder.lift === lift && ladder.shape.end.z >= shape.max.z + 1000);
       expect(listParts(model, 'board').filter((board) => !isReached(board))).toEqual([]);
-    }
-  });
-
-  it('each offered fix clears its failure, and a curable failure has one', () => {
-    for (const model of models.slice(0, sampleCount / 3)) {
-      for (const check of model.checks.filter(({ pass }) => !pass)) {
-        const fixes = findFixes(model, check);
-        for (const fix of fixes) expect(listFailedRules(buildModel(type, fix.params))).not.toContain(check.rule);
-        if (CURABLE_RULES.includes(check.rule)) expect(fixes, check.rule).not.toEqual([]);
-      }
-    }
-  });
-
-  it('no result is repeated, malformed or worded as an approval', () => {
-    for (const { checks, titleBlock } of models) {
-      const text = JSON.stringify([checks.map(({ message, drawn, limit }) => [message, drawn, limit]), titleBlock]);
-      expect(text).not.toMatch(/NaN|Infinity|undefined|null|compliant|approved|\bsafe\b/);
-      expect(new Set(checks.map((check) => check.rule)).size).toBe(checks.length);
     }
   });
 });

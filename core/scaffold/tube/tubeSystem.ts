@@ -1,7 +1,9 @@
 import { listCladdingPanels } from '../cladding';
 import type { Lattice } from '../layout/lattice';
+import type { Fact } from '../model';
 import type { ScaffoldType } from '../options';
 import type { ScaffoldParams } from '../params';
+import { getMax } from '../sequences';
 import type { Assembly, BuiltScaffold, SystemDefinition } from '../system';
 import { addBracing } from './bracing';
 import { ITEMS, TUBE_CATALOGUE } from './catalogue';
@@ -34,6 +36,12 @@ function assembleParts(type: ScaffoldType, params: ScaffoldParams, lattice: Latt
   return assembler.assembly;
 }
 
+function describeWidth({ assembly: { decks } }: BuiltScaffold): Fact {
+  const mainBoardCount = getMax(decks.map((deck) => deck.mainBoardCount));
+  const insideBoardCount = getMax(decks.map((deck) => deck.insideBoardCount));
+  return { label: 'Boards', value: `${mainBoardCount} + ${insideBoardCount}` };
+}
+
 function listNotes({ params }: BuiltScaffold): string[] {
   return [
     `Type 4 steel tube, class ${params.couplerClass} doubles and 38 mm boards.`,
@@ -47,5 +55,6 @@ export const tubeSystem: SystemDefinition = {
   getDimensions: getTubeDimensions,
   assembleParts,
   runChecks: runTubeChecks,
+  describeWidth,
   listNotes,
 };

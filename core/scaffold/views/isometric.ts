@@ -5,13 +5,13 @@ import { expandBox, hasOverlap, mergeBoxes } from './boxes';
 import { isInFront, IsometricScene, type Occluder } from './IsometricScene';
 import { drawSolid, drawTerrain, listCorners } from './isometricScenery';
 import { listDrawnSolids } from './levels';
-import { ROLE_STYLES } from './partStyles';
+import { getPartStyle } from './partStyles';
 import { listLadderSegments, planProjection, projectBounds } from './projection';
 import { encloseShapes } from './shapes';
 import type { ShapeStyle, View } from './view';
 
 /** Too small to see in a picture, or hidden under the boards. */
-const OMITTED_ROLES: ReadonlySet<PartRole> = new Set(['boardTransom', 'basePlate', 'splice']);
+const OMITTED_ROLES: ReadonlySet<PartRole> = new Set(['boardTransom', 'basePlate', 'splice', 'deckLock']);
 /** Boards within this height of one another, such as lapped boards, form one deck. */
 const DECK_THICKNESS = 150;
 /** Hiding costs a pass for each solid, so past this count the plinths under raised legs are omitted. */
@@ -72,8 +72,9 @@ function getFootprint({ bounds, layout }: ScaffoldModel): Bounds {
 /** Draws the scaffold and its building from the front right. The picture has no dimensions and no stated scale. */
 export function drawIsometric(model: ScaffoldModel): View {
   const scene = new IsometricScene(listOccluders(model), listDeckLevels(model.parts));
-  for (const { role, shape } of model.parts) {
-    const style = ROLE_STYLES[role];
+  for (const part of model.parts) {
+    const { role, shape } = part;
+    const style = getPartStyle(part);
     if (style === null || OMITTED_ROLES.has(role)) continue;
     if (shape.kind === 'tube') scene.addSegment(style, shape.start, shape.end);
     else if (shape.kind === 'box') addBox(scene, style, shape);

@@ -1,7 +1,8 @@
 import { uniqBy } from 'lodash-es';
+import { listNodes } from '../geometry';
 import type { LadderShape, Part, Solid, TubeShape } from '../model';
 import { createBox, expandBox, getHeight, getWidth } from './boxes';
-import { ROLE_STYLES } from './partStyles';
+import { getPartStyle } from './partStyles';
 import { projectBounds, RUNG_SPACING, type Projection } from './projection';
 import { ShapeBatch } from './shapes';
 import type { Point, Shape, ShapeStyle } from './view';
@@ -12,12 +13,14 @@ export interface ProjectedParts {
 }
 
 const FAULT_MARK_RADIUS = 100;
+const NODE_RADIUS = 62;
 /** A board whose projected width and height add up to less than this is seen end-on. */
 const MAX_BOARD_END_SIZE = 300;
 /** A ladder seen from the side is drawn this wide, so that it does not read as a brace. */
 const LADDER_SIDE_WIDTH = 150;
 
-function addTube(batch: ShapeBatch, style: ShapeStyle, { start, end }: TubeShape, { getX, getY }: Projection): void {
+function addTube(batch: ShapeBatch, style: ShapeStyle, tube: TubeShape, { getX, getY }: Projection): void {
+  const { start, end } = tube;
   const x1 = getX(start);
   const y1 = getY(start);
   const x2 = getX(end);
@@ -26,6 +29,8 @@ function addTube(batch: ShapeBatch, style: ShapeStyle, { start, end }: TubeShape
   if (style === 'brace' && (x1 === x2 || y1 === y2)) return;
   const isEndOn = x1 === x2 && y1 === y2;
   batch.addSegment(isEndOn && (style === 'rail' || style === 'ledger') ? 'tubeEnd' : style, x1, y1, x2, y2);
+  if (!tube.nodes || isEndOn) return;
+  for (const y of listNodes(tube).map(getY)) batch.addSegment('rail', x1 - NODE_RADIUS, y, x1 + NODE_RADIUS, y);
 }
 
 function addLadder(batch: ShapeBatch, style: ShapeStyle, ladder: LadderShape, { getX, getY }: Projection): void {
@@ -59,7 +64,7 @@ export function projectParts(
   for (const part of parts) {
     const { role, shape } = part;
     const isFaulty = faultyParts.has(part);
-    const style = isFaulty ? 'fault' : ROLE_STYLES[role];
+    const style = isFaulty ? 'fault' : getPartStyle(part);
     if (style === null) continue;
     if (shape.kind === 'tube') addTube(batch, style, shape, projection);
     else if (shape.kind === 'ladder') addLadder(batch, isFaulty ? 'faultyLadder' : style, shape, projection);

@@ -47,6 +47,7 @@ export const paperPalette: Palette = {
     selection: { fill: colors.brandTint },
     ground: { stroke: colors.secondary, width: 0.8 },
     deck: { fill: '#F8E7C6', stroke: '#D9B277', width: 0.3 },
+    metalDeck: { fill: '#D9DFE8', stroke: '#8D98AB', width: 0.3 },
     hatch: { fill: tones.hire.tint, stroke: tones.hire.color, width: 0.3 },
     board: { fill: canvasColors.board, stroke: '#C4934A', width: 0.25 },
     shadedBoard: { fill: '#B98638' },
@@ -78,6 +79,7 @@ export const picturePalette: Palette = {
   shapes: {
     ...paperPalette.shapes,
     deck: { fill: '#EDC587', stroke: '#D9A95E', width: 0.3, thickness: 8 },
+    metalDeck: { fill: '#C3CBD8', stroke: '#98A3B5', width: 0.3, thickness: 8 },
     board: { fill: '#D09A47' },
     ladder: createTubePaint('#6B7488', 0.5, 26),
     transom: createTubePaint('#6B7488', 0.4, 30),
@@ -104,6 +106,7 @@ export const canvasPalette: Palette = {
     selection: { fill: canvasColors.brace, fillOpacity: 0.16, stroke: canvasColors.brace, width: 1 },
     ground: { stroke: '#8690AB', width: 1.25 },
     deck: { fill: canvasColors.board, fillOpacity: 0.4, stroke: canvasColors.board, width: 0.5, thickness: 6 },
+    metalDeck: { fill: '#A5AEC3', fillOpacity: 0.35, stroke: '#A5AEC3', width: 0.5, thickness: 6 },
     hatch: { fill: '#C4B5FD', fillOpacity: 0.4, stroke: '#C4B5FD', width: 0.5, thickness: 6 },
     board: { fill: canvasColors.board, stroke: '#A9803F', width: 0.4, thickness: 5 },
     shadedBoard: { fill: '#B98638' },

@@ -3,8 +3,12 @@ import { selectFaceParts } from '../selection';
 import type { ShapeStyle } from './view';
 
 /** Null omits the part unless it is at fault. */
-export const ROLE_STYLES: Record<PartRole, ShapeStyle | null> = {
+const ROLE_STYLES: Record<PartRole, ShapeStyle | null> = {
   standard: 'standard',
+  jack: 'transom',
+  collar: 'standard',
+  post: 'standard',
+  bracket: 'ledger',
   ledger: 'ledger',
   transom: 'ledger',
   boardTransom: 'transom',
@@ -17,16 +21,24 @@ export const ROLE_STYLES: Record<PartRole, ShapeStyle | null> = {
   tie: 'tie',
   splice: 'transom',
   board: 'deck',
+  deckLock: 'transom',
   toeBoard: 'board',
   soleBoard: 'board',
   basePlate: 'transom',
   fitting: null,
   ladder: 'ladder',
+  stair: 'ladder',
+  stairRail: 'rail',
   gate: 'hatch',
   brickGuard: 'mesh',
+  catchNet: 'cladding',
   netting: 'cladding',
   sheeting: 'cladding',
 };
+
+export function getPartStyle({ role, isMetal }: Part): ShapeStyle | null {
+  return isMetal ? 'metalDeck' : ROLE_STYLES[role];
+}
 
 export interface ViewOptions {
   /** The results whose parts and limit line are lit. Defaults to every failure. */

@@ -33,6 +33,10 @@ const TOP_DECK_ROLES: ReadonlySet<PartRole> = new Set([
   'planBrace',
   'gate',
   'ladder',
+  'stair',
+  'bracket',
+  'deckLock',
+  'catchNet',
 ]);
 const ANY_LIFT_ROLES: ReadonlySet<PartRole> = new Set(['tie', 'tieTube', 'raker']);
 

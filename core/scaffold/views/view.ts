@@ -34,6 +34,7 @@ export const SHAPE_STYLES = [
   'selection',
   'ground',
   'deck',
+  'metalDeck',
   'hatch',
   'shadedBoard',
   'board',

@@ -93,16 +93,17 @@ describe('A3 drawing', async () => {
     expect(typeText).not.toMatch(/compliant|approved|\bsafe\b(?! height| load)/i);
   });
 
-  test('long names neither overlap other text nor cross the border', async () => {
+  test.each(['tube', 'layher'])('long names neither overlap other text nor cross the border in %s', async (system) => {
     const longBytes = await renderDocument('drawing', {
+      system,
       parties: createParties(LONG_NAME),
       name: LONG_NAME,
       drawnBy: LONG_NAME,
       params: {
-        elevations: [{ name: LONG_NAME.slice(0, 40), length: 2000, groundFall: 150 }],
+        elevations: [{ name: LONG_NAME.slice(0, 40), length: 2000, groundFall: 150, roofCatch: true }],
         cladding: 'netting',
         brickGuards: true,
-        compliance: { reference: LONG_NAME.slice(0, 60), windExposure: LONG_NAME.slice(0, 60) },
+        compliance: { reference: LONG_NAME.slice(0, 60), windExposure: LONG_NAME.slice(0, 60), cladding: 'netting' },
       },
       extraLines: [{ code: 'W'.repeat(30), name: 'x'.repeat(120), qty: 1, unitWeightKg: 0 }],
     });

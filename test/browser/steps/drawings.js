@@ -6,8 +6,9 @@ export function getTab(page, name) {
 }
 
 /** From a job with its Drawings tab showing, opens the editor on the starting point called `name`. */
-export async function startDrawing(page, name) {
+export async function startDrawing(page, name, systemName) {
   await getButton(page, 'Add drawing').click();
+  if (systemName) await page.getByRole('radio', { name: systemName }).click();
   await page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
   await expect(getTab(page, 'Elevation')).toBeVisible();
 }

@@ -1,5 +1,5 @@
 import { EmptyState, Inline, Section, StatusTag, type Status } from '@/components/common';
-import { useIsOffice } from '@/hooks/useAccount';
+import { useCompany, useIsOffice } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
 import { useRecordsWhere } from '@/hooks/useRecords';
 import type { JobTabProps } from '@/navigation/feature';
@@ -24,6 +24,7 @@ function getRevisionStatus({ revision, pdfKey }: RecordOf<'drawings'>): Status {
 
 function DrawingCard({ drawing, job }: JobTabProps & { drawing: RecordOf<'drawings'> }): ReactElement {
   const navigation = useAppNavigation();
+  const { partOverrides } = useCompany();
   const result = useBuildResult(drawing);
   const model = result.ok ? result.model : null;
   return (
@@ -34,7 +35,7 @@ function DrawingCard({ drawing, job }: JobTabProps & { drawing: RecordOf<'drawin
       subtitle={joinParts([
         formatDrawingReference(job.number, drawing.number),
         model && `${formatMetres(model.layout.height)} high`,
-        model && `${formatTonnes(extendLoadList(model.loadList, drawing).totalWeightKg)} to load`,
+        model && `${formatTonnes(extendLoadList(model.loadList, drawing, partOverrides).totalWeightKg)} to load`,
       ])}
       onPress={() => navigation.navigate('Drawing', { drawingId: drawing.id })}
     >

@@ -1,4 +1,5 @@
 import { Section } from '@/components/common';
+import { ChoiceField } from '@/components/fields';
 import { MissingRecordScreen, Screen } from '@/components/frame';
 import { useLayout } from '@/hooks/useLayout';
 import { useRecord, useRecordsWhere } from '@/hooks/useRecords';
@@ -7,25 +8,36 @@ import { UserError } from '@/services/errors';
 import { drawingSizes } from '@/theme/drawings';
 import { buildScaffold } from '@soleboard/core/scaffold/build';
 import type { DrawingInput } from '@soleboard/core/scaffold/model';
+import { SYSTEM_LABELS, type ScaffoldSystem } from '@soleboard/core/scaffold/options';
 import { STARTING_POINTS, type StartingPoint } from '@soleboard/core/scaffold/startingPoints';
 import { groupBy } from 'lodash-es';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { createDrawing } from './drawingWrites';
 import { Grid, GridCell } from './Grid';
+import { listOptions } from './params/paramFields';
 import { PictureCard } from './PictureCard';
 
 type StartingDrawing = StartingPoint & DrawingInput;
 
-const startingDrawingsByHeading = groupBy(
-  STARTING_POINTS.map((point): StartingDrawing => ({ ...point, system: 'tube' })),
-  ({ type }) => (type === 'independent' ? 'Independent scaffold' : 'Other types'),
-);
+function groupStartingDrawings(system: ScaffoldSystem): Record<string, StartingDrawing[]> {
+  return groupBy(
+    STARTING_POINTS.map((point) => ({
+      ...point,
+      system,
+      params: { ...point.params, ...point.systemParams?.[system] },
+    })),
+    ({ type }) => (type === 'independent' ? 'Independent scaffold' : 'Other types'),
+  );
+}
+
+const startingDrawings = { tube: groupStartingDrawings('tube'), layher: groupStartingDrawings('layher') };
 
 export function NewDrawingScreen({ route, navigation }: ScreenProps<'NewDrawing'>): ReactElement {
   const { jobId } = route.params;
   const { isWide, isDesk } = useLayout();
   const job = useRecord('jobs', jobId);
   const siblings = useRecordsWhere('drawings', 'jobId', jobId);
+  const [chosenSystem, setChosenSystem] = useState<ScaffoldSystem>('tube');
   if (!job) return <MissingRecordScreen label="job" />;
 
   const wideColumnCount = isDesk ? 5 : 3;
@@ -38,7 +50,13 @@ export function NewDrawingScreen({ route, navigation }: ScreenProps<'NewDrawing'
 
   return (
     <Screen title="New drawing" subtitle={job.siteAddress}>
-      {Object.entries(startingDrawingsByHeading).map(([heading, drawings], index) => (
+      <ChoiceField
+        label="System"
+        options={listOptions(SYSTEM_LABELS)}
+        value={chosenSystem}
+        onChange={setChosenSystem}
+      />
+      {Object.entries(startingDrawings[chosenSystem]).map(([heading, drawings], index) => (
         <Section
           key={heading}
           title={heading}

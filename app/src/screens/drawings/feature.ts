@@ -1,6 +1,6 @@
 import type { AppFeature } from '@/navigation/feature';
 import { createLazyComponent } from '@/navigation/lazyComponent';
-import { OFFICE_ROLES } from '@soleboard/core/records/roles';
+import { OFFICE_ROLES, OWNER_ROLES } from '@soleboard/core/records/roles';
 
 export const drawingsFeature: AppFeature = {
   parentSection: 'Jobs',
@@ -18,7 +18,22 @@ export const drawingsFeature: AppFeature = {
       path: 'drawings/:drawingId/load-list',
       component: createLazyComponent(() => import('./loadList/LoadListScreen'), 'LoadListScreen'),
     },
+    LayherParts: {
+      path: 'settings/layher-parts',
+      parentSection: 'Settings',
+      roles: OWNER_ROLES,
+      component: createLazyComponent(() => import('./layherParts/LayherPartsScreen'), 'LayherPartsScreen'),
+    },
   },
+  settingsLinks: [
+    {
+      label: 'Layher parts',
+      hint: 'Your own part numbers and weights for load lists',
+      icon: 'format-list-numbered',
+      roles: OWNER_ROLES,
+      open: (navigation) => navigation.navigate('LayherParts'),
+    },
+  ],
   jobTabs: [
     {
       key: 'drawings',

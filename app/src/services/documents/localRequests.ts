@@ -37,7 +37,14 @@ function buildRegisterRequest(job: RecordOf<'jobs'>): DocumentRequest | null {
 /** Only the server issues a final. The device can reprint one that has been issued, from the content stored with it. */
 function buildDrawingRequest(drawing: RecordOf<'drawings'>, query: Query): DocumentRequest | null {
   const drawnBy = findRecord('users', drawing.createdBy)?.name ?? '';
-  const source = { drawing, drawnBy, parties: getParties(drawing.jobId), date: getLondonDate(new Date()) };
+  const partOverrides = findRecord('companies', drawing.companyId)?.partOverrides ?? [];
+  const source = {
+    drawing,
+    drawnBy,
+    partOverrides,
+    parties: getParties(drawing.jobId),
+    date: getLondonDate(new Date()),
+  };
   if (query.document === 'load-list') return createLoadListRequest(source);
   const revision = query.final === 'true' ? drawing.revision : query.revision;
   if (!revision) return createDrawingRequest({ ...source, isFinal: false });

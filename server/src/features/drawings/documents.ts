@@ -37,6 +37,7 @@ async function loadDrawingSource(records: CompanyRecords, drawing: Drawing): Pro
   return {
     drawing,
     parties: await records.getParties(drawing.jobId),
+    partOverrides: (await records.getCompany()).partOverrides,
     date: records.today,
     drawnBy: author?.name ?? '',
   };

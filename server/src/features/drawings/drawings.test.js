@@ -180,3 +180,43 @@ describe('a lead', () => {
     expect((await lead.request('POST', `/drawings/${id}/tick`, { ticks: [] })).status).toBe(404);
   });
 });
+
+describe('a company’s own Layher part numbers', async () => {
+  const yard = await createOwner(server);
+  const { id: jobId, companyId } = await createJob(yard);
+  const createLayherTower = () => yard.createRecord('drawings', { jobId, type: 'tower', system: 'layher' });
+  const getCollarLine = ({ loadList }) => loadList.find(({ name }) => name === 'Base collar');
+  const earlierDrawing = await createLayherTower();
+  await yard.runAction('drawings', earlierDrawing.id, 'tick', { ticks: [{ key: '2602.000', qty: 4 }] });
+  await yard.updateRecord('companies', companyId, {
+    partOverrides: [{ catalogueCode: '2602.000', code: 'COL-1', weightKg: 2.5 }],
+  });
+
+  test('number the load list of a new drawing', async () => {
+    expect(getCollarLine(await createLayherTower()).code).toBe('COL-1');
+  });
+
+  test('renumber the load list of an earlier drawing', async () => {
+    const current = await yard.send('GET', `/drawings/${earlierDrawing.id}`);
+    expect([earlierDrawing, current].map((drawing) => getCollarLine(drawing).code)).toEqual(['2602.000', 'COL-1']);
+  });
+
+  test('keep the ticks already made', async () => {
+    const { loadTicks } = await yard.updateRecord('drawings', earlierDrawing.id, { name: 'Renamed' });
+    expect(loadTicks).toEqual([{ key: '2602.000', qty: 4 }]);
+  });
+
+  test.each(['', '?document=load-list'])('are printed with their weights on /pdf%s', async (query) => {
+    const text = await readPdfText((await requestPdf(yard, earlierDrawing, query)).body);
+    expect(text).toContain('COL-1 Base collar 4 2.50 10.0');
+  });
+
+  test('do not reach another company', async () => {
+    expect(getCollarLine(await createTower({ system: 'layher' })).code).toBe('2602.000');
+  });
+
+  test('refuse a weight of 0', async () => {
+    const body = { partOverrides: [{ catalogueCode: '2602.000', weightKg: 0 }] };
+    expect((await yard.request('PUT', `/companies/${companyId}`, body)).status).toBe(400);
+  });
+});

@@ -11,10 +11,11 @@ import type { ServerFeature } from '../feature';
 import { drawingDocumentHooks } from './documents';
 import { buildModelOrRefuse } from './drawingModel';
 import './tables';
+import { listStoredLines, partOverrideBehaviour } from './partOverrides';
 import { registerViewerScript } from './viewerScript';
 
 function dropUnlistedTicks(ticks: readonly LoadTick[], drawing: InputOf<'drawings'>, model: ScaffoldModel): LoadTick[] {
-  const lineKeys = new Set(extendLoadList(model.loadList, drawing).lines.map((line) => line.key));
+  const lineKeys = new Set(extendLoadList(model.loadList, drawing, []).lines.map((line) => line.key));
   return ticks.filter((tick) => lineKeys.has(tick.key));
 }
 
@@ -32,7 +33,7 @@ const drawingBehaviour: RecordBehaviour<'drawings'> = {
     return {
       params,
       checkResults: model.checks.map(({ rule, pass, message, outcome }) => ({ rule, pass, message, outcome })),
-      loadList: model.loadList.lines.map(({ code, name, qty }) => ({ code, name, qty })),
+      loadList: listStoredLines(model, (await transaction.getCompany()).partOverrides),
       loadTicks: dropUnlistedTicks(previous?.loadTicks ?? [], input, model),
       ...deriveRevision({ ...input, params }, finals),
       ...(isNewToJob && { number: await transaction.takeNumber(`drawings/${input.jobId}`) }),
@@ -41,7 +42,7 @@ const drawingBehaviour: RecordBehaviour<'drawings'> = {
 };
 
 export const drawingsFeature: ServerFeature = {
-  behaviours: { drawings: drawingBehaviour },
+  behaviours: { drawings: drawingBehaviour, companies: partOverrideBehaviour },
 
   registerRoutes(api) {
     registerViewerScript(api);

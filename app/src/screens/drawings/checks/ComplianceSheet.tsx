@@ -4,7 +4,7 @@ import { AttachmentField, type Attachment } from '@/components/fields/Attachment
 import { Sheet } from '@/components/frame';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useLayout } from '@/hooks/useLayout';
-import { OPTION_LABELS, RANGES } from '@soleboard/core/scaffold/options';
+import { DESIGN_COVERS, OPTION_LABELS, RANGES, type ScaffoldSystem } from '@soleboard/core/scaffold/options';
 import { complianceSchema, type Compliance } from '@soleboard/core/scaffold/params';
 import type { ReactElement } from 'react';
 import { Grid, GridCell } from '../Grid';
@@ -31,13 +31,20 @@ const LIMIT_FIELDS = [
 
 interface ComplianceSheetProps {
   drawingId: string;
+  system: ScaffoldSystem;
   compliance: Compliance | null;
   onChange(compliance: Compliance | null): void;
   onClose(): void;
 }
 
 /** Enters the limits of a compliance sheet or an engineer's design, which the drawing is then checked against. */
-export function ComplianceSheet({ drawingId, compliance, onChange, onClose }: ComplianceSheetProps): ReactElement {
+export function ComplianceSheet({
+  drawingId,
+  system,
+  compliance,
+  onChange,
+  onClose,
+}: ComplianceSheetProps): ReactElement {
   const { isWide } = useLayout();
   const form = useDraftForm<Compliance>({
     schema: complianceSchema,
@@ -114,7 +121,7 @@ export function ComplianceSheet({ drawingId, compliance, onChange, onClose }: Co
       {form.values.kind === 'design' && (
         <MultiChoiceField
           label="The design also covers"
-          options={listOptions(OPTION_LABELS.designCovers)}
+          options={listOptions(OPTION_LABELS.designCovers).filter(({ value }) => DESIGN_COVERS[system].includes(value))}
           {...form.bindField('designCovers')}
         />
       )}

@@ -1,6 +1,6 @@
 import { IconButton } from '@/components/common';
 import { Screen } from '@/components/frame';
-import { useIsOffice } from '@/hooks/useAccount';
+import { useCompany, useIsOffice } from '@/hooks/useAccount';
 import { useDrawingPrice } from '@/hooks/useDrawingPrice';
 import { useRecord } from '@/hooks/useRecords';
 import { colors } from '@/theme';
@@ -33,6 +33,7 @@ interface DrawingWorkspaceProps {
 
 export function DrawingWorkspace({ drawing, initialModel }: DrawingWorkspaceProps): ReactElement {
   const isOffice = useIsOffice();
+  const { partOverrides } = useCompany();
   const job = useRecord('jobs', drawing.jobId);
   const arrangement = useEditorArrangement();
   const editor = useDrawingEditor(drawing, initialModel);
@@ -107,7 +108,7 @@ export function DrawingWorkspace({ drawing, initialModel }: DrawingWorkspaceProp
             {hasRoomForFigures && (
               <FigureStrip
                 model={model}
-                loadWeightKg={extendLoadList(model.loadList, drawing).totalWeightKg}
+                loadWeightKg={extendLoadList(model.loadList, drawing, partOverrides).totalWeightKg}
                 pricePence={price?.subtotalPence ?? null}
                 onSendLink={sendLink}
               />
@@ -122,6 +123,7 @@ export function DrawingWorkspace({ drawing, initialModel }: DrawingWorkspaceProp
       {isEditingCompliance && (
         <ComplianceSheet
           drawingId={drawing.id}
+          system={form.system}
           compliance={form.params.compliance}
           onChange={(compliance) => form.changeParams({ compliance })}
           onClose={() => setIsEditingCompliance(false)}

@@ -1,7 +1,7 @@
 import { AppText, Button, Notice, RowCard, Section, Stack } from '@/components/common';
 import { MissingRecordScreen, Screen } from '@/components/frame';
 import { getDevice } from '@/device/current';
-import { useIsOffice, useUser } from '@/hooks/useAccount';
+import { useCompany, useIsOffice, useUser } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
 import { useRecord } from '@/hooks/useRecords';
 import { useAppNavigation } from '@/navigation/hooks';
@@ -43,11 +43,12 @@ function LoadedListScreen({ drawing }: { drawing: RecordOf<'drawings'> }): React
   const canTick = LOADER_ROLES.includes(useUser().role);
   const { isWide } = useLayout();
   const job = useRecord('jobs', drawing.jobId);
+  const { partOverrides } = useCompany();
   const result = useBuildResult(drawing);
   const [editedLineIndex, setEditedLineIndex] = useState<number | null>(null);
   if (!result.ok) return <UnbuildableDrawingScreen drawing={drawing} message={result.message} />;
 
-  const loadList = extendLoadList(result.model.loadList, drawing);
+  const loadList = extendLoadList(result.model.loadList, drawing, partOverrides);
   const subtitle = joinParts([job?.siteAddress, getDrawingTitle(drawing), `Rev ${drawing.revision}`]);
   const saveCsv = (): Promise<void> => {
     const filename = `Load-list-${formatDrawingReference(job?.number ?? null, drawing.number)}.csv`;

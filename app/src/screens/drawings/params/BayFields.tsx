@@ -1,11 +1,12 @@
 import { Stack } from '@/components/common';
 import { SelectField, SwitchField, TextField } from '@/components/fields';
-import { formatMetres } from '@soleboard/core/scaffold/format';
+import { describeOverrun, formatMetres } from '@soleboard/core/scaffold/format';
 import { RANGES } from '@soleboard/core/scaffold/options';
 import { last, range, sum } from 'lodash-es';
 import type { ReactElement } from 'react';
 import { Grid, GridCell } from '../Grid';
-import type { CustomFieldProps } from './paramForm';
+import { layherBayOptions } from './layherOptions';
+import type { CustomFieldProps, ParamForm } from './paramForm';
 import { RangeStepper } from './RangeFields';
 
 /** On every type but an independent, the front is face 0 and the side is face 1. */
@@ -16,27 +17,55 @@ function DerivedLength({ label, hint, length }: { label: string; hint: string; l
   return <TextField label={label} hint={hint} value={formatMetres(length)} onChange={() => undefined} readOnly />;
 }
 
+/** Tube is cut to fit, so only a system's fixed bays over- or under-run. */
+function describeFit({ system, model }: ParamForm, faceIndex: number): string | undefined {
+  const face = model.layout.faces[faceIndex];
+  return face && system === 'layher' ? `Bays: ${describeOverrun(face.overrun)}` : undefined;
+}
+
+function BayLengthField({ form, path, label }: CustomFieldProps & { label: string }): ReactElement {
+  const binding = form.bindParam<number>(path);
+  if (form.system === 'layher') return <SelectField label={label} options={layherBayOptions} {...binding} />;
+  return <RangeStepper label={label} range={RANGES.bayLength} {...binding} />;
+}
+
 export function WallLengthField({ form, path }: CustomFieldProps): ReactElement {
   const { params, model, elevationIndex } = form;
   const elevation = params.elevations[elevationIndex];
   const length = model.layout.faces[elevationIndex]?.wall?.length ?? elevation.length;
   const closesLoop = params.allRound && elevationIndex >= params.elevations.length - 2;
   if (closesLoop) return <DerivedLength label="Wall length" hint="Set by the other walls" length={length} />;
-  if (elevation.bayLengths.length > 0)
+  if (elevation.bayLengths.length > 0 && form.system === 'tube')
     return <DerivedLength label="Wall length" hint={SET_BY_BAYS_HINT} length={length} />;
-  return <RangeStepper label="Wall length" range={RANGES.elevationLength} {...form.bindParam<number>(path)} />;
+  return (
+    <RangeStepper
+      label="Wall length"
+      hint={describeFit(form, elevationIndex)}
+      range={RANGES.elevationLength}
+      {...form.bindParam<number>(path)}
+    />
+  );
 }
 
 export function GridLengthField({ form, path }: CustomFieldProps): ReactElement {
   const { bayLengths } = form.params;
   if (bayLengths.length > 0) return <DerivedLength label="Length" hint={SET_BY_BAYS_HINT} length={sum(bayLengths)} />;
-  return <RangeStepper label="Length" range={RANGES.length} {...form.bindParam<number>(path)} />;
+  return (
+    <RangeStepper label="Length" hint={describeFit(form, 0)} range={RANGES.length} {...form.bindParam<number>(path)} />
+  );
 }
 
 export function GridWidthField({ form, path }: CustomFieldProps): ReactElement {
   const { bayWidths } = form.params;
   if (bayWidths.length > 0) return <DerivedLength label="Width" hint={SET_BY_BAYS_HINT} length={sum(bayWidths)} />;
-  return <RangeStepper label="Width" range={RANGES.width} {...form.bindParam<number>(path)} />;
+  return (
+    <RangeStepper
+      label="Width"
+      hint={describeFit(form, SIDE_FACE_INDEX)}
+      range={RANGES.width}
+      {...form.bindParam<number>(path)}
+    />
+  );
 }
 
 function BayList({
@@ -52,6 +81,7 @@ function BayList({
     <Stack gap="sm">
       <SwitchField
         label={`Set each ${noun.toLowerCase()}`}
+        hint={form.type === 'independent' ? describeFit(form, faceIndex) : undefined}
         error={error}
         value={lengths.length > 0}
         onChange={(isOn) => onChange(isOn ? drawnLengths : [])}
@@ -63,11 +93,7 @@ function BayList({
           </GridCell>
           {lengths.map((_length, index) => (
             <GridCell key={index} columnCount={2}>
-              <RangeStepper
-                label={`${noun} ${index + 1}`}
-                range={RANGES.bayLength}
-                {...form.bindParam<number>(`${path}.${index}`)}
-              />
+              <BayLengthField form={form} path={`${path}.${index}`} label={`${noun} ${index + 1}`} />
             </GridCell>
           ))}
         </Grid>
@@ -86,10 +112,16 @@ export function BayWidthsField(props: CustomFieldProps): ReactElement {
 
 export function LadderBayField({ form, path }: CustomFieldProps): ReactElement {
   const binding = form.bindParam<number | null>(path);
-  const bayCount = Math.max(form.model.layout.faces[form.elevationIndex]?.bayLengths.length ?? 0, binding.value ?? 0);
+  const bayLengths = form.model.layout.faces[form.elevationIndex]?.bayLengths ?? [];
+  const bayCount = Math.max(bayLengths.length, binding.value ?? 0);
   const options = [
     { value: null, label: 'Automatic' },
-    ...range(1, bayCount + 1).map((bay) => ({ value: bay, label: `Bay ${bay}` })),
+    ...range(1, bayCount + 1).map((bay) => ({
+      value: bay,
+      label: `Bay ${bay}`,
+      hint: bayLengths.slice(bay - 1, bay).map(formatMetres)[0],
+    })),
   ];
-  return <SelectField<number | null> label="Ladder bay" options={options} {...binding} />;
+  const label = form.params.access === 'stair' ? 'Stairtower bay' : 'Ladder bay';
+  return <SelectField<number | null> label={label} options={options} {...binding} />;
 }

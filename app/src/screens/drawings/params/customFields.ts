@@ -8,10 +8,19 @@ import {
 } from './BayFields';
 import { ElevationNameField } from './ElevationFields';
 import { GroundStepsField, LegLevelsField, PlantLegCapacityField } from './GroundFields';
-import { BoardedLiftsField, OwnHeightField, LiftHeightsField, PavementLiftField, TopDeckField } from './LiftFields';
+import {
+  BoardedLiftsField,
+  BracketLiftsField,
+  OwnHeightField,
+  LiftHeightsField,
+  PavementLiftField,
+  TopDeckField,
+} from './LiftFields';
+import { SystemField } from './SystemField';
 
 /** Fields that need more than one stepper, select or switch. Each takes `CustomFieldProps`. */
 export const customFields = {
+  system: SystemField,
   wallLength: WallLengthField,
   gridLength: GridLengthField,
   gridWidth: GridWidthField,
@@ -23,6 +32,7 @@ export const customFields = {
   liftHeights: LiftHeightsField,
   pavementLift: PavementLiftField,
   boardedLifts: BoardedLiftsField,
+  bracketLifts: BracketLiftsField,
   elevationName: ElevationNameField,
   groundSteps: GroundStepsField,
   legLevels: LegLevelsField,

@@ -12,10 +12,11 @@ export function listLiftHeights(params: ScaffoldParams, lowestZ: number): number
   return range(params.lifts).map((index) => levels[index + 1] - levels[index]);
 }
 
-/** Returns the lifts that make up a `height` which may be too tall for one lift. */
-function splitShortLifts(height: number, liftHeight: number): number[] {
+/** Returns the lifts, in multiples of `step`, that make up a `height` which may be too tall for one lift. */
+function splitShortLifts(height: number, liftHeight: number, step: number): number[] {
   const isOneLift = height <= liftHeight || height < 2 * RANGES.liftHeight.min;
-  return isOneLift ? [height] : [Math.ceil(height / 2), Math.floor(height / 2)];
+  const lowerHeight = Math.ceil(height / 2 / step) * step;
+  return isOneLift ? [height] : [lowerHeight, height - lowerHeight];
 }
 
 /** Puts the top deck at `height`. Short lifts go at the bottom, above any pavement lift, so working lifts keep their headroom. */
@@ -23,13 +24,15 @@ export function fitLiftsToHeight(
   params: ScaffoldParams,
   height: number,
   lowestZ: number,
+  step: number = 1,
 ): Pick<ScaffoldParams, 'lifts' | 'liftHeights'> {
   const { liftHeight } = params;
   const keptHeights = params.pavementLift ? listLiftHeights(params, lowestZ).slice(0, 1) : [];
   const remaining = Math.max(height - sum(keptHeights), RANGES.liftHeight.min);
   const remainder = remaining % liftHeight;
   const borrowsLift = remainder > 0 && remainder < RANGES.liftHeight.min;
-  const shortHeights = remainder === 0 ? [] : splitShortLifts(remainder + (borrowsLift ? liftHeight : 0), liftHeight);
+  const shortHeights =
+    remainder === 0 ? [] : splitShortLifts(remainder + (borrowsLift ? liftHeight : 0), liftHeight, step);
   const fullLiftCount = (remaining - sum(shortHeights)) / liftHeight;
   const liftHeights = [...keptHeights.map((_height, index) => params.liftHeights[index] ?? null), ...shortHeights];
   return { lifts: liftHeights.length + fullLiftCount, liftHeights };

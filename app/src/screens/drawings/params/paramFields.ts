@@ -1,13 +1,13 @@
 import type { ScaffoldModel } from '@soleboard/core/scaffold/model';
 import type { Range } from '@soleboard/core/scaffold/options';
-import { PARAM_NAMES } from '@soleboard/core/scaffold/paramNames';
+import { listParamNames } from '@soleboard/core/scaffold/paramNames';
 import type { ElevationParams, ParamName } from '@soleboard/core/scaffold/params';
 import type { CustomFieldName } from './customFields';
 
 const ELEVATION_PREFIX = 'elevation.';
 
-/** A parameter of the drawing, or of the selected elevation. */
-export type ParamTarget = ParamName | `${typeof ELEVATION_PREFIX}${keyof ElevationParams}`;
+/** The drawing's system, a parameter of the drawing, or one of the selected elevation. */
+export type ParamTarget = 'system' | ParamName | `${typeof ELEVATION_PREFIX}${keyof ElevationParams}`;
 
 export interface FieldScope extends Pick<ScaffoldModel, 'type' | 'system' | 'params'> {
   elevationIndex: number;
@@ -74,7 +74,7 @@ export function getFieldPath({ target }: ParamField, elevationIndex: number): st
 
 /** Returns `groups` with only the fields that apply in `scope`, and without the groups that this empties. */
 export function selectVisibleGroups(groups: readonly ParamGroup[], scope: FieldScope): ParamGroup[] {
-  const paramNames: readonly string[] = PARAM_NAMES[scope.type];
+  const paramNames: readonly string[] = ['system', ...listParamNames(scope.type, scope.system)];
   const isVisible = (field: ParamField): boolean =>
     paramNames.includes(isElevationField(field) ? 'elevations' : field.target) && (field.isShown?.(scope) ?? true);
   return groups

@@ -1,6 +1,8 @@
 import type { FieldBinding } from '@/hooks/useDraftForm';
 import type { ScaffoldModel } from '@soleboard/core/scaffold/model';
+import type { ScaffoldSystem } from '@soleboard/core/scaffold/options';
 import type { ScaffoldParams } from '@soleboard/core/scaffold/params';
+import { switchSystem } from '@soleboard/core/scaffold/switchSystem';
 import { cloneDeep, get, set } from 'lodash-es';
 import type { DrawingEditor } from '../editor/useDrawingEditor';
 import type { FieldScope } from './paramFields';
@@ -12,6 +14,7 @@ export interface ParamForm extends FieldScope {
   bindParam<Value>(path: string): FieldBinding<Value>;
   /** Consecutive changes with the same `fieldPath` undo together. */
   changeParams(changes: Partial<ScaffoldParams>, fieldPath?: string): void;
+  changeSystem(system: ScaffoldSystem): void;
   selectElevation(index: number): void;
 }
 
@@ -37,6 +40,7 @@ export function createParamForm(
       error: failure?.fields[path],
       onChange: (value) => changeDesign({ params: set(cloneDeep(design.params), path, value) }, path),
     }),
+    changeSystem: (system) => changeDesign({ system, params: switchSystem(model, system) }),
     changeParams: (changes, fieldPath) => changeDesign({ params: { ...design.params, ...changes } }, fieldPath),
   };
 }

@@ -2,9 +2,10 @@
  * The editor's fields, in order. A field shows when the drawing reads its parameter and its `isShown` holds.
  * The elevation chooser is placed above a group's first `elevation.` field, so list whole-scaffold fields before it.
  */
-import { DUTY_CLASSES, OPTION_LABELS, RANGES, TIE_TYPES } from '@soleboard/core/scaffold/options';
+import { DUTY_CLASSES, listAccessTypes, listTieTypes, OPTION_LABELS, RANGES } from '@soleboard/core/scaffold/options';
 import { formatAreaLoad } from '@soleboard/core/scaffold/format';
-import { negate, omit, pick } from 'lodash-es';
+import { negate, pick } from 'lodash-es';
+import { LAYHER_LIFT_RANGE, layherBayOptions, layherWidthOptions } from './layherOptions';
 import {
   defineCustom,
   defineSelect,
@@ -20,6 +21,11 @@ const dutyClassOptions = Object.entries(DUTY_CLASSES).map(([dutyClass, { name, l
   label: `${dutyClass} · ${name} · ${formatAreaLoad(load)}`,
 }));
 
+const ACCESS_LABELS = { tube: OPTION_LABELS.access, layher: { ...OPTION_LABELS.access, insideLadder: 'Access decks' } };
+
+const isTube = ({ system }: FieldScope): boolean => system === 'tube';
+const isLayher = ({ system }: FieldScope): boolean => system === 'layher';
+const hasRoofCatch = ({ params }: FieldScope): boolean => params.elevations.some((elevation) => elevation.roofCatch);
 const isTied = ({ params }: FieldScope): boolean => params.tieType !== 'none';
 const hasWallTies = (scope: FieldScope): boolean => isTied(scope) && scope.params.tieType !== 'raker';
 const isBesideWall = (scope: FieldScope): boolean => scope.type !== 'tower' || isTied(scope);
@@ -47,6 +53,7 @@ export const PARAM_GROUPS: readonly ParamGroup[] = [
         isShown: (scope) => scope.params.elevations.length > 1 || hasOwnHeight(scope),
       }),
       defineSelect('location', 'Stands', () => listOptions(OPTION_LABELS.location)),
+      defineCustom('system', 'system', { isFullWidth: true }),
     ],
   },
   {
@@ -86,17 +93,44 @@ export const PARAM_GROUPS: readonly ParamGroup[] = [
   {
     title: 'Boards',
     fields: [
+      defineSelect('frameWidth', 'Scaffold width', () => layherWidthOptions),
       defineStepper('mainBoards', 'Main boards', RANGES.mainBoards),
       defineStepper('insideBoards', 'Inside boards', RANGES.insideBoards),
       defineCustom('boardedLifts', 'boardedLifts', { isFullWidth: true }),
       defineStepper('wallGap', 'Gap to the wall', RANGES.wallGap, { isShown: isBesideWall }),
       defineStepper('boardSupportSpacing', 'Supports every', RANGES.boardSupportSpacing),
+      defineSwitch('liftOffPreventers', 'Lift-off preventers', { hint: 'Lock the decks down' }),
+    ],
+  },
+  {
+    title: 'Brackets',
+    fields: [
+      defineSelect('insideBrackets', 'Inside brackets', () => listOptions(OPTION_LABELS.brackets), {
+        isFullWidth: false,
+      }),
+      defineSelect('outsideBrackets', 'Outside brackets', () => listOptions(OPTION_LABELS.brackets), {
+        isFullWidth: false,
+      }),
+      defineCustom('insideBracketLifts', 'bracketLifts', {
+        isFullWidth: true,
+        isShown: ({ params }) => params.insideBrackets !== 'none',
+      }),
+      defineCustom('outsideBracketLifts', 'bracketLifts', {
+        isFullWidth: true,
+        isShown: ({ params }) => params.outsideBrackets !== 'none',
+      }),
     ],
   },
   {
     title: 'Ties',
     fields: [
-      defineSelect('tieType', 'Tied with', ({ type }) => listOptions(pick(OPTION_LABELS.tieType, TIE_TYPES[type]))),
+      defineSelect('tieType', 'Tied with', ({ type, system }) =>
+        listOptions(pick(OPTION_LABELS.tieType, listTieTypes(type, system))),
+      ),
+      defineSelect('tiePattern', 'Layher tie pattern', () => listOptions(OPTION_LABELS.tiePattern), {
+        hint: 'Automatic suits the cladding and brackets',
+        isShown: isTied,
+      }),
       defineStepper('tieEveryLifts', 'Lifts between ties', RANGES.tieEveryLifts, { isShown: hasWallTies }),
       defineStepper('tieEveryBays', 'Bays between ties', RANGES.tieEveryBays, { isShown: isTied }),
       defineSwitch('tieTopLift', 'Tie the top lift', { isShown: hasWallTies }),
@@ -108,6 +142,7 @@ export const PARAM_GROUPS: readonly ParamGroup[] = [
       defineSelect('shaftBase', 'Stands on', () => listOptions(OPTION_LABELS.shaftBase)),
       defineSelect('groundType', 'Surface', () => listOptions(OPTION_LABELS.groundType)),
       defineSwitch('soleBoards', 'Sole boards'),
+      defineSwitch('longJacks', 'Long jacks', { hint: 'Base jack 80 where a 60 runs out of thread' }),
       defineStepper('elevation.groundFall', 'Fall, left to right', RANGES.groundFall, {
         hint: 'Below zero, the ground rises',
         isFullWidth: true,
@@ -121,8 +156,8 @@ export const PARAM_GROUPS: readonly ParamGroup[] = [
   {
     title: 'Access',
     fields: [
-      defineSelect('access', 'Ladders', ({ type }) =>
-        listOptions(omit(OPTION_LABELS.access, type === 'liftShaft' ? ['outsideLadder'] : [])),
+      defineSelect('access', 'Way up', ({ type, system }) =>
+        listOptions(pick(ACCESS_LABELS[system], listAccessTypes(type, system))),
       ),
       defineStepper('landingEveryLifts', 'Lifts per landing', RANGES.landingEveryLifts, {
         isShown: ({ params }) => params.access === 'insideLadder',
@@ -142,10 +177,24 @@ export const PARAM_GROUPS: readonly ParamGroup[] = [
     ],
   },
   {
+    title: 'Roof catch',
+    fields: [
+      defineSwitch('elevation.roofCatch', 'Roof catch on this wall', {
+        hint: 'A 2.0 m net at the top deck',
+        isShown: isLayher,
+      }),
+      defineStepper('eavesHeight', 'Eaves above deck', RANGES.eavesHeight, { isShown: hasRoofCatch }),
+      defineStepper('eavesOverhang', 'Eaves overhang', RANGES.eavesOverhang, { isShown: hasRoofCatch }),
+      defineStepper('roofPitch', 'Roof pitch', RANGES.roofPitch, { isShown: hasRoofCatch }),
+    ],
+  },
+  {
     title: 'Bays and lifts',
     fields: [
-      defineStepper('bayLength', 'Longest bay', RANGES.bayLength),
-      defineStepper('liftHeight', 'Lift height', RANGES.liftHeight),
+      defineStepper('bayLength', 'Longest bay', RANGES.bayLength, { isShown: isTube }),
+      defineSelect('bayLength', 'Longest bay', () => layherBayOptions, { isFullWidth: false, isShown: isLayher }),
+      defineStepper('liftHeight', 'Lift height', RANGES.liftHeight, { isShown: isTube }),
+      defineStepper('liftHeight', 'Lift height', LAYHER_LIFT_RANGE, { isShown: isLayher }),
       defineCustom('pavementLift', 'pavementLift', { isFullWidth: true }),
       defineCustom('elevation.bayLengths', 'bayLengths', { isFullWidth: true }),
       defineCustom('bayLengths', 'bayLengths', { isFullWidth: true }),

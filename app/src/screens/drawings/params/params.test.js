@@ -1,14 +1,15 @@
 import { buildScaffold } from '@soleboard/core/scaffold/build';
-import { PARAM_NAMES } from '@soleboard/core/scaffold/paramNames';
+import { SCAFFOLD_TYPE_LABELS, SYSTEM_LABELS } from '@soleboard/core/scaffold/options';
+import { listParamNames } from '@soleboard/core/scaffold/paramNames';
 import { elevationSchema, paramsSchemas } from '@soleboard/core/scaffold/params';
 import { difference, range } from 'lodash-es';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { addElevation, fitLiftsToHeight, listLiftHeights } from './paramEdits';
 import { selectVisibleGroups } from './paramFields';
 import { PARAM_GROUPS } from './paramGroups';
 
-function listVisibleTargets(type, params, elevationIndex = 0) {
-  const scope = { type, system: 'tube', params: { ...paramsSchemas[type].parse({}), ...params }, elevationIndex };
+function listVisibleTargets(type, system, params, elevationIndex = 0) {
+  const scope = { type, system, params: { ...paramsSchemas[type].parse({}), ...params }, elevationIndex };
   return selectVisibleGroups(PARAM_GROUPS, scope).flatMap((group) => group.fields.map((field) => field.target));
 }
 
@@ -16,15 +17,24 @@ function buildIndependent(params) {
   return buildScaffold({ type: 'independent', system: 'tube', params });
 }
 
-test.each(Object.keys(PARAM_NAMES))('every parameter of a %s has a field', (type) => {
-  const targets = listVisibleTargets(type, { tieType: 'anchor', allRound: true });
-  // These two have their own editors: the elevation list and the compliance sheet.
-  expect(difference(PARAM_NAMES[type], targets, ['elevations', 'compliance'])).toEqual([]);
+describe.each(Object.keys(SYSTEM_LABELS))('in %s', (system) => {
+  test.each(Object.keys(SCAFFOLD_TYPE_LABELS))('every parameter of a %s has a field', (type) => {
+    const targets = listVisibleTargets(type, system, {
+      tieType: 'anchor',
+      allRound: true,
+      insideBrackets: 'narrow',
+      outsideBrackets: 'narrow',
+      elevations: [elevationSchema.parse({ roofCatch: true })],
+    });
+    // These two have their own editors: the elevation list and the compliance sheet.
+    expect(difference(listParamNames(type, system), targets, ['elevations', 'compliance'])).toEqual([]);
+  });
 });
 
 test('every parameter of an elevation has a field', () => {
+  const elevations = [{}, {}].map((elevation) => elevationSchema.parse(elevation));
   const expected = Object.keys(elevationSchema.shape).map((name) => `elevation.${name}`);
-  expect(difference(expected, listVisibleTargets('independent', {}, 1))).toEqual([]);
+  expect(difference(expected, listVisibleTargets('independent', 'layher', { elevations }, 1))).toEqual([]);
 });
 
 test.each([
@@ -56,4 +66,11 @@ test('adding three elevations to a single wall closes the loop round the buildin
   );
   expect(params.allRound).toBe(true);
   expect(buildIndependent(params).model.layout.faces.map((face) => face.wall.length)).toEqual([8000, 7000, 8000, 7000]);
+});
+
+test('short Layher lifts land on rosettes', () => {
+  expect(fitLiftsToHeight(paramsSchemas.independent.parse({}), 4500, 0, 500)).toEqual({
+    lifts: 3,
+    liftHeights: [1500, 1000],
+  });
 });

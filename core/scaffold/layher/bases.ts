@@ -1,0 +1,93 @@
+import { castRay, createBox, createPoint, getDirection, movePoint, reverseDirection } from '../geometry';
+import type { Point3 } from '../model';
+import { getFamilyItem, ITEMS, SOLE_BOARDS } from './catalogue';
+import { getCollarZ } from './dimensions';
+import type { LayherAssembler } from './LayherAssembler';
+import { LIMITS } from './limits';
+import { ROSETTE_MARGIN, ROSETTE_SPACING } from './sizes';
+import type { Bay, Span, Upright } from './structure';
+
+const JACK_PLATE = { halfWidth: 75, thickness: 5 };
+const SOLE_BOARD = { halfWidth: 120, thickness: 45, minProjection: 50 };
+const SOLE_BOARD_LENGTHS = [...SOLE_BOARDS.keys()];
+const COLLAR_ROSETTE = { offset: ROSETTE_MARGIN, spacing: ROSETTE_SPACING };
+
+/** The extension is taken from the ground to the underside of the collar, which slightly overstates it. */
+function addJackAndCollar(assembler: LayherAssembler, upright: Upright): void {
+  const { x, y, baseZ, faceIndex } = upright;
+  const owner = { faceIndex, lift: 0 };
+  const nut = createPoint(upright, getCollarZ(baseZ) - ROSETTE_MARGIN);
+  const extension = nut.z - baseZ;
+  const isLong = assembler.params.longJacks && extension > LIMITS.jackTravel.value;
+  const partIndex = assembler.addTube(
+    isLong ? ITEMS.longJack : ITEMS.jack,
+    'jack',
+    createPoint(upright, baseZ),
+    nut,
+    owner,
+  );
+  const { halfWidth, thickness } = JACK_PLATE;
+  const plate = createBox(
+    { x: x - halfWidth, y: y - halfWidth, z: baseZ },
+    { x: x + halfWidth, y: y + halfWidth, z: baseZ + thickness },
+  );
+  assembler.addDetail(partIndex, 'basePlate', plate);
+  const end = createPoint(upright, nut.z + 2 * ROSETTE_MARGIN);
+  assembler.addPart(ITEMS.collar, 'collar', { kind: 'tube', start: nut, end, nodes: COLLAR_ROSETTE }, owner);
+  assembler.assembly.jacks.push({
+    extension,
+    travel: (isLong ? LIMITS.longJackTravel : LIMITS.jackTravel).value,
+    partIndex,
+  });
+}
+
+/** Beds a board into the ground along `direction`, centred on `centre`. It is cut where it would meet a wall. */
+function addSoleBoard(
+  assembler: LayherAssembler,
+  centre: Point3,
+  direction: Point3,
+  length: number,
+  faceIndex: number,
+): void {
+  const obstacles = assembler.lattice.solids.filter((solid) => solid.max.z > centre.z);
+  const rays = [direction, reverseDirection(direction)].map((ray) => ({
+    ray,
+    reach: Math.min(length / 2, Math.max(JACK_PLATE.halfWidth, castRay(centre, ray, obstacles))),
+  }));
+  const [top, bottom] = rays.map(({ ray, reach }) =>
+    movePoint(movePoint(centre, ray, reach), { x: ray.y, y: ray.x, z: 0 }, SOLE_BOARD.halfWidth),
+  );
+  const shape = createBox(top, createPoint(bottom, centre.z - SOLE_BOARD.thickness));
+  const partIndex = assembler.addPart(getFamilyItem(SOLE_BOARDS, length), 'soleBoard', shape, { faceIndex, lift: 0 });
+  if (rays.some(({ reach }) => reach < length / 2)) assembler.assembly.parts[partIndex].isCut = true;
+}
+
+/** One board runs under both legs of each of `pairs` that it can reach on level ground. Other legs have their own. */
+function addSoleBoards(assembler: LayherAssembler, legs: readonly Upright[], pairs: readonly Span[]): void {
+  const remainingLegs = new Set(legs);
+  for (const { start, end, length } of pairs) {
+    const boardLength = SOLE_BOARD_LENGTHS.find((candidate) => candidate >= length + 2 * SOLE_BOARD.minProjection);
+    if (!boardLength || start.baseZ !== end.baseZ || !remainingLegs.has(start) || !remainingLegs.has(end)) continue;
+    remainingLegs.delete(start);
+    remainingLegs.delete(end);
+    const origin = createPoint(start, start.baseZ);
+    const direction = getDirection(origin, createPoint(end, end.baseZ));
+    addSoleBoard(assembler, movePoint(origin, direction, length / 2), direction, boardLength, start.faceIndex);
+  }
+  for (const leg of remainingLegs) {
+    const direction = createPoint(assembler.lattice.blocks[leg.faceIndex].direction, 0);
+    addSoleBoard(assembler, createPoint(leg, leg.baseZ), direction, SOLE_BOARD_LENGTHS[0], leg.faceIndex);
+  }
+}
+
+export function addBases(assembler: LayherAssembler, stairtowerBays: readonly Bay[]): void {
+  const legs = assembler.uprights.filter((upright) => upright.bracketLift === null);
+  for (const leg of legs) addJackAndCollar(assembler, leg);
+  if (!assembler.params.soleBoards) return;
+  const bays = [...stairtowerBays, ...assembler.lattice.cells.map((cell) => assembler.getCellBay(cell))];
+  addSoleBoards(
+    assembler,
+    legs,
+    bays.flatMap((bay) => [bay.left, bay.right]),
+  );
+}

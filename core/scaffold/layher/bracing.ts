@@ -1,0 +1,105 @@
+import { createPoint, getDistance } from '../geometry';
+import { hasLift, listStraightCells, type Edge } from '../layout/lattice';
+import { findRuns, getMax, listIntegers } from '../sequences';
+import { selectBracedFrames } from '../tube/bracing';
+import { findStock, TUBES } from '../tube/catalogue';
+import { MIN_TUBE_OVERHANG } from '../tube/dimensions';
+import { BRACES, ITEMS } from './catalogue';
+import { getCollarZ, listFootLevels } from './dimensions';
+import type { LayherAssembler } from './LayherAssembler';
+import { LIMITS } from './limits';
+import { ROSETTE_MARGIN } from './sizes';
+import type { Level, Span, Upright } from './structure';
+
+/** In a braced bay, a jack that is extended farther than this is stiffened with a tube. */
+const MAX_UNSTIFFENED_EXTENSION = 300;
+/** The heights of a stiffener's couplers above the jack's plate and above the opposite collar. */
+const STIFFENER_HEIGHTS = { foot: 100, head: 200 };
+
+/** Adds a diagonal from `lowerZ` up to `level`, if one is made for that height. Stacked braces alternate. */
+export function addBrace(
+  assembler: LayherAssembler,
+  span: Span,
+  lowerZ: number,
+  level: Level,
+  lowerEnd: Upright = level.lift % 2 === 1 ? span.start : span.end,
+): void {
+  const { bracedLifts } = assembler.assembly;
+  const { edge } = span;
+  const item = BRACES[level.z - lowerZ]?.get(span.length);
+  if (!item || (edge && level.lift > 0 && bracedLifts.get(edge)?.has(level.lift))) return;
+  const upperEnd = lowerEnd === span.start ? span.end : span.start;
+  assembler.addTube(item, 'facadeBrace', createPoint(lowerEnd, lowerZ), createPoint(upperEnd, level.z), level);
+  assembler.addLedger(span, level);
+  if (edge) bracedLifts.set(edge, (bracedLifts.get(edge) ?? new Set<number>()).add(level.lift));
+}
+
+function stiffenJack(assembler: LayherAssembler, jack: Upright, neighbour: Upright, faceIndex: number): void {
+  if (getCollarZ(jack.baseZ) - ROSETTE_MARGIN - jack.baseZ <= MAX_UNSTIFFENED_EXTENSION) return;
+  const foot = createPoint(jack, jack.baseZ + STIFFENER_HEIGHTS.foot);
+  const head = createPoint(neighbour, getCollarZ(Math.max(jack.baseZ, neighbour.baseZ)) + STIFFENER_HEIGHTS.head);
+  const tube = findStock(TUBES, getDistance(foot, head) + 2 * MIN_TUBE_OVERHANG);
+  const partIndex = assembler.addTube(tube, 'splice', foot, head, { faceIndex, lift: 0 });
+  assembler.addFitting(ITEMS.jackCoupler, foot, partIndex);
+  assembler.addFitting(ITEMS.swivel, head, partIndex);
+}
+
+/** Carries the bracing of `span` from `upperZ` down to the collar of its lower leg, and stiffens extended jacks. */
+export function braceToFoot(assembler: LayherAssembler, span: Span, upperZ: number, faceIndex: number): void {
+  const { start, end } = span;
+  const lowerEnd = start.baseZ <= end.baseZ ? start : end;
+  const levels = [getCollarZ(lowerEnd.baseZ), ...listFootLevels([start, end], upperZ), upperZ];
+  levels.slice(1).forEach((z, index) => addBrace(assembler, span, levels[index], { z, lift: 0, faceIndex }, lowerEnd));
+  stiffenJack(assembler, start, end, faceIndex);
+  stiffenJack(assembler, end, start, faceIndex);
+}
+
+/** Selects the fewest edges that leave none of `bayInterval` in a row unbraced. It prefers long bays without a doorway. */
+function selectBracedEdges({ assembly }: LayherAssembler, edges: readonly Edge[], bayInterval: number): Edge[] {
+  const isDoorway = (index: number): boolean => assembly.stairtowerCells.some((cell) => cell.front === edges[index]);
+  const countBracesAfter = (index: number): number => Math.floor((edges.length - 1 - index) / bayInterval);
+  const compareIndexes = (first: number, second: number): number =>
+    Number(isDoorway(first)) - Number(isDoorway(second)) ||
+    countBracesAfter(first) - countBracesAfter(second) ||
+    edges[second].length - edges[first].length ||
+    first - second;
+  const selected: Edge[] = [];
+  let index = -1;
+  do {
+    [index] = listIntegers(index + 1, Math.min(index + bayInterval, edges.length - 1)).sort(compareIndexes);
+    selected.push(edges[index]);
+  } while (countBracesAfter(index) > 0);
+  return selected;
+}
+
+function braceFrame(assembler: LayherAssembler, edges: readonly Edge[], faceIndex: number, bayInterval: number): void {
+  const { levels } = assembler.lattice;
+  for (const lift of listIntegers(1, getMax(edges.map((edge) => edge.lastLift)))) {
+    const level = { z: levels[lift], lift, faceIndex };
+    const isClear = (edge: Edge): boolean => hasLift(edge, lift) && !(edge.isOverPlant && lift === edge.firstLift);
+    for (const edge of findRuns(edges, isClear).flatMap(({ items }) =>
+      selectBracedEdges(assembler, items, bayInterval),
+    )) {
+      const span = assembler.getEdgeSpan(edge);
+      const lowerZ = Math.max(levels[lift - 1], getCollarZ(Math.max(edge.start.baseZ, edge.end.baseZ)));
+      addBrace(assembler, span, lowerZ, level);
+      if (lift === edge.firstLift) braceToFoot(assembler, span, lowerZ, faceIndex);
+    }
+  }
+}
+
+export function addBracing(assembler: LayherAssembler): void {
+  const { type, params, lattice } = assembler;
+  if (type === 'independent') {
+    for (const block of params.facadeBraceEveryBays > 0 ? lattice.blocks : []) {
+      const edges = listStraightCells(block).map((cell) => cell.front);
+      braceFrame(assembler, edges, block.faceIndex, params.facadeBraceEveryBays);
+    }
+    return;
+  }
+  for (const axis of ['x', 'y']) {
+    const frames = lattice.frames.filter((frame) => frame.edges[0].axis === axis);
+    for (const { edges, faceIndex } of selectBracedFrames(frames, params.frameBracing))
+      braceFrame(assembler, edges, faceIndex, LIMITS.baysPerBrace.value);
+  }
+}

@@ -1,0 +1,93 @@
+import { createPoint, getDirection, movePoint } from '../geometry';
+import { getOutwardNormal, isAtReentrantCorner, type Cell, type Edge, type LatticeLeg } from '../layout/lattice';
+import type { ScaffoldParams } from '../params';
+import { BRACKETS, ITEMS } from './catalogue';
+import type { LayherAssembler } from './LayherAssembler';
+import { reliesOnWall } from './panels';
+import { BRACKET_WIDTHS, CATCH_WALL_HEIGHT, FULL_LIFT_HEIGHT } from './sizes';
+import type { Level, Panel, Span } from './structure';
+
+/** How far below its rosette a bracket's strut bears on the standard. */
+const STRUT_DROP = 300;
+
+interface BracketPlan extends Level {
+  edge: Edge;
+  width: number;
+}
+
+function listBracketLifts(cell: Cell, selection: ScaffoldParams['insideBracketLifts']): number[] {
+  if (selection === 'top') return [cell.lastLift];
+  return [...cell.boardedLifts].filter((lift) => selection === 'all' || selection.includes(lift));
+}
+
+/** The brace of a wide bracket reaches one full lift down, so it fits no other lift height. */
+function addBracket(assembler: LayherAssembler, leg: LatticeLeg, plan: BracketPlan): Span {
+  const { edge, width, z, lift, faceIndex } = plan;
+  const tip = movePoint(createPoint(leg, z), createPoint(getOutwardNormal(edge), 0), width);
+  const span = assembler.getSpan(assembler.getUpright(leg), assembler.addUpright(tip, faceIndex, z, lift));
+  const partIndex = assembler.addMember(BRACKETS, 'bracket', span, plan);
+  assembler.addDetail(partIndex, 'bracket', { kind: 'tube', start: createPoint(leg, z - STRUT_DROP), end: tip });
+
+  const lowerZ = assembler.lattice.levels[lift - 1];
+  const isBraced = width === BRACKET_WIDTHS.wide && z - lowerZ === FULL_LIFT_HEIGHT;
+  if (isBraced) assembler.addTube(ITEMS.bracketBrace, 'ledgerBrace', createPoint(leg, lowerZ), tip, plan);
+  assembler.assembly.brackets.push({ leg, lift, width, isBraced, partIndex });
+  return span;
+}
+
+/** Bracket decks would run into one another at a re-entrant corner, and into a stairtower on the same legs. */
+function hasRoomForBrackets({ assembly }: LayherAssembler, edge: Edge): boolean {
+  const isStairtowerLeg = (leg: LatticeLeg): boolean =>
+    assembly.stairtowerCells.some(({ front }) => front.start === leg || front.end === leg);
+  const isLongSide = edge.cells.length === 1 && edge.kind === 'ledger';
+  return isLongSide && !isAtReentrantCorner(edge) && ![edge.start, edge.end].some(isStairtowerLeg);
+}
+
+function listBracketPlans(assembler: LayherAssembler): BracketPlan[] {
+  const { params, lattice } = assembler;
+  return lattice.frames.flatMap(({ edges, faceIndex }) =>
+    edges.flatMap((edge) => {
+      const width = BRACKET_WIDTHS[edge.wall ? params.insideBrackets : params.outsideBrackets];
+      if (width === 0 || !hasRoomForBrackets(assembler, edge)) return [];
+      const lifts = listBracketLifts(edge.cells[0], edge.wall ? params.insideBracketLifts : params.outsideBracketLifts);
+      return lifts.map((lift) => ({ edge, width, lift, faceIndex, z: lattice.levels[lift] }));
+    }),
+  );
+}
+
+/** The posts of a roof catch rise 2.0 m from their brackets, through the position of any bracket above them. */
+function omitAboveCatchWalls({ params, lattice }: LayherAssembler, plans: readonly BracketPlan[]): BracketPlan[] {
+  const catchPlans = plans.filter(
+    ({ edge, lift, faceIndex }) =>
+      !edge.wall && params.elevations[faceIndex].roofCatch && lift === lattice.blocks[faceIndex].wall?.liftCount,
+  );
+  const isAbove = ({ edge, z }: BracketPlan, lower: BracketPlan): boolean =>
+    z > lower.z &&
+    z <= lower.z + CATCH_WALL_HEIGHT &&
+    edge.axis === lower.edge.axis &&
+    [edge.start, edge.end].some((leg) => leg.edges.includes(lower.edge));
+  return plans.filter((plan) => !catchPlans.some((lower) => isAbove(plan, lower)));
+}
+
+/** Adds the brackets and returns their panels. A panel's `back` is on the standards and its `front` on the tips. */
+export function addBrackets(assembler: LayherAssembler): Panel[] {
+  const brackets = new Map<string, Span>();
+  return omitAboveCatchWalls(assembler, listBracketPlans(assembler)).map((plan): Panel => {
+    const { edge, width, z, lift, faceIndex } = plan;
+    const [left, right] = [edge.start, edge.end].map((leg) => {
+      const key = `${leg.index},${edge.axis},${lift}`;
+      const span = brackets.get(key) ?? addBracket(assembler, leg, plan);
+      brackets.set(key, span);
+      return span;
+    });
+    const front = assembler.getSpan(left.end, right.end);
+    const back = assembler.getEdgeSpan(edge);
+    const origin = createPoint(left.end, 0);
+    const direction = getDirection(origin, createPoint(right.end, 0));
+    const inward = getDirection(origin, createPoint(left.start, 0));
+    const bay = { origin, direction, inward, front, back, left, right };
+    assembler.assembly.bracketDecks.push({ edge, width });
+    const openSides = reliesOnWall(edge, lift, assembler.params) ? [front] : [];
+    return { kind: 'bracket', bay, cell: edge.cells[0], z, lift, faceIndex, openSides };
+  });
+}

@@ -1,0 +1,88 @@
+import { createBox } from '../geometry';
+import { toWorld } from '../layout/lattice';
+import type { BoxShape } from '../model';
+import { accumulateOffsets, getLast } from '../sequences';
+import { TUBE_RADIUS } from '../tube/dimensions';
+import { addAccessDeck } from './accessDecks';
+import { DECKS, getFamilyItem, LIFT_OFF_PREVENTERS, NARROW_DECKS, TRANSOMS } from './catalogue';
+import type { LayherAssembler } from './LayherAssembler';
+import { getSteelDeckClass, getTransomClass } from './limits';
+import { DECK_WIDTH } from './sizes';
+import type { Panel, Span } from './structure';
+
+const NARROW_DECK_WIDTH = 190;
+const DECK_THICKNESS = 60;
+const PREVENTER = { halfWidth: 35, height: 32 };
+/** An access deck or a stair is as wide as this many steel decks. */
+const REPLACED_DECK_COUNT = 2;
+
+/** The number of 0.32 m and 0.19 m decks across a transom or bracket of each length. */
+export const DECK_COUNTS: Record<number, { wide: number; narrow: number }> = {
+  390: { wide: 1, narrow: 0 },
+  730: { wide: 2, narrow: 0 },
+  1090: { wide: 3, narrow: 0 },
+  1400: { wide: 4, narrow: 0 },
+  1570: { wide: 4, narrow: 1 },
+  2070: { wide: 6, narrow: 0 },
+  2570: { wide: 7, narrow: 1 },
+  3070: { wide: 9, narrow: 0 },
+};
+
+/** Returns the v coordinates of the sides of the decks. The small gaps between decks are drawn as part of them. */
+function listDeckOffsets(bayWidth: number): number[] {
+  const { wide, narrow } = DECK_COUNTS[bayWidth];
+  const offsets = accumulateOffsets([...Array(wide).fill(DECK_WIDTH), ...Array(narrow).fill(NARROW_DECK_WIDTH)]);
+  const scale = (bayWidth - 2 * TUBE_RADIUS) / getLast(offsets);
+  return offsets.map((offset) => TUBE_RADIUS + Math.round(offset * scale));
+}
+
+/** A bracket is already in its span, and a bearer shared by two bays takes one lift-off preventer. */
+export function addBearer(assembler: LayherAssembler, panel: Omit<Panel, 'openSides'>, span: Span): void {
+  const { assembly, params } = assembler;
+  const { bay, z } = panel;
+  const partIndex = assembler.addMember(TRANSOMS, 'transom', span, panel);
+  if (panel.kind === 'main' && panel.cell.boardedLifts.has(panel.lift)) {
+    const dutyClass = getTransomClass(span.length, bay.front.length);
+    assembly.ratings.push({ kind: 'transom', dutyClass, isSourced: true, partIndex });
+  }
+  if (assembly.deckBearers.has(partIndex)) return;
+  assembly.deckBearers.set(partIndex, params.liftOffPreventers);
+  if (!params.liftOffPreventers) return;
+  const u = span === bay.left ? 0 : bay.front.length;
+  const shape = createBox(
+    toWorld(bay, u - PREVENTER.halfWidth, TUBE_RADIUS, z),
+    toWorld(bay, u + PREVENTER.halfWidth, span.length - TUBE_RADIUS, z + PREVENTER.height),
+  );
+  assembler.addPart(getFamilyItem(LIFT_OFF_PREVENTERS, span.length), 'deckLock', shape, panel);
+}
+
+export function addDecks(assembler: LayherAssembler, panel: Panel): void {
+  const { bay, z, hatch } = panel;
+  const { length } = bay.front;
+  addBearer(assembler, panel, bay.left);
+  addBearer(assembler, panel, bay.right);
+
+  const offsets = listDeckOffsets(bay.left.length);
+  const createDeckShape = (firstIndex: number, deckCount: number): BoxShape =>
+    createBox(
+      toWorld(bay, TUBE_RADIUS, offsets[firstIndex], z - DECK_THICKNESS),
+      toWorld(bay, length - TUBE_RADIUS, offsets[firstIndex + deckCount], z),
+    );
+  let index = panel.hasStairwell ? REPLACED_DECK_COUNT : 0;
+  if (hatch) {
+    addAccessDeck(assembler, panel, hatch, createDeckShape(index, REPLACED_DECK_COUNT), offsets[index + 1]);
+    index += REPLACED_DECK_COUNT;
+  }
+  const dutyClass = getSteelDeckClass(length);
+  for (; index < offsets.length - 1; index += 1) {
+    const isWide = index < DECK_COUNTS[bay.left.length].wide;
+    const item = getFamilyItem(isWide ? DECKS : NARROW_DECKS, length);
+    const partIndex = assembler.addPart(item, 'board', createDeckShape(index, 1), panel);
+    assembler.assembly.ratings.push({
+      kind: isWide ? 'steelDeck' : 'narrowDeck',
+      dutyClass,
+      isSourced: isWide,
+      partIndex,
+    });
+  }
+}

@@ -1,0 +1,78 @@
+import { createBox } from '../geometry';
+import { toWorld, type Placement } from '../layout/lattice';
+import type { BoxShape } from '../model';
+import { accumulateOffsets, divideEvenly } from '../sequences';
+import { ITEMS as TUBE_ITEMS } from '../tube/catalogue';
+import { TUBE_RADIUS } from '../tube/dimensions';
+import { getFamilyItem, TOE_BOARDS } from './catalogue';
+import type { LayherAssembler } from './LayherAssembler';
+import { BAY_LENGTHS, RAIL_HEIGHTS, TOP_RAIL_HEIGHT } from './sizes';
+import { listBaySides, type Bay, type Panel, type Span } from './structure';
+
+const TOE_BOARD = { height: 150, thickness: 30 };
+const BRICK_GUARD = { width: 1000, height: TOP_RAIL_HEIGHT, thickness: 6 };
+
+/** A side of a panel with a drop beyond it. */
+export interface ExposedSide {
+  panel: Panel;
+  span: Span;
+}
+
+/** Returns local coordinates with u along `span` and v into `bay`. */
+export function getSidePlacement(bay: Bay, span: Span): Placement {
+  const isLongSide = span === bay.front || span === bay.back;
+  const across = isLongSide ? bay.inward : bay.direction;
+  const sign = span === bay.front || span === bay.left ? 1 : -1;
+  return {
+    origin: toWorld(bay, span === bay.right ? bay.front.length : 0, span === bay.back ? bay.left.length : 0, 0),
+    direction: isLongSide ? bay.direction : bay.inward,
+    inward: { x: across.x * sign, y: across.y * sign },
+  };
+}
+
+/** Returns a vertical sheet that stands on the deck against the inside of the standards, from `start` to `end`. */
+export function createSideShape(
+  { panel, span }: ExposedSide,
+  { height, thickness }: { height: number; thickness: number },
+  start: number = 0,
+  end: number = span.length,
+): BoxShape {
+  const placement = getSidePlacement(panel.bay, span);
+  return createBox(
+    toWorld(placement, start, TUBE_RADIUS, panel.z),
+    toWorld(placement, end, TUBE_RADIUS + thickness, panel.z + height),
+  );
+}
+
+/** Records the panels beside each span, and returns the sides that need edge protection. */
+export function findExposedSides(panels: readonly Panel[]): ExposedSide[] {
+  for (const { bay, z } of panels) {
+    for (const { panelCounts } of listBaySides(bay)) panelCounts.set(z, (panelCounts.get(z) ?? 0) + 1);
+  }
+  return panels.flatMap((panel) =>
+    listBaySides(panel.bay)
+      .filter((span) => span.panelCounts.get(panel.z) === 1 && !panel.openSides.includes(span))
+      .map((span) => ({ panel, span })),
+  );
+}
+
+export function addEdgeProtection(assembler: LayherAssembler, side: ExposedSide): void {
+  const { panel, span } = side;
+  for (const height of RAIL_HEIGHTS) assembler.addRail(span, panel, height);
+  // No toe board is made as short as the narrow bracket.
+  const toeBoardLength = Math.max(span.length, BAY_LENGTHS[0]);
+  const toeBoard = getFamilyItem(TOE_BOARDS, toeBoardLength);
+  const partIndex = assembler.addPart(toeBoard, 'toeBoard', createSideShape(side, TOE_BOARD), panel);
+  if (toeBoardLength > span.length) assembler.assembly.parts[partIndex].isCut = true;
+
+  if (!assembler.params.brickGuards || panel.kind === 'stairtower' || !panel.cell.boardedLifts.has(panel.lift)) return;
+  const offsets = accumulateOffsets(divideEvenly(span.length, BRICK_GUARD.width));
+  offsets.slice(1).forEach((end, index) => {
+    assembler.addPart(
+      TUBE_ITEMS.brickGuard,
+      'brickGuard',
+      createSideShape(side, BRICK_GUARD, offsets[index], end),
+      panel,
+    );
+  });
+}

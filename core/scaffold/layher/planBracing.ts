@@ -1,0 +1,46 @@
+/** Locked decks stiffen a lift in plan. Where there are none, plan braces do. */
+import { createPoint } from '../geometry';
+import { hasLift, type Block, type Cell } from '../layout/lattice';
+import { accumulateOffsets, divideEvenly, getMax, listIntegers } from '../sequences';
+import type { CatalogueItem } from '../system';
+import { PLAN_BRACES } from './catalogue';
+import type { LayherAssembler } from './LayherAssembler';
+import { LIMITS } from './limits';
+
+function divideIntoGroups<Item>(items: readonly Item[], maxSize: number): Item[][] {
+  const boundaries = accumulateOffsets(divideEvenly(items.length, maxSize));
+  return boundaries.slice(1).map((end, index) => items.slice(boundaries[index], end));
+}
+
+/** Divides the straight bays of `block` into groups of at most five bays by `rowCount` rows. */
+export function listCellGroups(block: Block, rowCount: number): Cell[][] {
+  const rowGroups = divideIntoGroups(listIntegers(0, block.rowOffsets.length - 2), rowCount);
+  return divideIntoGroups(block.cells.slice(0, block.bayCount), LIMITS.baysPerBrace.value).flatMap((bays) =>
+    rowGroups.map((rows) => bays.flatMap((cells) => rows.map((row) => cells[row]))),
+  );
+}
+
+/** Returns the lifts at which `cells` exist but none is decked. */
+export function listUndeckedLifts(cells: readonly Cell[]): number[] {
+  return listIntegers(1, getMax(cells.map((cell) => cell.lastLift))).filter(
+    (lift) => cells.some((cell) => hasLift(cell, lift)) && !cells.some((cell) => cell.deckedLifts.has(lift)),
+  );
+}
+
+function findPlanBrace({ front, left }: Cell): CatalogueItem | undefined {
+  return PLAN_BRACES[Math.min(front.length, left.length)]?.get(Math.max(front.length, left.length));
+}
+
+export function addPlanBraces(assembler: LayherAssembler): void {
+  const { lattice, assembly } = assembler;
+  for (const cells of lattice.blocks.flatMap((block) => listCellGroups(block, 1))) {
+    for (const lift of listUndeckedLifts(cells)) {
+      const cell = cells.find((candidate) => hasLift(candidate, lift) && findPlanBrace(candidate));
+      const item = cell && findPlanBrace(cell);
+      if (!cell || !item) continue;
+      const [start, end] = [cell.legs[0], cell.legs[2]].map((leg) => createPoint(leg, lattice.levels[lift]));
+      assembler.addTube(item, 'planBrace', start, end, { faceIndex: cell.block.faceIndex, lift });
+      assembly.planBracedCells.set(cell, (assembly.planBracedCells.get(cell) ?? new Set<number>()).add(lift));
+    }
+  }
+}

@@ -1,0 +1,96 @@
+import { applyDesignCover, compareToMax, getOutcome, type Finding, type Remedy } from '../checks/result';
+import { formatMetres } from '../format';
+import { getMin } from '../sequences';
+import { LIMITS } from './limits';
+import { CATCH_WALL_HEIGHT, FRAME_WIDTHS } from './sizes';
+import type { LayherScaffold } from './structure';
+
+/** Each of these moves the net away from the eaves. */
+function listWideningRemedies({ params }: LayherScaffold): (Remedy | false)[] {
+  const frameWidth = FRAME_WIDTHS.find((width) => width > params.frameWidth);
+  return [
+    params.outsideBrackets === 'none' && {
+      label: 'Add outside brackets at the top',
+      changes: { outsideBrackets: 'narrow', outsideBracketLifts: 'top' },
+    },
+    frameWidth !== undefined && { label: `Widen to ${formatMetres(frameWidth)}`, changes: { frameWidth } },
+  ];
+}
+
+/** Returns the nets that are nearer to the eaves than `minDistance`. */
+function findNetsWithin({ params, assembly }: LayherScaffold, minDistance: number): number[] {
+  return assembly.catchNets
+    .filter((net) => net.wallDistance - params.eavesOverhang < minDistance)
+    .map((net) => net.partIndex);
+}
+
+function checkPitch(scaffold: LayherScaffold): Finding {
+  const { roofPitch } = scaffold.params;
+  const [minPitch, maxPitch] = [LIMITS.minRoofPitch.value, LIMITS.maxRoofPitch.value];
+  return {
+    rule: 'roofPitch',
+    title: 'Roof pitch',
+    outcome: roofPitch <= minPitch ? 'confirm' : getOutcome(roofPitch <= maxPitch),
+    drawn: `${roofPitch}°`,
+    limit: `${minPitch}° to ${maxPitch}°`,
+    source: LIMITS.maxRoofPitch.source,
+    problem:
+      roofPitch > maxPitch
+        ? `A roof catch does not stop a fall from a roof steeper than ${maxPitch}°. It needs working platforms up the slope.`
+        : `The roof catch distances are for roofs over ${minPitch}°. Confirm the edge protection for a ${roofPitch}° roof.`,
+    getFault: () => ({ partIndexes: findNetsWithin(scaffold, Infinity) }),
+  };
+}
+
+function checkNetDistance(scaffold: LayherScaffold, distance: number): Finding {
+  const { value: minDistance, source } = LIMITS.minEavesToNet;
+  const drawn = formatMetres(Math.max(distance, 0));
+  return {
+    rule: 'roofCatchDistance',
+    title: 'Eaves to roof catch',
+    outcome: getOutcome(distance >= minDistance),
+    drawn,
+    limit: `At least ${formatMetres(minDistance)}`,
+    source,
+    passMessage: `${drawn} · at least ${formatMetres(minDistance)}`,
+    problem: `The net is ${drawn} out from the eaves. It must be at least ${formatMetres(minDistance)}.`,
+    getFault: () => ({ partIndexes: findNetsWithin(scaffold, minDistance), remedies: listWideningRemedies(scaffold) }),
+  };
+}
+
+/** The nearer the net is to the eaves, the farther it must rise above them. */
+function checkDeckDepth(scaffold: LayherScaffold, distance: number): Finding {
+  const { eavesHeight } = scaffold.params;
+  const value = Math.min(
+    LIMITS.deckBelowEaves.value,
+    CATCH_WALL_HEIGHT - LIMITS.minCatchReach.value + Math.max(distance, 0),
+  );
+  return {
+    rule: 'roofCatchDepth',
+    title: 'Deck below the eaves',
+    ...compareToMax(eavesHeight, { ...LIMITS.deckBelowEaves, value }, formatMetres),
+    problem: `The top deck is ${formatMetres(eavesHeight)} below the eaves. With this net the limit is ${formatMetres(value)}, so raise the deck.`,
+    getFault: () => ({ partIndexes: findNetsWithin(scaffold, Infinity), remedies: listWideningRemedies(scaffold) }),
+  };
+}
+
+export function checkRoofCatch(scaffold: LayherScaffold): Finding[] {
+  const { params, assembly } = scaffold;
+  if (assembly.catchNets.length === 0) return [];
+  const distance = getMin(assembly.catchNets.map((net) => net.wallDistance)) - params.eavesOverhang;
+  const protectionClass = applyDesignCover(params, 'roofCatch', {
+    rule: 'roofCatchClass',
+    title: 'Roof catch class',
+    outcome: 'confirm',
+    drawn: `2.0 m net, ${params.roofPitch}° roof`,
+    limit: 'To suit the pitch',
+    source: 'BS EN 13374; the class of Layher’s net wall is not published',
+    problem: `Confirm that the net and decks meet the BS EN 13374 class for a ${params.roofPitch}° roof, that the net runs 1 m past the work each way, and that the deck is as near the eaves as the roofer needs.`,
+  });
+  return [
+    checkPitch(scaffold),
+    checkNetDistance(scaffold, distance),
+    checkDeckDepth(scaffold, distance),
+    protectionClass,
+  ];
+}
