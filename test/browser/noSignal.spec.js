@@ -43,7 +43,7 @@ test('Acceptance check 10: In airplane mode, complete an inspection with 2 photo
   const restartedPage = await context.newPage();
   await restartedPage.goto(reportUrl);
   await expect(getText(restartedPage, 'No signal. Saved on this phone · 1 waiting')).toBeVisible();
-  await getButton(restartedPage, 'PDF').click();
+  await getButton(restartedPage, 'View PDF').click();
   const pdfText = await readOpenPdf(restartedPage);
   expect(pdfText).toMatch(/Safe to use.*Photo 1 Photo 2/);
   await expect(getText(office, 'No inspections yet')).toBeVisible();

@@ -84,7 +84,7 @@ it('signs an inspection and makes its PDF with no signal', async () => {
   ];
   fireEvent(await screen.findByTestId('signature-pad'), 'change', { pngDataUri: ONE_PIXEL_PNG, strokes });
   await pressButton('Use signature');
-  await pressButton('PDF');
+  await pressButton('View PDF');
   await pressButton('Save');
 
   const [{ filename, bytes }] = device.share.saveFile.mock.lastCall;

@@ -51,4 +51,5 @@ export const handoverDefinition = {
   writers: HANDOVER_ROLES,
   references: { scaffoldId: scaffoldReference },
   signing: { signers: HANDOVER_ROLES, isSignedBody: () => true },
+  archivesWithJob: true,
 } satisfies RecordDefinition;

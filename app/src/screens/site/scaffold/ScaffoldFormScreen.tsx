@@ -7,10 +7,10 @@ import { useGoBack } from '@/navigation/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { sizes } from '@/theme';
 import { getDrawingTitle } from '@soleboard/core/records/drawings/labels';
+import { findLast } from 'lodash-es';
 import type { ReactElement } from 'react';
-import { readDrawingDetails } from '../common/drawingDetails';
 import { LoadClassField } from '../common/LoadClassField';
-import { getScaffoldFormValues, saveScaffoldForm, scaffoldFormSchema } from './scaffoldForm';
+import { getDrawingFormValues, getScaffoldFormValues, saveScaffoldForm, scaffoldFormSchema } from './scaffoldForm';
 
 export function ScaffoldFormScreen({ route, navigation }: ScreenProps<'ScaffoldForm'>): ReactElement {
   const { jobId, scaffoldId } = route.params;
@@ -18,11 +18,14 @@ export function ScaffoldFormScreen({ route, navigation }: ScreenProps<'ScaffoldF
   const scaffold = useRecord('scaffolds', scaffoldId) ?? null;
   const drawings = useRecordsWhere('drawings', 'jobId', jobId);
   const hasCertificate = useRecordsWhere('handovers', 'scaffoldId', scaffoldId).some((handover) => !handover.voidedAt);
+  const usedDrawingIds = useRecordsWhere('scaffolds', 'jobId', jobId).map(({ drawingId }) => drawingId);
+  const oldestUnusedDrawing = findLast(drawings, ({ id }) => !usedDrawingIds.includes(id));
+  const drawingValues = !scaffold && job && oldestUnusedDrawing && getDrawingFormValues(oldestUnusedDrawing, job);
   const goBack = useGoBack();
   const form = useDraftForm({
     schema: scaffoldFormSchema,
     draftKey: `scaffold/${scaffoldId ?? jobId}`,
-    initialValues: getScaffoldFormValues(scaffold),
+    initialValues: { ...getScaffoldFormValues(scaffold), ...drawingValues },
   });
   if (!job || (scaffoldId && !scaffold)) return <MissingRecordScreen label={job ? 'scaffold' : 'job'} />;
 
@@ -40,8 +43,10 @@ export function ScaffoldFormScreen({ route, navigation }: ScreenProps<'ScaffoldF
     bindField('drawingId').onChange(drawingId);
     const drawing = drawings.find(({ id }) => id === drawingId);
     if (!drawing || scaffold) return;
-    bindField('description').onChange(values.description || getDrawingTitle(drawing));
-    bindField('loadClass').onChange(readDrawingDetails(drawing, job)?.loadClass ?? values.loadClass);
+    const { description, loadClass } = getDrawingFormValues(drawing, job);
+    const hasTypedDescription = !['', ...drawings.map(getDrawingTitle)].includes(values.description);
+    if (!hasTypedDescription) bindField('description').onChange(description);
+    bindField('loadClass').onChange(loadClass);
   };
 
   const saveScaffold = form.createSubmit(async (input) => {

@@ -2,6 +2,7 @@ import { getToday } from '@/hooks/useToday';
 import { UserError } from '@/services/errors';
 import { createId } from '@/services/ids';
 import { saveRecord } from '@/services/recordService';
+import { getDrawingTitle } from '@soleboard/core/records/drawings/labels';
 import * as fields from '@soleboard/core/records/fields';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { scaffoldDefinition } from '@soleboard/core/records/site/scaffold';
@@ -9,8 +10,11 @@ import { getLondonDate, getLondonInstant } from '@soleboard/core/rules/calendar'
 import { findScaffoldDateError } from '@soleboard/core/rules/site/scaffoldDates';
 import { createTagCode } from '@soleboard/core/rules/site/tagCode';
 import * as z from 'zod';
+import { readDrawingDetails } from '../common/drawingDetails';
 
 type Scaffold = RecordOf<'scaffolds'>;
+
+const DEFAULT_LOAD_CLASS = 3;
 
 export const scaffoldFormSchema = scaffoldDefinition.input
   .pick({ description: true, loadClass: true, drawingId: true, priorInspectionDate: true })
@@ -25,11 +29,23 @@ type ScaffoldFormValues = z.output<typeof scaffoldFormSchema>;
 export function getScaffoldFormValues(scaffold: Scaffold | null): ScaffoldFormValues {
   return {
     description: scaffold?.description ?? '',
-    loadClass: scaffold?.loadClass ?? 3,
+    loadClass: scaffold?.loadClass ?? DEFAULT_LOAD_CLASS,
     drawingId: scaffold?.drawingId ?? null,
     isAlreadyStanding: Boolean(scaffold?.handedOverAt),
     handoverDate: scaffold?.handedOverAt ? getLondonDate(scaffold.handedOverAt) : null,
     priorInspectionDate: scaffold?.priorInspectionDate ?? null,
+  };
+}
+
+/** Returns the values that a new scaffold takes from `drawing`. */
+export function getDrawingFormValues(
+  drawing: RecordOf<'drawings'>,
+  job: RecordOf<'jobs'>,
+): Pick<ScaffoldFormValues, 'drawingId' | 'description' | 'loadClass'> {
+  return {
+    drawingId: drawing.id,
+    description: getDrawingTitle(drawing),
+    loadClass: readDrawingDetails(drawing, job)?.loadClass ?? DEFAULT_LOAD_CLASS,
   };
 }
 
