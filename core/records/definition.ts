@@ -29,6 +29,8 @@ export interface RecordDefinition {
   writers: readonly Role[];
   /** Fields omitted from responses to site roles and ignored in their writes. */
   officeFields?: readonly string[];
+  /** The field that holds the id of the user whom the record is about. That user may read its `officeFields`. */
+  subjectField?: string;
   /** Foreign keys, by field name. */
   references?: Record<string, Reference>;
   signing?: SigningPolicy;

@@ -71,6 +71,17 @@ export function omitHiddenFields<Values extends object>(
   return !officeFields || isOfficeRole(role) ? values : omit(values, officeFields);
 }
 
+/** Returns the fields of a stored `record` that `user` may read. */
+export function getReadableFields<Values extends object>(
+  collection: Collection,
+  user: { id: string; role: Role },
+  record: Values,
+): Partial<Values> {
+  const { subjectField } = getDefinition(collection);
+  const isSubject = subjectField !== undefined && record[subjectField as keyof Values] === user.id;
+  return isSubject ? record : omitHiddenFields(collection, user.role, record);
+}
+
 export interface Dependent {
   collection: Collection;
   field: string;

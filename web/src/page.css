@@ -61,6 +61,14 @@ body {
   display: flex;
 }
 
+/* Drawn inside the control, where a card cannot clip it, in two colours so that it shows on any background. */
+:focus-visible:not(input, textarea),
+:has(> .date-time-input:focus-within) {
+  outline: 2px solid #1d4ed8;
+  outline-offset: -2px;
+  box-shadow: inset 0 0 0 4px #fff;
+}
+
 .date-time-input {
   position: absolute;
   inset: 0;
@@ -69,9 +77,6 @@ body {
   box-sizing: border-box;
   opacity: 0;
   cursor: pointer;
-}
-:has(> .date-time-input:focus-visible) {
-  outline: auto;
 }
 
 .embedded-page {

@@ -32,6 +32,7 @@ export const sizes = {
   header: 56,
   wideHeader: 64,
   tabBar: 62,
+  switch: 28,
   iconSmall: 16,
   icon: 20,
   iconLarge: 24,

@@ -19,5 +19,7 @@ export const trainingRecordDefinition = {
   managed: z.object({}),
   readers: ALL_ROLES,
   writers: OFFICE_ROLES,
+  officeFields: ['cardNumber', 'fileKey'],
+  subjectField: 'userId',
   references: { userId: { collection: 'users', onDelete: 'cascade' } },
 } satisfies RecordDefinition;

@@ -1,4 +1,5 @@
-import type { Collection } from '@soleboard/core/records/registry';
+import { collectMediaKeys } from '@soleboard/core/records/mediaKeys';
+import { getReadableFields, type Collection } from '@soleboard/core/records/registry';
 import { isOfficeRole } from '@soleboard/core/records/roles';
 import { and, eq } from 'drizzle-orm';
 import { createRuleError } from '../http/errors';
@@ -7,7 +8,7 @@ import { buildVisibilityFilter, type Viewer } from '../records/visibility';
 import { findMediaRow } from './storage';
 import { mediaLinks } from './tables';
 
-/** The office sees every file of its company. A site role sees its own uploads and the files of records it can read. */
+/** The office sees every file of its company. A site role sees its own uploads and the files in fields it can read. */
 export async function canReadMedia(records: CompanyRecords, viewer: Viewer, key: string): Promise<boolean> {
   const row = await findMediaRow(records, key);
   if (!row) return false;
@@ -18,12 +19,9 @@ export async function canReadMedia(records: CompanyRecords, viewer: Viewer, key:
     .where(and(eq(mediaLinks.companyId, records.companyId), eq(mediaLinks.key, key)));
   for (const link of links) {
     const collection = link.collection as Collection;
-    if (
-      await records.find(collection, link.recordId, {
-        where: buildVisibilityFilter(records.services, collection, viewer),
-      })
-    )
-      return true;
+    const where = buildVisibilityFilter(records.services, collection, viewer);
+    const record = await records.find(collection, link.recordId, { where });
+    if (record && collectMediaKeys(getReadableFields(collection, viewer.user, record)).includes(key)) return true;
   }
   return false;
 }

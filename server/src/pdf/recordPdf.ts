@@ -6,6 +6,7 @@ import { listBehaviours, type DocumentSource } from '../records/behaviour';
 import { CompanyRecords } from '../records/CompanyRecords';
 import { runRecordTransaction } from '../records/RecordTransaction';
 import type { RecordAddress } from '../records/references';
+import type { Viewer } from '../records/visibility';
 import type { Services } from '../services';
 import type { Task } from '../tasks/TaskQueue';
 import { loadDocumentImages } from './images';
@@ -24,10 +25,11 @@ export function buildDocumentSource(
   collection: Collection,
   record: RecordOf<Collection>,
   query: Record<string, string>,
+  viewer?: Viewer,
 ): Promise<DocumentSource> {
   const behaviour = listBehaviours(records.services, collection).find((candidate) => candidate.buildDocument);
   if (!behaviour?.buildDocument) throw createNotFoundError('PDF');
-  return behaviour.buildDocument(records, record, query);
+  return behaviour.buildDocument(records, record, query, viewer);
 }
 
 /** Renders `source`, or reads it if it is already stored. Call it outside a `RecordTransaction`. */
@@ -69,9 +71,10 @@ export async function getRecordPdf(
   records: CompanyRecords,
   address: RecordAddress,
   query: Record<string, string> = {},
+  viewer?: Viewer,
 ): Promise<Pdf> {
   const record = await records.get(address.collection, address.id);
-  const source = await buildDocumentSource(records, address.collection, record, query);
+  const source = await buildDocumentSource(records, address.collection, record, query, viewer);
   if (!isSigned(record) || 'mediaKey' in source) return loadDocument(records, source);
   if (record.voidedAt)
     return loadDocument(records, {

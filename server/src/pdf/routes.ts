@@ -5,7 +5,7 @@ import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 import { getUser } from '../auth/authentication';
 import type { Api } from '../http/api';
-import { queueCompanyMail } from '../mail/companyMail';
+import { queueRequestedMail } from '../mail/requestedMail';
 import { idParamsSchema, registerRecordAction } from '../records/actions';
 import { listBehaviours } from '../records/behaviour';
 import { CompanyRecords } from '../records/CompanyRecords';
@@ -39,7 +39,7 @@ function registerCollectionRoutes(api: Api, collection: Collection): void {
       const record = await getVisibleRecord(records, { user }, collection, request.params.id);
       for (const behaviour of listBehaviours(api.services, collection))
         await behaviour.prepareDocument?.(records, record, { viewer: { user }, query: request.query });
-      return sendPdf(reply, await getRecordPdf(records, { collection, id: record.id }, request.query));
+      return sendPdf(reply, await getRecordPdf(records, { collection, id: record.id }, request.query, { user }));
     },
   );
 
@@ -50,9 +50,10 @@ function registerCollectionRoutes(api: Api, collection: Collection): void {
     roles: readers,
     body: emailDocumentSchema.extend({ query: documentQuerySchema.default({}) }),
     async run(transaction, record, { to, message, query }) {
-      const source = await buildDocumentSource(transaction, collection, record, query);
+      const viewer = transaction.user ? { user: transaction.user } : undefined;
+      const source = await buildDocumentSource(transaction, collection, record, query, viewer);
       const company = await transaction.getCompany();
-      return queueCompanyMail(transaction, {
+      return queueRequestedMail(transaction, {
         to,
         recordId: record.id,
         subject: `${source.filename.replace(/\.pdf$/, '').replaceAll('-', ' ')} from ${company.name}`,

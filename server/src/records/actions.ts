@@ -1,5 +1,5 @@
 import * as fields from '@soleboard/core/records/fields';
-import { getRecordPath, omitHiddenFields, type Collection, type RecordOf } from '@soleboard/core/records/registry';
+import { getRecordPath, getReadableFields, type Collection, type RecordOf } from '@soleboard/core/records/registry';
 import type { Role } from '@soleboard/core/records/roles';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
@@ -40,7 +40,7 @@ export function registerRecordAction<Name extends Collection, Schema extends z.Z
       runUserWrite(request, reply, async (transaction, user) => {
         const record = await getVisibleRecord(transaction, { user }, collection, request.params.id);
         const response = await action.run(transaction, record, request.body as z.output<Schema>, request);
-        return response ?? omitHiddenFields(collection, user.role, await transaction.get(collection, record.id));
+        return response ?? getReadableFields(collection, user, await transaction.get(collection, record.id));
       }),
   );
 }

@@ -69,11 +69,12 @@ export interface RecordBehaviour<Name extends Collection> {
     record: RecordOf<Name>,
     request: { viewer: Viewer; query: Record<string, string> },
   ): Promise<void>;
-  /** Enables `GET /pdf` and `POST /email`. A signed record's document is rendered once and stored. */
+  /** Enables `GET /pdf` and `POST /email`. A signed record's document is rendered once and stored, without a `viewer`. */
   buildDocument?(
     records: CompanyRecords,
     record: RecordOf<Name>,
     query: Record<string, string>,
+    viewer?: Viewer,
   ): Promise<DocumentSource>;
 }
 

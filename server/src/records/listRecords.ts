@@ -1,6 +1,6 @@
 import * as fields from '@soleboard/core/records/fields';
 import type { ListPage } from '@soleboard/core/records/protocol';
-import { getDefinition, omitHiddenFields, type Collection } from '@soleboard/core/records/registry';
+import { getDefinition, getReadableFields, type Collection } from '@soleboard/core/records/registry';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { mapValues } from 'lodash-es';
 import * as z from 'zod';
@@ -54,7 +54,7 @@ export async function listRecords(
   });
   const last = rows.length > limit ? rows[limit - 1] : null;
   return {
-    items: rows.slice(0, limit).map((row) => omitHiddenFields(collection, user.role, row)),
+    items: rows.slice(0, limit).map((row) => getReadableFields(collection, user, row)),
     next: last && `${last.createdAt}_${last.id}`,
   };
 }

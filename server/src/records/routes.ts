@@ -3,7 +3,7 @@ import {
   collections,
   getDefinition,
   getRecordPath,
-  omitHiddenFields,
+  getReadableFields,
   type Collection,
 } from '@soleboard/core/records/registry';
 import { OFFICE_ROLES } from '@soleboard/core/records/roles';
@@ -65,9 +65,9 @@ function registerReadRoutes(api: Api, collection: Collection): void {
     async (request) => {
       const user = getUser(request);
       const records = new CompanyRecords(api.services, user.companyId);
-      return omitHiddenFields(
+      return getReadableFields(
         collection,
-        user.role,
+        user,
         await getVisibleRecord(records, { user }, collection, request.params.id),
       );
     },
@@ -92,7 +92,7 @@ function registerWriteRoutes(api: Api, collection: Collection): void {
         const record = signing?.isSignedBody?.(write.body)
           ? await signRecord(transaction, user, write)
           : await saveRecord(transaction, { user }, write);
-        return omitHiddenFields(collection, user.role, record);
+        return getReadableFields(collection, user, record);
       }),
   );
 
@@ -135,7 +135,7 @@ function registerSigningRoutes(api: Api, collection: Collection): void {
         const record = await transaction.find(collection, id, {
           where: buildVisibilityFilter(api.services, collection, { user }),
         });
-        return record ? omitHiddenFields(collection, user.role, record) : { received: true };
+        return record ? getReadableFields(collection, user, record) : { received: true };
       }),
   );
 

@@ -1,6 +1,7 @@
 import { colors, textStyles, tones, type Tone } from '@/theme';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, type TextProps } from 'react-native';
+import { Text } from 'react-native-paper';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof textStyles;
@@ -18,6 +19,7 @@ export function AppText({
   align,
   isNumeric,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactElement {
   return (
@@ -31,7 +33,9 @@ export function AppText({
         isNumeric && styles.numeric,
         style,
       ]}
-    />
+    >
+      {children}
+    </Text>
   );
 }
 

@@ -2,6 +2,7 @@ import type { Action } from '@/hooks/useAction';
 import { colors, radii, sizes, space } from '@/theme';
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { Touchable } from './Touchable';
 
 interface CardProps {
@@ -32,7 +33,8 @@ export function RowCard({ children, ...props }: CardProps): ReactElement {
       {Children.toArray(children)
         .filter(isValidElement)
         .map((child, index) => (
-          <View key={child.key} style={index > 0 && styles.divided}>
+          <View key={child.key}>
+            {index > 0 && <Divider bold />}
             {child}
           </View>
         ))}
@@ -49,5 +51,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   padded: { padding: space.lg, gap: space.md },
-  divided: { borderTopWidth: sizes.border, borderTopColor: colors.border },
 });

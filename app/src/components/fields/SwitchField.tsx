@@ -1,8 +1,12 @@
+import { useAction } from '@/hooks/useAction';
 import { colors, sizes, space, tones } from '@/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Fill, Icon, Touchable } from '../common';
+import { Switch } from 'react-native-paper';
+import { AppText, Fill, Icon, Inline, Touchable } from '../common';
 import { FieldFrame } from './FieldFrame';
+
+const trackColors = { true: tones.good.color, false: colors.fieldBorder };
 
 interface ToggleProps {
   label: string;
@@ -13,29 +17,55 @@ interface ToggleProps {
   isDisabled?: boolean;
 }
 
-function Toggle({
-  role,
-  indicator,
-  label,
-  hint,
-  error,
-  value,
-  onChange,
-  isDisabled,
-}: ToggleProps & { role: 'switch' | 'checkbox'; indicator: ReactElement }): ReactElement {
+/** Pressing the label also toggles the switch, which gives gloved hands the whole row. */
+export function SwitchField({ label, hint, error, value, onChange, isDisabled }: ToggleProps): ReactElement {
+  const { run: toggleValue } = useAction(() => onChange(!value));
+  return (
+    <FieldFrame label={label} hidesLabel error={error}>
+      <Inline gap="md">
+        <Touchable
+          role="none"
+          accessible={false}
+          tabIndex={-1}
+          disabled={isDisabled}
+          onPress={toggleValue}
+          style={styles.switchLabel}
+        >
+          <AppText variant="strong">{label}</AppText>
+          {hint ? <AppText variant="small">{hint}</AppText> : null}
+        </Touchable>
+        <Switch
+          aria-label={label}
+          value={Boolean(value)}
+          onValueChange={toggleValue}
+          disabled={isDisabled}
+          trackColor={trackColors}
+          thumbColor={colors.card}
+          style={styles.switch}
+        />
+      </Inline>
+    </FieldFrame>
+  );
+}
+
+export function CheckboxField({ label, hint, error, value, onChange, isDisabled }: ToggleProps): ReactElement {
   return (
     <FieldFrame label={label} hidesLabel error={error}>
       <Touchable
-        role={role}
+        role="checkbox"
         aria-checked={Boolean(value)}
         aria-label={label}
         disabled={isDisabled}
         onPress={() => onChange(!value)}
-        style={[styles.row, role === 'switch' && styles.reversed]}
+        style={styles.checkbox}
       >
-        {indicator}
+        <Icon
+          name={value ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          size={sizes.iconLarge}
+          color={value ? colors.ink : colors.secondary}
+        />
         <Fill>
-          <AppText variant={role === 'switch' ? 'strong' : 'body'}>{label}</AppText>
+          <AppText>{label}</AppText>
           {hint ? <AppText variant="small">{hint}</AppText> : null}
         </Fill>
       </Touchable>
@@ -43,30 +73,8 @@ function Toggle({
   );
 }
 
-/** The whole row is the touch target, for gloved hands. */
-export function SwitchField(props: ToggleProps): ReactElement {
-  const indicator = (
-    <Icon
-      name={props.value ? 'toggle-switch' : 'toggle-switch-off-outline'}
-      size={sizes.touch}
-      color={props.value ? tones.good.color : colors.secondary}
-    />
-  );
-  return <Toggle role="switch" indicator={indicator} {...props} />;
-}
-
-export function CheckboxField(props: ToggleProps): ReactElement {
-  const indicator = (
-    <Icon
-      name={props.value ? 'checkbox-marked' : 'checkbox-blank-outline'}
-      size={sizes.iconLarge}
-      color={props.value ? colors.ink : colors.secondary}
-    />
-  );
-  return <Toggle role="checkbox" indicator={indicator} {...props} />;
-}
-
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: space.md },
-  reversed: { flexDirection: 'row-reverse' },
+  switchLabel: { flex: 1, minHeight: sizes.touch, justifyContent: 'center' },
+  switch: { height: sizes.switch },
+  checkbox: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: space.md },
 });

@@ -1,6 +1,6 @@
 import { Card, Columns, ListRow, RowCard, Section, StatusTag } from '@/components/common';
 import { ChoiceField, DraftNotice, TextField } from '@/components/fields';
-import { Screen } from '@/components/frame';
+import { MissingRecordScreen, Screen } from '@/components/frame';
 import { jobStatuses } from '@/components/jobs/jobStatuses';
 import { BuilderTaxFields } from '@/components/pricing/BuilderTaxFields';
 import { buildDeleteItem } from '@/components/records/recordMenu';
@@ -39,6 +39,7 @@ export function ClientFormScreen({ route, navigation }: ScreenProps<'ClientForm'
     },
   });
   const { values, bindField } = form;
+  if (route.params?.clientId && !client) return <MissingRecordScreen label="client" />;
 
   const saveClient = form.createSubmit(async (input) => {
     await saveRecord('clients', clientId, input.isPrivate ? { ...input, reverseCharge: false, cisRate: null } : input);

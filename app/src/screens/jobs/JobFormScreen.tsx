@@ -1,6 +1,6 @@
 import { Card, Columns, Section } from '@/components/common';
 import { DraftNotice, TextField } from '@/components/fields';
-import { Screen } from '@/components/frame';
+import { MissingRecordScreen, Screen } from '@/components/frame';
 import { useCompany } from '@/hooks/useAccount';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useRecord } from '@/hooks/useRecords';
@@ -17,6 +17,7 @@ import { createClientValues, emptyJobValues, jobFormSchema } from './jobForm';
 
 export function JobFormScreen({ route, navigation }: ScreenProps<'JobForm'>): ReactElement {
   const job = useRecord('jobs', route.params?.jobId);
+  const initialClient = useRecord('clients', route.params?.clientId);
   const company = useCompany();
   const goBack = useGoBack();
   // Fixed for the life of the form, so that saving again after a failure cannot make a second copy.
@@ -31,6 +32,8 @@ export function JobFormScreen({ route, navigation }: ScreenProps<'JobForm'>): Re
     },
   });
   const { bindField, methods } = form;
+  if (route.params?.jobId && !job) return <MissingRecordScreen label="job" />;
+  if (route.params?.clientId && !initialClient) return <MissingRecordScreen label="client" />;
 
   /** Fills the town and coordinates, unless the user has typed a town or moved on to another postcode. */
   const changePostcode = async (text: string): Promise<void> => {

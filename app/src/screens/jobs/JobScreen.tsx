@@ -17,7 +17,9 @@ import { sortBy } from 'lodash-es';
 import { useState, type ReactElement } from 'react';
 import { JobArchiveNotice } from './JobArchiveNotice';
 import { JobSummary } from './JobSummary';
+import { useNextSteps } from './useNextSteps';
 
+const MAX_ACTION_COUNT = 2;
 const statusOptions = JOB_STATUSES.map((value) => ({ value, ...jobStatuses[value] }));
 
 async function offerToCloseJob(jobId: string): Promise<void> {
@@ -36,6 +38,7 @@ export function JobScreen({ route, navigation }: ScreenProps<'Job'>): ReactEleme
     useFeatureEntries((feature) => feature.jobTabs),
     ({ key }) => JOB_TAB_KEYS.indexOf(key),
   );
+  const nextSteps = useNextSteps(job);
   if (!job) return <MissingRecordScreen label="job" />;
 
   const activeTab = tabs.find(({ key }) => key === tab) ?? tabs[0];
@@ -59,6 +62,14 @@ export function JobScreen({ route, navigation }: ScreenProps<'Job'>): ReactEleme
   return (
     <Screen
       title={job.siteAddress}
+      actions={
+        isOffice
+          ? nextSteps
+              .slice(0, MAX_ACTION_COUNT)
+              .reverse()
+              .map((step) => step.action)
+          : []
+      }
       menu={isOffice ? menu : []}
       top={
         <>

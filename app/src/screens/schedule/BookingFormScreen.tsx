@@ -62,6 +62,7 @@ export function BookingFormScreen({ route: { params } }: ScreenProps<'BookingFor
   const job = useRecord('jobs', values.jobId);
   const period = useCancellationPeriod(values);
   if (!isNew && !booking) return <MissingRecordScreen label="booking" />;
+  if (values.jobId === params?.jobId && !job) return <MissingRecordScreen label="job" />;
 
   const saveBooking = form.createSubmit(async (input) => {
     const keepsItsDay = booking?.date === input.date && booking.status !== 'cancelled' && !booking.earlyStartConsent;

@@ -56,7 +56,7 @@ function DoneNotice({ booking, doneAt }: { booking: Booking; doneAt: string }): 
       <Button
         variant="secondary"
         label="Open scaffolds"
-        onPress={() => navigation.navigate('Job', { jobId: booking.jobId, tab: 'scaffolds' })}
+        onPress={() => navigation.navigate('Job', { jobId: booking.jobId, tab: 'scaffolds' }, { pop: true })}
       />
     </Notice>
   );
@@ -158,7 +158,11 @@ export function BookingScreen({ route, navigation }: ScreenProps<'Booking'>): Re
       subtitle={job.siteAddress}
       menu={menu}
       actions={[
-        { label: 'Open job', variant: 'secondary', onPress: () => navigation.navigate('Job', { jobId: job.id }) },
+        {
+          label: 'Open job',
+          variant: 'secondary',
+          onPress: () => navigation.navigate('Job', { jobId: job.id }, { pop: true }),
+        },
         canReport &&
           status === 'planned' && {
             label: 'Mark done',

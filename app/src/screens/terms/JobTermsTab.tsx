@@ -16,6 +16,7 @@ export function JobTermsTab({ job }: JobTabProps): ReactElement {
   const client = useRecord('clients', job.clientId);
   const jobTerms = useRecordsWhere('hireTerms', 'jobId', job.id);
   const openTerms = (termsId: string): void => navigation.navigate('HireTerms', { jobId: job.id, termsId });
+  const addTerms = (): void => navigation.navigate('HireTerms', { jobId: job.id, termsId: createId(), isNew: 'true' });
 
   if (jobTerms.length === 0) {
     const sentences = [
@@ -27,13 +28,13 @@ export function JobTermsTab({ job }: JobTabProps): ReactElement {
         icon="file-sign"
         title="No hire terms yet"
         message={joinParts(sentences, ' ')}
-        action={{ label: 'Add hire terms', onPress: () => openTerms(createId()) }}
+        action={{ label: 'Add hire terms', onPress: addTerms }}
       />
     );
   }
   const areAllSigned = jobTerms.every((terms) => terms.signedAt);
   return (
-    <Section title="Hire terms" link={areAllSigned && { label: 'Add new terms', onPress: () => openTerms(createId()) }}>
+    <Section title="Hire terms" link={areAllSigned && { label: 'Add new terms', onPress: addTerms }}>
       <Columns gap="lg" minWidth={sizes.panelColumn}>
         {jobTerms.map((terms) => (
           <TermsSummaryCard key={terms.id} terms={terms} onPress={() => openTerms(terms.id)} />

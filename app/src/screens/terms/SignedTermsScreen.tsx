@@ -8,7 +8,7 @@ import { buildVoidItem } from '@/components/records/recordMenu';
 import { VoidNotice } from '@/components/records/VoidNotice';
 import { useCompany } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
-import { useRecord } from '@/hooks/useRecords';
+import { useRecord, useRecordsWhere } from '@/hooks/useRecords';
 import { useAppNavigation } from '@/navigation/hooks';
 import { queueAction } from '@/services/recordService';
 import { sizes } from '@/theme';
@@ -81,7 +81,8 @@ export function SignedTermsScreen({ terms, job }: { terms: SignedTerms; job: Rec
   const company = useCompany();
   const { isWide } = useLayout();
   const [openSheet, setOpenSheet] = useState<'share' | 'cancellation' | null>(null);
-  const isInForce = !terms.voidedAt && !terms.cancelled;
+  const isBooked = useRecordsWhere('bookings', 'jobId', job.id).some((booking) => booking.status !== 'cancelled');
+  const needsBooking = !terms.voidedAt && !terms.cancelled && !isBooked;
 
   const reinstateTerms = async (): Promise<void> => {
     await queueAction('hireTerms', terms.id, {
@@ -113,8 +114,12 @@ export function SignedTermsScreen({ terms, job }: { terms: SignedTerms; job: Rec
       subtitle={job.siteAddress}
       menu={terms.voidedAt ? [] : menu}
       actions={[
+        !needsBooking && {
+          label: 'Open job',
+          onPress: () => navigation.navigate('Job', { jobId: job.id, tab: 'terms' }, { pop: true }),
+        },
         { label: 'Share PDF', icon: 'share-variant-outline', onPress: () => setOpenSheet('share') },
-        isInForce && {
+        needsBooking && {
           label: 'Book a gang',
           icon: 'calendar-outline',
           onPress: () => navigation.navigate('BookingForm', { jobId: job.id }),

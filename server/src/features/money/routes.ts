@@ -5,7 +5,7 @@ import { formatInvoiceReference } from '@soleboard/core/rules/text';
 import * as z from 'zod';
 import type { Api } from '../../http/api';
 import { createRuleError } from '../../http/errors';
-import { queueCompanyMail } from '../../mail/companyMail';
+import { queueRequestedMail } from '../../mail/requestedMail';
 import { registerRecordAction } from '../../records/actions';
 import type { RecordTransaction } from '../../records/RecordTransaction';
 import { buildInvoiceSource } from './invoiceSource';
@@ -23,7 +23,7 @@ async function queueReminderMail(
   if (invoice.status === 'paid')
     throw createRuleError('alreadyPaid', `${reference} has been paid, so the reminder was not sent.`);
   const company = await transaction.getCompany();
-  return queueCompanyMail(transaction, {
+  return queueRequestedMail(transaction, {
     to,
     recordId: invoice.id,
     subject: `Payment reminder: invoice ${reference} from ${company.name}`,

@@ -6,6 +6,7 @@ import { formatDate, formatInstant } from '@soleboard/core/rules/calendar';
 import { joinParts } from '@soleboard/core/rules/text';
 import { compact } from 'lodash-es';
 import { getCompanyEmail, queueCompanyMail, type CompanyMail } from '../../mail/companyMail';
+import { queueRequestedMail } from '../../mail/requestedMail';
 import type { RecordTransaction } from '../../records/RecordTransaction';
 import { findClientEmail, getQuoteParties, type Quote } from './quoteRecord';
 
@@ -28,7 +29,7 @@ export async function queueLinkMail(
   quote: Quote,
   { content, url, to, message }: { content: QuoteContent; url: string; to: string; message: string },
 ): Promise<void> {
-  await queueCompanyMail(transaction, {
+  await queueRequestedMail(transaction, {
     to,
     recordId: quote.id,
     subject: `Your ${describeQuote(content)}`,

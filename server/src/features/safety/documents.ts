@@ -1,4 +1,4 @@
-import type { RecordOf } from '@soleboard/core/records/registry';
+import { getReadableFields, type RecordOf } from '@soleboard/core/records/registry';
 import type { SafetyDoc } from '@soleboard/core/safety/safetyDoc';
 import { buildTrainingMatrix } from '@soleboard/core/safety/training';
 import {
@@ -9,6 +9,7 @@ import {
 import { isNotNull } from 'drizzle-orm';
 import type { DocumentSource } from '../../records/behaviour';
 import type { CompanyRecords } from '../../records/CompanyRecords';
+import type { Viewer } from '../../records/visibility';
 import { safetyDocs } from './tables';
 
 export async function buildSafetyDocSource(records: CompanyRecords, record: SafetyDoc): Promise<DocumentSource> {
@@ -29,8 +30,17 @@ export async function buildRegisterSource(
   return createEquipmentRegisterRequest(item, registerRecords, company, records.today);
 }
 
-export async function buildMatrixSource(records: CompanyRecords): Promise<DocumentSource> {
-  const matrix = buildTrainingMatrix(await records.list('users'), await records.list('trainingRecords'));
+export async function buildMatrixSource(
+  records: CompanyRecords,
+  _record: RecordOf<'trainingRecords'>,
+  _query: Record<string, string>,
+  viewer?: Viewer,
+): Promise<DocumentSource> {
+  const cards = (await records.list('trainingRecords')).map((card) => ({
+    ...card,
+    cardNumber: (viewer && getReadableFields('trainingRecords', viewer.user, card).cardNumber) ?? null,
+  }));
+  const matrix = buildTrainingMatrix(await records.list('users'), cards);
   const { company } = await records.getParties(null);
   return createTrainingMatrixRequest(matrix, company, records.today);
 }

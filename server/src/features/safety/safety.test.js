@@ -257,3 +257,34 @@ describe('the registers', () => {
     ).toBe(400);
   });
 });
+
+describe('a training card', async () => {
+  const fileKey = await owner.uploadMedia(await drawSitePhoto());
+  const card = await owner.createRecord('trainingRecords', {
+    userId: lead.user.id,
+    course: 'CISRS Scaffolder',
+    cardNumber: '4071200',
+    fileKey,
+  });
+  const path = `/training-records/${card.id}`;
+
+  test.each([path, '/training-records'])(
+    'shows its number to its holder but not to a colleague at route %#',
+    async (url) => {
+      expect(JSON.stringify(await lead.send('GET', url))).toContain(card.cardNumber);
+      const colleagueResponse = JSON.stringify(await colleague.send('GET', url));
+      expect(colleagueResponse).toContain(card.course);
+      expect(colleagueResponse).not.toContain(card.cardNumber);
+    },
+  );
+
+  test('prints its number in its holder’s matrix but not in a colleague’s', async () => {
+    expect(await readPdfText(await lead.send('GET', `${path}/pdf`))).toContain(card.cardNumber);
+    expect(await readPdfText(await colleague.send('GET', `${path}/pdf`))).not.toContain(card.cardNumber);
+  });
+
+  test('shows its photo to its holder but not to a colleague', async () => {
+    expect(await getStatus(lead, 'GET', `/media/${fileKey}`)).toBe(200);
+    expect(await getStatus(colleague, 'GET', `/media/${fileKey}`)).toBe(404);
+  });
+});

@@ -3,7 +3,7 @@ import { INVITE_LIFETIME_DAYS } from '@soleboard/core/records/staff/invite';
 import { findInviteConflict, type InviteTarget } from '@soleboard/core/records/staff/membership';
 import { findActiveUser } from '../../auth/accounts';
 import { createRuleError } from '../../http/errors';
-import { queueCompanyMail } from '../../mail/companyMail';
+import { queueRequestedMail } from '../../mail/requestedMail';
 import type { Patch, RecordBehaviour } from '../../records/behaviour';
 import type { RecordTransaction } from '../../records/RecordTransaction';
 
@@ -15,7 +15,7 @@ export async function sendInvite(transaction: RecordTransaction, invite: InviteT
   const user = await transaction.get('users', invite.userId);
   // Only the recipient learns this: the delivery log holds no message body.
   const isMemberElsewhere = await findActiveUser(transaction.executor, invite.email);
-  await queueCompanyMail(transaction, {
+  await queueRequestedMail(transaction, {
     to: invite.email,
     recordId: invite.id,
     subject: `Join ${company.name} on Soleboard`,

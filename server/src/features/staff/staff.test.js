@@ -2,7 +2,10 @@ import { describe, expect, it } from 'vitest';
 import { signIn } from '../../../../dev/ApiClient';
 import { bookMember, createEmail, createJob, createMember, createOwner } from '../../../../test/support/fixtures';
 import { createScaffold, signHandover } from '../../../../test/support/site';
+import { signHireTerms } from '../../../../test/support/terms';
 import { setUpTestServer } from '../../../../test/support/testServer';
+import { HOURLY_MAIL_LIMIT } from '../../mail/requestedMail';
+import { runRecordTransaction } from '../../records/RecordTransaction';
 
 const server = await setUpTestServer();
 const owner = await createOwner(server);
@@ -234,5 +237,41 @@ describe('the default inspector', () => {
   it('cannot be someone from another company', async () => {
     const body = { defaultInspectorId: otherOwner.user.id };
     expect((await owner.request('PUT', `/companies/${owner.user.companyId}`, body)).status).toBe(400);
+  });
+});
+
+describe('a company at its hourly e-mail limit', async () => {
+  const sender = await createOwner(server);
+  const job = await createJob(sender);
+  await runRecordTransaction(
+    server.api.services,
+    { companyId: sender.user.companyId, user: sender.user },
+    async (transaction) => {
+      for (let index = 0; index < HOURLY_MAIL_LIMIT; index += 1)
+        await transaction.insert('messages', { status: 'sent' });
+    },
+  );
+  const refusal = { status: 422, body: { code: 'mailLimit' } };
+
+  it('cannot invite', async () => {
+    expect(await requestInvite(sender, createEmail())).toMatchObject(refusal);
+  });
+
+  it('cannot e-mail a document', async () => {
+    const { id } = await createScaffold(sender, job);
+    expect(await sender.request('POST', `/scaffolds/${id}/email`, { to: createEmail() })).toMatchObject(refusal);
+  });
+
+  it('can still sign', async () => {
+    expect(await signHireTerms(sender, job)).toMatchObject({ signedAt: expect.any(String) });
+  });
+
+  it('does not limit another company', async () => {
+    expect(await createInvite(otherOwner)).toMatchObject({ sentAt: expect.any(String) });
+  });
+
+  it('can invite again an hour later', async () => {
+    advanceClock(1 / 24);
+    expect(await createInvite(sender)).toMatchObject({ sentAt: expect.any(String) });
   });
 });

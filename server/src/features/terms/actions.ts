@@ -6,7 +6,7 @@ import { isEqual } from 'lodash-es';
 import * as z from 'zod';
 import type { Api } from '../../http/api';
 import { createInvalidError, createRuleError } from '../../http/errors';
-import { queueCompanyMail } from '../../mail/companyMail';
+import { queueRequestedMail } from '../../mail/requestedMail';
 import { registerRecordAction } from '../../records/actions';
 import type { RecordTransaction } from '../../records/RecordTransaction';
 import { termsLinks, UNSENT_FIELDS } from './links';
@@ -42,7 +42,7 @@ async function sendTerms(
   if (!to) return { url };
   const job = await transaction.get('jobs', terms.jobId);
   await transaction.update('hireTerms', terms.id, { sentTo: to });
-  await queueCompanyMail(transaction, {
+  await queueRequestedMail(transaction, {
     to,
     recordId: terms.id,
     subject: `Hire terms to sign for ${job.siteAddress}`,

@@ -8,7 +8,7 @@ import { compact } from 'lodash-es';
 import { createInvalidError, parseOrRefuse } from '../../http/errors';
 import { createEvidence, createOnlineEvidence, type SignerForm } from '../../links/evidence';
 import { getCompanyEmail, queueCompanyMail } from '../../mail/companyMail';
-import { findMediaRow } from '../../media/storage';
+import { assertPictures } from '../../media/assertPictures';
 import type { Patch, SigningRequest } from '../../records/behaviour';
 import type { RecordTransaction } from '../../records/RecordTransaction';
 import { lockRecord } from '../../records/signRecord';
@@ -41,14 +41,6 @@ function getPaperInstant(
   return statedDate === getLondonDate(request.signedAt)
     ? request.signedAt
     : getLondonInstant(statedDate, '12:00').toISOString();
-}
-
-/** The PDF embeds these files, so one that is not a picture would leave a locked record without its PDF. */
-async function assertPictures(transaction: RecordTransaction, field: string, keys: readonly string[]): Promise<void> {
-  for (const key of keys) {
-    const row = await findMediaRow(transaction, key);
-    if (!row?.contentType.startsWith('image/')) throw createInvalidError({ [field]: 'This has to be a picture.' });
-  }
 }
 
 /** Returns the fields that lock terms signed on a device, on paper, or recorded by the office. */

@@ -50,7 +50,7 @@ export function InvoiceSummary({ view: { entry, parties } }: { view: InvoiceView
         subtitle={parties.client?.name}
         icon="briefcase-outline"
         tone="info"
-        onPress={() => navigation.navigate('Job', { jobId: invoice.jobId, tab: 'invoices' })}
+        onPress={() => navigation.navigate('Job', { jobId: invoice.jobId, tab: 'invoices' }, { pop: true })}
       />
       {invoice.number !== null && (
         <ListRow

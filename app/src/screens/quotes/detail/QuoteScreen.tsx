@@ -20,6 +20,7 @@ import { StreetPictureList } from '../StreetPictureList';
 import { useOfferContext } from '../useOfferContext';
 import { QuoteDocuments } from './QuoteDocuments';
 import { QuoteHistory } from './QuoteHistory';
+import { QuoteNextSteps } from './QuoteNextSteps';
 import { QuoteNotices } from './QuoteNotices';
 import { QuoteSummaryCard } from './QuoteSummaryCard';
 import { SendQuoteSheet } from './SendQuoteSheet';
@@ -78,7 +79,7 @@ export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>): ReactE
     {
       label: 'Open job',
       icon: 'briefcase-outline',
-      onPress: () => navigation.navigate('Job', { jobId, tab: 'quotes' }),
+      onPress: () => navigation.navigate('Job', { jobId, tab: 'quotes' }, { pop: true }),
     },
     isUnsigned && buildDeleteItem('quotes', quoteId, goBack, 'Any link to it stops working. This cannot be undone.'),
     !isUnsigned &&
@@ -122,6 +123,7 @@ export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>): ReactE
         </Stack>
         <Stack gap="lg">
           <QuoteDocuments quote={quote} />
+          {quote.status === 'accepted' && !quote.voidedAt && <QuoteNextSteps job={context.job} />}
           <QuoteHistory quote={quote} />
           {!isWide && attachments}
           <MessageLog recordId={quoteId} />

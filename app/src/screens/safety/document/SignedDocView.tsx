@@ -68,7 +68,7 @@ export function SignedDocView({ safetyDoc }: { safetyDoc: SafetyDoc }): ReactEle
         job && {
           label: 'Open job',
           icon: 'briefcase-outline',
-          onPress: () => navigation.navigate('Job', { jobId: job.id, tab: 'safety' }),
+          onPress: () => navigation.navigate('Job', { jobId: job.id, tab: 'safety' }, { pop: true }),
         },
         job &&
           kind === 'rams' && {

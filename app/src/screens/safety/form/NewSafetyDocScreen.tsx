@@ -1,4 +1,5 @@
 import { MissingRecordScreen } from '@/components/frame';
+import { useRecord } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/navigation/types';
 import { findDraft } from '@/services/draftService';
 import { createId } from '@/services/ids';
@@ -44,7 +45,11 @@ function PrefilledEditor({
 export function NewSafetyDocScreen(props: ScreenProps<'NewSafetyDoc'>): ReactElement {
   const { kind, jobId, equipmentItemId, templateId } = props.route.params;
   const [restartCount, setRestartCount] = useState(0);
+  const job = useRecord('jobs', jobId);
+  const equipmentItem = useRecord('equipmentItems', equipmentItemId);
   if (!SAFETY_KINDS.includes(kind)) return <MissingRecordScreen label="form" />;
+  if (jobId && !job) return <MissingRecordScreen label="job" />;
+  if (equipmentItemId && !equipmentItem) return <MissingRecordScreen label="item" />;
   const draftKey = ['safety', kind, jobId, equipmentItemId, templateId].join('/');
   return (
     <PrefilledEditor
