@@ -1,14 +1,12 @@
-import { createFontDictionary, type FontFiles } from '@soleboard/documents/fonts';
+import { createFontDictionary } from '@soleboard/documents/fonts';
 import { buildDefinition } from '@soleboard/documents/registry';
 import pdfmake from 'pdfmake';
 import pdfFonts from '../../generated/pdfFonts.json';
 import type { RenderJob } from './renderer';
 
-function decodeFamily({ regular, bold }: typeof pdfFonts.text): FontFiles {
-  return { regular: Buffer.from(regular, 'base64'), bold: Buffer.from(bold, 'base64') };
-}
+const fonts = { regular: Buffer.from(pdfFonts.regular, 'base64'), bold: Buffer.from(pdfFonts.bold, 'base64') };
 
-pdfmake.setFonts(createFontDictionary(decodeFamily(pdfFonts.text), decodeFamily(pdfFonts.lettering)));
+pdfmake.setFonts(createFontDictionary(fonts));
 pdfmake.setUrlAccessPolicy(() => false);
 pdfmake.setLocalAccessPolicy(() => false);
 
