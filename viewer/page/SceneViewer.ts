@@ -27,8 +27,8 @@ export interface SceneViewerOptions {
   palette: Palette;
   /** Leaves the wheel and vertical swipes to the page. */
   isInScrollingPage: boolean;
-  /** Height kept clear at the top and at the bottom when the scene is fitted. */
-  verticalInsetPixels: number;
+  /** Height kept clear at the top when the scene is fitted. */
+  topInsetPixels: number;
   /** Receives the point of the scene under a press that did not turn into a drag. */
   onTap?(point: Triple): void;
   onContextLost(): void;
@@ -134,7 +134,7 @@ export class SceneViewer {
   private fitCamera(direction: Vector3): void {
     const { clientWidth, clientHeight } = this.container;
     if (this.bounds.isEmpty() || clientWidth === 0 || clientHeight === 0) return;
-    const clearHeight = Math.max(clientHeight - 2 * this.options.verticalInsetPixels, clientHeight / 2);
+    const clearHeight = Math.max(clientHeight - this.options.topInsetPixels, clientHeight / 2);
     const distance = calculateFitDistance(this.bounds, direction, {
       width: (FRAME_FILL.width * clientWidth) / clientHeight,
       height: (FRAME_FILL.height * clearHeight) / clientHeight,
@@ -166,7 +166,8 @@ export class SceneViewer {
     if (width !== Math.floor(clientWidth * pixelRatio) || height !== Math.floor(clientHeight * pixelRatio))
       this.renderer.setSize(clientWidth, clientHeight, false);
     const distance = this.controls.getDistance();
-    this.camera.aspect = clientWidth / clientHeight;
+    const offsetY = -this.options.topInsetPixels / 2;
+    this.camera.setViewOffset(clientWidth, clientHeight, 0, offsetY, clientWidth, clientHeight);
     this.camera.near = distance / 20;
     this.camera.far = distance + 3 * this.bounds.getSize(new Vector3()).length();
     this.camera.updateProjectionMatrix();

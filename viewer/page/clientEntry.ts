@@ -16,7 +16,7 @@ async function showScene(container: HTMLElement): Promise<void> {
   const viewer = new SceneViewer(container, {
     palette: lightPalette,
     isInScrollingPage: true,
-    verticalInsetPixels: 0,
+    topInsetPixels: 0,
     onContextLost: () => setSceneState(container, 'failed'),
   });
   const response = await fetch(container.dataset.sceneUrl ?? '', { mode: 'same-origin' });

@@ -9,8 +9,8 @@ declare global {
   }
 }
 
-/** Keeps the scaffold clear of the app's controls over the top and bottom of the page. */
-const CONTROL_INSET_PIXELS = 20;
+/** Keeps the scaffold clear of the app's controls over the top of the page. */
+const CONTROL_INSET_PIXELS = 44;
 
 function sendEvent(event: ViewerEvent): void {
   const message = JSON.stringify(event);
@@ -26,7 +26,7 @@ function startViewer(): void {
   const viewer = new SceneViewer(document.body, {
     palette: darkPalette,
     isInScrollingPage: false,
-    verticalInsetPixels: CONTROL_INSET_PIXELS,
+    topInsetPixels: CONTROL_INSET_PIXELS,
     onTap: (point) => sendEvent({ type: 'tapped', point }),
     onContextLost: () => reportFailure('WebGL context lost'),
   });

@@ -24,10 +24,10 @@ const CYLINDER_AXIS = new Vector3(0, 1, 0);
 const CYLINDER_SIDE_COUNT = 8;
 const GRAIN_SHADES = [1, 0.84, 0.94, 0.78, 0.9].map((shade) => new Color(shade, shade, shade));
 
-function createMaterial({ color, opacity = 1, isUnlit }: Finish): Material {
+function createMaterial({ color, opacity = 1, emissiveColor = 'black', isUnlit }: Finish): Material {
   const isTransparent = opacity < 1;
   const options = { color, opacity, transparent: isTransparent, depthWrite: !isTransparent, side: DoubleSide };
-  return isUnlit ? new MeshBasicMaterial(options) : new MeshLambertMaterial(options);
+  return isUnlit ? new MeshBasicMaterial(options) : new MeshLambertMaterial({ ...options, emissive: emissiveColor });
 }
 
 function createCylinders(values: number[], material: Material): InstancedMesh {

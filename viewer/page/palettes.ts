@@ -6,6 +6,8 @@ export interface Finish {
   opacity?: number;
   /** Outlines the edges of the material's triangle surfaces. */
   edgeColor?: string;
+  /** Added to the lit colour, so that shaded sides stay light. */
+  emissiveColor?: string;
   /** Drawn in exactly `color`, whatever the lighting. */
   isUnlit?: boolean;
   /** Shades each instance slightly differently, so that boards lying side by side can be told apart. */
@@ -56,7 +58,7 @@ export const lightPalette: Palette = {
   fault: { color: tones.danger.color, isUnlit: true },
   faultCladding: { color: tones.danger.color, opacity: 0.35, isUnlit: true },
   ground: { color: '#DFE6EF' },
-  wall: { color: '#FFFFFF', edgeColor: '#C3CCDA' },
+  wall: { color: '#C8C8C8', emissiveColor: '#C2C4C8', edgeColor: '#C3CCDA' },
   shaftWall: { color: '#AEB8C8', opacity: 0.16, edgeColor: '#AEB8C8' },
   roof: { color: '#AEB8C8', edgeColor: '#98A3B6' },
   window: { color: '#CFDDF0', isUnlit: true, edgeColor: '#B4C2D8' },

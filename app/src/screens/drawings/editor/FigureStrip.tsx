@@ -1,12 +1,12 @@
 import { AppText, Button } from '@/components/common';
 import type { Action } from '@/hooks/useAction';
-import { useLayout } from '@/hooks/useLayout';
 import { canvasColors, colors, space } from '@/theme';
+import { drawingSizes } from '@/theme/drawings';
 import { formatPenceCompact, groupThousands } from '@soleboard/core/rules/money';
 import { formatTonnes } from '@soleboard/core/scaffold/format';
 import type { ScaffoldModel } from '@soleboard/core/scaffold/model';
 import { compact } from 'lodash-es';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 interface FigureStripProps {
@@ -20,7 +20,7 @@ interface FigureStripProps {
 
 /** The scaffold's headline figures, under the canvas. */
 export function FigureStrip({ model, loadWeightKg, pricePence, onSendLink }: FigureStripProps): ReactElement {
-  const { isWide } = useLayout();
+  const [isWide, setIsWide] = useState(false);
   const { faceArea, volume, tieCount } = model.measures;
   const figures = compact([
     model.type === 'independent'
@@ -31,7 +31,10 @@ export function FigureStrip({ model, loadWeightKg, pricePence, onSendLink }: Fig
     pricePence !== null && { label: 'At your rates', value: formatPenceCompact(pricePence) },
   ]);
   return (
-    <View style={[styles.strip, isWide && styles.wideStrip]}>
+    <View
+      style={[styles.strip, isWide && styles.wideStrip]}
+      onLayout={({ nativeEvent }) => setIsWide(nativeEvent.layout.width >= drawingSizes.roomyFigures)}
+    >
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

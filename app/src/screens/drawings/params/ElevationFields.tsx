@@ -4,10 +4,13 @@ import { colors, sizes, space } from '@/theme';
 import { formatCount, joinParts } from '@soleboard/core/rules/text';
 import { formatMetres } from '@soleboard/core/scaffold/format';
 import { RANGES } from '@soleboard/core/scaffold/options';
-import { useState, type ReactElement } from 'react';
+import { truncate } from 'lodash-es';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { addElevation, getElevationName, removeElevation } from './paramEdits';
 import type { CustomFieldProps, ParamForm } from './paramForm';
+
+const MAX_CHIP_LENGTH = 16;
 
 function canAddElevation({ params }: ParamForm): boolean {
   return params.elevations.length < RANGES.elevationCount.max;
@@ -30,18 +33,35 @@ function describeElevation({ params, model }: ParamForm, index: number): string 
 
 /** Chooses the elevation to edit, in one scrolling row. */
 export function ElevationChips({ form }: { form: ParamForm }): ReactElement {
+  const { elevationIndex } = form;
+  const scrollView = useRef<ScrollView>(null);
+  const [offsets, setOffsets] = useState<Record<number, number>>({});
+  const selectedOffset = offsets[elevationIndex] ?? 0;
+  useEffect(() => {
+    scrollView.current?.scrollTo({ x: Math.max(0, selectedOffset - sizes.fieldColumn) });
+  }, [selectedOffset]);
+
   return (
     <Inline gap="xs">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        ref={scrollView}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
         <View role="radiogroup" aria-label="Elevations" style={styles.chips}>
           {form.params.elevations.map((_elevation, index) => (
-            <Chip
+            <View
               key={index}
-              role="radio"
-              label={getElevationName(form.params, index)}
-              isSelected={index === form.elevationIndex}
-              onPress={() => form.selectElevation(index)}
-            />
+              onLayout={({ nativeEvent: { layout } }) => setOffsets((known) => ({ ...known, [index]: layout.x }))}
+            >
+              <Chip
+                role="radio"
+                label={truncate(getElevationName(form.params, index), { length: MAX_CHIP_LENGTH, omission: '…' })}
+                isSelected={index === elevationIndex}
+                onPress={() => form.selectElevation(index)}
+              />
+            </View>
           ))}
         </View>
       </ScrollView>
