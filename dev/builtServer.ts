@@ -13,10 +13,13 @@ async function isHealthy(url: string): Promise<boolean> {
 }
 
 /** Runs the output of `npm run build` as `npm start` does, from the repository root, and resolves once it answers. */
-export async function spawnBuiltServer(environment: Record<string, string>): Promise<ChildProcess> {
+export async function spawnBuiltServer(
+  environment: Record<string, string>,
+  { isQuiet = false }: { isQuiet?: boolean } = {},
+): Promise<ChildProcess> {
   const child = spawn(process.execPath, ['--enable-source-maps', 'server/dist/main.js'], {
     env: environment,
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', isQuiet ? 'ignore' : 'pipe', 'inherit'],
   });
   // Passes on warnings and errors from the server's log.
   child.stdout?.on('data', (chunk: Buffer) => /"level":[456]0/.test(chunk.toString()) && process.stderr.write(chunk));

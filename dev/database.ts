@@ -43,6 +43,20 @@ export async function ensureDatabase(databaseUrl: string): Promise<void> {
   }
 }
 
+/** Creates the database at `targetUrl` as a copy of one on the same server, after ending the source's connections. */
+export async function copyDatabase(sourceUrl: string, targetUrl: string): Promise<void> {
+  const maintenanceUrl = replaceDatabaseName(sourceUrl, 'postgres');
+  const [source, target] = [sourceUrl, targetUrl].map(getDatabaseName);
+  await runStatement(
+    maintenanceUrl,
+    `select pg_terminate_backend(pid) from pg_stat_activity where datname = ${pg.escapeLiteral(source)}`,
+  );
+  await runStatement(
+    maintenanceUrl,
+    `create database ${pg.escapeIdentifier(target)} template ${pg.escapeIdentifier(source)}`,
+  );
+}
+
 export function dropDatabase(databaseUrl: string): Promise<void> {
   const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
   return runStatement(replaceDatabaseName(databaseUrl, 'postgres'), `drop database if exists ${name} with (force)`);

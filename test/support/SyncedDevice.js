@@ -111,6 +111,7 @@ export class SyncedDevice {
       user: this.member.user,
       visible: this.recordStore.getState(),
       confirmed: this.engine.cache.tables,
+      queueItems: this.engine.queue.items,
       now: new Date().toISOString(),
     };
   }

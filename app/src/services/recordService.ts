@@ -41,6 +41,7 @@ function getWriteContext(): WriteContext {
     user,
     visible: useRecordStore.getState(),
     confirmed: getEngine().cache.tables,
+    queueItems: getEngine().queue.items,
     now: new Date().toISOString(),
   };
 }

@@ -212,10 +212,7 @@ export async function listUnsentItems(): Promise<QueueItem[]> {
  * Signing out of this device works offline; signing out everywhere needs the server. Unsent writes that are not among
  * `discardedItems`, such as one that another tab has just made, stay on the device for the account's next sign-in.
  */
-export async function signOut(
-  everywhere: boolean = false,
-  discardedItems: QueueItem[] = useQueueStore.getState().items,
-): Promise<void> {
+export async function signOut(everywhere: boolean = false, discardedItems: QueueItem[] = []): Promise<void> {
   const engine = findEngine();
   const request = api.post('/auth/sign-out', { everywhere }, { timeout: 5000 });
   isSigningOut = true;

@@ -51,7 +51,7 @@ export const companyMailTask: Task<CompanyMailData> = {
   retryLimit: 10,
   async run(services, data) {
     const records = new CompanyRecords(services, data.companyId);
-    // A server that is killed before completing a batch of tasks leaves all of them to run again.
+    // The task runs again if its server stopped before marking it complete.
     if ((await records.get('messages', data.messageId)).status === 'sent') return;
     const company = await records.getCompany();
     const pdf = data.attachment && (await loadAttachment(records, data.attachment));

@@ -2,6 +2,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type pg from 'pg';
 import PgBoss from 'pg-boss';
 import type { Services } from '../services';
+import { RUN_TIMEOUT_SECONDS, TaskWorker } from './TaskWorker';
 
 /** Background work that is retried with exponential back-off. `run` must be safe to repeat. */
 export interface Task<Data extends object = object> {
@@ -15,8 +16,6 @@ export interface Task<Data extends object = object> {
 }
 
 const FIRST_RETRY_SECONDS = 2;
-/** A task whose server stopped mid-run is retried after this timeout. */
-const RUN_TIMEOUT_SECONDS = 180;
 
 function toBossDatabase(client: pg.Pool | pg.PoolClient): PgBoss.Db {
   return { executeSql: (text, values) => client.query(text, values) };
@@ -24,12 +23,9 @@ function toBossDatabase(client: pg.Pool | pg.PoolClient): PgBoss.Db {
 
 export class TaskQueue {
   private readonly boss: PgBoss;
-  private readonly workerIds = new Map<string, string>();
+  private readonly workers = new Map<string, TaskWorker>();
 
-  constructor(
-    pool: pg.Pool,
-    private readonly logger: FastifyBaseLogger,
-  ) {
+  constructor(pool: pg.Pool, logger: FastifyBaseLogger) {
     this.boss = new PgBoss({ db: toBossDatabase(pool) });
     this.boss.on('error', (error) => logger.warn({ err: error }, 'Task queue error'));
   }
@@ -40,12 +36,7 @@ export class TaskQueue {
     for (const task of tasks) {
       if (task.schedule)
         await this.boss.schedule(task.name, task.schedule, {}, { ...this.getOptions(task), tz: 'Europe/London' });
-      const workerId = await this.boss.work<object>(
-        task.name,
-        { batchSize: 8, includeMetadata: true, pollingIntervalSeconds: 1 },
-        (jobs) => Promise.all(jobs.map((job) => this.runJob(task, job, services))),
-      );
-      this.workerIds.set(task.name, workerId);
+      this.workers.set(task.name, new TaskWorker(this.boss, task, services));
     }
   }
 
@@ -56,12 +47,12 @@ export class TaskQueue {
 
   /** Makes this server's worker poll now rather than at its next interval. */
   notifyWorker(taskName: string): void {
-    const workerId = this.workerIds.get(taskName);
-    if (workerId) this.boss.notifyWorker(workerId);
+    this.workers.get(taskName)?.wake();
   }
 
-  stop(): Promise<void> {
-    return this.boss.stop({ graceful: true, wait: true, timeout: 10_000 });
+  async stop(): Promise<void> {
+    await Promise.all([...this.workers.values()].map((worker) => worker.stop()));
+    await this.boss.stop({ graceful: true, wait: true, timeout: 10_000 });
   }
 
   private getOptions(task: Task): PgBoss.SendOptions {
@@ -71,16 +62,5 @@ export class TaskQueue {
       retryBackoff: true,
       expireInSeconds: RUN_TIMEOUT_SECONDS,
     };
-  }
-
-  /** Fails `job` alone, so that one error does not retry the rest of its batch. */
-  private async runJob(task: Task, job: PgBoss.JobWithMetadata<object>, services: Services): Promise<void> {
-    try {
-      await task.run(services, job.data);
-    } catch (error) {
-      this.logger.warn({ err: error, task: task.name, retryCount: job.retryCount }, 'Task failed');
-      if (job.retryCount >= job.retryLimit) await task.handleFailure?.(services, job.data);
-      await this.boss.fail(task.name, job.id, { message: String(error) });
-    }
   }
 }

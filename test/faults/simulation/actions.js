@@ -1,4 +1,5 @@
 /** What users do in the simulation. Each action queues one write on a record that is on the device's screen. */
+import { pickOffer } from '@soleboard/core/quotes/offer';
 import { getRecordPath } from '@soleboard/core/records/registry';
 import { randomUUID } from 'node:crypto';
 import { defaultLines } from '../../support/quotes';
@@ -41,7 +42,7 @@ function createInsertAction(collection, options, buildValues) {
 
 async function signQuote({ device, record, text }) {
   const signatureKey = await device.importBytes(smallPicture, 'image/png');
-  const values = { method: 'device', signerName: text, signatureKey, revision: record.revision };
+  const values = { ...pickOffer(record), method: 'device', signerName: text, signatureKey, revision: record.revision };
   return device.signRecord('quotes', values, { id: record.id, preview: { status: 'accepted' } });
 }
 

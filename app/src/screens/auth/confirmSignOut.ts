@@ -1,12 +1,12 @@
-import { signOut } from '@/services/sessionService';
+import { countStoredDrafts } from '@/services/draftService';
+import { listUnsentItems, signOut } from '@/services/sessionService';
 import { askToConfirm } from '@/stores/overlayStore';
-import { countItems, useQueueStore } from '@/stores/queueStore';
 import { formatCount } from '@soleboard/core/rules/text';
 
-/** Signs out, asking first if that would discard unsynced work. */
+/** Signs out, asking first if that would discard an unsent write or an unfinished form, in any tab. */
 export async function confirmSignOut(everywhere: boolean = false): Promise<void> {
-  const state = useQueueStore.getState();
-  const unsyncedCount = countItems(state, 'pending') + countItems(state, 'refused');
+  const unsentItems = await listUnsentItems();
+  const unsyncedCount = unsentItems.length + (await countStoredDrafts());
   const message = `${formatCount(unsyncedCount, 'change has', 'changes have')} not reached the server. If you sign out now, that work is lost, signatures included.`;
   if (
     unsyncedCount === 0 ||
@@ -17,6 +17,6 @@ export async function confirmSignOut(everywhere: boolean = false): Promise<void>
       isDestructive: true,
     }))
   ) {
-    await signOut(everywhere);
+    await signOut(everywhere, unsentItems);
   }
 }

@@ -1,5 +1,5 @@
 /** Builds the queued request and the on-screen effects of each kind of write. */
-import type { Effect, QueuedWrite } from '@/stores/queueStore';
+import type { Effect, QueuedWrite, QueueItem } from '@/stores/queueStore';
 import type { RecordTables } from '@/stores/recordStore';
 import { isSigned } from '@soleboard/core/records/definition';
 import { getFieldMessages } from '@soleboard/core/records/protocol';
@@ -20,6 +20,7 @@ export interface WriteContext {
   visible: RecordTables;
   /** The records that the server is known to have. */
   confirmed: RecordTables;
+  queueItems: readonly QueueItem[];
   now: string;
 }
 
@@ -85,13 +86,20 @@ export function buildSave(
   };
 }
 
+/** Rebuilds a record from the queue. One whose creation was refused is in neither of the context's tables. */
+function findQueuedFields({ queueItems }: WriteContext, id: string): Fields | undefined {
+  const effects = queueItems.flatMap((item) => item.effects).filter((effect) => effect.id === id);
+  if (!effects.some((effect) => effect.fallback)) return undefined;
+  return Object.assign({}, ...effects.map((effect) => effect.patch));
+}
+
 /** Collects the referenced records that the server has not confirmed, at any depth. */
 function collectRelated(context: WriteContext, collection: Collection, input: Fields): Record<string, Fields> {
   const related: Record<string, Fields> = {};
   for (const [field, reference] of Object.entries(getDefinition(collection).references ?? {})) {
     const target = reference.collection as Collection;
     const id = String(input[field]);
-    const record = findFields(context.visible, target, id);
+    const record = findFields(context.visible, target, id) ?? findQueuedFields(context, id);
     if (!record || context.confirmed[target].has(id)) continue;
     related[id] = pick(record, Object.keys(getDefinition(target).input.shape));
     Object.assign(related, collectRelated(context, target, record));
