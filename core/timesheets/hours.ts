@@ -35,9 +35,9 @@ export function formatDaysWorked(entries: readonly TimeEntry[]): string {
   return `${formatCount(countDaysWorked(entries), 'day')} worked`;
 }
 
-/** Returns `38.5 hours over 5 days`. */
+/** Returns `38.5 hours, 5 days`. */
 export function formatWeekTotals(entries: readonly TimeEntry[]): string {
-  return `${formatCount(sumHours(entries), 'hour')} over ${formatCount(countDaysWorked(entries), 'day')}`;
+  return `${formatCount(sumHours(entries), 'hour')}, ${formatCount(countDaysWorked(entries), 'day')}`;
 }
 
 export function listJobIds(entries: readonly Pick<TimeEntry, 'jobId'>[]): (string | null)[] {

@@ -52,7 +52,9 @@ function createRowValidator(table: CsvTable): (row: CsvRow) => void {
   return (row) => {
     const { cells } = row;
     const firstText = cells.find(Boolean) ?? '';
-    if (footerRows.includes(row) || TOTAL_PATTERN.test(firstText) || firstText.startsWith('# '))
+    if (footerRows.includes(row))
+      throw new ImportError('This looks like a note. If it is not, remove the blank row above it.');
+    if (TOTAL_PATTERN.test(firstText) || firstText.startsWith('# '))
       throw new ImportError('This looks like a total or a note.');
     if (cells.slice(table.header.length).some(Boolean) || cells.length > Math.max(table.header.length, usualLength))
       throw new ImportError(

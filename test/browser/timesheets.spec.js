@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { bookMember, createJob, createMember } from '../support/fixtures';
+import { readPdfText } from '../support/pdf';
 import {
   chooseMenuItem,
   disconnectApi,
@@ -90,4 +91,16 @@ test('a voided week is corrected and exported once', async ({ page, server, owne
   ]);
   const rows = (await readFile(await download.path(), 'utf8')).trim().split('\r\n');
   expect(rows.slice(1)).toEqual(['02/03/2026,Sam Hartley,8,4,0,0,0,0,0,12,2,Signed off,Sam Hartley,']);
+});
+
+test('a timesheet PDF is made on the device without signal', async ({ page, server, owner }) => {
+  await bookMember(owner, await createJob(owner), owner, { date: MONDAY });
+  await signInBrowser(page, server, owner, `timesheets/${owner.user.id}/${MONDAY}`);
+  await getJobCell(page, 'Monday').fill('6.25');
+  await disconnectApi(page);
+  await chooseMenuItem(page, 'Save and view PDF');
+  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Save').click()]);
+  expect(await readPdfText(await readFile(await download.path()))).toMatch(
+    /14 Albion Terrace\s+6\.25.*Not signed off/s,
+  );
 });

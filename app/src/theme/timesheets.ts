@@ -1,6 +1,6 @@
 export const timesheetSizes = {
   /** One day of the hours grid, from the wide breakpoint. */
-  gridDay: 56,
+  gridDay: 50,
   deskGridDay: 76,
   gridTotal: 56,
   /** Columns of the team's table. */

@@ -2,6 +2,9 @@ import { AppText } from '@/components/common';
 import { colors, tones, type textStyles } from '@/theme';
 import type { ReactElement } from 'react';
 
+/** A longer day total, such as 10.25, needs smaller type to fit a seventh of a small phone. */
+const MAX_STRONG_LENGTH = 4;
+
 interface HoursTextProps {
   hours: number;
   variant?: keyof typeof textStyles;
@@ -18,7 +21,7 @@ export function HoursText({ hours, variant, isInvalid }: HoursTextProps): ReactE
     );
   return (
     <AppText
-      variant={variant}
+      variant={variant === 'strong' && String(hours).length > MAX_STRONG_LENGTH ? 'caption' : variant}
       color={isInvalid ? tones.danger.color : colors.ink}
       numberOfLines={1}
       adjustsFontSizeToFit

@@ -16,6 +16,7 @@ import {
 import { createHireTermsRequest } from '@soleboard/documents/terms/requests';
 import { findRecord } from '../recordService';
 import { safetyRequestBuilders } from './safetyRequests';
+import { buildTimesheetRequest } from './timesheetRequest';
 
 type Query = Record<string, string>;
 type RequestBuilder<Name extends Collection> = (record: RecordOf<Name>, query: Query) => DocumentRequest | null;
@@ -58,6 +59,7 @@ const requestBuilders: { [Name in Collection]?: RequestBuilder<Name> } = {
   ...safetyRequestBuilders,
   drawings: buildDrawingRequest,
   jobs: buildRegisterRequest,
+  timesheets: buildTimesheetRequest,
   hireTerms: (terms, query) => (query.scan ? null : createHireTermsRequest(terms, getParties(terms.jobId))),
   scaffolds: (scaffold) => createTagRequest(scaffold, getParties(scaffold.jobId), getDevice().serverUrl),
   handovers: (handover) => createHandoverRequest(handover, getParties(handover.jobId)),

@@ -5,7 +5,7 @@ import { WALLET_SHARE_PATH } from '@soleboard/core/records/wallet/walletLink';
 import { randomUUID } from 'node:crypto';
 import type { Api } from '../../http/api';
 import { ClientLinks } from '../../links/ClientLinks';
-import { queueCompanyMail } from '../../mail/companyMail';
+import { queueRequestedMail } from '../../mail/requestedMail';
 import type { RecordTransaction } from '../../records/RecordTransaction';
 import { runUserWrite } from '../../records/userWrite';
 
@@ -26,7 +26,7 @@ async function emailLink(
   message: string,
 ): Promise<void> {
   const company = await transaction.getCompany();
-  await queueCompanyMail(transaction, {
+  await queueRequestedMail(transaction, {
     to,
     recordId: link.id,
     subject: `Insurance, accreditations and cards from ${company.name}`,

@@ -58,7 +58,7 @@ function TeamTiles({ workedWeeks }: { workedWeeks: readonly WorkerWeek[] }): Rea
       )}
       <FigureTile
         figure={`${workedWeeks.length - unsignedCount} of ${workedWeeks.length}`}
-        label="Signed and locked"
+        label="Signed off"
         detail={unsignedCount > 0 ? `${unsignedCount} still open` : 'Ready for payroll'}
         icon="draw-pen"
         tone={unsignedCount > 0 ? 'warning' : 'good'}

@@ -126,7 +126,7 @@ export function HoursGrid({
           key={String(jobId)}
           weekStart={weekStart}
           label={getJobName(jobNames, jobId)}
-          total={<HoursText hours={sumHours(filter(entries, { jobId }))} variant="strong" />}
+          total={<HoursText hours={sumHours(filter(entries, { jobId }))} variant="heading" />}
           renderDay={(date) => renderCell({ jobId, date })}
         />
       ))}
