@@ -6,6 +6,36 @@ import tseslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.*', 'test/**'];
 
+/** Absent or incomplete in Hermes and React Native. */
+const GLOBALS_MISSING_ON_PHONES = [
+  'window',
+  'document',
+  'location',
+  'navigator',
+  'localStorage',
+  'sessionStorage',
+  'indexedDB',
+  'BroadcastChannel',
+  'Blob',
+  'File',
+  'ReadableStream',
+  'URL',
+  'Intl',
+  'crypto',
+  'structuredClone',
+  'WebAssembly',
+  'Buffer',
+  'process',
+];
+const PROPERTIES_MISSING_ON_PHONES = [
+  { object: 'AbortSignal' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { property: 'throwIfAborted' },
+  { property: 'toSorted' },
+];
+
 const importPatterns = {
   documents: '^@soleboard/documents',
   viewer: '^@soleboard/viewer',
@@ -77,9 +107,11 @@ export default defineConfig(
   },
   {
     // pdfmake's type definitions load the DOM's and Node's, so the type-checker does not catch these.
-    files: ['app/{src,native}/**/*.{ts,tsx}'],
+    files: ['app/{src,native}/**/*.{ts,tsx}', '{core,documents}/**/*.ts'],
+    ignores: TEST_FILES,
     rules: {
-      'no-restricted-globals': ['error', 'window', 'document', 'location', 'localStorage', 'structuredClone', 'Buffer'],
+      'no-restricted-globals': ['error', ...GLOBALS_MISSING_ON_PHONES],
+      'no-restricted-properties': ['error', ...PROPERTIES_MISSING_ON_PHONES],
     },
   },
   { files: ['**/*.cjs', 'app/*.config.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },

@@ -22,7 +22,10 @@ export function Sidebar({ activeName }: { activeName: string }): ReactElement {
       role="navigation"
       style={[styles.sidebar, { paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left }]}
     >
-      <ScrollView contentContainerStyle={[styles.content, !isDesk && styles.railContent]}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, !isDesk && styles.railContent]}
+      >
         <View style={isDesk ? styles.block : styles.railBlock}>
           <Wordmark isAbbreviated={!isDesk} />
         </View>

@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+const DISMISSAL_DELAY_MS = 50;
+
 export interface ConfirmRequest {
   title: string;
   message: string;
@@ -23,16 +25,26 @@ export function showToast(message: string, isError: boolean = false): void {
   useOverlayStore.setState({ toast: { id: Date.now(), message, isError } });
 }
 
+/**
+ * Resolves once a modal that was just closed has gone. Until then, iOS drops a picker or share sheet that is presented,
+ * and closing the sheet underneath leaves an empty modal that blocks every touch.
+ */
+export function waitForDismissal(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, DISMISSAL_DELAY_MS));
+}
+
 /** Resolves with the typed text, or null if the user cancels. */
-export function askForText(request: ConfirmRequest): Promise<string | null> {
+export async function askForText(request: ConfirmRequest): Promise<string | null> {
   useOverlayStore.getState().confirmation?.resolve(null);
-  return new Promise((resolvePromise) => {
-    const resolve = (answer: string | null): void => {
+  const answer = await new Promise<string | null>((resolvePromise) => {
+    const resolve = (text: string | null): void => {
       useOverlayStore.setState({ confirmation: null });
-      resolvePromise(answer);
+      resolvePromise(text);
     };
     useOverlayStore.setState({ confirmation: { ...request, resolve } });
   });
+  if (useOverlayStore.getState().sheetIds.length > 0) await waitForDismissal();
+  return answer;
 }
 
 export async function askToConfirm(request: Omit<ConfirmRequest, 'inputLabel'>): Promise<boolean> {

@@ -23,9 +23,9 @@ export function SignatureSheet({
   onClose(): void;
 }): ReactElement {
   const { SignaturePad } = getDevice();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   // Sized once, from the shorter side, so that turning the phone neither resizes nor clears the pad.
-  const [width] = useState(Math.min(window.width, window.height, sizes.dialog) - 2 * space.lg);
+  const [width] = useState(Math.min(windowSize.width, windowSize.height, sizes.dialog) - 2 * space.lg);
   const [signature, setSignature] = useState<{ pngDataUri: string; strokes: SignaturePoint[][] } | null>(null);
   const [clearCount, setClearCount] = useState(0);
   const [isSubmitted, setIsSubmitted] = useState(false);

@@ -1,4 +1,5 @@
 import type { Action } from '@/hooks/useAction';
+import { waitForDismissal } from '@/stores/overlayStore';
 import { useState, type ReactElement } from 'react';
 import { IconButton, ListRow, type IconName } from '../common';
 import { Sheet } from './Sheet';
@@ -13,11 +14,6 @@ export interface MenuItem {
 
 /** Falsy entries are skipped, so that items can be conditional. */
 export type MenuItems = readonly (MenuItem | false | null | undefined)[];
-
-/** Resolves after the closed sheet has unmounted; iOS drops a picker or share sheet presented from a closing modal. */
-function waitForDismissal(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 50));
-}
 
 export function MenuSheet({
   title,

@@ -25,7 +25,7 @@ export function JobSummary({ job }: JobTabProps): ReactElement {
             {joinParts([joinParts([job.town, job.postcode], ' '), formatJobReference(job.number)])}
           </AppText>
           {notes ? (
-            <ScrollView style={styles.notes}>
+            <ScrollView keyboardShouldPersistTaps="handled" style={styles.notes}>
               <AppText
                 variant="small"
                 numberOfLines={isExpanded ? undefined : 2}

@@ -48,6 +48,7 @@ export function AgendaView(): ReactElement {
       keyExtractor={(date) => date}
       initialNumToRender={6}
       windowSize={5}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, isDesk && styles.deskContent]}
       ListHeaderComponent={unfinished.length > 0 ? unfinishedSection : null}
       ListEmptyComponent={<NoBookings title="Nothing coming up" />}

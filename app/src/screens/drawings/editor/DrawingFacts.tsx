@@ -16,7 +16,7 @@ export function DrawingFacts({
 }): ReactElement {
   return (
     <Fill>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <ChangedSinceIssueNotice drawing={drawing} />
         <Card>
           {[...titleBlock.scaffold, ...titleBlock.compliance].map((fact) => (

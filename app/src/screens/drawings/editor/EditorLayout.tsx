@@ -58,7 +58,11 @@ export function EditorLayout({
           <View style={[styles.phone, { height: phoneFieldsHeight }]}>{fields}</View>
         )}
         {(arrangement === 'landscape' || arrangement === 'tablet') && fields}
-        {hasCheckColumn && <ScrollView style={styles.checkColumn}>{checkList}</ScrollView>}
+        {hasCheckColumn && (
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.checkColumn}>
+            {checkList}
+          </ScrollView>
+        )}
       </View>
     </View>
   );

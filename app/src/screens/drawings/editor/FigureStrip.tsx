@@ -37,6 +37,7 @@ export function FigureStrip({ model, loadWeightKg, pricePence, onSendLink }: Fig
     >
       <ScrollView
         horizontal
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={{ gap: isWide ? space.xxl : space.lg }}
       >

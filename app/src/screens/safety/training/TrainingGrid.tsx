@@ -78,6 +78,7 @@ export function TrainingGrid({ matrix: { courses, rows }, onSelect }: TrainingVi
         </View>
         <ScrollView
           horizontal
+          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.courses, { width: courses.length * safetySizes.matrixCell * fontScale }]}
         >
           <View style={headerStyle}>
