@@ -1,4 +1,5 @@
 import { formatCount, joinParts } from '../../rules/text';
+import { isBraced } from '../checks/bracing';
 import { getEvenBayChanges } from '../checks/remedies';
 import { applyDesignCover, findMembers, findParts, type Finding, type Remedy } from '../checks/result';
 import { formatMetres } from '../format';
@@ -50,8 +51,12 @@ export function checkAccess(scaffold: LayherScaffold): Finding {
   );
   const shortLadder = ladders.find(({ rise }) => rise < FULL_LIFT_HEIGHT);
   const entryHeight = getMax(entryHeights);
+  const hasBracedDoorway = stairtowerCells.some(({ front, deckedLifts }) =>
+    [...deckedLifts].some((lift) => isBraced(scaffold, front, lift + 1)),
+  );
   const doubts = joinParts(
     [
+      hasBracedDoorway && 'A brace crosses the way from the stairtower onto a deck. Confirm that people can pass it.',
       entryHeight > MAX_ENTRY_HEIGHT &&
         `The way in is ${formatMetres(entryHeight)} above the ground. Provide steps, or move it to higher ground.`,
       shortLadder &&

@@ -4,6 +4,7 @@ import type { ScaffoldParams } from '../params';
 import { BRACKETS, ITEMS } from './catalogue';
 import type { LayherAssembler } from './LayherAssembler';
 import { reliesOnWall } from './panels';
+import { hasCatchWall } from './roofCatch';
 import { BRACKET_WIDTHS, CATCH_WALL_HEIGHT, FULL_LIFT_HEIGHT } from './sizes';
 import type { Level, Panel, Span } from './structure';
 
@@ -56,11 +57,8 @@ function listBracketPlans(assembler: LayherAssembler): BracketPlan[] {
 }
 
 /** The posts of a roof catch rise 2.0 m from their brackets, through the position of any bracket above them. */
-function omitAboveCatchWalls({ params, lattice }: LayherAssembler, plans: readonly BracketPlan[]): BracketPlan[] {
-  const catchPlans = plans.filter(
-    ({ edge, lift, faceIndex }) =>
-      !edge.wall && params.elevations[faceIndex].roofCatch && lift === lattice.blocks[faceIndex].wall?.liftCount,
-  );
+function omitAboveCatchWalls(assembler: LayherAssembler, plans: readonly BracketPlan[]): BracketPlan[] {
+  const catchPlans = plans.filter((plan) => !plan.edge.wall && hasCatchWall(assembler, plan));
   const isAbove = ({ edge, z }: BracketPlan, lower: BracketPlan): boolean =>
     z > lower.z &&
     z <= lower.z + CATCH_WALL_HEIGHT &&

@@ -162,6 +162,7 @@ const CASES = {
     ['fail', 'access decks in 1.40 m', createFacade({}, { bayLengths: [1400, 2570], ladderBay: 1 })],
     ['pass', 'a stairtower at 2.57 m', createFacade({ access: 'stair' }, { bayLengths: [2070, 2570], ladderBay: 2 })],
     ['fail', 'a stairtower at 2.07 m', createFacade({ access: 'stair' }, { bayLengths: [2070, 2570], ladderBay: 1 })],
+    ['confirm', 'a stairtower at the only bay to brace', createFacade({ access: 'stair' }, { length: 2570 })],
     ['confirm', 'a ladder in a short lift', createFacade({ liftHeights: [1500] })],
     ['confirm', 'an entrance high above the ground', createFacade({}, { groundFall: 400, ladderBay: 4 })],
   ],

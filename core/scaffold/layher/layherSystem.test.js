@@ -1,4 +1,4 @@
-import { countBy, groupBy, mapValues, range, sortBy, sum, uniq } from 'lodash-es';
+import { countBy, groupBy, mapValues, pickBy, range, sortBy, sum, uniq } from 'lodash-es';
 import { describe, expect, it } from 'vitest';
 import * as invariants from '../../../test/support/layherInvariants.js';
 import {
@@ -233,11 +233,31 @@ describe('brackets', () => {
   });
 });
 
+describe('a tie', () => {
+  const countTieParts = (model) =>
+    pickBy(getQuantities(model), (_, code) => LAYHER_CATALOGUE.get(code).group === 'ties');
+
+  it('grips the transom where no long tube reaches both standards', () => {
+    expect(countTieParts(buildFacade({ lifts: 1, frameWidth: 1400 }))).toMatchObject({ '2639.080': 2, 4700.019: 4 });
+  });
+
+  it('is a V with two anchors behind inside brackets, and both count towards the proof tests', () => {
+    const model = buildFacade({ lifts: 1, insideBrackets: 'narrow' });
+    expect([model.measures.tieCount, countTieParts(model)['4009.122']]).toEqual([4, 6]);
+    expect(model.titleBlock.scaffold).toContainEqual({ label: 'Ties', value: '6 anchors · test 3' });
+  });
+});
+
 describe('a roof catch', () => {
   const model = buildFacade({}, { length: 12_850, roofCatch: true });
 
   it('has a net for every 10 m, strapped top and bottom every 0.75 m', () => {
     expect(getQuantities(model)).toMatchObject({ 6232.002: 2, 6235.002: 2 * (18 + 1) });
+  });
+
+  it('runs unbroken round a stairtower that continues above it', () => {
+    const stepped = buildFacade({ access: 'stair' }, { roofCatch: true, gableLifts: 1, ladderBay: 2 });
+    expect(stepped.measures.roofCatchLength).toBeCloseTo(7.7 + 2 * 1.4);
   });
 
   it('stands on 4.0 m standards that pass through the top deck unjointed', () => {

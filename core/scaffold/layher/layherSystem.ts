@@ -42,7 +42,7 @@ function assembleParts(type: ScaffoldType, params: ScaffoldParams, lattice: Latt
   const panels = [
     ...planMainPanels(assembler),
     ...addBrackets(assembler),
-    ...stairtowers.flatMap(listStairtowerPanels),
+    ...stairtowers.flatMap((stairtower) => listStairtowerPanels(assembler, stairtower)),
   ];
   const exposedSides = findExposedSides(panels);
 

@@ -6,10 +6,14 @@ import { ITEMS } from './catalogue';
 import { createSideShape, getSidePlacement, type ExposedSide } from './guardrails';
 import type { LayherAssembler } from './LayherAssembler';
 import { CATCH_WALL_HEIGHT } from './sizes';
-import type { Panel, Span } from './structure';
+import type { Level, Panel, Span } from './structure';
 
 const NET = { length: 10_000, height: CATCH_WALL_HEIGHT, thickness: 4 };
 const MAX_STRAP_SPACING = 750;
+
+export function hasCatchWall({ params, lattice }: LayherAssembler, { faceIndex, lift }: Level): boolean {
+  return params.elevations[faceIndex].roofCatch && lift === lattice.blocks[faceIndex].wall?.liftCount;
+}
 
 /** Returns the v coordinate of the middle of `span` in `block`: 0 on the outer standards, and negative outside them. */
 function getSetback({ origin, inward }: Block, { start, end }: Span): number {

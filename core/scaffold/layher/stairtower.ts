@@ -7,6 +7,7 @@ import { STAIR_KITS, type StairKit } from './catalogue';
 import { listFootLevels } from './dimensions';
 import type { LayherAssembler } from './LayherAssembler';
 import { getEntrance, getSpanGroundZ, listClimbLevels, listFootingOpenings } from './panels';
+import { hasCatchWall } from './roofCatch';
 import { MIN_STAIR_BAY_LENGTH, STAIRTOWER_WIDTH } from './sizes';
 import { listBaySides, type Bay, type Level, type Panel, type Span } from './structure';
 
@@ -91,14 +92,14 @@ export function planStairtowers(assembler: LayherAssembler): Stairtower[] {
 }
 
 /** A stair that starts at the entrance needs no deck there. Between two flights, their own rails guard the front. */
-export function listStairtowerPanels({ cell, bay, levels }: Stairtower): Panel[] {
+export function listStairtowerPanels(assembler: LayherAssembler, { cell, bay, levels }: Stairtower): Panel[] {
   return levels.flatMap(({ z, lift, faceIndex, arrivingStair, leavingStair }, index): Panel[] => {
     const panel = { kind: 'stairtower', bay, cell, z, lift, faceIndex } as const;
     if (index === 0) return leavingStair ? [] : [{ ...panel, openSides: listFootingOpenings(bay, z) }];
     return [
       {
         ...panel,
-        openSides: arrivingStair && leavingStair ? [bay.front] : [],
+        openSides: arrivingStair && leavingStair && !hasCatchWall(assembler, panel) ? [bay.front] : [],
         hasStairwell: (arrivingStair ?? leavingStair) !== undefined,
         hatch: arrivingStair ? undefined : { footZ: levels[index - 1].z, isAtRight: index % 2 === 1 },
       },
