@@ -29,6 +29,17 @@ export function AddEntrySheet({ onClose }: { onClose(): void }): ReactElement {
     navigation.navigate('WalletItem', { kind });
   };
 
+  if (cardSource === 'new') return <TrainingSheet target={{ showInWallet: true }} onClose={onClose} />;
+  if (cardSource === 'matrix') {
+    return (
+      <PickerSheet
+        title="Which card?"
+        options={unlistedCards}
+        onSelect={(id) => saveRecord('trainingRecords', id, { showInWallet: true })}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <Sheet title="Add to the wallet" layout="list" onClose={onClose}>
       {WALLET_KINDS.map((kind) => {
@@ -50,15 +61,6 @@ export function AddEntrySheet({ onClose }: { onClose(): void }): ReactElement {
           title="From the training matrix"
           subtitle="Show a card you have already entered"
           onPress={() => setCardSource('matrix')}
-        />
-      )}
-      {cardSource === 'new' && <TrainingSheet target={{ showInWallet: true }} onClose={onClose} />}
-      {cardSource === 'matrix' && (
-        <PickerSheet
-          title="Which card?"
-          options={unlistedCards}
-          onSelect={(id) => saveRecord('trainingRecords', id, { showInWallet: true })}
-          onClose={onClose}
         />
       )}
     </Sheet>
