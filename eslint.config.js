@@ -88,6 +88,11 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]', message: 'Take colours from the theme.' },
+        {
+          selector:
+            'JSXOpeningElement[name.name=/^(ScrollView|FlatList)$/]:not(:has(JSXAttribute[name.name="keyboardShouldPersistTaps"]))',
+          message: 'Set keyboardShouldPersistTaps="handled", or a press on a descendant only dismisses the keyboard.',
+        },
       ],
     },
   },

@@ -1,16 +1,12 @@
-import { buildScaffold } from '@soleboard/core/scaffold/build';
 import { STARTING_POINTS } from '@soleboard/core/scaffold/startingPoints';
 import { chunk, sumBy } from 'lodash-es';
 import { Box3, PerspectiveCamera, Vector3 } from 'three';
 import { expect, test } from 'vitest';
+import { buildModel } from '../test/support/scaffold';
 import { buildScene } from './buildScene';
 import { calculateFitDistance, FIELD_OF_VIEW_DEGREES, getPresetDirection, UP } from './page/framing';
 import { CAMERA_PRESETS } from './protocol';
 import { BOX_STRIDE, CYLINDER_STRIDE } from './scene';
-
-function buildModel(type, params) {
-  return buildScaffold({ type, system: 'tube', params }).model;
-}
 
 function findLayer(scene, material) {
   return scene.layers.find((layer) => layer.material === material);

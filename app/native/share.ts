@@ -4,10 +4,12 @@ import { CachesDirectoryPath, writeFile } from '@dr.pogodin/react-native-fs';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { saveDocuments } from '@react-native-documents/picker';
 import { fromByteArray } from 'base64-js';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import Share from 'react-native-share';
 import { toFileUri } from './files';
 import { ignoreCancellation } from './picker';
+
+const IOS_DISMISSAL_DURATION_MS = 500;
 
 /** react-native-share's file provider exposes the cache directory. The recipient sees the file's own name. */
 async function writeToCache({ filename, bytes }: SharedFile): Promise<string> {
@@ -23,6 +25,8 @@ export const share: ShareService = {
       type: file.contentType,
       failOnCancel: false,
     });
+    // The library resolves as it starts to dismiss. Closing the caller's sheet before that ends leaves a blocking modal.
+    if (Platform.OS === 'ios') await new Promise<void>((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
     return dismissedAction ? 'cancelled' : 'shared';
   },
 

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import * as fields from './fields';
 
 /** `paper` and `office` are entered afterwards, so only the date of their `signedAt` is meaningful. */
-export const SIGNING_METHODS = ['online', 'device', 'paper', 'office'] as const;
+const SIGNING_METHODS = ['online', 'device', 'paper', 'office'] as const;
 export type SigningMethod = (typeof SIGNING_METHODS)[number];
 
 /** Who agreed to a document, when, how, and to exactly what. Only the server writes it. */

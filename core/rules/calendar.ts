@@ -8,10 +8,13 @@ export type CalendarDate = string;
 /** An instant as a `Date` or an ISO 8601 string with an offset. */
 export type Instant = Date | string;
 
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
 const MARCH_INDEX = 2;
 const OCTOBER_INDEX = 9;
+const RELATIVE_DAY_NAMES: Record<number, string | undefined> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 /** UK clocks change at 01:00 UTC on the last Sunday of the month (Summer Time Order 2002). */
 function getClockChangeTime(year: number, monthIndex: number): number {
@@ -69,6 +72,11 @@ export function getWeekStart(date: CalendarDate): CalendarDate {
 export function listWeekDates(date: CalendarDate): CalendarDate[] {
   const weekStart = getWeekStart(date);
   return Array.from({ length: 7 }, (_, index) => addDays(weekStart, index));
+}
+
+/** Returns `Today`, `Tomorrow`, `Yesterday` or null. */
+export function findRelativeDayName(date: CalendarDate, today: CalendarDate): string | null {
+  return RELATIVE_DAY_NAMES[countDaysBetween(today, date)] ?? null;
 }
 
 /** `pattern` is a dayjs format string. */

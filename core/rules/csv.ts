@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 /** A string is always text. Pass an amount as `{ pence }` so that it stays a number with two decimals. */
 export type CsvCell = string | number | { pence: number } | null;
 
-export const CSV_CONTENT_TYPE = 'text/csv';
+const CSV_CONTENT_TYPE = 'text/csv';
 
 /** Without it, Excel decodes the file with the system code page. */
 const BYTE_ORDER_MARK = '\ufeff';

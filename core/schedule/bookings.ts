@@ -5,7 +5,7 @@ export type Booking = RecordOf<'bookings'>;
 export type BookingSlot = Pick<Booking, 'id' | 'jobId' | 'date' | 'arrivalTime' | 'gangUserIds' | 'status'>;
 
 /** A booking has no end time, so one person's arrivals at two sites clash when they are closer than this. */
-export const CLASH_WINDOW_MINUTES = 120;
+const CLASH_WINDOW_MINUTES = 120;
 
 export function sortBookings<Slot extends BookingSlot>(bookings: readonly Slot[]): Slot[] {
   return sortBy(bookings, ['date', 'arrivalTime', 'id']);

@@ -3,7 +3,7 @@ import type { Letterhead } from '../records/parties';
 import { addDays, getLondonDate, type CalendarDate, type Instant } from '../rules/calendar';
 import { joinParts } from '../rules/text';
 
-export const CANCELLATION_DAYS = 14;
+const CANCELLATION_DAYS = 14;
 
 /** The request and acknowledgements of regulation 36. It must never be ticked by default. */
 export const EARLY_START_WORDING =

@@ -2,7 +2,7 @@ import type { Evidence, SigningMethod } from '../records/evidence';
 import { formatInstant } from '../rules/calendar';
 import { EARLY_START_WORDING } from './cancellation';
 
-export const signingMethodLabels: Record<SigningMethod, string> = {
+const signingMethodLabels: Record<SigningMethod, string> = {
   online: 'Online, through the client’s link',
   device: 'Signed on the contractor’s device',
   paper: 'Signed on paper',

@@ -1,5 +1,5 @@
 import type { BookingType } from '@soleboard/core/records/schedule/booking';
-import { addDays, getLondonInstant } from '@soleboard/core/rules/calendar';
+import { addDays, getLondonInstant, HOUR_MS } from '@soleboard/core/rules/calendar';
 import { findCancellationPeriod } from '@soleboard/core/schedule/cancellationPeriod';
 import { filter } from 'lodash-es';
 import type { SampleStep } from './context';
@@ -7,7 +7,7 @@ import type { SampleJobs } from './jobs';
 import { leadLogin, secondLeadLogin } from './logins';
 import { labourerNames } from './staff';
 
-const WORK_DURATION_MS = 2 * 3_600_000;
+const WORK_DURATION_MS = 2 * HOUR_MS;
 
 const gangs = {
   danny: [leadLogin.name, ...labourerNames.slice(0, 2)],

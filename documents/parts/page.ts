@@ -4,7 +4,7 @@ import { getInitials, joinParts } from '@soleboard/core/rules/text';
 import type { Column, Content, TDocumentDefinitions } from 'pdfmake/interfaces';
 import { FONT_FAMILY } from '../fonts';
 
-export const PAGE_MARGIN = 44;
+const PAGE_MARGIN = 44;
 /** A4 width in points, less both margins. */
 export const CONTENT_WIDTH = 595.28 - 2 * PAGE_MARGIN;
 export const pointSizes = { fine: 7.5, small: 8.5, body: 9.5, heading: 11.5, name: 14, title: 20 } as const;

@@ -32,7 +32,7 @@ function isNearInPlan({ min, max }, { x, y }, margin) {
 export function findUnsupportedLegs(model) {
   const standards = listParts(model, 'standard', 'jack', 'collar').map((part) => part.shape);
   const plates = listParts(model, 'basePlate');
-  const strays = standards.filter(
+  const misplacedStandards = standards.filter(
     ({ start }) => !model.layout.legs.some((leg) => leg.x === start.x && leg.y === start.y),
   );
   const brokenLegs = model.layout.legs.filter((leg) => {
@@ -42,7 +42,7 @@ export function findUnsupportedLegs(model) {
     const hasPlate = plates.some((plate) => getDistanceToShape({ ...leg, z: leg.baseZ }, plate.shape) === 0);
     return !(isContinuous && hasPlate && tubes.at(-1)?.end.z > leg.topZ);
   });
-  return [...strays, ...brokenLegs];
+  return [...misplacedStandards, ...brokenLegs];
 }
 
 export function findDetachedFittings({ parts }) {

@@ -6,7 +6,7 @@ import { jobReference, type RecordDefinition } from '../definition';
 import * as fields from '../fields';
 import { ALL_ROLES, OFFICE_ROLES, type Role } from '../roles';
 
-export const MAX_EXTRA_LINE_COUNT = 100;
+const MAX_EXTRA_LINE_COUNT = 100;
 export const MAX_NAME_LENGTH = 80;
 
 /** Roles that may tick lines off a load list. */

@@ -5,7 +5,7 @@ import { ALL_ROLES } from '../roles';
 import { scaffoldReference } from './scaffold';
 
 /** `unsafe` takes the scaffold out of use. The others make an inspection due. */
-export const ALTERATION_KINDS = ['alteration', 'weather', 'incident', 'unsafe'] as const;
+const ALTERATION_KINDS = ['alteration', 'weather', 'incident', 'unsafe'] as const;
 export type AlterationKind = (typeof ALTERATION_KINDS)[number];
 
 /** An event after which a scaffold must be inspected. Only its note can be edited, and it cannot be deleted. */

@@ -1,4 +1,5 @@
 import type { RecordOf } from '@soleboard/core/records/registry';
+import { DAY_MS } from '@soleboard/core/rules/calendar';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Executor } from '../database/connection';
 import { users } from '../features/staff/tables';
@@ -16,7 +17,6 @@ export interface Session {
   user: User | null;
 }
 
-const DAY_MS = 86_400_000;
 /** A session ends after this long without a request. */
 const IDLE_LIFETIME_MS = 90 * DAY_MS;
 

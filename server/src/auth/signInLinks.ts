@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@soleboard/core/rules/calendar';
 import { and, eq, gt } from 'drizzle-orm';
 import { ApiError } from '../http/errors';
 import { renderMail } from '../mail/renderMail';
@@ -14,7 +15,7 @@ export const signInMailTask: Task<{ email: string }> = {
   retryLimit: 5,
   async run({ database, clock, mailer, settings }, { email }) {
     const token = createToken();
-    const expiresAt = new Date(clock.now().getTime() + LINK_LIFETIME_MINUTES * 60_000).toISOString();
+    const expiresAt = new Date(clock.now().getTime() + LINK_LIFETIME_MINUTES * MINUTE_MS).toISOString();
     await database.insert(signInLinks).values({ tokenHash: hashToken(token), email, expiresAt });
     const content = renderMail('Soleboard', {
       subject: 'Sign in to Soleboard',

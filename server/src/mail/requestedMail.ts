@@ -1,4 +1,5 @@
 import type { RecordOf } from '@soleboard/core/records/registry';
+import { HOUR_MS } from '@soleboard/core/rules/calendar';
 import { and, eq, gt, isNotNull } from 'drizzle-orm';
 import { getTable } from '../database/recordTable';
 import { createRuleError } from '../http/errors';
@@ -6,7 +7,6 @@ import type { RecordTransaction } from '../records/RecordTransaction';
 import { queueCompanyMail, type CompanyMail } from './companyMail';
 
 export const HOURLY_MAIL_LIMIT = 200;
-const HOUR_MS = 3_600_000;
 
 /**
  * Queues an e-mail that a user asked to send, unless the company's users have sent `HOURLY_MAIL_LIMIT` in the last hour.

@@ -5,7 +5,7 @@ import { setUpTestServer } from '../../../test/support/testServer';
 
 const server = await setUpTestServer();
 const owner = await createOwner(server);
-const stranger = await createOwner(server);
+const otherOwner = await createOwner(server);
 const readFeed = (client, since = 0, wait = 0) => client.send('GET', `/sync?since=${since}&wait=${wait}`);
 
 describe('writing', () => {
@@ -19,7 +19,7 @@ describe('writing', () => {
 
   it('ignores server-set fields in the body', async () => {
     const job = await createJob(owner);
-    const updated = await owner.updateRecord('jobs', job.id, { number: 999, companyId: stranger.user.companyId });
+    const updated = await owner.updateRecord('jobs', job.id, { number: 999, companyId: otherOwner.user.companyId });
     expect(updated).toMatchObject({ number: job.number, companyId: owner.user.companyId });
   });
 
@@ -55,12 +55,12 @@ describe('writing', () => {
 describe('company isolation', () => {
   it('answers 404 for another company’s record', async () => {
     const job = await createJob(owner);
-    expect((await stranger.request('GET', `/jobs/${job.id}`)).status).toBe(404);
+    expect((await otherOwner.request('GET', `/jobs/${job.id}`)).status).toBe(404);
   });
 
   it('refuses a reference to another company’s record', async () => {
     const job = await createJob(owner);
-    expect((await stranger.request('PUT', `/jobs/${randomUUID()}`, job)).status).toBe(404);
+    expect((await otherOwner.request('PUT', `/jobs/${randomUUID()}`, job)).status).toBe(404);
   });
 });
 

@@ -27,6 +27,19 @@ function getCellStyle<Item>({ width, flex = 1, isRightAligned }: TableColumn<Ite
   return [styles.cell, width ? { width } : { flex }, isRightAligned ? styles.rightAligned : {}];
 }
 
+export function TwoLineCell({ title, detail }: { title: string; detail: string }): ReactElement {
+  return (
+    <>
+      <AppText variant="strong" numberOfLines={1}>
+        {title}
+      </AppText>
+      <AppText variant="small" numberOfLines={1}>
+        {detail}
+      </AppText>
+    </>
+  );
+}
+
 export function TableHeader<Item>({ columns }: Pick<TableProps<Item>, 'columns'>): ReactElement {
   return (
     <View style={[styles.row, styles.header]}>

@@ -1,7 +1,9 @@
+import { useIsOffice } from '@/hooks/useAccount';
 import { useRecordMap, useRecords } from '@/hooks/useRecords';
+import { useAppNavigation } from '@/navigation/hooks';
 import { formatJobReference, joinParts } from '@soleboard/core/rules/text';
 import { useMemo, type ReactElement } from 'react';
-import { SelectField, type Option } from '../fields';
+import { PickerSheet, SelectField, type Option } from '../fields';
 
 /** Lists the open jobs, and `includedJobId` even if it is closed. */
 export function useJobOptions(includedJobId?: string | null): Option<string>[] {
@@ -26,4 +28,32 @@ export function JobField(props: {
   error?: string;
 }): ReactElement {
   return <SelectField label="Job" placeholder="Choose a job" options={useJobOptions(props.value)} {...props} />;
+}
+
+interface JobPickerSheetProps<Value> {
+  title?: string;
+  options: readonly Option<Value>[];
+  value?: Value;
+  onSelect(value: Value): unknown;
+  onClose(): void;
+}
+
+/** Asks for a job, and offers the office a button that adds one. */
+export function JobPickerSheet<Value>({
+  title = 'Which job?',
+  ...pickerProps
+}: JobPickerSheetProps<Value>): ReactElement {
+  const navigation = useAppNavigation();
+  const isOffice = useIsOffice();
+  const addJob = (): void => {
+    pickerProps.onClose();
+    navigation.navigate('JobForm');
+  };
+  return (
+    <PickerSheet
+      title={title}
+      actions={[isOffice && { label: 'Add a new job', icon: 'plus', onPress: addJob }]}
+      {...pickerProps}
+    />
+  );
 }

@@ -89,7 +89,7 @@ export function HomeScreen(): ReactElement {
   }
   return (
     <Screen title="Home" layout="fill" header={<HomeHeader />}>
-      <ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled">
         <HomeScene />
         <Stack gap="lg" style={styles.phoneContent}>
           {content}

@@ -1,7 +1,5 @@
 import { AppText, Icon, Touchable } from '@/components/common';
-import { PickerSheet } from '@/components/fields';
-import { useJobOptions } from '@/components/jobs/JobPicker';
-import { useIsOffice } from '@/hooks/useAccount';
+import { JobPickerSheet, useJobOptions } from '@/components/jobs/JobPicker';
 import type { Shortcut } from '@/navigation/feature';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useFeatureEntries } from '@/navigation/useFeatureEntries';
@@ -11,18 +9,11 @@ import { StyleSheet, View } from 'react-native';
 
 function ShortcutJobSheet({ shortcut, onClose }: { shortcut: Shortcut; onClose(): void }): ReactElement {
   const navigation = useAppNavigation();
-  const isOffice = useIsOffice();
-  const addJob = (): void => {
-    onClose();
-    navigation.navigate('JobForm');
-  };
   return (
-    <PickerSheet
-      title="Which job?"
+    <JobPickerSheet
       options={useJobOptions()}
       onSelect={(jobId) => shortcut.openForJob?.(navigation, jobId)}
       onClose={onClose}
-      actions={[isOffice && { label: 'Add a new job', icon: 'plus', onPress: addJob }]}
     />
   );
 }

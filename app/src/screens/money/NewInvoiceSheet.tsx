@@ -1,5 +1,4 @@
-import { PickerSheet } from '@/components/fields';
-import { useJobOptions } from '@/components/jobs/JobPicker';
+import { JobPickerSheet, useJobOptions } from '@/components/jobs/JobPicker';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { ReactElement } from 'react';
 
@@ -7,17 +6,12 @@ import type { ReactElement } from 'react';
 export function NewInvoiceSheet({ onClose }: { onClose(): void }): ReactElement {
   const navigation = useAppNavigation();
   const options = useJobOptions();
-  const addJob = (): void => {
-    onClose();
-    navigation.navigate('JobForm');
-  };
   return (
-    <PickerSheet
+    <JobPickerSheet
       title="Invoice which job?"
       options={options}
       onSelect={(jobId) => navigation.navigate('InvoiceForm', { jobId })}
       onClose={onClose}
-      actions={[{ label: 'Add job', icon: 'plus', variant: 'secondary', onPress: addJob }]}
     />
   );
 }

@@ -7,11 +7,11 @@ import { useClashes, useHasClientCancelled } from './useBookings';
 /** Warnings that do not stop a booking from being saved. */
 export function BookingNotices({ booking }: { booking: BookingSlot & Pick<Booking, 'type'> }): ReactElement {
   const clashes = useClashes(booking);
-  const isUnwanted =
+  const isCancelledByClient =
     useHasClientCancelled(booking.jobId) && booking.status === 'planned' && booking.type !== 'dismantle';
   return (
     <>
-      {isUnwanted && (
+      {isCancelledByClient && (
         <Notice tone="warning" title="The client has cancelled" message="Check with them before sending a gang." />
       )}
       {clashes.length > 0 && (

@@ -2,11 +2,11 @@ import { Section } from '@/components/common';
 import { useIsOffice } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useToday';
 import { useAppNavigation } from '@/navigation/hooks';
-import type { CalendarDate } from '@soleboard/core/rules/calendar';
+import { findRelativeDayName, type CalendarDate } from '@soleboard/core/rules/calendar';
 import { joinParts } from '@soleboard/core/rules/text';
 import type { ReactElement } from 'react';
 import { BookingList } from './BookingList';
-import { findRelativeDayName, formatDay } from './bookingText';
+import { formatDay } from './bookingText';
 import { useDayBookings } from './useBookings';
 
 export function DaySection({ date }: { date: CalendarDate }): ReactElement {

@@ -1,7 +1,7 @@
 import type { Status } from '@/components/common';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import type { BookingType, ConsentMethod } from '@soleboard/core/records/schedule/booking';
-import { countDaysBetween, formatDate, type CalendarDate } from '@soleboard/core/rules/calendar';
+import { findRelativeDayName, formatDate, type CalendarDate } from '@soleboard/core/rules/calendar';
 import type { Booking } from '@soleboard/core/schedule/bookings';
 import { compact } from 'lodash-es';
 
@@ -18,17 +18,10 @@ export const consentMethodLabels: Record<ConsentMethod, string> = {
   spoken: 'By word of mouth',
 };
 
-const RELATIVE_DAY_NAMES: Record<number, string | undefined> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
-
 /** A planned booking shows its type. */
 export function getBookingStatus({ status, type }: Booking): Status {
   if (status === 'done') return { label: 'Done', tone: 'good', icon: 'check' };
   return status === 'cancelled' ? { label: 'Cancelled', tone: 'danger', icon: 'close' } : bookingTypes[type];
-}
-
-/** Returns `Today`, `Tomorrow`, `Yesterday` or null. */
-export function findRelativeDayName(date: CalendarDate, today: CalendarDate): string | null {
-  return RELATIVE_DAY_NAMES[countDaysBetween(today, date)] ?? null;
 }
 
 /** Formats `date` with `pattern`, adding the year unless it is `today`'s. */

@@ -5,8 +5,8 @@ import type { DraftForm } from '@/hooks/useDraftForm';
 import { useToday } from '@/hooks/useToday';
 import { importMedia } from '@/services/mediaService';
 import { sizes } from '@/theme';
-import { addDays, formatDate, type CalendarDate } from '@soleboard/core/rules/calendar';
-import { CANCELLATION_DAYS, EARLY_START_WORDING } from '@soleboard/core/signing/cancellation';
+import { formatDate, getLondonInstant, type CalendarDate } from '@soleboard/core/rules/calendar';
+import { EARLY_START_WORDING, getCancelUntil } from '@soleboard/core/signing/cancellation';
 import type { ReactElement } from 'react';
 import type { TermsFormValues } from './termsForm';
 
@@ -16,7 +16,7 @@ interface SigningFieldsProps {
 }
 
 function formatCancelUntil(signedOn: CalendarDate): string {
-  return formatDate(addDays(signedOn, CANCELLATION_DAYS));
+  return formatDate(getCancelUntil(getLondonInstant(signedOn, '12:00')));
 }
 
 /** Addressed to the client, who is holding the device. */

@@ -1,8 +1,6 @@
 /** The documents that a device can build from its own records. */
 import { getDevice } from '@/device/current';
-import { useRecordStore } from '@/stores/recordStore';
 import { isVoided } from '@soleboard/core/records/definition';
-import { copyParties, type Parties } from '@soleboard/core/records/parties';
 import type { Collection, RecordOf } from '@soleboard/core/records/registry';
 import { getLondonDate } from '@soleboard/core/rules/calendar';
 import { createDrawingRequest, createLoadListRequest } from '@soleboard/documents/drawings/requests';
@@ -15,23 +13,17 @@ import {
 } from '@soleboard/documents/site/requests';
 import { createHireTermsRequest } from '@soleboard/documents/terms/requests';
 import { findRecord } from '../recordService';
-import { safetyRequestBuilders } from './safetyRequests';
+import { buildEquipmentRegisterRequest, buildSafetyDocRequest, buildTrainingMatrixRequest } from './safetyRequests';
+import { getParties, listRecords } from './storedRecords';
 import { buildTimesheetRequest } from './timesheetRequest';
 
 type Query = Record<string, string>;
 type RequestBuilder<Name extends Collection> = (record: RecordOf<Name>, query: Query) => DocumentRequest | null;
 
-function getParties(jobId: string | null): Parties {
-  const job = findRecord('jobs', jobId);
-  const company = findRecord('companies', job?.companyId);
-  if (!job || !company) throw new Error(`Job "${jobId}" or its company is not in the record store`);
-  return copyParties(company, findRecord('clients', job.clientId), job);
-}
-
 /** A closed job's inspections may not all be on the device, and a partial register would mislead. */
 function buildRegisterRequest(job: RecordOf<'jobs'>): DocumentRequest | null {
   if (job.status === 'closed') return null;
-  const inspections = [...useRecordStore.getState().inspections.values()].filter(({ jobId }) => jobId === job.id);
+  const inspections = listRecords('inspections').filter(({ jobId }) => jobId === job.id);
   return createRegisterRequest(inspections, getParties(job.id));
 }
 
@@ -56,7 +48,9 @@ function buildDrawingRequest(drawing: RecordOf<'drawings'>, query: Query): Docum
 }
 
 const requestBuilders: { [Name in Collection]?: RequestBuilder<Name> } = {
-  ...safetyRequestBuilders,
+  safetyDocs: buildSafetyDocRequest,
+  equipmentItems: buildEquipmentRegisterRequest,
+  trainingRecords: buildTrainingMatrixRequest,
   drawings: buildDrawingRequest,
   jobs: buildRegisterRequest,
   timesheets: buildTimesheetRequest,

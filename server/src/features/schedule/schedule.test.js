@@ -71,8 +71,8 @@ describe('the 14-day rule', () => {
 
 describe('gangs', () => {
   it('refuses someone from another company', async () => {
-    const stranger = await createOwner(server);
-    await expect(bookMember(owner, await createJob(owner), stranger)).rejects.toThrow(/400.*gangUserIds/);
+    const otherOwner = await createOwner(server);
+    await expect(bookMember(owner, await createJob(owner), otherOwner)).rejects.toThrow(/400.*gangUserIds/);
   });
 
   it('shows a lead only their own bookings of a job', async () => {

@@ -1,4 +1,4 @@
-import { AppText, Card, Fill, Inline, StatusTag, type TableColumn } from '@/components/common';
+import { AppText, Card, Fill, Inline, StatusTag, TwoLineCell, type TableColumn } from '@/components/common';
 import { space } from '@/theme';
 import { quoteSizes } from '@/theme/quotes';
 import { formatQuoteNumber } from '@soleboard/core/quotes/wording';
@@ -15,14 +15,7 @@ export function listQuoteColumns(heading: string, getTitle: (row: QuoteRow) => s
       title: heading,
       flex: 3,
       render: (row) => (
-        <>
-          <AppText variant="strong" numberOfLines={1}>
-            {getTitle(row)}
-          </AppText>
-          <AppText variant="small" numberOfLines={1}>
-            {joinParts([formatQuoteNumber(row.quote), row.clientName])}
-          </AppText>
-        </>
+        <TwoLineCell title={getTitle(row)} detail={joinParts([formatQuoteNumber(row.quote), row.clientName])} />
       ),
     },
     { title: 'Latest', flex: 2, render: ({ quote }) => <AppText variant="small">{describeProgress(quote)}</AppText> },

@@ -1,5 +1,5 @@
-import { AppText, Card, FactRow, ListRow, RowCard, Section, Stack, StatusTag } from '@/components/common';
-import { FieldFrame, PhotoStrip } from '@/components/fields';
+import { Card, FactRow, LabelledText, ListRow, RowCard, Section, Stack, StatusTag } from '@/components/common';
+import { PhotoStrip } from '@/components/fields';
 import { getAnswer, type Answers } from '@soleboard/core/safety/answers';
 import { listEquipmentFacts } from '@soleboard/core/safety/equipmentTypes';
 import { safetyForms } from '@soleboard/core/safety/forms/registry';
@@ -11,14 +11,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { CompetenceList } from '../form/PeopleField';
 import { createStatus } from '../kindStyles';
 import { HazardCard, MethodCard, ScaffoldCard } from '../rams/RamsCards';
-
-function TextAnswer({ label, text }: { label: string; text: string }): ReactElement {
-  return (
-    <FieldFrame label={label}>
-      <AppText selectable>{text}</AppText>
-    </FieldFrame>
-  );
-}
 
 function ChecklistAnswer({ question, answers }: { question: QuestionOf<'checklist'>; answers: Answers }): ReactElement {
   const checks = getAnswer(answers, question.key, 'checklist');
@@ -49,13 +41,13 @@ function Answer({ question, answers }: { question: Question; answers: Answers })
     case 'checklist':
       return <ChecklistAnswer question={question} answers={answers} />;
     case 'ticks':
-      return <TextAnswer label={label} text={getAnswer(answers, key, 'ticks').join(' · ')} />;
+      return <LabelledText label={label} text={getAnswer(answers, key, 'ticks').join(' · ')} />;
     case 'people': {
       const people = getAnswer(answers, key, 'people');
       return question.showsCards ? (
         <CompetenceList people={people} />
       ) : (
-        <TextAnswer label={label} text={people.map(({ name }) => name).join(', ')} />
+        <LabelledText label={label} text={people.map(({ name }) => name).join(', ')} />
       );
     }
     case 'photos':
@@ -86,7 +78,7 @@ function Answer({ question, answers }: { question: Question; answers: Answers })
       return isShortAnswer(question, answers) ? (
         <FactRow label={label} value={text} />
       ) : (
-        <TextAnswer label={label} text={text} />
+        <LabelledText label={label} text={text} />
       );
     }
   }
@@ -130,7 +122,7 @@ export function DocAnswers({ safetyDoc }: { safetyDoc: SafetyDoc }): ReactElemen
         <Section title="Other details">
           <Card>
             {otherDetails.map(([label, text], index) => (
-              <TextAnswer key={index} label={label} text={text} />
+              <LabelledText key={index} label={label} text={text} />
             ))}
           </Card>
         </Section>

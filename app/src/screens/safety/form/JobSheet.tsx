@@ -1,7 +1,5 @@
-import { PickerSheet, type Option } from '@/components/fields';
-import { useJobOptions } from '@/components/jobs/JobPicker';
-import { useIsOffice } from '@/hooks/useAccount';
-import { useAppNavigation } from '@/navigation/hooks';
+import { type Option } from '@/components/fields';
+import { JobPickerSheet, useJobOptions } from '@/components/jobs/JobPicker';
 import { partition } from 'lodash-es';
 import type { ReactElement } from 'react';
 import { useTodaysBookings } from '../hub/useTodaysBookings';
@@ -22,8 +20,6 @@ export function JobSheet({
   onSelect(jobId: string | null): void;
   onClose(): void;
 }): ReactElement {
-  const navigation = useAppNavigation();
-  const isOffice = useIsOffice();
   const bookings = useTodaysBookings();
   const [todaysJobs, otherJobs] = partition(useJobOptions(), (option) =>
     bookings.some((booking) => booking.jobId === option.value),
@@ -33,17 +29,5 @@ export function JobSheet({
     ...(isOptional ? [noJobOption] : []),
     ...otherJobs,
   ];
-  const addJob = (): void => {
-    onClose();
-    navigation.navigate('JobForm');
-  };
-  return (
-    <PickerSheet<string | null>
-      title="Which job?"
-      options={options}
-      onSelect={onSelect}
-      onClose={onClose}
-      actions={[isOffice && options.length === 0 && { label: 'Add job', icon: 'plus', onPress: addJob }]}
-    />
-  );
+  return <JobPickerSheet<string | null> options={options} onSelect={onSelect} onClose={onClose} />;
 }

@@ -1,4 +1,4 @@
-import { AppText, Card, Fill, Icon, Inline, Section } from '@/components/common';
+import { AppText, Card, Fill, Icon, Inline, LabelledText, Section } from '@/components/common';
 import { MediaImage } from '@/components/media/MediaImage';
 import { tones } from '@/theme';
 import { siteSizes } from '@/theme/site';
@@ -8,17 +8,14 @@ import { formatItemOutcome, type Fact } from '@soleboard/core/rules/site/reportF
 import { isOpenDefect } from '@soleboard/core/rules/site/reports';
 import { joinParts } from '@soleboard/core/rules/text';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-/** Labels above their values, for text too long for a `FactRow`. Use it inside a `Card`. */
+/** Use it inside a `Card`. */
 export function FactList({ facts }: { facts: Fact[] }): ReactElement {
   return (
     <>
       {facts.map(([label, value]) => (
-        <View key={label}>
-          <AppText variant="label">{label}</AppText>
-          <AppText>{value}</AppText>
-        </View>
+        <LabelledText key={label} label={label} text={value} />
       ))}
     </>
   );

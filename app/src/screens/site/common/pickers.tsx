@@ -1,5 +1,5 @@
 import { PickerSheet, type Option } from '@/components/fields';
-import { useJobOptions } from '@/components/jobs/JobPicker';
+import { JobPickerSheet, useJobOptions } from '@/components/jobs/JobPicker';
 import { getTagStatus } from '@/components/site/tagStatus';
 import { useRecords } from '@/hooks/useRecords';
 import type { ScaffoldRow } from '@/hooks/useScaffoldRows';
@@ -51,8 +51,7 @@ export function ScaffoldPicker({ rows, onClose }: { rows: readonly ScaffoldRow[]
 export function NewScaffoldJobPicker({ onClose }: { onClose(): void }): ReactElement {
   const navigation = useAppNavigation();
   return (
-    <PickerSheet
-      title="Which job?"
+    <JobPickerSheet
       options={useJobOptions()}
       onSelect={(jobId) => navigation.navigate('ScaffoldForm', { jobId })}
       onClose={onClose}

@@ -1,4 +1,4 @@
-import { RecordList, RowCard } from '@/components/common';
+import { RecordList, RowCard, TwoLineCell } from '@/components/common';
 import { useRecordMap, useRecords } from '@/hooks/useRecords';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { RecordOf } from '@soleboard/core/records/registry';
@@ -6,7 +6,6 @@ import { createSearchMatcher } from '@soleboard/core/rules/search';
 import { joinParts } from '@soleboard/core/rules/text';
 import { orderBy } from 'lodash-es';
 import { useMemo, type ReactElement } from 'react';
-import { TwoLineCell } from '../common/TwoLineCell';
 import { buildInspectionColumns, InspectionRow } from '../inspection/InspectionRow';
 import { buildScaffoldSearchText } from './scaffoldSearch';
 

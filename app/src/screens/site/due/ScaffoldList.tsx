@@ -1,4 +1,13 @@
-import { Button, Inline, ListRow, RecordList, RowCard, StatusTag, type TableColumn } from '@/components/common';
+import {
+  Button,
+  Inline,
+  ListRow,
+  RecordList,
+  RowCard,
+  StatusTag,
+  TwoLineCell,
+  type TableColumn,
+} from '@/components/common';
 import { getTagStatus } from '@/components/site/tagStatus';
 import { useLayout } from '@/hooks/useLayout';
 import type { ScaffoldRow } from '@/hooks/useScaffoldRows';
@@ -10,7 +19,6 @@ import { joinParts } from '@soleboard/core/rules/text';
 import { compact } from 'lodash-es';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { TwoLineCell } from '../common/TwoLineCell';
 
 export interface RowAction {
   label: string;

@@ -1,4 +1,4 @@
-import { ListRow, StatusTag, type Status, type TableColumn } from '@/components/common';
+import { ListRow, StatusTag, TwoLineCell, type Status, type TableColumn } from '@/components/common';
 import { useAppNavigation } from '@/navigation/hooks';
 import { siteSizes } from '@/theme/site';
 import type { RecordOf } from '@soleboard/core/records/registry';
@@ -6,7 +6,6 @@ import { formatInstant } from '@soleboard/core/rules/calendar';
 import { inspectionTitles } from '@soleboard/core/rules/site/reports';
 import { joinParts } from '@soleboard/core/rules/text';
 import type { ReactElement, ReactNode } from 'react';
-import { TwoLineCell } from '../common/TwoLineCell';
 
 type Inspection = RecordOf<'inspections'>;
 

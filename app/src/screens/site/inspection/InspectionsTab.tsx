@@ -1,4 +1,4 @@
-import { Button, EmptyState, ListRow, RowCard, Section, Table } from '@/components/common';
+import { Button, EmptyState, ListRow, RowCard, Section, Table, TwoLineCell } from '@/components/common';
 import { useUser } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
 import { useRecordsWhere } from '@/hooks/useRecords';
@@ -10,7 +10,6 @@ import { formatCount } from '@soleboard/core/rules/text';
 import { orderBy } from 'lodash-es';
 import { useState, type ReactElement } from 'react';
 import { ScaffoldPicker } from '../common/pickers';
-import { TwoLineCell } from '../common/TwoLineCell';
 import { usePagedItems } from '../common/usePagedItems';
 import { buildInspectionColumns, InspectionRow } from './InspectionRow';
 

@@ -1,4 +1,13 @@
-import { EmptyState, ListRow, RowCard, Section, StatusTag, Table, type TableColumn } from '@/components/common';
+import {
+  EmptyState,
+  ListRow,
+  RowCard,
+  Section,
+  StatusTag,
+  Table,
+  TwoLineCell,
+  type TableColumn,
+} from '@/components/common';
 import { getTagStatus } from '@/components/site/tagStatus';
 import { useLayout } from '@/hooks/useLayout';
 import { useRecordsWhere } from '@/hooks/useRecords';
@@ -10,7 +19,6 @@ import { formatInstant } from '@soleboard/core/rules/calendar';
 import { formatLoadClass } from '@soleboard/core/rules/site/loadClass';
 import { joinParts } from '@soleboard/core/rules/text';
 import type { ReactElement } from 'react';
-import { TwoLineCell } from '../common/TwoLineCell';
 
 const columns: TableColumn<ScaffoldRow>[] = [
   {

@@ -3,14 +3,13 @@ import { getTagIcon } from '@/components/site/tagStatus';
 import { useQueueStore } from '@/stores/queueStore';
 import { colors, radii, space, tones } from '@/theme';
 import { siteSizes } from '@/theme/site';
-import { formatInstant } from '@soleboard/core/rules/calendar';
+import { formatInstant, MINUTE_MS } from '@soleboard/core/rules/calendar';
 import type { Tag } from '@soleboard/core/rules/site/tagState';
 import { describeTag } from '@soleboard/core/rules/site/tagWording';
 import { formatCount } from '@soleboard/core/rules/text';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const MINUTE_MS = 60_000;
 /** A connected device syncs at least twice a minute, so an older copy means that the connection has stalled. */
 const STALE_AGE_MINUTES = 2;
 
