@@ -69,7 +69,56 @@ describe('refusals', () => {
       'elevations.1.length',
       'too short',
     ],
-    ['elevations that cross', 'independent', { elevations: [{}, {}, {}, {}, {}] }, 'elevations.4.length', 'runs into'],
+    [
+      'elevations that cross',
+      'independent',
+      { elevations: [{}, {}, {}, { length: 9000 }] },
+      'elevations.3.length',
+      'runs into',
+    ],
+    [
+      'unjoined elevations that nearly meet',
+      'independent',
+      { elevations: [{}, {}, {}, { length: 7500 }] },
+      'elevations.3.length',
+      'no room for the ends',
+    ],
+    ['an unknown parameter', 'tower', { height: 12 }, 'height', 'no setting called “height”'],
+    [
+      'an unknown parameter of a wall',
+      'independent',
+      { elevations: [{ height: 30_000 }] },
+      'elevations.0.height',
+      'no setting',
+    ],
+    [
+      'an unknown limit',
+      'tower',
+      { compliance: { reference: 'CS-1', height: 2000 } },
+      'compliance.height',
+      'no setting',
+    ],
+    ['a length in metres', 'tower', { length: 2 }, 'length', 'Enter a size'],
+    ['a fall in metres', 'tower', { groundFall: 2 }, 'groundFall', 'at least 20 mm'],
+    [
+      'a roof catch in tube',
+      'independent',
+      { elevations: [{ roofCatch: true }] },
+      'elevations.0.roofCatch',
+      'only in Layher',
+    ],
+    [
+      'ground that rises through a lift',
+      'tower',
+      {
+        groundSteps: [
+          { distance: 500, drop: -2000 },
+          { distance: 1000, drop: 2000 },
+        ],
+      },
+      'groundSteps.0.drop',
+      'rises to the first lift',
+    ],
     [
       'a corner bay that misses its wall',
       'independent',
@@ -195,6 +244,14 @@ describe('access', () => {
 });
 
 describe('ground', () => {
+  function findPartsUnderStep(model, distance) {
+    const stepTop = model.layout.faces[0].ground.find((point) => point.offset === distance);
+    return listParts(model, 'ledger', 'facadeBrace').filter(({ shape: { start, end } }) => {
+      const fraction = (distance - start.x) / (end.x - start.x);
+      return fraction > 0 && fraction < 1 && start.z + fraction * (end.z - start.z) < stepTop.z;
+    });
+  }
+
   it('measures falls and steps from the highest ground', () => {
     const elevations = [{ groundFall: -400, groundSteps: [{ distance: 5000, drop: 1000 }] }];
     expect(listGroundLevels(buildModel('independent', { elevations }).layout.faces[0])).toEqual([
@@ -215,6 +272,21 @@ describe('ground', () => {
     const footRoles = model.parts.filter((part) => part.lift === 0).map((part) => part.role);
     expect(footRoles).toEqual(expect.arrayContaining(['ledger', 'transom', 'ledgerBrace', 'facadeBrace', 'tie']));
     expect(listFailedRules(model)).toEqual([]);
+  });
+
+  it.each([6100, 7000, 7900, 8000])('keeps ledgers and braces above a step %i mm along a slope', (distance) => {
+    const model = buildModel('independent', {
+      elevations: [{ length: 12_000, groundFall: 1100, groundSteps: [{ distance, drop: 500 }] }],
+    });
+    expect(findPartsUnderStep(model, distance)).toEqual([]);
+  });
+
+  it('keeps a foot lift above a bank between two standards', () => {
+    const groundSteps = [
+      { distance: 500, drop: -400 },
+      { distance: 1000, drop: 400 },
+    ];
+    expect(findPartsUnderStep(buildModel('tower', { groundSteps }), 1000)).toEqual([]);
   });
 
   it('stands a leg inside the plant’s outline on the plant', () => {
@@ -256,6 +328,11 @@ describe('load list', () => {
 
   it('lists in loading order, longest first', () => {
     expect(loadList.lines.map((line) => line.code)).toEqual(['T21', 'T05', 'B13', 'DBL', 'SGL', 'SLV', 'BP']);
+  });
+
+  it('says on the sheet that the beams under a shaft scaffold are not listed', () => {
+    const { notes } = buildModel('liftShaft', { shaftBase: 'beams' }).titleBlock;
+    expect(notes).toContain('The beams or brackets are not drawn or on the load list.');
   });
 
   it('totals the weight', () => {

@@ -1,3 +1,4 @@
+import type * as z from 'zod';
 import { createResult } from './checks/result';
 import { layherSystem } from './layher/layherSystem';
 import { createLayout } from './layout/createLayout';
@@ -99,13 +100,19 @@ function createModel(type: ScaffoldType, system: ScaffoldSystem, params: Scaffol
   };
 }
 
+/** Returns a dotted path and a message for each parameter that `issue` concerns. */
+function listFieldErrors(issue: z.core.$ZodIssue): [path: string, message: string][] {
+  if (issue.code !== 'unrecognized_keys') return [[issue.path.join('.'), issue.message]];
+  return issue.keys.map((key) => [[...issue.path, key].join('.'), `A drawing has no setting called “${key}”.`]);
+}
+
 /** Builds the whole model. Invalid, impossible and oversized drawings are returned as refusals, not thrown. */
 export function buildScaffold({ type, system, params }: DrawingInput): BuildResult {
   const parsed = paramsSchemas[type].safeParse(applyDefaults(SYSTEMS[system].defaults?.[type] ?? {}, params));
   if (!parsed.success) {
-    const { issues } = parsed.error;
-    const fields = Object.fromEntries(issues.map((issue) => [issue.path.join('.'), issue.message]));
-    return { ok: false, message: issues[0].message, fields };
+    const errors = parsed.error.issues.flatMap(listFieldErrors);
+    const [[, message]] = errors;
+    return { ok: false, message, fields: Object.fromEntries(errors) };
   }
   try {
     return { ok: true, model: createModel(type, system, resetUnusedParams(type, system, parsed.data)) };

@@ -6,12 +6,23 @@ import { listTieTypes, OPTION_LABELS, RANGES, type Option, type Range, type Scaf
 
 const CHOICE_MESSAGE = 'Choose one from the list.';
 
-function createNumber({ min, max, unit }: Range): z.ZodNumber {
+/** A smaller non-zero length is taken to be metres sent as millimetres, and is refused. */
+const MIN_NON_ZERO_LENGTH = 20;
+
+function createLength({ min, max }: Range): z.ZodNumber {
+  const message = `Enter a size from ${formatMetres(min)} to ${formatMetres(max)}.`;
+  const schema = z.int(message).min(min, message).max(max, message);
+  if (min > 0) return schema;
+  return schema.refine(
+    (length) => length === 0 || length < min || Math.abs(length) >= MIN_NON_ZERO_LENGTH,
+    `Enter 0, or at least ${MIN_NON_ZERO_LENGTH} mm.`,
+  );
+}
+
+function createNumber(range: Range): z.ZodNumber {
+  const { min, max, unit } = range;
   if (unit === 'count') return fields.createInteger(min, max);
-  if (unit === 'mm') {
-    const message = `Enter a size from ${formatMetres(min)} to ${formatMetres(max)}.`;
-    return z.int(message).min(min, message).max(max, message);
-  }
+  if (unit === 'mm') return createLength(range);
   const message = `Enter a number from ${min} to ${max}${unit === 'ratio' ? '' : ` ${unit}`}.`;
   return z.number(message).min(min, message).max(max, message);
 }
@@ -38,7 +49,7 @@ const bayLengths = createList(createNumber(RANGES.bayLength), RANGES.ladderBay.m
 const groundFall = createNumber(RANGES.groundFall).default(0);
 /** The ground drops by `drop` at `distance` from the left end. A negative `drop` steps up. */
 const groundSteps = createList(
-  z.object({ distance: createNumber(RANGES.groundStepDistance), drop: createNumber(RANGES.groundStepDrop) }),
+  z.strictObject({ distance: createNumber(RANGES.groundStepDistance), drop: createNumber(RANGES.groundStepDrop) }),
   20,
 );
 
@@ -47,7 +58,7 @@ const liftNumbers = z.array(createNumber(RANGES.lifts)).max(RANGES.lifts.max);
 const bracketLifts = z.union([createChoice('bracketLifts'), liftNumbers], CHOICE_MESSAGE);
 
 /** One wall of an independent. Each elevation starts at the right-hand end of the previous one, seen from outside. */
-export const elevationSchema = z.object({
+export const elevationSchema = z.strictObject({
   name: fields.shortText.max(40, 'Keep this to 40 characters.').default(''),
   /** The length of the wall. Ignored when `bayLengths` is not empty. */
   length: createNumber(RANGES.elevationLength).default(8000),
@@ -69,7 +80,7 @@ export const elevationSchema = z.object({
 export type ElevationParams = z.output<typeof elevationSchema>;
 
 /** A compliance sheet or an engineer's design. A null limit keeps the built-in limit. */
-export const complianceSchema = z.object({
+export const complianceSchema = z.strictObject({
   kind: createChoice('complianceKind').default('sheet'),
   reference: fields.requireText('Enter the reference on the sheet or design.').max(60, 'Keep this to 60 characters.'),
   fileKey: createOptional(fields.mediaKey),
@@ -106,7 +117,7 @@ export const extraLineSchema = z.object({
 export type ExtraLine = z.output<typeof extraLineSchema>;
 
 /** The defaults here are an independent's; `TYPE_DEFAULTS` overrides them for the other types. */
-const baseSchema = z.object(
+const baseSchema = z.strictObject(
   {
     elevations: z
       .array(elevationSchema, 'Add an elevation.')
@@ -146,7 +157,10 @@ const baseSchema = z.object(
     /** The load that the plant can take under one leg. */
     plantLegCapacity: createOptionalNumber(RANGES.force),
     /** Base levels above the floor, by `Leg.label`. Other legs stand at 0. */
-    legLevels: createList(z.object({ leg: fields.shortText.toUpperCase(), level: createNumber(RANGES.legLevel) }), 400),
+    legLevels: createList(
+      z.strictObject({ leg: fields.shortText.toUpperCase(), level: createNumber(RANGES.legLevel) }),
+      400,
+    ),
 
     lifts: createNumber(RANGES.lifts).default(3),
     liftHeight: createNumber(RANGES.liftHeight).default(2000),

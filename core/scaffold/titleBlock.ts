@@ -8,6 +8,8 @@ import type { BuiltScaffold, SystemDefinition } from './system';
 
 const MIN_PROOF_TESTS = 3;
 const ANCHORS_PER_PROOF_TEST = 20;
+/** More ranges of boarded lifts would not fit their row of the title block. */
+const MAX_LIFT_RANGE_COUNT = 5;
 const NOT_ENTERED = 'To confirm';
 
 /** Returns how many anchors to proof-test: 5%, rounded up, and at least three. */
@@ -33,7 +35,9 @@ function describeBoardedLifts({ lattice }: BuiltScaffold): string {
   const ranges = findRuns(lifts, isBoarded).map(({ items }) =>
     items.length === 1 ? items[0] : `${items[0]}–${getLast(items)}`,
   );
-  return `${lifts.filter(isBoarded).length === 1 ? 'Lift' : 'Lifts'} ${ranges.join(', ')}`;
+  const boardedCount = lifts.filter(isBoarded).length;
+  if (ranges.length > MAX_LIFT_RANGE_COUNT) return `${boardedCount} lifts, as drawn`;
+  return `${boardedCount === 1 ? 'Lift' : 'Lifts'} ${ranges.join(', ')}`;
 }
 
 function describeLoadedLifts(liftCount: number): string {
@@ -73,11 +77,12 @@ function listSharedNotes({ params, lattice, assembly }: BuiltScaffold): string[]
   const cutCount = assembly.parts.filter((part) => part.isCut).length;
   const isSloping = lattice.plant === null && lattice.legs.some((leg) => leg.baseZ !== 0);
   const notes = [
-    'Dimensions in millimetres, to the centres of standards and ledgers.',
+    'Dimensions in millimetres, to tube centres.',
     `Base plates${params.soleBoards ? ' and sole boards' : ''} under every standard${isSloping ? ', on level steps cut into the slope' : ''}.`,
     assembly.decks.some((deck) => deck.insideBoardCount > 0) && 'Inside boards carry 0.75 kN/m² at most.',
+    params.shaftBase === 'beams' && 'The beams or brackets are not drawn or on the load list.',
     cutCount > 0 && `No stock length fits ${formatCount(cutCount, 'part')}: cut to suit.`,
-    `The client confirms that the ${lattice.plant ? 'plant and floor' : 'ground and building'} can take the loads.`,
+    `Client to confirm the ${lattice.plant ? 'plant and floor' : 'ground and building'} take the loads.`,
   ];
   return notes.filter((note) => note !== false);
 }

@@ -20,6 +20,8 @@ const TEXT_WIDTH = getWidth(TITLE_BLOCK_BOX) - 2 * PADDING;
 const IDENTITY_VALUE_WIDTH = TEXT_WIDTH - 40;
 const BORDER_WIDTH = 0.8;
 const LOGO_SIZE = 30;
+const LOGO_GAP = 8;
+const COMPANY_TEXT_WIDTH = TEXT_WIDTH - LOGO_SIZE - LOGO_GAP;
 
 /** The panels at the foot of the title block have fixed heights, and text that would overflow them is truncated. */
 const SHEET_NUMBER_TOP = TITLE_BLOCK_BOX.bottom - 28;
@@ -68,11 +70,11 @@ function positionStack(top: number, stack: Content[]): Content {
 }
 
 /** One line at heading size if it fits, and otherwise at most two smaller lines. */
-function buildHeadline(text: string): Content {
+function buildHeadline(text: string, width: number = TEXT_WIDTH): Content {
   const singleLine = text.replace(/\s*\n\s*/g, ', ');
   const { heading, caption } = sheetFontSizes;
   const fontSize = estimateTextWidth(singleLine, heading) <= TEXT_WIDTH * 1.05 ? heading : caption;
-  return { ...buildWrappingText(truncateToWidth(singleLine, fontSize, TEXT_WIDTH * 2)), bold: true, fontSize };
+  return { ...buildWrappingText(truncateToWidth(singleLine, fontSize, width * 2)), bold: true, fontSize };
 }
 
 function buildCompanyPanel(company: Letterhead): Content {
@@ -81,7 +83,10 @@ function buildCompanyPanel(company: Letterhead): Content {
     buildWrappingText(truncateToWidth(line, sheetFontSizes.note, TEXT_WIDTH * 1.6)),
   );
   const contact = { stack: contactLines, color: colors.secondary, fontSize: sheetFontSizes.note };
-  return { columns: [buildLogo(company, LOGO_SIZE), { stack: [buildHeadline(company.name), contact] }], columnGap: 8 };
+  return {
+    columns: [buildLogo(company, LOGO_SIZE), { stack: [buildHeadline(company.name, COMPANY_TEXT_WIDTH), contact] }],
+    columnGap: LOGO_GAP,
+  };
 }
 
 function describeScales(sheetViews: readonly SheetView[]): string {

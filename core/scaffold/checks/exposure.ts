@@ -2,7 +2,7 @@
 import { formatForce, formatMetres } from '../format';
 import type { BuiltScaffold } from '../system';
 import { SOURCES } from './limits';
-import { describeCompliance, type Finding } from './result';
+import { describeCompliance, findMembers, type Finding } from './result';
 
 function createOpenFinding(
   { params }: BuiltScaffold,
@@ -37,4 +37,30 @@ export function checkExposure(scaffold: BuiltScaffold, hasKnownSafeHeight: boole
     findings.push(createOpenFinding(scaffold, subject, tieDuty === null ? null : formatForce(tieDuty)));
   }
   return findings;
+}
+
+/** A sheet or design that states ties is for a tied scaffold, so its other limits do not hold without them. */
+export function checkEnteredTies(scaffold: BuiltScaffold): Finding[] {
+  const { type, params, lattice, assembly } = scaffold;
+  const { compliance } = params;
+  if (!compliance || assembly.ties.length > 0) return [];
+  const { kind, designCovers, tieDuty, maxTieSpacingUp, maxTieSpacingAlong } = compliance;
+  const statesTies = [tieDuty, maxTieSpacingUp, maxTieSpacingAlong].some((value) => value !== null);
+  const hasDesignedRakers = params.tieType === 'raker' && kind === 'design' && designCovers.includes('rakers');
+  if (!statesTies || hasDesignedRakers) return [];
+  const finding: Finding = {
+    rule: 'enteredTies',
+    title: `Ties on the ${kind}`,
+    outcome: 'fail',
+    drawn: 'No ties',
+    limit: 'Tied',
+    source: describeCompliance(compliance),
+    problem: `The ${kind} gives a tie spacing or duty, so it is for a tied scaffold. This one has no ties.`,
+    needsCompliance: true,
+    getFault: () => ({
+      partIndexes: findMembers(scaffold, lattice.legs),
+      remedies: [{ label: 'Add ties', changes: { tieType: type === 'platformOnPlant' ? 'clamp' : 'anchor' } }],
+    }),
+  };
+  return [finding];
 }

@@ -6,6 +6,7 @@ export const SOURCES = {
   tg20Earlier: 'Published summaries of TG20 and its earlier editions',
   practice: 'Trade guidance, not confirmed against TG20:21',
   regulations: 'Work at Height Regulations 2005 and trade guidance',
+  needsDesign: 'HSE guidance on scaffolds that need a design',
   own: 'A cautious threshold of this check, not a published limit',
   notHeld: 'Read from a compliance sheet or design; this check does not hold the tables',
 };
@@ -20,4 +21,5 @@ export const SHARED_LIMITS = {
   ladderSlope: { value: 4.5, source: SOURCES.own },
   sheetHeight: { value: 50_000, source: `${SOURCES.tg20}: above 50 m always needs a design` },
   sheetLiftHeight: { value: 3000, source: `${SOURCES.tg20}: a lift over 3 m always needs a design` },
+  sheetLoadedLifts: { value: 2, source: `${SOURCES.needsDesign}: more than two working lifts` },
 } satisfies Record<string, Limit>;

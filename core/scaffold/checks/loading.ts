@@ -3,11 +3,12 @@ import { formatAreaLoad } from '../format';
 import { DUTY_CLASSES, OPTION_LABELS } from '../options';
 import { getMax } from '../sequences';
 import type { BuiltScaffold } from '../system';
-import { SOURCES } from './limits';
+import { SHARED_LIMITS, SOURCES } from './limits';
 import { REMOVE_CLADDING } from './remedies';
 import {
   compareToMax,
   describeCompliance,
+  findCappedLimit,
   findEnteredLimit,
   findMembers,
   findParts,
@@ -36,7 +37,7 @@ export function formatDutyClass(dutyClass: number): string {
 }
 
 export function checkLoadedLifts(scaffold: BuiltScaffold, builtInLimit: Limit): Finding {
-  const limit = findEnteredLimit(scaffold.params, 'maxLoadedLifts') ?? builtInLimit;
+  const limit = findCappedLimit(scaffold.params, 'maxLoadedLifts', SHARED_LIMITS.sheetLoadedLifts) ?? builtInLimit;
   const liftCount = countLoadedLifts(scaffold);
   return {
     rule: 'loadedLifts',

@@ -95,10 +95,14 @@ export function getLowerLimit(limit: Limit, other: Limit | null): Limit {
   return other && other.value < limit.value ? other : limit;
 }
 
-/** Like `findEnteredLimit`, but only a design can exceed `sheetLimit`. */
+/** Only a design can exceed `sheetLimit`. */
+export function capSheetLimit({ compliance }: ScaffoldParams, entered: Limit, sheetLimit: Limit): Limit {
+  return compliance?.kind === 'design' ? entered : getLowerLimit(entered, sheetLimit);
+}
+
 export function findCappedLimit(params: ScaffoldParams, name: EnteredLimitName, sheetLimit: Limit): Limit | null {
   const entered = findEnteredLimit(params, name);
-  return entered && params.compliance?.kind !== 'design' ? getLowerLimit(entered, sheetLimit) : entered;
+  return entered && capSheetLimit(params, entered, sheetLimit);
 }
 
 /** Reports a finding that does not pass as `toDesign` if the drawing's design is ticked as covering `subject`. */

@@ -2,6 +2,7 @@
 import { formatMetres } from '../format';
 import { getProtection } from '../layout/edgeProtection';
 import type { Edge } from '../layout/lattice';
+import { crossesPlant } from '../layout/platform';
 import { OPTION_LABELS } from '../options';
 import { getMax, getMin } from '../sequences';
 import type { BuiltScaffold } from '../system';
@@ -47,6 +48,16 @@ export function checkEdgeProtection(scaffold: BuiltScaffold): Finding[] {
   return [finding];
 }
 
+/** Returns what is to confirm about ladders that are within their height limit, if anything. */
+function describeLadderProblem({ lattice: { plant }, assembly: { ladders } }: BuiltScaffold): string | null {
+  const footCells = ladders.filter(({ flight }) => flight.fromLift === 0).map(({ flight }) => flight.cell);
+  if (plant && footCells.some(({ legs }) => crossesPlant(plant, legs[0], legs[2])))
+    return 'The plant is in the way of the lowest ladder. Confirm from the design how the platform is reached.';
+  if (ladders.some((ladder) => ladder.slope > SHARED_LIMITS.ladderSlope.value))
+    return 'The ladder bay is too short for a slope of 4 up to 1 out. Add landings, or use a longer bay.';
+  return null;
+}
+
 export function checkAccess(scaffold: BuiltScaffold): Finding {
   const { ladders } = scaffold.assembly;
   const isOutside = ladders.some((ladder) => ladder.flight.isOutside);
@@ -82,13 +93,8 @@ export function checkAccess(scaffold: BuiltScaffold): Finding {
       }),
     };
   }
-  const isSteep = ladders.some((ladder) => ladder.slope > SHARED_LIMITS.ladderSlope.value);
-  if (finding.outcome === 'fail' || !isSteep) return finding;
-  return {
-    ...finding,
-    outcome: 'confirm',
-    problem: 'The ladder bay is too short for a slope of 4 up to 1 out. Add landings, or use a longer bay.',
-  };
+  const problem = finding.outcome === 'fail' ? null : describeLadderProblem(scaffold);
+  return problem === null ? finding : { ...finding, outcome: 'confirm', problem };
 }
 
 export function checkSoleBoards(scaffold: BuiltScaffold): Finding {

@@ -96,12 +96,10 @@ export function checkLiftHeight(scaffold: BuiltScaffold, firstLimit: Limit, uppe
 }
 
 /** `basis` completes the limit, such as `for class 3`. An independent's width is limited by its boards instead. */
-export function checkBayLength(scaffold: BuiltScaffold, builtInLimit: Limit, basis: string): Finding {
-  const entered = findEnteredLimit(scaffold.params, 'maxBayLength');
-  const limit = entered ?? builtInLimit;
+export function checkBayLength(scaffold: BuiltScaffold, limit: Limit, basis: string): Finding {
   const edges = scaffold.lattice.edges.filter((edge) => scaffold.type !== 'independent' || edge.kind === 'ledger');
   const length = getMax(edges.map((edge) => edge.length));
-  const limitText = `${formatMetres(limit.value)} ${entered ? 'as entered' : basis}`;
+  const limitText = `${formatMetres(limit.value)} ${basis}`;
   return {
     rule: 'bayLength',
     title: 'Bay length',
@@ -124,7 +122,7 @@ export function measureShorterSide({ lattice }: BuiltScaffold): number {
   return getMin(lattice.frames.map((frame) => getSum(frame.edges.map((edge) => edge.length))));
 }
 
-function proposeWiderBase(scaffold: BuiltScaffold, minSide: number): Remedy {
+export function proposeWiderBase(scaffold: BuiltScaffold, minSide: number): Remedy {
   const side = Math.ceil(minSide / SIZE_STEP) * SIZE_STEP;
   const [{ length, depth }] = scaffold.layout.faces;
   return {

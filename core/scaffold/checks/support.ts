@@ -7,8 +7,6 @@ import { getOverloadFault, measureLegLoads } from './legLoad';
 import { SOURCES } from './limits';
 import { applyDesignCover, describeCompliance, findMembers, findParts, getOutcome, type Finding } from './result';
 
-const DESIGN_SOURCE = 'HSE guidance on scaffolds that need a design';
-
 export function checkShaftBase(scaffold: BuiltScaffold): Finding {
   const { shaftBase } = scaffold.params;
   return applyDesignCover(scaffold.params, 'shaftBase', {
@@ -17,7 +15,7 @@ export function checkShaftBase(scaffold: BuiltScaffold): Finding {
     outcome: getOutcome(shaftBase === 'pit'),
     drawn: OPTION_LABELS.shaftBase[shaftBase],
     limit: OPTION_LABELS.shaftBase.pit,
-    source: DESIGN_SOURCE,
+    source: SOURCES.needsDesign,
     passMessage: 'Stands on the pit floor',
     problem: 'A scaffold on beams or brackets needs an engineer’s design that covers them.',
     getFault: () => ({
@@ -34,7 +32,7 @@ function checkPlantDesign({ params: { compliance } }: BuiltScaffold): Finding {
     outcome: 'fail',
     drawn: 'Platform on plant',
     limit: 'Needs a design',
-    source: DESIGN_SOURCE,
+    source: SOURCES.needsDesign,
     problem: 'A platform on plant is outside the standard range of scaffolds. Add the engineer’s design.',
     needsCompliance: true,
   };

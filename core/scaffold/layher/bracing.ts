@@ -54,13 +54,14 @@ export function braceToFoot(assembler: LayherAssembler, span: Span, upperZ: numb
   stiffenJack(assembler, end, start, faceIndex);
 }
 
-/** Selects the fewest edges that leave none of `bayInterval` in a row unbraced. It prefers long bays without a doorway. */
+/** Selects the fewest edges that leave none of `bayInterval` in a row unbraced. It prefers long bays without a doorway or ground step. */
 function selectBracedEdges({ assembly }: LayherAssembler, edges: readonly Edge[], bayInterval: number): Edge[] {
   const isDoorway = (index: number): boolean => assembly.stairtowerCells.some((cell) => cell.front === edges[index]);
   const countBracesAfter = (index: number): number => Math.floor((edges.length - 1 - index) / bayInterval);
   const compareIndexes = (first: number, second: number): number =>
     Number(isDoorway(first)) - Number(isDoorway(second)) ||
     countBracesAfter(first) - countBracesAfter(second) ||
+    edges[first].stepPoints.length - edges[second].stepPoints.length ||
     edges[second].length - edges[first].length ||
     first - second;
   const selected: Edge[] = [];

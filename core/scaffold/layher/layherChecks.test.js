@@ -28,7 +28,7 @@ const CASES = {
   ],
   height: [
     ['confirm', '24 m plus the jacks', createFacade({ lifts: 12 })],
-    ['fail', 'a millimetre more', createFacade({ lifts: 12 }, { groundFall: 1 })],
+    ['fail', '20 mm more', createFacade({ lifts: 12 }, { groundFall: 20 })],
     ['pass', 'a sheet’s limit', createFacade({ lifts: 13, ...createSheet({ maxHeight: 26_250 }) })],
     ['fail', 'over a sheet’s limit', createFacade({ lifts: 13, ...createSheet({ maxHeight: 26_249 }) })],
   ],
@@ -186,6 +186,7 @@ const CASES = {
     ['pass', '549 mm on a long jack', createFacade({}, createStep(399))],
   ],
   roofPitch: [
+    ['confirm', 'a flat roof', createRoofCatch({ roof: 'flat' })],
     ['confirm', '22.5°', createRoofCatch({ roofPitch: 22.5 })],
     ['pass', '23°', createRoofCatch({ roofPitch: 23 })],
     ['pass', '60°', createRoofCatch({ roofPitch: 60 })],
@@ -221,14 +222,28 @@ const CASES = {
   ],
   outdoorStability: [
     ['pass', '2.57 m square at 2.25 m, which needs no ballast', createTower({ lifts: 1 })],
-    ['fail', 'a millimetre higher', createTower({ lifts: 1, groundFall: 1 })],
+    ['fail', '20 mm higher', createTower({ lifts: 1, groundFall: 20 })],
     ['fail', '4.25 m, which needs 275 kg', createTower({ lifts: 2 })],
     ['fail', '6.25 m, which needs 1,150 kg', createTower({ lifts: 3 })],
     ['fail', '2.07 m wide', createTower({ lifts: 1, width: 2070 })],
     ['fail', 'a stairtower on its side', createTower({ lifts: 1, access: 'stair' })],
     ['fail', 'a birdcage', ['birdcage', { location: 'outdoors' }]],
     ['fail', 'a design that does not say outdoors', createTower(createDesign({ maxHeight: 5000 }))],
+    [
+      'fail',
+      'a sheeted tower',
+      createTower({ lifts: 1, cladding: 'sheeting', ...createSheet({ cladding: 'sheeting' }) }),
+    ],
+    ['fail', 'an outdoor sheet', createTower(createSheet({ location: 'outdoors', maxHeight: 5000 }))],
     ['asEntered', 'an outdoor design', createTower(createDesign({ location: 'outdoors', maxHeight: 5000 }))],
+  ],
+  enteredTies: [['fail', 'an untied tower on a tied scaffold’s sheet', createIndoorTower(createSheet({ tieDuty: 3 }))]],
+  groundSteps: [
+    [
+      'confirm',
+      'a step under the only bay',
+      createFacade({}, { length: 2570, groundSteps: [{ distance: 2000, drop: 1000 }] }),
+    ],
   ],
   edgeProtection: [
     ['pass', '225 mm', createFacade({ wallGap: 225 })],
@@ -268,6 +283,11 @@ it.each([
 ])('indoors and free-standing, 12 m is the last height to pass: %s with a %i mm fall', (outcome, groundFall) => {
   const birdcage = ['birdcage', { lifts: 6, liftHeights: [1500], groundFall }];
   expect(getCheck(buildCase(birdcage), 'height').outcome).toBe(outcome);
+});
+
+it('braces a bay that has no ground step, if there is one', () => {
+  const { checks } = buildCase(createFacade({}, { groundSteps: [{ distance: 2000, drop: 1000 }] }));
+  expect(checks.map((check) => check.rule)).not.toContain('groundSteps');
 });
 
 it('every failure above lights up the parts at fault', () => {

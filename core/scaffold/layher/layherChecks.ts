@@ -1,6 +1,6 @@
 /** Selects the rules and limits of the Layher check for each type of scaffold. */
 import { checkFacadeBracing, checkFrameBracing } from '../checks/bracing';
-import { checkExposure } from '../checks/exposure';
+import { checkEnteredTies, checkExposure } from '../checks/exposure';
 import { checkLegLoad } from '../checks/legLoad';
 import { SHARED_LIMITS, SOURCES } from '../checks/limits';
 import { checkBoardedLifts, checkCladding, checkDutyClass, checkLoadedLifts, checkLocation } from '../checks/loading';
@@ -14,6 +14,7 @@ import { checkRestraint } from '../tube/tieChecks';
 import { checkAccess, checkStairtower } from './accessChecks';
 import { checkDeckClasses, checkEnteredWidths, checkLiftOffPreventers } from './deckChecks';
 import { checkBrackets, checkJacks, checkPlanStiffness } from './frameChecks';
+import { checkGroundSteps } from './groundChecks';
 import { LAYHER_SOURCES, LIMITS } from './limits';
 import { checkRoofCatch } from './roofCatchChecks';
 import { checkFreeStanding, checkTiedHeight } from './stabilityChecks';
@@ -67,6 +68,7 @@ export function runLayherChecks(scaffold: LayherScaffold): Finding[] {
     checkLegLoad(scaffold, LIMITS.legLoad, 'Confirm the full figure from your compliance sheet or design.'),
     ...(bayLimit ? [checkBayLength(scaffold, bayLimit, 'as entered')] : []),
     ...checkEnteredWidths(scaffold),
+    ...checkEnteredTies(scaffold),
     ...checkLocation(scaffold, null),
     ...checkDutyClass(scaffold, null),
     ...checkBoardedLifts(scaffold, null),
@@ -75,5 +77,6 @@ export function runLayherChecks(scaffold: LayherScaffold): Finding[] {
     ...checkStairtower(scaffold),
     checkSoleBoards(scaffold),
     ...checkJacks(scaffold),
+    ...checkGroundSteps(scaffold),
   ].map(restateSource);
 }

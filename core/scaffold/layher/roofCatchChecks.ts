@@ -24,8 +24,12 @@ function findNetsWithin({ params, assembly }: LayherScaffold, minDistance: numbe
     .map((net) => net.partIndex);
 }
 
+function getRoofPitch({ params }: LayherScaffold): number {
+  return params.roof === 'flat' ? 0 : params.roofPitch;
+}
+
 function checkPitch(scaffold: LayherScaffold): Finding {
-  const { roofPitch } = scaffold.params;
+  const roofPitch = getRoofPitch(scaffold);
   const [minPitch, maxPitch] = [LIMITS.minRoofPitch.value, LIMITS.maxRoofPitch.value];
   return {
     rule: 'roofPitch',
@@ -82,10 +86,10 @@ export function checkRoofCatch(scaffold: LayherScaffold): Finding[] {
     rule: 'roofCatchClass',
     title: 'Roof catch class',
     outcome: 'confirm',
-    drawn: `2.0 m net, ${params.roofPitch}° roof`,
+    drawn: `2.0 m net, ${getRoofPitch(scaffold)}° roof`,
     limit: 'To suit the pitch',
     source: 'BS EN 13374; the class of Layher’s net wall is not published',
-    problem: `Confirm that the net and decks meet the BS EN 13374 class for a ${params.roofPitch}° roof, that the net runs 1 m past the work each way, and that the deck is as near the eaves as the roofer needs.`,
+    problem: `Confirm that the net and decks meet the BS EN 13374 class for a ${getRoofPitch(scaffold)}° roof, that the net runs 1 m past the work each way, and that the deck is as near the eaves as the roofer needs.`,
   });
   return [
     checkPitch(scaffold),

@@ -23,16 +23,17 @@ function checkOutdoorStability(scaffold: LayherScaffold): Finding {
   const side = measureShorterSide(scaffold);
   const { value: maxHeight, source } = LIMITS.outdoorHeight;
   const minSide = LIMITS.outdoorMinSide.value;
-  const needsNoBallast = layout.height <= maxHeight && side >= minSide && assembly.stairtowerCells.length === 0;
+  const isBare = params.cladding === 'none' && assembly.stairtowerCells.length === 0;
+  const needsNoBallast = isBare && layout.height <= maxHeight && side >= minSide;
   const finding: Finding = {
     rule: 'outdoorStability',
     title: 'Free-standing outdoors',
     outcome: getOutcome(needsNoBallast),
     drawn: `${formatMetres(layout.height)} on a ${formatMetres(side)} base`,
-    limit: `${formatMetres(maxHeight)} on a ${formatMetres(minSide)} base`,
+    limit: `${formatMetres(maxHeight)} on a ${formatMetres(minSide)} base, unclad`,
     source,
     problem:
-      'Outdoors, wind can overturn it without ties or ballast. Tie it, or add a sheet or design that covers this height outdoors.',
+      'Outdoors, wind can overturn it without ties or ballast. Tie it, or add an engineer’s design that covers this height outdoors.',
     needsCompliance: true,
     getFault: () => ({
       partIndexes: findMembers(scaffold, lattice.legs),
@@ -43,7 +44,8 @@ function checkOutdoorStability(scaffold: LayherScaffold): Finding {
       ],
     }),
   };
-  if (needsNoBallast || compliance?.location !== 'outdoors' || compliance.maxHeight === null) return finding;
+  if (needsNoBallast || compliance?.kind !== 'design') return finding;
+  if (compliance.location !== 'outdoors' || compliance.maxHeight === null) return finding;
   const limit = `${formatMetres(compliance.maxHeight)} outdoors`;
   return { ...finding, outcome: 'asEntered', limit, source: describeCompliance(compliance) };
 }

@@ -63,6 +63,7 @@ export class LatticeBuilder {
       firstLift: 1,
       lastLift: 0,
       footLevels: [],
+      stepPoints: [],
       wall: null,
       isOverPlant: false,
     };

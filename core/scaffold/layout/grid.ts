@@ -6,10 +6,10 @@ import type { ScaffoldParams } from '../params';
 import { assertPartCount, ScaffoldError } from '../ScaffoldError';
 import { accumulateOffsets, getIntervals, getLast, getMax, getMin } from '../sequences';
 import type { FacePlan, Site } from './faces';
-import { assertStepsWithin, getGroundZ, type GroundProfile } from './ground';
+import { assertStepsWithin, assignStepPoints, getGroundZ, type GroundProfile } from './ground';
 import { listSides, type Block, type SpanFit, type SystemDimensions } from './lattice';
 import { formatRowLabel, type BlockPlan, type LatticeBuilder } from './LatticeBuilder';
-import { calculateLevels, listBoardedLifts } from './levels';
+import { BASE_CLEARANCE, calculateLevels, listBoardedLifts } from './levels';
 import { getWallDistance, MIN_WALL_DISTANCE } from './walls';
 
 const SHAFT_WALL_THICKNESS = 200;
@@ -98,6 +98,7 @@ export function layOutGrid(builder: LatticeBuilder, params: ScaffoldParams, plan
   };
   const lowestZ = getMin(block.legs.flat().map((leg) => leg.baseZ));
   const levels = calculateLevels(params, params.lifts, lowestZ, plan.baseLevel);
+  assignStepPoints(block, along, levels[1] - BASE_CLEARANCE, 'groundSteps');
   return { block, length, width, lowestZ, levels, faces: [frontFace, sideFace], solids: [] };
 }
 

@@ -3,6 +3,7 @@ import { clamp } from '../geometry';
 import type { Face } from '../model';
 import { ScaffoldError } from '../ScaffoldError';
 import { getSum, sortUnique } from '../sequences';
+import { toWorld, type Block } from './lattice';
 
 interface GroundStep {
   distance: number;
@@ -44,5 +45,23 @@ export function traceGround(profile: GroundProfile, first: number, last: number)
     const point = { offset: offset - first, z: getGroundZ(profile, offset) };
     const drop = getSum(profile.steps.filter((_, index) => stepOffsets[index] === offset).map((step) => step.drop));
     return drop === 0 ? [point] : [{ ...point, z: point.z + drop }, point];
+  });
+}
+
+/** Sets `Edge.stepPoints` along `block`. Throws `ScaffoldError` at `path` if a step rises above `maxZ`. */
+export function assignStepPoints(block: Block, profile: GroundProfile, maxZ: number, path: string): void {
+  profile.steps.forEach((step, index) => {
+    const offset = getStepOffset(profile, step);
+    const bay = block.lineOffsets.findIndex((lineOffset) => lineOffset >= offset) - 1;
+    const bayStartZ = getGroundZ(profile, block.lineOffsets[bay]);
+    const rises = [offset - 1, offset].map((side) => getGroundZ(profile, side) - bayStartZ);
+    const cells = block.cells[bay];
+    [cells[0].front, ...cells.map((cell) => cell.back)].forEach((edge, row) => {
+      const { baseZ } = block.legs[bay][row];
+      edge.stepPoints.push(...rises.map((rise) => toWorld(block, offset, block.rowOffsets[row], baseZ + rise)));
+      if (edge.stepPoints.every((point) => point.z <= maxZ)) return;
+      const message = 'The ground rises to the first lift between two standards. Move a step, or change the bays.';
+      throw new ScaffoldError(`${path}.${index}.drop`, message);
+    });
   });
 }

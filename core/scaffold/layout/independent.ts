@@ -5,10 +5,10 @@ import { ScaffoldError } from '../ScaffoldError';
 import { getIntervals, getLast, getMax, getMin, getSum, listIntegers } from '../sequences';
 import { createBuilding } from './building';
 import type { FacePlan, Site } from './faces';
-import { assertStepsWithin, getGroundZ, type GroundProfile } from './ground';
+import { assertStepsWithin, assignStepPoints, getGroundZ, type GroundProfile } from './ground';
 import { listStraightCells, type Block, type SystemDimensions, type Wall } from './lattice';
 import type { LatticeBuilder } from './LatticeBuilder';
-import { calculateLevels, listBoardedLifts } from './levels';
+import { BASE_CLEARANCE, calculateLevels, listBoardedLifts } from './levels';
 import { planWalls, type WallPlan } from './walls';
 
 /** The height of a gable's apex above its highest lift. */
@@ -140,6 +140,7 @@ export function layOutIndependent(builder: LatticeBuilder, params: ScaffoldParam
       getBaseZ: (u) => getGroundZ(profiles[index], u),
     });
     assignLifts(block, wall, params, levels);
+    assignStepPoints(block, profiles[index], levels[1] - BASE_CLEARANCE, `elevations.${index}.groundSteps`);
 
     const getGap = ({ offset }: WallPlan): number => offset - frameWidth - dimensions.deckReach;
     const nextWall = walls[(index + 1) % walls.length];

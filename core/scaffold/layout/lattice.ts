@@ -28,6 +28,8 @@ export interface Edge {
   lastLift: number;
   /** Ascending levels of the foot lifts below `firstLift`. */
   footLevels: number[];
+  /** The top and bottom of each ground step under the edge. */
+  stepPoints: Point3[];
   /** The wall that the edge faces up to `lastLift`, and the gap between it and the deck. */
   wall: { gap: number; lastLift: number } | null;
   /** True if plant fills the panel below `firstLift`. */
@@ -154,6 +156,11 @@ export function toWorld({ origin, direction, inward }: Placement, u: number, v: 
 
 export function hasLift(item: Edge | Cell, lift: number): boolean {
   return lift >= item.firstLift && lift <= item.lastLift;
+}
+
+/** Returns the level of the highest ground under `edge`, which a step can put between its legs. */
+export function getHighestGroundZ({ start, end, stepPoints }: Edge): number {
+  return Math.max(start.baseZ, end.baseZ, ...stepPoints.map((point) => point.z));
 }
 
 export function listSides(cell: Cell): Edge[] {

@@ -1,6 +1,6 @@
 import type { ScaffoldParams } from '../params';
 import { accumulateOffsets, listIntegers } from '../sequences';
-import type { Edge } from './lattice';
+import { getHighestGroundZ, type Edge } from './lattice';
 
 const PAVEMENT_LIFT_HEIGHT = 2700;
 const NORMAL_LIFT_HEIGHT = 2000;
@@ -46,7 +46,7 @@ export function calculateFootLevels(
 ): number[] {
   if (params.pavementLift || edge.isOverPlant) return [];
   const lowerBaseZ = Math.min(edge.start.baseZ, edge.end.baseZ);
-  const upperBaseZ = Math.max(edge.start.baseZ, edge.end.baseZ);
+  const upperBaseZ = getHighestGroundZ(edge);
   const minZ = BASE_CLEARANCE + Math.ceil(upperBaseZ / FOOT_LIFT_STEP) * FOOT_LIFT_STEP;
   const liftHeight = Math.min(params.liftHeight, NORMAL_LIFT_HEIGHT);
 

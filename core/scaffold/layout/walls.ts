@@ -13,6 +13,8 @@ import { toWorld, type Corner, type Placement, type SpanFit, type SystemDimensio
 export const MIN_WALL_DISTANCE = 115;
 const MIN_WALL_OVERLAP = 350;
 const MIN_SCAFFOLD_SEPARATION = 150;
+/** How far the ends of stock tubes and boards can run past the standards, in front and at an open end. */
+const TUBE_END_CLEARANCES = { front: 300, openEnd: 750 };
 const OPEN_END_FIT: SpanFit = { under: 150, over: SHARED_LIMITS.wallGap.value, fallback: 'over' };
 const EXACT_FIT: SpanFit = { under: 0, over: 0, fallback: 'over' };
 /** How much a railed deck may stand farther from its wall so that fixed bays can turn a corner. */
@@ -71,16 +73,20 @@ function assertReachesWall(bayLength: number, wallDistance: number, path: string
 }
 
 /** Returns the plan area that the scaffold along `wall` occupies, up to the wall's face. */
-export function getScaffoldZone(wall: WallPlan, frameWidth: number): Bounds {
+export function getScaffoldZone(
+  wall: WallPlan,
+  frameWidth: number,
+  { front, openEnd } = { front: MIN_SCAFFOLD_SEPARATION, openEnd: 0 },
+): Bounds {
   const [first, last] = [wall.lineOffsets[0], getLast(wall.lineOffsets)];
   // Where bays stop short of an open end, the rest of the wall is still in the way of other elevations.
-  const start = wall.startCorner ? first : Math.min(first, 0);
-  const end = wall.endCorner ? last + frameWidth : Math.max(last, wall.length);
-  return createBox(toWorld(wall, start - 1, -MIN_SCAFFOLD_SEPARATION, 0), toWorld(wall, end + 1, wall.offset - 1, 0));
+  const start = wall.startCorner ? first : Math.min(first, 0) - openEnd;
+  const end = wall.endCorner ? last + frameWidth : Math.max(last, wall.length) + openEnd;
+  return createBox(toWorld(wall, start - 1, -front, 0), toWorld(wall, end + 1, wall.offset - 1, 0));
 }
 
 function assertNoOverlap(walls: readonly WallPlan[], frameWidth: number): void {
-  const zones = walls.map((wall) => getScaffoldZone(wall, frameWidth));
+  const zones = walls.map((wall) => getScaffoldZone(wall, frameWidth, TUBE_END_CLEARANCES));
   walls.forEach((wall, index) => {
     const isJoined = (otherIndex: number): boolean =>
       (otherIndex === index - 1 && wall.startCorner !== null) ||
@@ -89,7 +95,7 @@ function assertNoOverlap(walls: readonly WallPlan[], frameWidth: number): void {
       .slice(0, index)
       .find((_, otherIndex) => !isJoined(otherIndex) && overlapsInPlan(zones[index], zones[otherIndex]));
     if (!other) return;
-    const message = `${wall.name} runs into ${other.name}. Check the lengths and corners.`;
+    const message = `${wall.name} runs into ${other.name}, or leaves no room for the ends of its tubes. Check the lengths and corners, or join them all round.`;
     throw new ScaffoldError(`elevations.${index}.length`, message);
   });
 }

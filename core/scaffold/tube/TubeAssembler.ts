@@ -16,7 +16,7 @@ import { countAtMost, getLast, sortUnique } from '../sequences';
 import { createAssembly, type Assembly } from '../system';
 import { findStock, ITEMS, TUBES, type StockLength } from './catalogue';
 import { MIN_TUBE_OVERHANG, TUBE_RADIUS } from './dimensions';
-import { chooseTubes, shareExcess, type JointProblem } from './tubeLengths';
+import { chooseTubes, MAX_FREE_EXCESS, shareExcess, type JointProblem } from './tubeLengths';
 
 /** A straight line of one or more tubes, sleeved end to end. */
 export interface Member {
@@ -51,6 +51,11 @@ export type Coupler = 'double' | 'single' | 'swivel';
 export function findPartIndex(member: Member, position: Point3): number {
   if (member.joints.length === 0) return member.partIndexes[0];
   return member.partIndexes[countAtMost(member.jointOffsets, projectPoint(position, member.start, member.direction))];
+}
+
+/** A ledger or rail may be jointed only to shorten its ends if it has an inner span for the sleeve. */
+function canTakeOptionalJoint({ role, nodes }: MemberPlan): boolean {
+  return (role === 'ledger' || role === 'guardrail') && nodes.length > 3;
 }
 
 /** Turns members into stock tubes and fittings, and collects the result. */
@@ -113,11 +118,15 @@ export class TubeAssembler {
     const length = Math.round(getDistance(first, last)) + startOverhang + endOverhang;
 
     const tube = findStock(TUBES, length);
-    if (tube.length >= length) {
-      const startExcess = shareExcess(tube.length - length, startSlack, endSlack);
+    const excess = tube.length - length;
+    const startExcess = shareExcess(excess, startSlack, endSlack);
+    const addWholeTube = (): Member => {
       const start = movePoint(first, backward, startOverhang + startExcess);
       return this.addTubes(plan, [tube], start, forward, length + startExcess + endSlack);
-    }
+    };
+    const projection = Math.max(startExcess, Math.min(excess - startExcess, endSlack));
+    if (excess >= 0 && (projection <= MAX_FREE_EXCESS || !canTakeOptionalJoint(plan))) return addWholeTube();
+
     // A jointed member starts from the end with less slack, and all its excess runs past the other.
     const isForward = endSlack >= startSlack;
     const start = isForward ? movePoint(first, backward, startOverhang) : movePoint(last, forward, endOverhang);
@@ -133,7 +142,7 @@ export class TubeAssembler {
       nodeOffsets,
       jointedSpans: sortUnique(neighbourJoints.map((joint) => countAtMost(nodeOffsets, getOffset(joint)))),
     });
-    return this.addTubes(plan, tubes, start, direction, length + maxExcess);
+    return tubes.length === 1 ? addWholeTube() : this.addTubes(plan, tubes, start, direction, length + maxExcess);
   }
 
   /** Returns the free distance from `origin` along `direction` before a wall or plant, capped at `max`. */

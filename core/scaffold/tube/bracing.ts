@@ -1,5 +1,13 @@
 import { createPoint, getDistance } from '../geometry';
-import { hasLift, listPairs, listSides, listStraightCells, type Edge } from '../layout/lattice';
+import {
+  getHighestGroundZ,
+  hasLift,
+  listPairs,
+  listSides,
+  listStraightCells,
+  type Edge,
+  type LatticeLeg,
+} from '../layout/lattice';
 import { crossesPlant } from '../layout/platform';
 import type { Option } from '../options';
 import { findRuns, getLast, getMax, listIntegers, selectEveryNth, sortUnique } from '../sequences';
@@ -15,6 +23,8 @@ const MIN_FOOT_PANEL_HEIGHT = 700;
 /** The tangent of 35°. */
 const MIN_BRACE_SLOPE = 0.7;
 const PLAN_BRACE_DROP = 110;
+/** From the ground to the centre of a brace. */
+const GROUND_CLEARANCE = 75;
 
 /** The rectangle under the horizontal member of `edge` at level `z`. `lift` is 0 for a foot lift. */
 interface Panel {
@@ -38,8 +48,21 @@ function findLevelBelow(levels: readonly number[], edge: Edge, lift: number, z: 
   return lift > edge.firstLift ? levels[lift - 1] : getLast(edge.footLevels.filter((footZ) => footZ < z));
 }
 
+/** Returns the lowest level on `lowerLeg` from which a brace to `topZ` clears the ground steps under `edge`. */
+function getStepClearanceZ(edge: Edge, lowerLeg: LatticeLeg, topZ: number): number {
+  const levels = edge.stepPoints.map((point) => {
+    const fraction = Math.abs(point[edge.axis] - lowerLeg[edge.axis]) / edge.length;
+    return fraction === 1 ? -Infinity : Math.ceil((point.z + GROUND_CLEARANCE - topZ * fraction) / (1 - fraction));
+  });
+  return Math.max(-Infinity, ...levels);
+}
+
+/** False if a ground step leaves too little of the panel to brace. The set then starts in the next bay. */
 function needsFootBrace(edge: Edge, z: number): boolean {
-  return edge.footLevels.includes(z) && z - Math.min(edge.start.baseZ, edge.end.baseZ) >= MIN_FOOT_PANEL_HEIGHT;
+  if (!edge.footLevels.includes(z)) return false;
+  const lowerLeg = edge.start.baseZ < edge.end.baseZ ? edge.start : edge.end;
+  const clearZ = getStepClearanceZ(edge, lowerLeg, z - NODE_OFFSETS.usual) - NODE_OFFSETS.usual;
+  return z - Math.max(lowerLeg.baseZ, clearZ) >= MIN_FOOT_PANEL_HEIGHT;
 }
 
 /** On sloping ground the lowest brace rises from the lower leg, whatever `risesFromStart` is. */
@@ -56,8 +79,9 @@ function bracePanel(
 
   const bottomZ = levelBelow ?? lowerLeg.baseZ;
   const offset = chooseNodeOffset(edge.length, z - bottomZ);
-  const bottom = createPoint(lowerLeg, bottomZ + offset);
-  const top = createPoint(upperLeg, Math.max(z - offset, upperLeg.baseZ + NODE_OFFSETS.usual / 2, bottom.z + 1));
+  const topZ = Math.max(z - offset, getHighestGroundZ(edge) + GROUND_CLEARANCE);
+  const bottom = createPoint(lowerLeg, Math.max(bottomZ + offset, getStepClearanceZ(edge, lowerLeg, topZ)));
+  const top = createPoint(upperLeg, Math.max(topZ, bottom.z + 1));
   const lengthToGround = ((bottom.z - lowerLeg.baseZ - TUBE_RADIUS) * getDistance(bottom, top)) / (top.z - bottom.z);
   assembler.addCoupledMember(
     { role, faceIndex, lift, nodes: [bottom, top], startOverhang: { max: lengthToGround } },

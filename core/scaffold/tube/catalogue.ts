@@ -64,8 +64,14 @@ export const ITEMS = {
   gate: { code: 'GATE', name: 'Ladder gate', group: 'access', weightKg: 9 },
   ladderClamp: { code: 'LC', name: 'Ladder clamp', group: 'access', weightKg: 0.6 },
   brickGuard: { code: 'BG', name: 'Brick guard', group: 'protection', weightKg: 5 },
-  netting: { code: 'NET', name: 'Debris netting, 2 × 50 m roll', group: 'protection', weightKg: 8, coverage: 90 },
-  sheeting: { code: 'SHT', name: 'Sheeting, 2 × 45 m roll', group: 'protection', weightKg: 20, coverage: 81 },
+  netting: {
+    code: 'NET',
+    name: 'Debris netting, 2 × 50 m roll and ties',
+    group: 'protection',
+    weightKg: 8,
+    coverage: 90,
+  },
+  sheeting: { code: 'SHT', name: 'Sheeting, 2 × 45 m roll and ties', group: 'protection', weightKg: 20, coverage: 81 },
 } satisfies Record<string, CatalogueItem>;
 
 const stockItems: CatalogueItem[] = [

@@ -1,10 +1,12 @@
 import { formatCount } from '../../rules/text';
 import { compareToMax, findEnteredLimit, getLowerLimit, getOutcome, type Finding } from '../checks/result';
+import { measureShorterSide, proposeWiderBase } from '../checks/size';
 import { formatMetres } from '../format';
 import { clamp } from '../geometry';
+import { TUBE_DIAMETER } from '../model';
 import { getMax } from '../sequences';
 import type { BuiltScaffold } from '../system';
-import { getFrameWidth } from './dimensions';
+import { BOARD_WIDTH, getFrameWidth } from './dimensions';
 import { CLASS_LIMITS, CLASS_SOURCE, LIMITS } from './limits';
 
 export function checkBoardSupports({ type, params, assembly: { decks } }: BuiltScaffold): Finding {
@@ -22,6 +24,13 @@ export function checkBoardSupports({ type, params, assembly: { decks } }: BuiltS
       remedies: [{ label: `Put transoms every ${comparison.limit}`, changes: { boardSupportSpacing: limit.value } }],
     }),
   };
+}
+
+function describeWidthProblem(boardCount: number, dutyClass: number, maxCount: number): string {
+  const minCount = CLASS_LIMITS[dutyClass].minMainBoards;
+  const requirement =
+    boardCount < minCount ? `Class ${dutyClass} needs at least ${minCount}` : `The limit is ${maxCount}`;
+  return `The platform is ${formatCount(boardCount, 'board')} wide. ${requirement}.`;
 }
 
 /** A sheet or design can lower the limit but not raise it. */
@@ -42,10 +51,38 @@ export function checkPlatformWidth({ type, params, assembly: { decks } }: BuiltS
     limit: `${limit} boards`,
     source,
     passMessage: `${drawn} · ${limit} allowed`,
-    problem: `The platform is ${drawn} wide. ${boardCount < minCount ? `Class ${params.dutyClass} needs at least ${minCount}` : `The limit is ${maxCount}`}.`,
+    problem: describeWidthProblem(boardCount, params.dutyClass, maxCount),
     getFault: () => ({
       partIndexes: decks.flatMap((deck) => deck.partIndexes),
       remedies: [{ label: `Make it ${mainBoards} boards wide`, changes }],
+    }),
+  };
+}
+
+/** Counts the whole boards across the shorter side of a grid. Only a sheet or design sets a maximum. */
+export function checkDeckWidth(scaffold: BuiltScaffold): Finding {
+  const { params, assembly } = scaffold;
+  const minCount = CLASS_LIMITS[params.dutyClass].minMainBoards;
+  const entered = findEnteredLimit(params, 'maxMainBoards');
+  const maxCount = entered?.value ?? Infinity;
+  const boardCount = Math.floor((measureShorterSide(scaffold) - TUBE_DIAMETER) / BOARD_WIDTH);
+  const isNarrow = boardCount < minCount;
+  const drawn = formatCount(boardCount, 'board');
+  const limit = `At least ${minCount}${entered ? ` and at most ${maxCount}` : ''}`;
+  return {
+    rule: 'platformWidth',
+    title: 'Platform width',
+    outcome: getOutcome(!isNarrow && boardCount <= maxCount),
+    drawn,
+    limit,
+    source: entered && !isNarrow ? entered.source : CLASS_SOURCE,
+    passMessage: `${drawn} · ${limit.toLowerCase()}`,
+    problem: describeWidthProblem(boardCount, params.dutyClass, maxCount),
+    getFault: () => ({
+      partIndexes: assembly.decks.flatMap((deck) => deck.partIndexes),
+      remedies: isNarrow
+        ? [proposeWiderBase(scaffold, getFrameWidth(minCount)), { label: 'Use class 1', changes: { dutyClass: 1 } }]
+        : [],
     }),
   };
 }

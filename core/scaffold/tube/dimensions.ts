@@ -2,7 +2,6 @@ import type { SystemDimensions } from '../layout/lattice';
 import { calculateFootLevels } from '../layout/levels';
 import { TUBE_DIAMETER } from '../model';
 import type { ScaffoldParams } from '../params';
-import { divideEvenly } from '../sequences';
 
 export const TUBE_RADIUS = TUBE_DIAMETER / 2;
 /** From the centre of a coupler to the end of a tube that passes fully through it. */
@@ -26,6 +25,7 @@ export const TOP_RAIL_HEIGHT = DECK_SURFACE + 1000;
 const AMPLE_LADDER_BAY_LENGTH = 1600;
 /** Five boards give the customary 1.2 m between standards. */
 const FRAME_ALLOWANCE = 75;
+const SETTING_OUT_STEP = 50;
 
 export function getFrameWidth(boardCount: number): number {
   return boardCount * BOARD_WIDTH + FRAME_ALLOWANCE;
@@ -36,13 +36,25 @@ export function getInsideReach({ insideBoards }: ScaffoldParams): number {
   return insideBoards === 0 ? 0 : TUBE_RADIUS + insideBoards * BOARD_WIDTH;
 }
 
+/** Divides `length` into the fewest, nearly equal bays. Each is a round size but the last, which takes the remainder. */
+function divideIntoBays(length: number, maxBayLength: number): number[] {
+  const bayLengths: number[] = [];
+  let remaining = length;
+  for (let bayCount = Math.ceil(length / maxBayLength); bayCount > 1; bayCount -= 1) {
+    const bayLength = Math.min(Math.ceil(remaining / bayCount / SETTING_OUT_STEP) * SETTING_OUT_STEP, maxBayLength);
+    bayLengths.push(bayLength);
+    remaining -= bayLength;
+  }
+  return [...bayLengths, remaining];
+}
+
 export function getTubeDimensions(params: ScaffoldParams): SystemDimensions {
   return {
     frameWidth: getFrameWidth(params.mainBoards),
     deckReach: getInsideReach(params) || -TUBE_RADIUS,
     baseLevel: 0,
     ampleAccessBayLength: AMPLE_LADDER_BAY_LENGTH,
-    divideSpan: divideEvenly,
+    divideSpan: divideIntoBays,
     calculateFootLevels,
   };
 }

@@ -5,6 +5,7 @@ import type { Point2 } from '../model';
 import { findRuns, getLast, getMax, type Run } from '../sequences';
 import { getInsideReach, MID_RAIL_HEIGHT, MIN_TUBE_OVERHANG, TOP_RAIL_HEIGHT } from './dimensions';
 import { locateGate } from './ladders';
+import { LIMITS } from './limits';
 import { addBrickGuards, addToeBoards, type Barrier, type Post } from './toeBoards';
 import type { Member, Overhang, TubeAssembler } from './TubeAssembler';
 
@@ -53,11 +54,18 @@ export function addRail(assembler: TubeAssembler, barrier: Barrier, height: numb
   );
 }
 
+/** Under a short lift, that lift's ledger or transom is at rail height, and replaces the rail of an unboarded lift. */
+function getSpanProtection({ params, lattice: { levels } }: TubeAssembler, edge: Edge, lift: number): Protection {
+  const protection = getProtection(edge, lift, params);
+  const isUnderShortLift = lift < edge.lastLift && levels[lift + 1] - levels[lift] < LIMITS.liftAboveDeck.value;
+  return protection === 'rail' && isUnderShortLift ? 'none' : protection;
+}
+
 function createSpans(assembler: TubeAssembler, edge: Edge, lift: number, gateFlights: readonly Flight[]): Span[] {
   const start = getLegPost(assembler, edge.start);
   const end = getLegPost(assembler, edge.end);
   const flight = gateFlights.find(({ cell, toLift }) => cell.front === edge && toLift === lift);
-  if (!flight) return [{ edge, start, end, protection: getProtection(edge, lift, assembler.params) }];
+  if (!flight) return [{ edge, start, end, protection: getSpanProtection(assembler, edge, lift) }];
 
   const gate = locateGate(flight);
   if (gate.post === null) return [{ edge, start, end, protection: 'none' }];

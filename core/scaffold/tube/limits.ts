@@ -23,6 +23,9 @@ export const LIMITS = {
   insideBoards: { value: 3, source: SOURCES.tg20 },
   loadedLifts: { value: 2, source: SOURCES.tg20Earlier },
 
+  sheetBayLength: { value: 2400, source: `${SOURCES.tg20Earlier}: a bay over 2.4 m needs a design` },
+  sheetAreaPerTie: { value: 32, source: `${SOURCES.tg20Earlier}: over 32 m² a tie needs a design` },
+
   tieSpacingUp: { value: 4000, source: SOURCES.tg20Earlier },
   tieSpacingAlong: { value: 4000, source: SOURCES.practice },
   baysBetweenTies: { value: 2, source: SOURCES.practice },
@@ -32,6 +35,9 @@ export const LIMITS = {
   rakedHeight: { value: 6000, source: SOURCES.practice },
   pairsPerLedgerBrace: { value: 2, source: SOURCES.tg20Earlier },
   baysPerBrace: { value: 6, source: SOURCES.tg20Earlier },
+
+  /** The top rail, its coupler, and the braces and ties that hang under the next ledger. */
+  liftAboveDeck: { value: 1300, source: 'The height of the guardrails and their fittings' },
 
   legLoad: { value: 13.6, source: LEG_LOAD_SOURCE },
   closelyTiedLegLoad: { value: 18.2, source: LEG_LOAD_SOURCE },

@@ -3,16 +3,19 @@ import { SOURCES } from '../checks/limits';
 import { proposeShorterBays, REMOVE_CLADDING } from '../checks/remedies';
 import {
   applyDesignCover,
+  capSheetLimit,
   compareToMax,
   findEnteredLimit,
   findMembers,
   findParts,
   getOutcome,
   type Finding,
+  type Limit,
   type Remedy,
 } from '../checks/result';
 import type { TiedLine, TieSurvey } from '../checks/tieSurvey';
 import { formatMetres } from '../format';
+import type { Block } from '../layout/lattice';
 import { getMax } from '../sequences';
 import type { BuiltScaffold } from '../system';
 import { LIMITS } from './limits';
@@ -30,7 +33,7 @@ function checkTiesPresent(scaffold: BuiltScaffold, { lines }: TieSurvey): Findin
   const untiedLines = lines.filter((line) => line.tiedLifts.length === 0);
   const requirement = type === 'liftShaft' ? 'both ways' : type === 'platformOnPlant' ? 'to the plant' : 'at both ends';
   const drawn = assembly.ties.length === 0 ? 'None' : formatCount(assembly.ties.length, 'tie');
-  return {
+  const finding: Finding = {
     rule: 'ties',
     title: 'Ties',
     outcome: getOutcome(untiedLines.length === 0),
@@ -46,6 +49,10 @@ function checkTiesPresent(scaffold: BuiltScaffold, { lines }: TieSurvey): Findin
       ],
     }),
   };
+  if (type !== 'platformOnPlant' || finding.outcome === 'fail') return finding;
+  // No rule gives the number or plan position of ties to plant, so their presence cannot pass.
+  const problem = `Clamped to the plant by ${drawn}. Confirm their number and positions from the design.`;
+  return { ...finding, outcome: 'confirm', problem };
 }
 
 function checkSpacingUp(scaffold: BuiltScaffold, { lines, spacingUp }: TieSurvey): Finding {
@@ -99,10 +106,15 @@ function checkSpacingAlong(scaffold: BuiltScaffold, { spans, spacingAlong }: Tie
 }
 
 /** The built-in area stands unless both spacings are entered. */
+function getAreaLimit({ params }: BuiltScaffold): Limit {
+  const up = findEnteredLimit(params, 'maxTieSpacingUp');
+  const along = findEnteredLimit(params, 'maxTieSpacingAlong');
+  if (!up || !along) return LIMITS.areaPerTie;
+  return capSheetLimit(params, { value: (up.value * along.value) / 1e6, source: up.source }, LIMITS.sheetAreaPerTie);
+}
+
 function checkAreaPerTie(scaffold: BuiltScaffold, { spacingUp, spacingAlong }: TieSurvey): Finding {
-  const up = findEnteredLimit(scaffold.params, 'maxTieSpacingUp');
-  const along = findEnteredLimit(scaffold.params, 'maxTieSpacingAlong');
-  const limit = up && along ? { value: (up.value * along.value) / 1e6, source: up.source } : LIMITS.areaPerTie;
+  const limit = getAreaLimit(scaffold);
   const formatArea = (area: number): string => `${Math.ceil(Math.round(area * 1e6) / 1e5) / 10} m²`;
   const comparison = compareToMax((spacingUp * spacingAlong) / 1e6, limit, formatArea);
   return {
@@ -149,14 +161,19 @@ function checkTopTie(scaffold: BuiltScaffold, { lines }: TieSurvey): Finding {
   };
 }
 
-function checkRevealTies({ params, assembly: { ties } }: BuiltScaffold): Finding {
+/** Anchors in one wall do not hold the scaffold against another, so the share applies to each elevation. */
+function checkRevealTies({ params, lattice, assembly: { ties } }: BuiltScaffold): Finding {
   const revealTies = ties.filter((tie) => tie.isReveal);
   const isSheeted = params.cladding === 'sheeting';
   const { value: share, source } = LIMITS.revealTieShare;
+  const isWithinShare = (block: Block): boolean => {
+    const [revealCount, tieCount] = [revealTies, ties].map((list) => list.filter((tie) => tie.block === block).length);
+    return revealCount <= (isSheeted ? 0 : tieCount * share);
+  };
   return {
     rule: 'revealTies',
     title: 'Reveal ties',
-    outcome: getOutcome(revealTies.length <= (isSheeted ? 0 : ties.length * share)),
+    outcome: getOutcome(lattice.blocks.every(isWithinShare)),
     drawn: `${revealTies.length} of ${ties.length}`,
     limit: isSheeted ? '0 when sheeted' : `${share * 100}%`,
     source,

@@ -46,16 +46,22 @@ export function addTiePoint(
   assembler.assembly.ties.push({ ...tie, isReveal: code === ITEMS.revealTie.code, partIndex });
 }
 
-function getTieKind({ params, assembly }: TubeAssembler): keyof typeof CROSS_TUBE_DEPTHS {
+/** `index` counts the ties of one elevation. */
+function getTieKind({ params }: TubeAssembler, index: number): keyof typeof CROSS_TUBE_DEPTHS {
   if (params.tieType === 'through') return 'throughTie';
-  const isReveal = params.tieType === 'reveal' || (params.tieType === 'halfReveal' && assembly.ties.length % 2 === 1);
+  const isReveal = params.tieType === 'reveal' || (params.tieType === 'halfReveal' && index % 2 === 1);
   return isReveal ? 'revealTie' : 'anchorTie';
 }
 
-function addWallTie(assembler: TubeAssembler, wall: Wall, { cell, line, lift, u, z }: TiePosition): void {
+function addWallTie(
+  assembler: TubeAssembler,
+  wall: Wall,
+  { cell, line, lift, u, z }: TiePosition,
+  index: number,
+): void {
   const { block } = cell;
   const { faceIndex } = block;
-  const kind = getTieKind(assembler);
+  const kind = getTieKind(assembler, index);
   const tubeZ = z - TUBE_DIAMETER;
   const rowOffsets = block.rowOffsets.slice(-2);
   const depth = kind === 'anchorTie' ? -TIE_FITTING_LENGTH : getMax(CROSS_TUBE_DEPTHS[kind]) + TIE_FITTING_LENGTH;
@@ -160,5 +166,5 @@ export function addWallTies(assembler: TubeAssembler, block: Block, wall: Wall):
     }),
     ...lines.flatMap((line) => listFootTies(assembler, block, wall, line, lattice.levels[lifts[0]])),
   ];
-  for (const position of positions) addWallTie(assembler, wall, position);
+  positions.forEach((position, index) => addWallTie(assembler, wall, position, index));
 }

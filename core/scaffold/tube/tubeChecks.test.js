@@ -15,6 +15,9 @@ function withHeight(height) {
 
 const INDOORS = { location: 'indoors' };
 const TIED_TOWER = { tieType: 'anchor', width: 1200 };
+const WIDE_TIES = { maxTieSpacingUp: 12_000, maxTieSpacingAlong: 12_000 };
+const OUTDOOR_SHEET = { location: 'outdoors', ...withSheet({ location: 'outdoors' }) };
+const CLASS_B = { checkCouplers: false, couplerClass: 'B' };
 const TALL = { boardedLifts: 'all', ...withBays(2000, 2000), ...withSheet({ maxHeight: 50_000 }) };
 
 /** Each row is a rule, a description, and the parameters that give each outcome. */
@@ -301,6 +304,32 @@ const CASES = {
         fail: { cladding: 'sheeting', ...withSheet({ cladding: 'netting' }) },
       },
     ],
+    [
+      'bayLength',
+      'over 2.4 m only on a design',
+      {
+        pass: { ...withBays(2401), ...withDesign({ maxBayLength: 3500 }) },
+        fail: { ...withBays(2401), ...withSheet({ maxBayLength: 3500 }) },
+      },
+    ],
+    [
+      'loadedLifts',
+      'a third only on a design',
+      {
+        pass: { boardedLifts: 'all', loadedLifts: 3, ...withDesign({ maxLoadedLifts: 10 }) },
+        fail: { boardedLifts: 'all', loadedLifts: 3, ...withSheet({ maxLoadedLifts: 10 }) },
+      },
+    ],
+    [
+      'areaPerTie',
+      '32 m² at most on a sheet',
+      {
+        pass: { lifts: 2, tieEveryBays: 4, ...withSheet(WIDE_TIES) },
+        fail: { lifts: 2, tieEveryBays: 4, ...withBays(2000, 2000, 2000, 2001), ...withSheet(WIDE_TIES) },
+      },
+    ],
+    ['enteredTies', 'rakers on a sheet for ties', { fail: { tieType: 'raker', ...withSheet({ tieDuty: 2.7 }) } }],
+    ['railClearance', 'a short lift over a deck', { fail: { liftHeights: [null, null, 1299] } }],
     ['wind', 'entered', { confirm: withSheet({}), asEntered: withSheet({ windExposure: 'Moderate' }) }],
     ['safeHeight', 'left blank', { confirm: withSheet({ windExposure: 'Moderate' }) }],
     ['tieDuty', 'entered', { confirm: withSheet({}), asEntered: withSheet({ tieDuty: 2.7 }) }],
@@ -351,6 +380,12 @@ const CASES = {
       'tied',
       { pass: { ...TIED_TOWER, ...withHeight(16_000) }, fail: { ...TIED_TOWER, ...withHeight(16_001) } },
     ],
+    ['enteredTies', 'free-standing on a tied sheet', { fail: withSheet({ maxHeight: 30_000, maxTieSpacingUp: 4000 }) }],
+    [
+      'platformWidth',
+      'free-standing on a sheet',
+      { pass: withSheet({ maxMainBoards: 7 }), fail: withSheet({ maxMainBoards: 6 }) },
+    ],
     ['platformWidth', 'tied', { pass: TIED_TOWER, fail: { ...TIED_TOWER, width: 1300 } }],
   ],
   birdcage: [
@@ -368,7 +403,22 @@ const CASES = {
     ],
     ['liftHeight', 'first lift', { pass: { liftHeights: [2500] }, fail: { liftHeights: [2501] } }],
     ['boardedLifts', 'built in', { pass: {}, fail: { boardedLifts: 'topTwo' } }],
-    ['checkCouplers', 'omitted', { pass: { checkCouplers: false, couplerClass: 'B' }, fail: { checkCouplers: false } }],
+    ['checkCouplers', 'omitted', { pass: CLASS_B, fail: { checkCouplers: false } }],
+    ['checkCouplers', 'class B under class 4', { fail: { ...CLASS_B, dutyClass: 4 } }],
+    ['checkCouplers', 'class B on a wider grid', { fail: { ...CLASS_B, bayWidths: [1700, 1701] } }],
+    [
+      'height',
+      'outdoors on a sheet that gives none',
+      { pass: { ...OUTDOOR_SHEET, ...withHeight(8000) }, fail: { ...OUTDOOR_SHEET, ...withHeight(8001) } },
+    ],
+    [
+      'baseRatio',
+      'outdoors on a sheet that gives none',
+      {
+        confirm: { ...OUTDOOR_SHEET, width: 2000, ...withHeight(7000) },
+        fail: { ...OUTDOOR_SHEET, width: 2000, ...withHeight(7001) },
+      },
+    ],
     [
       'location',
       'outdoors',
@@ -385,6 +435,7 @@ const CASES = {
   ],
   liftShaft: [
     ['edgeProtection', 'wall gap', { pass: { wallGap: 225 }, fail: { wallGap: 226 } }],
+    ['platformWidth', 'class 3', { pass: { shaftWidth: 1300 }, fail: { shaftWidth: 1299 } }],
     ['ties', 'omitted', { pass: { tieType: 'anchor' }, fail: { tieType: 'none' } }],
     ['tieSpacingUp', 'built in', { pass: {}, fail: { liftHeights: [null, 2001] } }],
     ['topTie', 'built in', { pass: { lifts: 4, tieTopLift: false }, fail: { lifts: 5, tieTopLift: false } }],
@@ -409,6 +460,7 @@ const CASES = {
         fail: { plantLegCapacity: 12, ...withDesign({ legLoad: 12 }) },
       },
     ],
+    ['access', 'plant under the ladder', { pass: {}, confirm: { plantLength: 9000, plantWidth: 9000 } }],
     ['plantLoad', 'the estimate', { fail: { plantLegCapacity: 3, ...withDesign({ legLoad: 2 }) } }],
     ['plantLoad', 'no capacity', { fail: withDesign({ legLoad: 12 }) }],
     ['plantLoad', 'no design load', { fail: { plantLegCapacity: 50, ...withDesign({}) } }],
@@ -425,7 +477,7 @@ const CASES = {
     [
       'ties',
       'plant below the first lift',
-      { pass: { tieType: 'clamp', plantHeight: 2000 }, fail: { tieType: 'clamp', plantHeight: 1999 } },
+      { confirm: { tieType: 'clamp', plantHeight: 2000 }, fail: { tieType: 'clamp', plantHeight: 1999 } },
     ],
   ],
 };
@@ -435,6 +487,15 @@ describe.each(Object.entries(CASES))('%s', (type, cases) => {
     const outcomes = Object.values(paramsByOutcome).map((params) => getCheck(buildModel(type, params), rule).outcome);
     expect(outcomes).toEqual(Object.keys(paramsByOutcome));
   });
+});
+
+it('accepts a 1.3 m lift over a deck', () => {
+  expect(listFailedRules(buildModel('independent', { liftHeights: [null, null, 1300] }))).toEqual([]);
+});
+
+it('accepts a design that states ties and also covers rakers', () => {
+  const params = { tieType: 'raker', ...withDesign({ tieDuty: 2.7, designCovers: ['rakers'] }) };
+  expect(listFailedRules(buildModel('independent', params))).toEqual([]);
 });
 
 function getLegLoad(model) {
@@ -477,7 +538,7 @@ describe('the TG20:13 interior birdcage sheet', () => {
     ['a second loaded lift', { boardedLifts: 'topTwo', loadedLifts: 2 }, ['loadedLifts', 'boardedLifts']],
     ['board transoms 1.2 m apart', { boardSupportSpacing: 1200 }, ['boardSupports']],
     ['alternate frames braced', { frameBracing: 'alternate' }, ['frameBracing']],
-    ['an open-sided building', { location: 'outdoors' }, ['location']],
+    ['an open-sided building', { location: 'outdoors' }, ['height', 'location']],
     ['class A couplers without check couplers', { checkCouplers: false }, ['checkCouplers']],
   ])('%s', (_description, changes, expectedRules) => {
     expect(listFailedRules(buildModel('birdcage', { ...baseCase, ...changes }))).toEqual(expectedRules);

@@ -1,10 +1,10 @@
 /** Selects the rules and limits for each type of tube-and-fitting scaffold. */
 import { checkFacadeBracing, checkFrameBracing, checkPlanBracing } from '../checks/bracing';
-import { checkExposure } from '../checks/exposure';
+import { checkEnteredTies, checkExposure } from '../checks/exposure';
 import { checkLegLoad } from '../checks/legLoad';
 import { SHARED_LIMITS, SOURCES } from '../checks/limits';
 import { checkBoardedLifts, checkCladding, checkDutyClass, checkLoadedLifts, checkLocation } from '../checks/loading';
-import { findCappedLimit, getLowerLimit, type Finding } from '../checks/result';
+import { findCappedLimit, getLowerLimit, type Finding, type Limit } from '../checks/result';
 import { checkAccess, checkEdgeProtection, checkGroundSlope, checkSoleBoards } from '../checks/site';
 import { checkBaseRatio, checkBaseSize, checkBayLength, checkHeight, checkLiftHeight } from '../checks/size';
 import { checkPlant, checkShaftBase } from '../checks/support';
@@ -13,17 +13,33 @@ import { formatForce } from '../format';
 import { isInternalLeg } from '../layout/lattice';
 import type { ScaffoldType } from '../options';
 import type { BuiltScaffold } from '../system';
-import { checkBoardSupports, checkInsideBoards, checkPlatformWidth } from './deckChecks';
-import { checkLedgerBracing, checkTopCouplers, checkTowerBays } from './frameChecks';
+import { checkBoardSupports, checkDeckWidth, checkInsideBoards, checkPlatformWidth } from './deckChecks';
+import { checkLedgerBracing, checkRailClearance, checkTopCouplers, checkTowerBays } from './frameChecks';
 import { BIRDCAGE_SOURCE, CLASS_LIMITS, CLASS_SOURCE, LIMITS } from './limits';
 import { checkRestraint } from './tieChecks';
 
 const LEG_LOAD_ADVICE = 'Confirm the full figure from your compliance sheet or design.';
 const FRAME_BRACING_LIMIT = { ...LIMITS.baysPerBrace, source: SOURCES.practice };
 
+type UntiedLimits = Record<'passRatio' | 'ratio' | 'height', Limit>;
+
+const INDOOR_TOWER_LIMITS: UntiedLimits = {
+  passRatio: LIMITS.indoorTowerPassRatio,
+  ratio: LIMITS.indoorTowerRatio,
+  height: LIMITS.height,
+};
+const OUTDOOR_LIMITS: UntiedLimits = {
+  passRatio: LIMITS.outdoorTowerPassRatio,
+  ratio: LIMITS.outdoorTowerRatio,
+  height: LIMITS.outdoorTowerHeight,
+};
+
 /** A tower or shaft with an internal leg loads that leg as a birdcage does, so it takes the birdcage grid. */
 function checkBays(scaffold: BuiltScaffold): Finding {
   const { type, params, lattice } = scaffold;
+  const entered = findCappedLimit(params, 'maxBayLength', LIMITS.sheetBayLength);
+  if (entered)
+    return checkBayLength(scaffold, entered, entered === LIMITS.sheetBayLength ? 'on a sheet' : 'as entered');
   if (type === 'birdcage') return checkBayLength(scaffold, LIMITS.birdcageGrid, 'for a birdcage');
   if ((type === 'tower' || type === 'liftShaft') && lattice.legs.some(isInternalLeg)) {
     return checkBayLength(scaffold, LIMITS.birdcageGrid, 'around an inner standard');
@@ -59,14 +75,19 @@ function checkTied(scaffold: BuiltScaffold): Finding[] {
   ];
 }
 
-function checkFreeStanding(scaffold: BuiltScaffold): Finding[] {
-  const isIndoors = scaffold.params.location === 'indoors';
+/** Indoor limits allow for no wind, so every untied type takes the tower's limits outdoors. */
+function checkUntiedSize(scaffold: BuiltScaffold, indoorLimits: UntiedLimits): Finding[] {
+  const { passRatio, ratio, height } = scaffold.params.location === 'indoors' ? indoorLimits : OUTDOOR_LIMITS;
   return [
-    isIndoors
-      ? checkBaseRatio(scaffold, LIMITS.indoorTowerPassRatio, LIMITS.indoorTowerRatio)
-      : checkBaseRatio(scaffold, LIMITS.outdoorTowerPassRatio, LIMITS.outdoorTowerRatio),
-    checkHeight(scaffold, isIndoors ? LIMITS.height : LIMITS.outdoorTowerHeight),
+    checkBaseRatio(scaffold, passRatio, ratio),
+    checkHeight(scaffold, height),
     checkBaseSize(scaffold, LIMITS.towerMinSide),
+  ];
+}
+
+function checkFreeStanding(scaffold: BuiltScaffold): Finding[] {
+  return [
+    ...checkUntiedSize(scaffold, INDOOR_TOWER_LIMITS),
     checkPlanBracing(scaffold, SOURCES.practice),
     checkLoadedLifts(scaffold, LIMITS.towerLoadedLifts),
     checkCladding(scaffold, 'fail'),
@@ -99,9 +120,7 @@ function checkBirdcage(scaffold: BuiltScaffold): Finding[] {
   const passRatio = scaffold.lattice.legs.some(isInternalLeg) ? LIMITS.birdcageRatio : LIMITS.indoorTowerPassRatio;
   const foundationLoad = LIMITS.birdcageFoundationLoad;
   return [
-    checkHeight(scaffold, LIMITS.birdcageHeight),
-    checkBaseRatio(scaffold, passRatio, LIMITS.birdcageRatio),
-    checkBaseSize(scaffold, LIMITS.towerMinSide),
+    ...checkUntiedSize(scaffold, { passRatio, ratio: LIMITS.birdcageRatio, height: LIMITS.birdcageHeight }),
     checkLoadedLifts(scaffold, LIMITS.birdcageWorkingLifts),
     checkFrameBracing(scaffold, { ...LIMITS.baysPerBrace, source: BIRDCAGE_SOURCE }),
     ...checkTopCouplers(scaffold),
@@ -116,8 +135,8 @@ function checkBirdcage(scaffold: BuiltScaffold): Finding[] {
 }
 
 function checkTower(scaffold: BuiltScaffold): Finding[] {
-  const findings = [...checkTowerStability(scaffold), checkTowerBays(scaffold)];
-  return scaffold.params.tieType === 'none' ? findings : [...findings, checkPlatformWidth(scaffold)];
+  const width = scaffold.params.tieType === 'none' ? checkDeckWidth(scaffold) : checkPlatformWidth(scaffold);
+  return [...checkTowerStability(scaffold), checkTowerBays(scaffold), width];
 }
 
 const TYPE_CHECKS: Record<ScaffoldType, (scaffold: BuiltScaffold) => Finding[]> = {
@@ -128,8 +147,9 @@ const TYPE_CHECKS: Record<ScaffoldType, (scaffold: BuiltScaffold) => Finding[]> 
     ...checkTied(scaffold),
     checkFrameBracing(scaffold, FRAME_BRACING_LIMIT),
     checkShaftBase(scaffold),
+    checkDeckWidth(scaffold),
   ],
-  platformOnPlant: (scaffold) => [...checkPlant(scaffold), ...checkTowerStability(scaffold)],
+  platformOnPlant: (scaffold) => [...checkPlant(scaffold), ...checkTowerStability(scaffold), checkDeckWidth(scaffold)],
 };
 
 export function runTubeChecks(scaffold: BuiltScaffold): Finding[] {
@@ -138,11 +158,13 @@ export function runTubeChecks(scaffold: BuiltScaffold): Finding[] {
     checkBays(scaffold),
     checkLifts(scaffold),
     ...TYPE_CHECKS[scaffold.type](scaffold),
+    ...checkEnteredTies(scaffold),
     ...checkLocation(scaffold, isBirdcage ? BIRDCAGE_SOURCE : null),
     ...checkDutyClass(scaffold, isBirdcage ? LIMITS.birdcageDutyClass : null),
     ...checkBoardedLifts(scaffold, isBirdcage ? LIMITS.birdcageWorkingLifts : null),
     checkBoardSupports(scaffold),
     ...checkEdgeProtection(scaffold),
+    ...checkRailClearance(scaffold),
     checkAccess(scaffold),
     checkSoleBoards(scaffold),
     ...(scaffold.type === 'platformOnPlant' ? [] : [checkGroundSlope(scaffold)]),

@@ -10,6 +10,11 @@ const COSTS = { tube: 1000, cut: 5000, unstaggeredJoint: 20_000, foulingJoint: 2
 /** A joint in an end span leaves a tube on one coupler. Above a standard's top lift, it would carry the guardrails. */
 const END_SPAN_JOINT_COSTS = { horizontal: { first: 3000, last: 3000 }, standard: { first: 100_000, last: 150_000 } };
 
+/** A horizontal that runs farther than this past its end is in the way. */
+export const MAX_FREE_EXCESS = 450;
+/** The cost of each millimetre beyond `MAX_FREE_EXCESS`. */
+const PROJECTION_COST = 15;
+
 export interface JointProblem {
   kind: keyof typeof END_SPAN_JOINT_COSTS;
   /** The least length of the member. Offsets are measured from its start. */
@@ -41,6 +46,11 @@ function getJointCost({ kind, nodeOffsets, jointedSpans }: JointProblem, offset:
   );
 }
 
+function getExcessCost({ kind, maxExcess }: JointProblem, excess: number): number {
+  const projection = kind === 'horizontal' ? Math.max(0, Math.min(excess, maxExcess) - MAX_FREE_EXCESS) : 0;
+  return excess + projection * PROJECTION_COST + (excess > maxExcess ? COSTS.cut : 0);
+}
+
 /** Returns the cheapest sequence of tubes, by dynamic programming over the member's length in whole feet. */
 export function chooseTubes(problem: JointProblem): StockLength[] {
   const empty: Solution = { cost: 0, length: 0, span: 0, tube: null, previous: null };
@@ -57,7 +67,7 @@ export function chooseTubes(problem: JointProblem): StockLength[] {
       const length = previous.length + tube.length;
       const excess = length - problem.length;
       if (excess >= 0) {
-        const cost = baseCost + excess + (excess > problem.maxExcess ? COSTS.cut : 0);
+        const cost = baseCost + getExcessCost(problem, excess);
         if (cost < best.cost) best = { cost, length, span: 0, tube, previous };
         break;
       }

@@ -75,6 +75,37 @@ describe('joints', () => {
   });
 });
 
+describe('setting out', () => {
+  it('gives round bays and one make-up bay', () => {
+    const [face] = buildModel('independent', { elevations: [{ length: 8176 }] }).layout.faces;
+    expect(face.bayLengths).toEqual([1650, 1650, 1650, 1650, 1576]);
+  });
+
+  it.each([5000, 6500, 8000, 10_000, 11_500, 13_000])(
+    'ends ledgers and rails within 0.5 m of a %i mm wall',
+    (length) => {
+      const tubes = listParts(buildModel('independent', { elevations: [{ length }] }), 'ledger', 'guardrail');
+      const ends = tubes.flatMap(({ shape }) => [shape.start.x, shape.end.x]);
+      expect(Math.max(...ends.map((x) => Math.max(-x, x - length)))).toBeLessThanOrEqual(500);
+    },
+  );
+
+  it('omits the single rail where the ledger of a short lift is at its height', () => {
+    const rails = listParts(buildModel('tower', { liftHeights: [2000, 1100] }), 'guardrail');
+    expect(new Set(rails.map((rail) => rail.lift))).toEqual(new Set([2]));
+  });
+
+  it('anchors at least half the ties of each elevation', () => {
+    const model = buildModel('independent', {
+      lifts: 2,
+      tieType: 'halfReveal',
+      elevations: [{}, { join: 'opposite' }],
+    });
+    const rearTies = listParts(model, 'tie').filter((tie) => tie.faceIndex === 1);
+    expect(rearTies.map((tie) => tie.code)).toEqual(['TIE-A', 'TIE-R', 'TIE-A']);
+  });
+});
+
 function findNonStockParts(model) {
   const stockLengths = new Map([...TUBES, ...BOARDS].map(({ code, length }) => [code, length]));
   return model.parts.filter(({ code, shape, isCut }) => {

@@ -3,6 +3,7 @@ import type { Lattice } from '../layout/lattice';
 import type { Fact } from '../model';
 import type { ScaffoldType } from '../options';
 import type { ScaffoldParams } from '../params';
+import { ScaffoldError } from '../ScaffoldError';
 import { getMax } from '../sequences';
 import type { Assembly, BuiltScaffold, SystemDefinition } from '../system';
 import { addBracing } from './bracing';
@@ -17,6 +18,12 @@ import { addRestraints } from './restraints';
 import { addStandards } from './standards';
 import { TubeAssembler } from './TubeAssembler';
 import { runTubeChecks } from './tubeChecks';
+
+function assertNoRoofCatch({ elevations }: ScaffoldParams): void {
+  const index = elevations.findIndex((elevation) => elevation.roofCatch);
+  if (index === -1) return;
+  throw new ScaffoldError(`elevations.${index}.roofCatch`, 'A roof catch can be drawn only in Layher Allround.');
+}
 
 function assembleParts(type: ScaffoldType, params: ScaffoldParams, lattice: Lattice): Assembly {
   const assembler = new TubeAssembler(type, params, lattice);
@@ -52,6 +59,7 @@ function listNotes({ params }: BuiltScaffold): string[] {
 export const tubeSystem: SystemDefinition = {
   checkName: 'TG20:21 layout rules',
   catalogue: TUBE_CATALOGUE,
+  assertBuildable: assertNoRoofCatch,
   getDimensions: getTubeDimensions,
   assembleParts,
   runChecks: runTubeChecks,

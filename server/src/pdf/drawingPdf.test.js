@@ -100,10 +100,19 @@ describe('A3 drawing', async () => {
       name: LONG_NAME,
       drawnBy: LONG_NAME,
       params: {
-        elevations: [{ name: LONG_NAME.slice(0, 40), length: 2000, groundFall: 150, roofCatch: true }],
+        elevations: [{ name: LONG_NAME.slice(0, 40), length: 2000, groundFall: 150, roofCatch: system === 'layher' }],
         cladding: 'netting',
         brickGuards: true,
-        compliance: { reference: LONG_NAME.slice(0, 60), windExposure: LONG_NAME.slice(0, 60), cladding: 'netting' },
+        insideBoards: 2,
+        lifts: 24,
+        boardedLifts: Array.from({ length: 12 }, (_, index) => 2 * index + 2),
+        compliance: {
+          reference: 'W'.repeat(60),
+          windExposure: 'W'.repeat(60),
+          cladding: 'netting',
+          maxHeight: 50_000,
+          legLoad: 45,
+        },
       },
       extraLines: [{ code: 'W'.repeat(30), name: 'x'.repeat(120), qty: 1, unitWeightKg: 0 }],
     });

@@ -58,6 +58,21 @@ describe('saving', () => {
     });
   });
 
+  test.each([
+    ['tower', { height: 12 }, 'params.height'],
+    ['tower', { liftHeights: [2000, 2000, 2000, 2000] }, 'params.lifts'],
+    ['independent', { bayLengths: [3000] }, 'params.bayLengths'],
+    ['liftShaft', { cladding: 'sheeting' }, 'params.cladding'],
+  ])('a %s with %j is refused, because it would be drawn without it', async (type, params, path) => {
+    const { status, body } = await owner.request('PUT', `/drawings/${randomUUID()}`, { jobId: job.id, type, params });
+    expect([status, Object.keys(body.fields)]).toEqual([400, [path]]);
+  });
+
+  test('the type of a stored drawing can be changed alone', async () => {
+    const { id } = await createTower({ params: { length: 2100 } });
+    expect(await owner.updateRecord('drawings', id, { type: 'liftShaft' })).toMatchObject({ type: 'liftShaft' });
+  });
+
   test('a drawing over the part limit is refused', async () => {
     const params = { length: 60_000, width: 60_000, bayLength: 600, lifts: 50 };
     const response = await owner.request('PUT', `/drawings/${randomUUID()}`, {

@@ -9,7 +9,7 @@ import { registerRecordAction } from '../../records/actions';
 import type { RecordBehaviour } from '../../records/behaviour';
 import type { ServerFeature } from '../feature';
 import { drawingDocumentHooks } from './documents';
-import { buildModelOrRefuse } from './drawingModel';
+import { assertParamsDrawn, buildModelOrRefuse } from './drawingModel';
 import './tables';
 import { listStoredLines, partOverrideBehaviour } from './partOverrides';
 import { registerViewerScript } from './viewerScript';
@@ -28,6 +28,7 @@ const drawingBehaviour: RecordBehaviour<'drawings'> = {
     if (isNewToJob && finals.length > 0)
       throw createRuleError('issued', 'This drawing has been issued for its job, so it cannot move to another.');
     const model = buildModelOrRefuse(input);
+    assertParamsDrawn(model, input.params, previous?.params);
     // Stored with every default filled in, so that a later change to a default cannot alter the drawing.
     const { params } = model;
     return {
