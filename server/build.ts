@@ -11,5 +11,5 @@ await build({
   jsx: 'automatic',
   sourcemap: true,
   // Workspace packages export TypeScript source, so they are bundled; registry packages load from node_modules.
-  external: [...Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@soleboard/')), 'papaparse'],
+  external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@soleboard/')),
 });
