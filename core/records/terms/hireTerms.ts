@@ -52,6 +52,7 @@ export const hireTermsDefinition = {
   writers: OFFICE_ROLES,
   references: { jobId: jobReference },
   signing: { signers: OFFICE_ROLES, isSignedBody: (body) => Boolean(body.signedAt) },
+  archivesWithJob: true,
 } satisfies RecordDefinition;
 
 /** Fields of a sign request beside the record's own. */

@@ -1,6 +1,7 @@
 import { groupBy, range, sumBy } from 'lodash-es';
 import type { RecordOf } from '../../records/registry';
 import { addMonths, countDaysBetween, getLondonDate, type CalendarDate } from '../calendar';
+import { memoizePerRecord } from '../memoize';
 import { calculateBalance, type InvoiceBalance } from './balance';
 import { getIssueDate } from './particulars';
 
@@ -51,6 +52,11 @@ export function buildLedgerEntry(
   return { invoice, payments, overdueDayCount, daysSinceReminder, ...balance };
 }
 
+const getLedgerEntry = memoizePerRecord(
+  (invoice: RecordOf<'invoices'>, today: CalendarDate, ...payments: RecordOf<'payments'>[]) =>
+    buildLedgerEntry(invoice, payments, today),
+);
+
 /** Balances come from lines and payments rather than stored totals, so they include writes that are still queued. */
 export function buildLedger(
   invoices: readonly RecordOf<'invoices'>[],
@@ -58,7 +64,7 @@ export function buildLedger(
   today: CalendarDate,
 ): LedgerEntry[] {
   const paymentsByInvoice = groupBy(payments, 'invoiceId');
-  return invoices.map((invoice) => buildLedgerEntry(invoice, paymentsByInvoice[invoice.id] ?? [], today));
+  return invoices.map((invoice) => getLedgerEntry(invoice, today, ...(paymentsByInvoice[invoice.id] ?? [])));
 }
 
 /** True for an overdue invoice with cash outstanding and no reminder in the last `REMINDER_INTERVAL_DAYS`. */

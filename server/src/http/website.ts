@@ -4,7 +4,12 @@ import type { Api } from './api';
 
 /** Serves the built website under `/app/`. A path without a file extension is a screen address and gets the shell. */
 export async function registerWebsite(api: Api): Promise<void> {
-  await api.register(fastifyStatic, { root: WEBSITE_DIRECTORY, serve: false, cacheControl: false });
+  await api.register(fastifyStatic, {
+    root: WEBSITE_DIRECTORY,
+    serve: false,
+    cacheControl: false,
+    preCompressed: true,
+  });
 
   api.get<{ Params: { '*': string } }>(
     '/app/*',

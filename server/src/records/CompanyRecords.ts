@@ -15,6 +15,19 @@ export const getRecordColumns = memoize((collection: Collection): Record<string,
   return omit(getTableColumns(table), 'deletedAt');
 });
 
+/** Converts driver rows to records. Drizzle's own mapping inspects each column again for every row, which is far slower. */
+function decodeRows(columns: Record<string, PgColumn>, rows: Record<string, unknown>[]): Record<string, unknown>[] {
+  const columnEntries = Object.entries(columns);
+  return rows.map((row) => {
+    const record: Record<string, unknown> = {};
+    for (const [field, column] of columnEntries) {
+      const value = row[column.name];
+      record[field] = value === null ? null : column.mapFromDriverValue(value);
+    }
+    return record;
+  });
+}
+
 export interface SelectOptions {
   where?: SQL;
   /** Defaults to creation order. */
@@ -22,6 +35,8 @@ export interface SelectOptions {
   limit?: number;
   /** Selects deleted rows instead of live ones. */
   isDeleted?: boolean;
+  /** Fields that are not read. The caller must supply them. */
+  omittedFields?: readonly string[];
 }
 
 /** Reads one company's records. It applies no role filter; see `visibility.ts`. */
@@ -44,12 +59,16 @@ export class CompanyRecords {
   async select<Name extends Collection>(collection: Name, options: SelectOptions): Promise<RecordOf<Name>[]> {
     const table = getTable<Collection>(collection);
     const deletionFilter = options.isDeleted ? isNotNull(table.deletedAt) : isNull(table.deletedAt);
+    const columns = options.omittedFields
+      ? omit(getRecordColumns(collection), options.omittedFields)
+      : getRecordColumns(collection);
     const query = this.executor
-      .select(getRecordColumns(collection))
+      .select(columns)
       .from(table)
       .where(and(eq(table.companyId, this.companyId), deletionFilter, options.where))
       .orderBy(...(options.orderBy ?? [asc(table.createdAt), asc(table.id)]));
-    return (await (options.limit ? query.limit(options.limit) : query)) as RecordOf<Name>[];
+    const { rows } = await this.executor.execute(options.limit ? query.limit(options.limit) : query);
+    return decodeRows(columns, rows) as RecordOf<Name>[];
   }
 
   /** Lists live records whose scalar fields equal `filter`. */

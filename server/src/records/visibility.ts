@@ -1,6 +1,6 @@
 import { canRead, getDefinition, type Collection, type RecordOf } from '@soleboard/core/records/registry';
 import { isOfficeRole } from '@soleboard/core/records/roles';
-import { and, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, not, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { User } from '../auth/sessions';
 import { findColumn, getTable } from '../database/recordTable';
@@ -39,22 +39,28 @@ export function buildVisibilityFilter(services: Services, collection: Collection
 }
 
 /**
- * Returns the condition for rows that stay on devices, or undefined for all rows. A job with a scaffold still standing
- * is never archived, because a tag's state is derived from its inspections.
+ * True for rows of a closed job. A job with a scaffold still standing is never archived, because a tag's state is
+ * derived from its inspections. Nor is a row written since the job was, which would vanish from its writer's screen.
  */
-export function buildUnarchivedFilter(services: Services, companyId: string, collection: Collection): SQL | undefined {
-  if (!getDefinition(collection).archivesWithJob) return undefined;
+export function buildArchivedFilter(companyId: string, collection: Collection): SQL {
   const jobs = getTable('jobs');
   const scaffolds = getTable('scaffolds');
-  const isJobUnarchived = sql`not exists (
-    select 1 from ${jobs}
+  // A scalar subquery probes the index for each row. With `exists`, PostgreSQL hashes every job for each page of the feed.
+  return sql`((
+    select true from ${jobs}
     where ${jobs.companyId} = ${companyId} and ${jobs.id} = ${findColumn(collection, 'jobId')} and ${jobs.status} = 'closed'
+      and ${jobs.updatedAt} >= ${getTable(collection).updatedAt}
       and not exists (
         select 1 from ${scaffolds}
         where ${scaffolds.companyId} = ${companyId} and ${scaffolds.jobId} = ${jobs.id}
-          and ${scaffolds.status} <> 'struck' and ${scaffolds.deletedAt} is null))`;
+          and ${scaffolds.status} <> 'struck' and ${scaffolds.deletedAt} is null)) is true)`;
+}
+
+/** Returns the condition for rows that stay on devices, or undefined for all rows. */
+export function buildUnarchivedFilter(services: Services, companyId: string, collection: Collection): SQL | undefined {
+  if (!getDefinition(collection).archivesWithJob) return undefined;
   return or(
-    isJobUnarchived,
+    not(buildArchivedFilter(companyId, collection)),
     ...listBehaviours(services, collection).map((behaviour) => behaviour.buildArchiveExemption?.()),
   );
 }

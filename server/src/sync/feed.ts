@@ -1,5 +1,5 @@
 import type { Change, SyncPage } from '@soleboard/core/records/protocol';
-import { canRead, collections, omitHiddenFields, type Collection } from '@soleboard/core/records/registry';
+import { canRead, collections, getReadableFields, type Collection } from '@soleboard/core/records/registry';
 import type { Role } from '@soleboard/core/records/roles';
 import { and, eq, getTableName, gt, lte, sql, type SQL } from 'drizzle-orm';
 import { memoize } from 'lodash-es';
@@ -8,8 +8,8 @@ import { runTransaction, type Connection, type Executor } from '../database/conn
 import { getTable } from '../database/recordTable';
 import { CompanyRecords } from '../records/CompanyRecords';
 import { revisionCounters } from '../records/tables';
-import { buildUnarchivedFilter, buildVisibilityFilter } from '../records/visibility';
 import type { Services } from '../services';
+import { selectSyncedRecords } from './selectSyncedRecords';
 
 /** A page ends at a revision boundary, so it can exceed this row count when rows share a revision. */
 const PAGE_ROW_COUNT = 2000;
@@ -61,17 +61,11 @@ async function readChanges(
 ): Promise<Change[]> {
   const table = getTable(collection);
   const inRange = buildRangeFilter(collection, user.companyId, range);
-  const visibleRecords = await records.select(collection, {
-    where: and(
-      inRange,
-      buildVisibilityFilter(records.services, collection, { user }),
-      buildUnarchivedFilter(records.services, user.companyId, collection),
-    ),
-  });
+  const visibleRecords = await selectSyncedRecords(records, user, collection, inRange);
   const updates = visibleRecords.map((record) => ({
     collection,
     id: record.id,
-    record: omitHiddenFields(collection, user.role, record) as Change['record'],
+    record: getReadableFields(collection, user, record) as Change['record'],
   }));
   if (range.after === 0) return updates;
 

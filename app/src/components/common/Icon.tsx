@@ -1,12 +1,14 @@
 import { colors, radii, sizes, tones, type Tone } from '@/theme';
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons/static';
+import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
+import glyphMap from '../../../generated/glyphMap.json';
 
 export type IconName = MaterialDesignIconsIconName;
+
+/** `npm run generate` collects the names that appear in the source as whole string literals. */
+const codePoints: Partial<Record<IconName, number>> = glyphMap;
+const REPLACEMENT_CODE_POINT = 0xfffd;
 
 /** Decorative: the text or control beside it carries the accessible name. */
 export function Icon({
@@ -18,7 +20,11 @@ export function Icon({
   size?: number;
   color?: string;
 }): ReactElement {
-  return <MaterialDesignIcons name={name} size={size} color={color} aria-hidden />;
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, { fontSize: size, color }]}>
+      {String.fromCodePoint(codePoints[name] ?? REPLACEMENT_CODE_POINT)}
+    </Text>
+  );
 }
 
 export function IconTile({
@@ -38,6 +44,7 @@ export function IconTile({
 }
 
 const styles = StyleSheet.create({
+  glyph: { fontFamily: 'MaterialDesignIcons', fontStyle: 'normal', fontWeight: 'normal', userSelect: 'none' },
   tile: {
     width: sizes.iconTile,
     height: sizes.iconTile,

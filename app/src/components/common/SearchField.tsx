@@ -11,6 +11,7 @@ interface SearchFieldProps {
   placeholder: string;
   value: string;
   onChange(value: string): void;
+  onFocusChange?(isFocused: boolean): void;
   autoFocus?: boolean;
   /** Gives the field a fixed width, for a wide screen's header. */
   isInHeader?: boolean;
@@ -23,6 +24,7 @@ export function SearchField({
   placeholder,
   value,
   onChange,
+  onFocusChange,
   autoFocus,
   isInHeader,
   style,
@@ -30,6 +32,10 @@ export function SearchField({
 }: SearchFieldProps): ReactElement {
   const { isDesk } = useLayout();
   const [isFocused, setIsFocused] = useState(false);
+  const changeFocus = (hasFocus: boolean): void => {
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
+  };
   return (
     <View
       style={[
@@ -48,8 +54,8 @@ export function SearchField({
         placeholderTextColor={colors.secondary}
         value={value}
         onChangeText={onChange}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={() => changeFocus(true)}
+        onBlur={() => changeFocus(false)}
         autoFocus={autoFocus}
         autoCorrect={false}
         autoCapitalize="none"

@@ -34,6 +34,8 @@ export function HomeScreen(): ReactElement {
   const standingText = useStandingText();
   const isOffice = useIsOffice();
   const [query, setQuery] = useState('');
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  const hasQuery = query.trim() !== '';
   const blocks = sortBy(
     useFeatureEntries((feature) => feature.homeBlocks),
     ({ key }) => role === 'inspector' && BOOKING_BLOCK_KEYS.includes(key),
@@ -73,13 +75,13 @@ export function HomeScreen(): ReactElement {
             placeholder={isOffice && isDesk ? 'Search jobs, quotes, invoices, tags' : 'Search'}
             value={query}
             onChange={setQuery}
+            onFocusChange={setIsSearchFocused}
           />
         }
         actions={[isOffice && { label: 'Add job', icon: 'plus', onPress: () => navigation.navigate('JobForm') }]}
       >
-        {query.trim() === '' ? (
-          content
-        ) : (
+        {!hasQuery && content}
+        {(hasQuery || isSearchFocused) && (
           <ErrorBoundary>
             <SearchResults query={query} />
           </ErrorBoundary>

@@ -11,7 +11,7 @@ export function JobArchiveNotice({ job }: JobTabProps): ReactElement | null {
   return (
     <Notice
       tone="warning"
-      message="This job is closed, so its inspections, safety documents and photos need signal to load."
+      message="This job is closed, so its drawings, hire terms, handovers, inspections, safety documents and photos need signal to load."
     >
       <Button variant="secondary" label="Try again" onPress={reload} />
     </Notice>

@@ -4,7 +4,7 @@ import { useToday } from '@/hooks/useToday';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import type { CalendarDate } from '@soleboard/core/rules/calendar';
 import type { InvoiceContext } from '@soleboard/core/rules/invoices/newInvoice';
-import { memoizeLast } from './memoizeLast';
+import { memoizeLast } from '@soleboard/core/rules/memoize';
 
 export type InvoiceContextLookup = (job: RecordOf<'jobs'>) => InvoiceContext;
 

@@ -1,7 +1,7 @@
 import { useRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { buildLedger, type LedgerEntry } from '@soleboard/core/rules/invoices/ledger';
-import { memoizeLast } from './memoizeLast';
+import { memoizeLast } from '@soleboard/core/rules/memoize';
 
 const getLedger = memoizeLast(buildLedger);
 

@@ -1,6 +1,7 @@
 import type { AppFeature } from '@/navigation/feature';
 import { createLazyComponent } from '@/navigation/lazyComponent';
 import { OFFICE_ROLES, OWNER_ROLES } from '@soleboard/core/records/roles';
+import { withWholeQuote } from './withWholeQuote';
 
 export const quotesFeature: AppFeature = {
   parentSection: 'Quotes',
@@ -16,22 +17,34 @@ export const quotesFeature: AppFeature = {
     Quote: {
       path: 'quotes/:quoteId',
       roles: OFFICE_ROLES,
-      component: createLazyComponent(() => import('./detail/QuoteScreen'), 'QuoteScreen'),
+      component: withWholeQuote(
+        createLazyComponent(() => import('./detail/QuoteScreen'), 'QuoteScreen'),
+        ({ route }) => route.params.quoteId,
+      ),
     },
     NewQuote: {
       path: 'jobs/:jobId/new-quote',
       roles: OFFICE_ROLES,
-      component: createLazyComponent(() => import('./editor/NewQuoteScreen'), 'NewQuoteScreen'),
+      component: withWholeQuote(
+        createLazyComponent(() => import('./editor/NewQuoteScreen'), 'NewQuoteScreen'),
+        ({ route }) => route.params.copyOf,
+      ),
     },
     EditQuote: {
       path: 'quotes/:quoteId/edit',
       roles: OFFICE_ROLES,
-      component: createLazyComponent(() => import('./editor/EditQuoteScreen'), 'EditQuoteScreen'),
+      component: withWholeQuote(
+        createLazyComponent(() => import('./editor/EditQuoteScreen'), 'EditQuoteScreen'),
+        ({ route }) => route.params.quoteId,
+      ),
     },
     SignQuote: {
       path: 'quotes/:quoteId/sign',
       roles: OFFICE_ROLES,
-      component: createLazyComponent(() => import('./acceptance/SignQuoteScreen'), 'SignQuoteScreen'),
+      component: withWholeQuote(
+        createLazyComponent(() => import('./acceptance/SignQuoteScreen'), 'SignQuoteScreen'),
+        ({ route }) => route.params.quoteId,
+      ),
     },
     Prices: {
       path: 'settings/prices',

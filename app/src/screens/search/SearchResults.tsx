@@ -26,9 +26,11 @@ function renderTotal(document: PricedDocument): ReactElement {
   );
 }
 
-export function SearchResults({ query }: { query: string }): ReactElement {
+/** With a blank `query` it shows nothing but builds the index, which keeps that work off the first keystroke. */
+export function SearchResults({ query }: { query: string }): ReactElement | null {
   const navigation = useAppNavigation();
   const hits = useSearchHits(query);
+  if (query.trim() === '') return null;
   const groups = Object.entries({
     Jobs: hits.jobs.map(({ job, clientName }) => (
       <ListRow

@@ -1,14 +1,14 @@
 import type { TabService } from '@/device/types';
 import { createEmptyTables, type RecordTables } from '@/stores/recordStore';
-import type { BaseFields } from '@soleboard/core/records/definition';
+import { isAbridged } from '@soleboard/core/records/abridgement';
 import type { Change } from '@soleboard/core/records/protocol';
 import type { Collection } from '@soleboard/core/records/registry';
 import type { Role } from '@soleboard/core/records/roles';
 import type { AccountStorage } from './AccountStorage';
 import { Mutex } from './Mutex';
+import { RecordStorage } from './RecordStorage';
 
-const RECORD_NAMESPACE = 'record/';
-const POSITION_KEY = 'position';
+const POSITION_KEY = 'feedPosition';
 
 export interface FeedPosition {
   cursor: number;
@@ -21,37 +21,28 @@ export interface FeedPosition {
 
 const INITIAL_POSITION: FeedPosition = { cursor: 0, commitId: null, role: null, syncedAt: null };
 
-function getStorageKey({ collection, id }: Change): string {
-  return `${RECORD_NAMESPACE}${collection}/${id}`;
-}
-
-/** The device's copy of the server's records: one storage key per record. */
+/** The device's copy of the server's records. */
 export class RecordCache {
   tables: RecordTables = createEmptyTables();
   /** The position of `tables`. The stored position differs while another tab is ahead or is downloading afresh. */
   position: FeedPosition = INITIAL_POSITION;
   private readonly mutex: Mutex;
+  private readonly recordStorage: RecordStorage;
 
   constructor(
     private readonly storage: AccountStorage,
     tabs?: TabService,
   ) {
     this.mutex = new Mutex('records', tabs);
+    this.recordStorage = new RecordStorage(storage);
   }
 
   load(): Promise<void> {
     return this.mutex.runExclusive(async () => {
       this.position = await this.readStoredPosition();
       // An interrupted `clear` leaves records behind, and a download from cursor 0 reports no deletions.
-      if (this.position.cursor === 0) return this.storage.removeAll(RECORD_NAMESPACE);
-      const entries = await this.storage.readAll<BaseFields>(RECORD_NAMESPACE);
-      this.updateTables(
-        entries.map(([key, record]) => ({
-          collection: key.slice(0, key.indexOf('/')) as Collection,
-          id: record.id,
-          record,
-        })),
-      );
+      if (this.position.cursor === 0) return this.recordStorage.removeRecords();
+      this.tables = await this.recordStorage.readTables();
     });
   }
 
@@ -65,19 +56,23 @@ export class RecordCache {
       const stored = await this.readStoredPosition();
       const coversStoredCursor = this.position.cursor <= stored.cursor && stored.cursor <= position.cursor;
       const hasStoredRole = stored.role === null || stored.role === position.role;
-      if (coversStoredCursor && hasStoredRole) await this.storeChanges(changes, { [POSITION_KEY]: position });
+      if (coversStoredCursor && hasStoredRole)
+        await this.recordStorage.writeChanges(changes, { [POSITION_KEY]: position });
       this.updateTables(changes);
       this.position = position;
     });
   }
 
-  /** Stores those of `changes` that are newer than the cached version, without moving the cursor. */
+  /** Stores those of `changes` that are newer than the cached version or complete it, without moving the cursor. */
   applyFetchedRecords(changes: Change[]): Promise<void> {
-    const isNewer = ({ collection, id, record }: Change): boolean =>
-      (record?.syncRevision ?? 0) > (this.tables[collection].get(id)?.syncRevision ?? 0);
+    const isNewer = ({ collection, id, record }: Change): boolean => {
+      const cached = this.tables[collection].get(id);
+      const revision = record?.syncRevision ?? 0;
+      return !cached || revision > cached.syncRevision || (revision === cached.syncRevision && isAbridged(cached));
+    };
     return this.mutex.runExclusive(async () => {
       const newerChanges = changes.filter(isNewer);
-      await this.storeChanges(newerChanges);
+      await this.recordStorage.writeChanges(newerChanges);
       this.updateTables(newerChanges);
     });
   }
@@ -85,17 +80,10 @@ export class RecordCache {
   clear(): Promise<void> {
     return this.mutex.runExclusive(async () => {
       await this.storage.remove([POSITION_KEY]);
-      await this.storage.removeAll(RECORD_NAMESPACE);
+      await this.recordStorage.removeRecords();
       this.tables = createEmptyTables();
       this.position = INITIAL_POSITION;
     });
-  }
-
-  /** Stores `positionEntry` last, so that an interrupted page is read again. */
-  private async storeChanges(changes: Change[], positionEntry: Record<string, FeedPosition> = {}): Promise<void> {
-    const updates = changes.filter((change) => change.record).map((change) => [getStorageKey(change), change.record]);
-    await this.storage.remove(changes.filter((change) => !change.record).map(getStorageKey));
-    await this.storage.write({ ...Object.fromEntries(updates), ...positionEntry });
   }
 
   private updateTables(changes: Change[]): void {

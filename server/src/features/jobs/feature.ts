@@ -21,7 +21,7 @@ const jobBehaviour: RecordBehaviour<'jobs'> = {
     if (!previous || !current) return;
     const hasNewClient = previous.clientId !== current.clientId;
     if (hasNewClient) await transaction.update('clients', previous.clientId, {});
-    if (hasNewClient || (previous.status === 'closed') !== (current.status === 'closed'))
+    if (hasNewClient || previous.status === 'closed' || current.status === 'closed')
       await republishJob(transaction, current);
   },
 
@@ -47,7 +47,7 @@ const bookingAccessBehaviour: RecordBehaviour<'bookings'> = {
   },
 };
 
-/** A closed job's archive depends on whether a scaffold stands; see `buildUnarchivedFilter`. */
+/** A closed job's archive depends on whether a scaffold stands; see `buildArchivedFilter`. */
 const scaffoldArchiveBehaviour: RecordBehaviour<'scaffolds'> = {
   async handleChange(transaction, { previous, current }) {
     const scaffold = current ?? previous;

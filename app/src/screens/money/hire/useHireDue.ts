@@ -1,8 +1,8 @@
 import { useRecords } from '@/hooks/useRecords';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { findHireDue, type HireDue } from '@soleboard/core/rules/invoices/newInvoice';
+import { memoizeLast } from '@soleboard/core/rules/memoize';
 import { orderBy } from 'lodash-es';
-import { memoizeLast } from '../memoizeLast';
 import { useInvoiceContexts, type InvoiceContextLookup } from '../useInvoiceContexts';
 
 const listHireDue = memoizeLast((jobs: readonly RecordOf<'jobs'>[], getContext: InvoiceContextLookup): HireDue[] =>

@@ -1,6 +1,6 @@
 import { useRecordMap, useRecords } from '@/hooks/useRecords';
+import { memoizeLast } from '@soleboard/core/rules/memoize';
 import { useHireDue } from '../hire/useHireDue';
-import { memoizeLast } from '../memoizeLast';
 import { useLedger } from '../useLedger';
 import { buildMoneyLists, type MoneyLists } from './moneyLists';
 
