@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { createJob } from '../support/fixtures';
+import { openAddress } from './steps/navigation';
 import { chooseMenuItem, disconnectApi, expect, getButton, getField, getText, signInBrowser, test } from './support';
 
 async function fillJobForm(page) {
@@ -71,4 +73,34 @@ test('an offline edit to a job since deleted needs attention and keeps its conte
   await getButton(page, /1 needs attention/).click();
   await getButton(page, 'View').click();
   await expect(getText(page, 'Mind the conservatory')).toBeVisible();
+});
+
+test('the register lists closed jobs last', async ({ page, server, owner }) => {
+  await createJob(owner);
+  await createJob(owner, { siteAddress: '71 Station Road', status: 'closed' });
+  await signInBrowser(page, server, owner, 'jobs');
+  await expect(page.getByRole('button', { name: /^J-000/ })).toHaveText([/14 Albion Terrace/, /71 Station Road/]);
+});
+
+test('a form opened by the address of a missing record says so', async ({ page, server, owner }) => {
+  const job = await createJob(owner);
+  const missingId = randomUUID();
+  await signInBrowser(page, server, owner);
+  for (const address of [
+    `job-form/${missingId}`,
+    `job-form?clientId=${missingId}`,
+    `client/${missingId}`,
+    `booking-form/${missingId}`,
+    `booking-form?jobId=${missingId}`,
+    `jobs/${job.id}/hire-terms/${missingId}`,
+    `safety/new/rams?jobId=${missingId}`,
+    `scaffold-form/${job.id}/${missingId}`,
+    `invoice-form/${job.id}/${missingId}`,
+    `wallet/document/${missingId}`,
+  ]) {
+    await openAddress(page, address);
+    await expect(page.getByRole('heading', { name: /is not here$/ }), address).toBeVisible();
+    await getButton(page, 'Go back').click();
+    await expect(page).toHaveURL(/\/app\/home$/);
+  }
 });

@@ -130,6 +130,15 @@ test.describe('in the office', () => {
     await expect(getText(page, 'Paid in full')).toBeVisible();
   });
 
+  test('an invoice takes a line from the company’s prices', async ({ page, server, owner }) => {
+    await owner.createRecord('prices', { name: 'Alteration visit', unitPence: 14_000 });
+    await signInBrowser(page, server, owner, `invoice-form/${(await createJob(owner)).id}`);
+    await getButton(page, 'From prices').click();
+    await page.getByRole('button', { name: 'Alteration visit' }).click();
+    await getButton(page, 'Raise invoice').click();
+    await expect.poll(() => owner.listRecords('invoices')).toMatchObject([{ totalPence: 16_800 }]);
+  });
+
   test('the hire weeks of every job are invoiced together', async ({ page, server, owner }) => {
     await createJob(owner, overrunHire);
     await createJob(owner, overrunHire);

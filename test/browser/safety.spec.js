@@ -38,7 +38,7 @@ test('a lead and the gang sign a Safe Start offline, filled from today’s booki
   await openNextStep(page);
   await chooseOptions(page, 'Work area is closed off: No');
   await fillFields(page, { 'Note on Work area is closed off': 'Barriers going out first' });
-  await getButton(page, 'Mark the rest yes').click();
+  await getButton(page, 'Tick the rest').click();
   await chooseFiles(page, getButton(page, 'Choose photos'), [await drawSitePhoto()]);
   await expect(getButton(page, 'Photo 1')).toBeVisible();
   await signSafetyForm(page);
@@ -112,7 +112,7 @@ test('a POWRA is signed before the work and reviewed after it', async ({ page, s
   await signInBrowser(page, server, owner, 'safety');
   await getButton(page, 'New POWRA').click();
   await page.getByRole('dialog').getByText('14 Albion Terrace').click();
-  await getButton(page, 'Mark the rest yes').click();
+  await getButton(page, 'Tick all').click();
   await openNextStep(page);
   await tickOptions(page, 'Fragile roof');
   await openNextStep(page);
@@ -219,7 +219,7 @@ test('a gin wheel is added to the LOLER register and examined for twelve months'
   await getButton(page, 'Record examination').click();
   await fillFields(page, { 'Examined on': '2025-03-03' });
   await openNextStep(page);
-  await getButton(page, 'Mark the rest pass').click();
+  await getButton(page, 'Tick all').click();
   await openNextStep(page);
   await fillFields(page, { Qualifications: 'Lifting gear diploma' });
   await signSafetyForm(page);
@@ -238,7 +238,7 @@ test('a failed harness check quarantines the harness', async ({ page, server, ow
   await getButton(page, 'Record check').click();
   await chooseOptions(page, 'No', 'Stitching: Fail');
   await fillFields(page, { 'Note on Stitching': 'Pulled at the left leg strap' });
-  await getButton(page, 'Mark the rest pass').click();
+  await getButton(page, 'Tick the rest').click();
   await signSafetyForm(page);
   await expectInPdf(page, ['Failed: quarantine it', 'H-31', 'Pulled at the left leg strap Fail']);
   await page.goto('/app/safety/registers/harness');

@@ -31,6 +31,7 @@ const SETTINGS = [
   'quotes',
   'hire-terms',
   'hire-terms-template',
+  'layher-parts',
   'rescue-plan',
   'reminders',
   'staff',
@@ -60,7 +61,7 @@ export async function listScreenAddresses(listRecords) {
   const listVariants = async (collection, field, buildAddress) =>
     uniqBy(await listRecords(collection), field).map(buildAddress);
   const findId = async (collection, predicate = Boolean) => (await listRecords(collection)).find(predicate).id;
-  const jobId = await findId('jobs', (job) => job.siteAddress.startsWith('Mill Lane'));
+  const jobId = await findId('jobs', (job) => job.siteAddress === 'Mill Lane, plot 3');
   const sentQuoteId = await findId('quotes', (quote) => quote.status === 'sent');
   const scaffoldId = await findId('scaffolds', (scaffold) => scaffold.status === 'handedOver');
 

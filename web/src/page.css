@@ -68,6 +68,11 @@ body {
   outline-offset: -2px;
   box-shadow: inset 0 0 0 4px #fff;
 }
+[role='switch']:focus-visible {
+  outline: 2px solid #1d4ed8;
+  outline-offset: 2px;
+  border-radius: 14px;
+}
 
 .date-time-input {
   position: absolute;
@@ -97,6 +102,14 @@ body {
   flex: 1 1 0;
   padding: 16px;
   overflow: auto;
+}
+.pdf-view:empty::before {
+  content: 'Opening the PDF…';
+  display: grid;
+  place-items: center;
+  height: 100%;
+  color: #5b6472;
+  font: 13px Inter-Regular;
 }
 .pdf-view canvas {
   display: block;

@@ -32,7 +32,7 @@ export const sizes = {
   header: 56,
   wideHeader: 64,
   tabBar: 62,
-  switch: 28,
+  switch: 24,
   iconSmall: 16,
   icon: 20,
   iconLarge: 24,

@@ -1,6 +1,6 @@
 import type { Action } from '@/hooks/useAction';
 import { useLayout } from '@/hooks/useLayout';
-import { colors, radii, sizes, space } from '@/theme';
+import { colors, sizes, space } from '@/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
@@ -40,10 +40,12 @@ const styles = StyleSheet.create({
     minHeight: sizes.touch,
     maxWidth: '100%',
     paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
     gap: space.sm,
     flexDirection: 'row',
     alignItems: 'center',
-    borderRadius: radii.capsule,
+    // A capsule on one line, and a rounded box when the label wraps.
+    borderRadius: sizes.touch / 2,
     borderWidth: sizes.border,
     borderColor: colors.fieldBorder,
     backgroundColor: colors.card,

@@ -6,8 +6,6 @@ import { Switch } from 'react-native-paper';
 import { AppText, Fill, Icon, Inline, Touchable } from '../common';
 import { FieldFrame } from './FieldFrame';
 
-const trackColors = { true: tones.good.color, false: colors.fieldBorder };
-
 interface ToggleProps {
   label: string;
   hint?: string;
@@ -39,8 +37,7 @@ export function SwitchField({ label, hint, error, value, onChange, isDisabled }:
           value={Boolean(value)}
           onValueChange={toggleValue}
           disabled={isDisabled}
-          trackColor={trackColors}
-          thumbColor={colors.card}
+          color={tones.good.color}
           style={styles.switch}
         />
       </Inline>

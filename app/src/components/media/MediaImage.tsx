@@ -20,7 +20,14 @@ export function MediaImage({ mediaKey, label, fit = 'cover', style }: MediaImage
   return (
     <View style={[styles.frame, !uri && styles.empty, style]}>
       {uri ? (
-        <Image source={{ uri }} accessibilityLabel={label} resizeMode={fit} style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri }}
+          accessible
+          role="img"
+          aria-label={label}
+          resizeMode={fit}
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
       {error ? <Icon name="cloud-off-outline" color={colors.secondary} /> : null}
     </View>

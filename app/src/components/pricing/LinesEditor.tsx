@@ -1,10 +1,11 @@
 import { space } from '@/theme';
 import type { Line } from '@soleboard/core/records/lines';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Button, Inline, RowCard, Stack, Touchable } from '../common';
 import { FieldFrame } from '../fields';
 import { MenuButton, type MenuItems } from '../frame';
+import { AddRateButton } from './AddRateButton';
 import { DiscountSheet } from './DiscountSheet';
 import { LineSheet } from './LineSheet';
 import { LineSummary, TotalRows, type PricedLinesProps } from './PricedLinesCard';
@@ -16,13 +17,11 @@ interface LinesEditorProps extends PricedLinesProps {
   error?: string;
   /** Lets a line have its own VAT rate and be marked as materials. */
   isBusinessClient: boolean;
-  /** Further buttons that add lines, shown before "Add line". */
-  children?: ReactNode;
 }
 
 /** Adds, edits, reorders and removes the lines of a quote or an invoice, above its live totals. */
 export function LinesEditor(props: LinesEditorProps): ReactElement {
-  const { document, showsVat, onChange, error, isBusinessClient, children } = props;
+  const { document, showsVat, onChange, error, isBusinessClient } = props;
   const { lines } = document;
   /** A number is the index of the line being edited. */
   const [openSheet, setOpenSheet] = useState<number | 'new' | 'discount' | null>(null);
@@ -54,7 +53,7 @@ export function LinesEditor(props: LinesEditorProps): ReactElement {
         <Stack style={styles.buttons}>
           {lines.length === 0 && <AppText tone="neutral">Nothing is priced yet. Add the first line.</AppText>}
           <Inline wraps>
-            {children}
+            <AddRateButton onAdd={(line) => onChange([...lines, line])} />
             <Button variant="secondary" icon="plus" label="Add line" onPress={() => setOpenSheet('new')} />
             {lines.length > 0 && (
               <Button

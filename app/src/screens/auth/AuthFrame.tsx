@@ -33,7 +33,7 @@ export function AuthFrame({ title, message, action, secondaryActions = [], child
             <JobPicture />
           </View>
           <AppText variant={isDesk ? 'hero' : 'title'}>
-            Draw it, price it, get it signed. With or without signal.
+            Draw it, price it, get it signed.{'\n'}With or without signal.
           </AppText>
         </View>
         <View style={[styles.panel, isDesk && styles.deskPanel]}>

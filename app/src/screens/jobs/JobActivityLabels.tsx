@@ -19,7 +19,8 @@ function getDueLabel(tag: Tag): string {
 }
 
 /** A due inspection, or else the job's next or latest event. */
-export function JobActivityLabel({ jobId }: { jobId: string }): ReactElement {
+export function JobActivityLabel({ job }: { job: RecordOf<'jobs'> }): ReactElement {
+  const jobId = job.id;
   const today = useToday();
   const quotes = useJobQuotes(jobId);
   const bookings = useRecordsWhere('bookings', 'jobId', jobId);
@@ -29,7 +30,9 @@ export function JobActivityLabel({ jobId }: { jobId: string }): ReactElement {
   if (dueTag) return <StatusTag {...getTagStatus(dueTag)} label={getDueLabel(dueTag)} />;
   const standingCount = tags.filter((tag) => tag.dueDate !== null).length;
   return (
-    <AppText variant="small">{describeJobActivity({ bookings, quotes, standingCount, drawingCount }, today)}</AppText>
+    <AppText variant="small">
+      {describeJobActivity({ job, bookings, quotes, standingCount, drawingCount }, today)}
+    </AppText>
   );
 }
 

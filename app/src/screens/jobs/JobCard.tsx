@@ -26,7 +26,7 @@ export function JobCard({ row: { job, clientName }, onPress }: { row: JobRow; on
         </Inline>
       </View>
       <Inline isSpread style={styles.block}>
-        <JobActivityLabel jobId={job.id} />
+        <JobActivityLabel job={job} />
         <JobValueLabel jobId={job.id} />
       </Inline>
     </RowCard>

@@ -42,6 +42,7 @@ export function JobScreen({ route, navigation }: ScreenProps<'Job'>): ReactEleme
   if (!job) return <MissingRecordScreen label="job" />;
 
   const activeTab = tabs.find(({ key }) => key === tab) ?? tabs[0];
+  const actions = nextSteps.slice(0, MAX_ACTION_COUNT).map((step) => step.action);
   const deleteItem = buildDeleteItem(
     'jobs',
     jobId,
@@ -62,14 +63,7 @@ export function JobScreen({ route, navigation }: ScreenProps<'Job'>): ReactEleme
   return (
     <Screen
       title={job.siteAddress}
-      actions={
-        isOffice
-          ? nextSteps
-              .slice(0, MAX_ACTION_COUNT)
-              .reverse()
-              .map((step) => step.action)
-          : []
-      }
+      actions={actions.reverse()}
       menu={isOffice ? menu : []}
       top={
         <>

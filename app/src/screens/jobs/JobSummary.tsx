@@ -1,4 +1,4 @@
-import { AppText, Fill, Inline, StatusTag } from '@/components/common';
+import { AppText, Fill, Inline, StatusTag, Touchable } from '@/components/common';
 import { jobStatuses } from '@/components/jobs/jobStatuses';
 import { SiteContactButtons } from '@/components/jobs/SiteContactButtons';
 import { useLayout } from '@/hooks/useLayout';
@@ -26,13 +26,11 @@ export function JobSummary({ job }: JobTabProps): ReactElement {
           </AppText>
           {notes ? (
             <ScrollView keyboardShouldPersistTaps="handled" style={styles.notes}>
-              <AppText
-                variant="small"
-                numberOfLines={isExpanded ? undefined : 2}
-                onPress={() => setIsExpanded(!isExpanded)}
-              >
-                {notes}
-              </AppText>
+              <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
+                <AppText variant="small" numberOfLines={isExpanded ? undefined : 2}>
+                  {notes}
+                </AppText>
+              </Touchable>
             </ScrollView>
           ) : null}
         </Fill>

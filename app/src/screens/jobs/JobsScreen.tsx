@@ -18,6 +18,7 @@ import { sizes } from '@/theme';
 import { JOB_STATUSES, type JobStatus } from '@soleboard/core/records/jobs/job';
 import { createSearchMatcher } from '@soleboard/core/rules/search';
 import { formatCount, formatJobReference, joinParts } from '@soleboard/core/rules/text';
+import { partition } from 'lodash-es';
 import { useMemo, useState, type ReactElement } from 'react';
 import { JobActivityLabel, JobValueLabel } from './JobActivityLabels';
 import { JobCard } from './JobCard';
@@ -40,7 +41,7 @@ const columns: TableColumn<JobRow>[] = [
   },
   { title: 'Client', flex: 2, render: ({ clientName }) => clientName },
   { title: 'Status', width: sizes.statusColumn, render: ({ job }) => <StatusTag {...jobStatuses[job.status]} /> },
-  { title: 'Latest', flex: 2.6, render: ({ job }) => <JobActivityLabel jobId={job.id} /> },
+  { title: 'Latest', flex: 2.6, render: ({ job }) => <JobActivityLabel job={job} /> },
 ];
 
 const pricedColumns: TableColumn<JobRow>[] = [
@@ -58,7 +59,11 @@ export function JobsScreen(): ReactElement {
 
   const matches = useMemo(() => {
     const matchesQuery = createSearchMatcher(query);
-    return rows.filter((row) => (status === 'all' || row.job.status === status) && matchesQuery(row.searchText));
+    const matchingRows = rows.filter(
+      (row) => (status === 'all' || row.job.status === status) && matchesQuery(row.searchText),
+    );
+    const [closedRows, openRows] = partition(matchingRows, (row) => row.job.status === 'closed');
+    return [...openRows, ...closedRows];
   }, [rows, query, status]);
 
   const openJob = ({ job }: JobRow): void => navigation.navigate('Job', { jobId: job.id });

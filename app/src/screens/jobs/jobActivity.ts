@@ -8,6 +8,7 @@ import { sumBy, upperFirst } from 'lodash-es';
 type Quote = RecordOf<'quotes'>;
 
 export interface JobRecords {
+  job: RecordOf<'jobs'>;
   bookings: readonly RecordOf<'bookings'>[];
   /** Newest first, without void ones. */
   quotes: readonly Quote[];
@@ -24,18 +25,20 @@ function formatDay(date: CalendarDate, today: CalendarDate): string {
 function describeQuote({ status, acceptedAt, openedAt, sentAt }: Quote, today: CalendarDate): string {
   if (status === 'declined') return 'Quote declined';
   if (acceptedAt) return `Accepted ${formatDay(getLondonDate(acceptedAt), today)}`;
-  if (openedAt) return `Opened ${formatDay(getLondonDate(openedAt), today)}`;
+  if (openedAt) return `Quote opened ${formatDay(getLondonDate(openedAt), today)}`;
   return sentAt ? `Quote sent ${formatDay(getLondonDate(sentAt), today)}` : 'Quote not sent yet';
 }
 
 /** Returns one line on what happens next on a job, or what happened last. */
 export function describeJobActivity(
-  { bookings, quotes, standingCount, drawingCount }: JobRecords,
+  { job, bookings, quotes, standingCount, drawingCount }: JobRecords,
   today: CalendarDate,
 ): string {
   const [next] = sortBookings(bookings.filter((booking) => booking.status === 'planned' && booking.date >= today));
   if (next) return `${upperFirst(next.type)} ${formatDay(next.date, today)}, ${next.arrivalTime}`;
   if (standingCount > 0) return `${formatCount(standingCount, 'scaffold')} standing`;
+  if (job.offHireDate) return `Off hire ${formatDay(job.offHireDate, today)}`;
+  if (job.status === 'struck' || job.status === 'closed') return 'Nothing standing';
   if (quotes.length > 0) return describeQuote(quotes[0], today);
   return drawingCount > 0 ? formatCount(drawingCount, 'drawing') : 'No drawing yet';
 }

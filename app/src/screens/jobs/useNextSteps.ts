@@ -1,5 +1,6 @@
 import type { IconName } from '@/components/common';
 import type { ButtonProps } from '@/components/common/Button';
+import { useUser } from '@/hooks/useAccount';
 import { useRecordsWhere } from '@/hooks/useRecords';
 import { useScaffoldRows } from '@/hooks/useScaffoldRows';
 import { useAppNavigation } from '@/navigation/hooks';
@@ -7,6 +8,9 @@ import { createId } from '@/services/ids';
 import { convertQuoteToInvoice } from '@/services/quoteConversionService';
 import { saveRecord } from '@/services/recordService';
 import type { RecordOf } from '@soleboard/core/records/registry';
+import { OFFICE_ROLES, type Role } from '@soleboard/core/records/roles';
+import { HANDOVER_ROLES } from '@soleboard/core/records/site/handover';
+import { INSPECTING_ROLES } from '@soleboard/core/records/site/inspection';
 import { findHireDue } from '@soleboard/core/rules/invoices/newInvoice';
 import { listNextSteps, type NextStepKind } from '@soleboard/core/rules/nextSteps';
 import { keyBy } from 'lodash-es';
@@ -14,7 +18,8 @@ import { invoiceJobHire } from '../money/hire/raiseHireInvoices';
 import { useInvoiceContexts } from '../money/useInvoiceContexts';
 import { confirmStrike } from '../site/scaffold/scaffoldActions';
 
-const stepButtons: Record<NextStepKind, { label: string; icon: IconName }> = {
+/** Without `roles`, a step is for the office. */
+const stepButtons: Record<NextStepKind, { label: string; icon: IconName; roles?: readonly Role[] }> = {
   priceDrawing: { label: 'Price the drawing', icon: 'currency-gbp' },
   openQuote: { label: 'Open the quote', icon: 'file-sign' },
   addTerms: { label: 'Agree terms', icon: 'file-sign' },
@@ -22,21 +27,22 @@ const stepButtons: Record<NextStepKind, { label: string; icon: IconName }> = {
   bookErect: { label: 'Book a gang', icon: 'calendar-outline' },
   writeRams: { label: 'Write RAMS', icon: 'shield-check-outline' },
   finishRams: { label: 'Finish RAMS', icon: 'shield-check-outline' },
-  tagScaffold: { label: 'Tag scaffold', icon: 'tag-outline' },
-  handOver: { label: 'Hand over', icon: 'handshake-outline' },
-  inspect: { label: 'Inspect now', icon: 'clipboard-check-outline' },
+  tagScaffold: { label: 'Tag scaffold', icon: 'tag-outline', roles: HANDOVER_ROLES },
+  handOver: { label: 'Hand over', icon: 'handshake-outline', roles: HANDOVER_ROLES },
+  inspect: { label: 'Inspect now', icon: 'clipboard-check-outline', roles: INSPECTING_ROLES },
   bookStrike: { label: 'Book dismantle', icon: 'calendar-outline' },
-  markStruck: { label: 'Strike scaffold', icon: 'archive-outline' },
+  markStruck: { label: 'Strike scaffold', icon: 'archive-outline', roles: HANDOVER_ROLES },
   invoiceQuote: { label: 'Invoice quote', icon: 'receipt-text-outline' },
   invoiceHire: { label: 'Invoice hire', icon: 'receipt-text-outline' },
   addInvoice: { label: 'Invoice the job', icon: 'receipt-text-outline' },
-  openInvoice: { label: 'Chase payment', icon: 'currency-gbp' },
+  openInvoice: { label: 'Open the invoice', icon: 'currency-gbp' },
   closeJob: { label: 'Close this job', icon: 'check' },
 };
 
-/** Returns a button for each of the job's next steps, most pressing first. They are for office roles only. */
+/** Returns a button for each of the job's next steps that the user's role can take, most pressing first. */
 export function useNextSteps(job: RecordOf<'jobs'> | undefined): { kind: NextStepKind; action: ButtonProps }[] {
   const navigation = useAppNavigation();
+  const { role } = useUser();
   const getInvoiceContext = useInvoiceContexts();
   const records = {
     drawings: useRecordsWhere('drawings', 'jobId', job?.id),
@@ -74,8 +80,8 @@ export function useNextSteps(job: RecordOf<'jobs'> | undefined): { kind: NextSte
   };
 
   const steps = listNextSteps({ ...records, job, hasHireDue: hire !== null }, invoiceContext.today);
-  return steps.map(({ kind, recordId }) => ({
-    kind,
-    action: { ...stepButtons[kind], onPress: () => handlers[kind](recordId) },
-  }));
+  return steps.flatMap(({ kind, recordId }) => {
+    const { roles = OFFICE_ROLES, ...button } = stepButtons[kind];
+    return roles.includes(role) ? { kind, action: { ...button, onPress: () => handlers[kind](recordId) } } : [];
+  });
 }

@@ -38,6 +38,7 @@ export const safetyFeature: AppFeature = {
     },
     RescuePlan: {
       path: 'settings/rescue-plan',
+      parentSection: 'Settings',
       component: createLazyComponent(() => import('./RescuePlanScreen'), 'RescuePlanScreen'),
     },
   },

@@ -3,7 +3,7 @@ import { ChoiceField, DateField, DraftNotice, TextField, TimeField } from '@/com
 import { MissingRecordScreen, Screen } from '@/components/frame';
 import { JobField } from '@/components/jobs/JobPicker';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { useRecord } from '@/hooks/useRecords';
+import { useRecord, useRecordsWhere } from '@/hooks/useRecords';
 import { getToday } from '@/hooks/useToday';
 import { useGoBack } from '@/navigation/hooks';
 import type { ScreenProps } from '@/navigation/types';
@@ -11,7 +11,7 @@ import { UserError } from '@/services/errors';
 import { createId } from '@/services/ids';
 import { findRecord, saveRecord, waitForDelivery } from '@/services/recordService';
 import { showToast } from '@/stores/overlayStore';
-import type { InputOf } from '@soleboard/core/records/registry';
+import type { InputOf, RecordOf } from '@soleboard/core/records/registry';
 import { BOOKING_TYPES, bookingDefinition, type BookingType } from '@soleboard/core/records/schedule/booking';
 import { formatDate } from '@soleboard/core/rules/calendar';
 import { formatConsentRefusal } from '@soleboard/core/schedule/cancellationPeriod';
@@ -28,13 +28,20 @@ const DEFAULT_ARRIVAL_TIME = '07:30';
 const schema = bookingDefinition.input;
 const typeOptions = BOOKING_TYPES.map((value) => ({ value, label: bookingTypes[value].label }));
 
-function getInitialValues(params: ScheduleRoutes['BookingForm'] = {}): InputOf<'bookings'> {
+function getInitialValues(
+  jobBookings: readonly RecordOf<'bookings'>[],
+  params: ScheduleRoutes['BookingForm'] = {},
+): InputOf<'bookings'> {
   const booking = findRecord('bookings', params.bookingId);
   const date = schema.shape.date.safeParse(params.date).data;
   // Saving a cancelled booking puts it back on the schedule.
   if (booking)
     return { ...booking, date: date ?? booking.date, status: booking.status === 'done' ? 'done' : 'planned' };
   const isStanding = findRecord('jobs', params.jobId)?.status === 'live';
+  // The client's request to start early covers the whole job.
+  const consentedBooking = jobBookings.find(
+    ({ earlyStartConsent, status }) => earlyStartConsent && status !== 'cancelled',
+  );
   return {
     jobId: params.jobId ?? '',
     date: date ?? getToday(),
@@ -43,8 +50,8 @@ function getInitialValues(params: ScheduleRoutes['BookingForm'] = {}): InputOf<'
     type: schema.shape.type.safeParse(params.type).data ?? (isStanding ? 'dismantle' : 'erect'),
     status: 'planned',
     note: '',
-    earlyStartConsent: false,
-    earlyStartMethod: null,
+    earlyStartConsent: consentedBooking !== undefined,
+    earlyStartMethod: consentedBooking?.earlyStartMethod ?? null,
   };
 }
 
@@ -52,11 +59,12 @@ export function BookingFormScreen({ route: { params } }: ScreenProps<'BookingFor
   const [bookingId] = useState(() => params?.bookingId ?? createId());
   const isNew = !params?.bookingId;
   const booking = useRecord('bookings', bookingId);
+  const jobBookings = useRecordsWhere('bookings', 'jobId', params?.jobId);
   const goBack = useGoBack();
   const form = useDraftForm({
     schema,
     draftKey: ['booking', params?.bookingId, params?.jobId, params?.date].join('/'),
-    initialValues: getInitialValues(params),
+    initialValues: getInitialValues(jobBookings, params),
   });
   const { values, bindField } = form;
   const job = useRecord('jobs', values.jobId);

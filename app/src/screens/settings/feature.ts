@@ -19,6 +19,7 @@ export const settingsFeature: AppFeature = {
   screens: {
     CompanySettings: {
       path: 'settings/company',
+      parentSection: 'Settings',
       roles: OWNER_ROLES,
       component: createLazyComponent(() => import('./CompanySettingsScreen'), 'CompanySettingsScreen'),
     },

@@ -47,6 +47,7 @@ export const siteFeature: AppFeature = {
     ScanTag: { path: 'scan', component: createLazyComponent(() => import('./ScanTagScreen'), 'ScanTagScreen') },
     InspectionReminders: {
       path: 'settings/reminders',
+      parentSection: 'Settings',
       roles: INSPECTING_ROLES,
       component: createLazyComponent(() => import('./RemindersScreen'), 'RemindersScreen'),
     },

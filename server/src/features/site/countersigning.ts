@@ -7,6 +7,7 @@ import { createRuleError } from '../../http/errors';
 import { ClientLinks } from '../../links/ClientLinks';
 import { createOnlineEvidence, type SignerForm } from '../../links/evidence';
 import { queueCompanyMail } from '../../mail/companyMail';
+import { queueRequestedMail } from '../../mail/requestedMail';
 import { storePdfTask } from '../../pdf/recordPdf';
 import type { RecordTransaction } from '../../records/RecordTransaction';
 import { COUNTERSIGN_LABEL } from './pages/CountersignPage';
@@ -32,7 +33,7 @@ export async function sendCountersignLink(
   const url = handover.countersignUrl ?? (await handoverLinks.create(transaction, handover.id)).url;
   await transaction.update('handovers', handover.id, { countersignUrl: url });
   if (to) {
-    await queueCompanyMail(transaction, {
+    await queueRequestedMail(transaction, {
       to,
       recordId: handover.id,
       subject: `Please sign for the scaffold at ${handover.parties?.job?.siteAddress}`,

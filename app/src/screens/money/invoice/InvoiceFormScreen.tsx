@@ -73,7 +73,7 @@ function InvoiceForm({ context, view }: { context: InvoiceContext; view: Invoice
         />
       ) : null}
       <Columns gap="lg" minWidth={sizes.panelColumn}>
-        <Section title={joinParts([context.job.siteAddress, client?.name])}>
+        <Section title="Charges" hint={joinParts([context.job.siteAddress, client?.name])}>
           <LinesEditor
             document={values}
             showsVat={company.vatRegistered}

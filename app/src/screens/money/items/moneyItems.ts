@@ -83,7 +83,7 @@ export function buildQuoteItem(quote: RecordOf<'quotes'>, names: SiteNames): Mon
     id: quote.id,
     reference: formatQuoteReference(quote.number),
     description: quote.lines.at(0)?.desc ?? '',
-    statuses: [{ label: 'Accepted, not invoiced', tone: 'good', icon: 'check' }],
+    statuses: [{ label: 'Not invoiced', tone: 'good', icon: 'check' }],
     amountPence: calculateTotals(quote).totalPence,
   };
 }

@@ -25,7 +25,12 @@ export function ChecklistField({
   return (
     <Section
       title={`${label} · ${items.length - unanswered.length} of ${items.length}`}
-      link={unanswered.length > 0 && { label: `Mark the rest ${verdicts[0].toLowerCase()}`, onPress: passUnanswered }}
+      link={
+        unanswered.length > 0 && {
+          label: unanswered.length === items.length ? 'Tick all' : 'Tick the rest',
+          onPress: passUnanswered,
+        }
+      }
     >
       <RowCard>
         {items.map(({ key, label: itemLabel, hint }) => {
