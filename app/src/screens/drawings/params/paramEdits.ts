@@ -2,6 +2,7 @@
 import { calculateLevels } from '@soleboard/core/scaffold/layout/levels';
 import { RANGES } from '@soleboard/core/scaffold/options';
 import { elevationSchema, type ScaffoldParams } from '@soleboard/core/scaffold/params';
+import { LIMITS } from '@soleboard/core/scaffold/tube/limits';
 import { range, sum } from 'lodash-es';
 
 const SIDE_NAMES = ['Front', 'Right side', 'Rear', 'Left side'];
@@ -12,11 +13,24 @@ export function listLiftHeights(params: ScaffoldParams, lowestZ: number): number
   return range(params.lifts).map((index) => levels[index + 1] - levels[index]);
 }
 
-/** Returns the lifts, in multiples of `step`, that make up a `height` which may be too tall for one lift. */
-function splitShortLifts(height: number, liftHeight: number, step: number): number[] {
-  const isOneLift = height <= liftHeight || height < 2 * RANGES.liftHeight.min;
-  const lowerHeight = Math.ceil(height / 2 / step) * step;
-  return isOneLift ? [height] : [lowerHeight, height - lowerHeight];
+/** Divides `height` into `liftCount` multiples of `step`. The first takes what the others leave after room for rails. */
+function divideIntoLifts(height: number, liftCount: number, step: number): number[] {
+  const upperHeight = Math.ceil(Math.max(height / liftCount, LIMITS.liftAboveDeck.value) / step) * step;
+  const upperHeights = range(liftCount - 1).map(() => upperHeight);
+  return [height - sum(upperHeights), ...upperHeights];
+}
+
+/** Returns the fewest bottom lifts that absorb the remainder of `height` after lifts of `liftHeight`. */
+function listShortLifts(height: number, liftHeight: number, step: number): number[] {
+  const { min } = RANGES.liftHeight;
+  const remainder = height % liftHeight;
+  if (remainder === 0) return [];
+  const candidates = range(Math.ceil(height / liftHeight)).map((borrowedCount) =>
+    divideIntoLifts(remainder + borrowedCount * liftHeight, borrowedCount + 1, step),
+  );
+  const twoLiftHeight = remainder + liftHeight;
+  const fallback = twoLiftHeight < 2 * min ? [twoLiftHeight] : [min, twoLiftHeight - min];
+  return candidates.find(([firstHeight]) => firstHeight >= min) ?? fallback;
 }
 
 /** Puts the top deck at `height`. Short lifts go at the bottom, above any pavement lift, so working lifts keep their headroom. */
@@ -29,10 +43,7 @@ export function fitLiftsToHeight(
   const { liftHeight } = params;
   const keptHeights = params.pavementLift ? listLiftHeights(params, lowestZ).slice(0, 1) : [];
   const remaining = Math.max(height - sum(keptHeights), RANGES.liftHeight.min);
-  const remainder = remaining % liftHeight;
-  const borrowsLift = remainder > 0 && remainder < RANGES.liftHeight.min;
-  const shortHeights =
-    remainder === 0 ? [] : splitShortLifts(remainder + (borrowsLift ? liftHeight : 0), liftHeight, step);
+  const shortHeights = listShortLifts(remaining, liftHeight, step);
   const fullLiftCount = (remaining - sum(shortHeights)) / liftHeight;
   const liftHeights = [...keptHeights.map((_height, index) => params.liftHeights[index] ?? null), ...shortHeights];
   return { lifts: liftHeights.length + fullLiftCount, liftHeights };

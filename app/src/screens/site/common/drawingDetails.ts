@@ -19,6 +19,7 @@ export function readDrawingDetails(drawing: RecordOf<'drawings'>, job: RecordOf<
       compliance && `${OPTION_LABELS.complianceKind[compliance.kind]} ${compliance.reference}`,
     ]),
     ties: OPTION_LABELS.tieType[params.tieType],
-    allowsSheeting: params.cladding !== 'none',
+    // The certificate then allows sheeting and netting alike, so cover for netting alone is not enough.
+    allowsSheeting: params.cladding === 'sheeting' && compliance?.cladding === 'sheeting',
   };
 }
