@@ -14,6 +14,11 @@ export function buildHeading(text: string): Content {
   return { text, bold: true, fontSize: pointSizes.heading, headlineLevel: 1, margin: [0, 16, 0, 6] };
 }
 
+/** Keeps `heading` on the same page as the first row. Returns nothing without rows. */
+export function buildSection(heading: string, [firstRow, ...otherRows]: readonly Content[]): Content[] {
+  return firstRow ? [{ unbreakable: true, stack: [buildHeading(heading), firstRow] }, ...otherRows] : [];
+}
+
 /** Prints `text` exactly as typed, with its line breaks and indentation. */
 export function buildTypedText(text: string): Content {
   return { stack: text.split(/\r\n?|\n/).map((line) => ({ text: line || ' ', preserveLeadingSpaces: true })) };
@@ -60,12 +65,13 @@ export function buildPartiesBlock(
   return { columns, columnGap: PARTY_GAP, margin: [0, 0, 0, 14] };
 }
 
-function buildGrid(cells: Content[], columnCount: number): Content[] {
+/** Returns one unbreakable row for each `columnCount` cells. */
+export function buildGrid(cells: readonly Content[], columnCount: number, rowGap: number = 10): Content[] {
   const width = (CONTENT_WIDTH - COLUMN_GAP * (columnCount - 1)) / columnCount;
   return chunk(cells, columnCount).map((row) => ({
     unbreakable: true,
     columnGap: COLUMN_GAP,
-    margin: [0, 0, 0, 10],
+    margin: [0, 0, 0, rowGap],
     columns: row.map((cell) => ({ width, stack: [cell] })),
   }));
 }

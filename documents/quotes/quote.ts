@@ -7,7 +7,14 @@ import { formatDate, formatInstant, type CalendarDate } from '@soleboard/core/ru
 import { getReverseChargeNote } from '@soleboard/core/rules/lineText';
 import { joinParts } from '@soleboard/core/rules/text';
 import type { Content, TDocumentDefinitions } from 'pdfmake/interfaces';
-import { buildHeading, buildNotice, buildPartiesBlock, buildPhotoGrid, buildTypedText } from '../parts/blocks';
+import {
+  buildHeading,
+  buildNotice,
+  buildPartiesBlock,
+  buildPhotoGrid,
+  buildSection,
+  buildTypedText,
+} from '../parts/blocks';
 import { buildA4Document } from '../parts/page';
 import { buildPricedLines } from '../parts/pricedLines';
 import { buildCancellationNotice, buildClauses, buildEvidenceBlock } from '../parts/signing';
@@ -49,11 +56,6 @@ function buildOutcome({ acceptance, cancelUntil, acceptUrl }: QuoteDocumentData)
   };
 }
 
-/** Keeps the heading on the same page as the first row of pictures. */
-function buildPictureSection(heading: string, [firstRow, ...otherRows]: Content[]): Content[] {
-  return firstRow ? [{ unbreakable: true, stack: [buildHeading(heading), firstRow] }, ...otherRows] : [];
-}
-
 function buildPriceSection({ offer, parties }: QuoteContent): Content[] {
   const section = buildPricedLines(offer, shouldShowVat(offer, parties.company));
   const reverseChargeNote = getReverseChargeNote(offer);
@@ -76,8 +78,8 @@ export function buildQuoteDocument(data: QuoteDocumentData): TDocumentDefinition
       buildPricePanel(content),
       ...buildPriceSection(content),
       buildOutcome(data),
-      ...buildPictureSection('Also in this quote', buildFurtherDrawings(content)),
-      ...buildPictureSection('Street pictures', buildPhotoGrid(photos)),
+      ...buildSection('Also in this quote', buildFurtherDrawings(content)),
+      ...buildSection('Street pictures', buildPhotoGrid(photos)),
       ...(offer.termsText.trim() ? [buildHeading('Terms'), ...buildClauses(offer.termsText)] : []),
       ...(parties.client?.isPrivate ? buildCancellationNotice(parties.company) : []),
       ...(acceptance ? [buildEvidenceBlock('Record of acceptance', acceptance)] : []),

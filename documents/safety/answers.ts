@@ -12,10 +12,10 @@ import { formatAnswer, isShortAnswer } from '@soleboard/core/safety/safetyDoc';
 import { isBlankAnswer } from '@soleboard/core/safety/validation';
 import { union } from 'lodash-es';
 import type { Content, CustomTableLayout, TableCell } from 'pdfmake/interfaces';
-import { buildPhotoGrid, buildTypedText } from '../parts/blocks';
+import { buildGrid, buildPhotoGrid, buildTypedText } from '../parts/blocks';
 import { pointSizes } from '../parts/page';
 import { buildTable, ruledLayout } from '../parts/tables';
-import { buildColumns, buildFactGrid, buildSubheading, buildTickBox, buildToneCell, getRemainingWidth } from './blocks';
+import { buildFactGrid, buildSubheading, buildTickBox, buildToneCell, getRemainingWidth } from './blocks';
 import { buildMethod, buildRiskAssessment, buildScaffolds } from './rams';
 
 const checklistLayout: CustomTableLayout = { ...ruledLayout, paddingTop: () => 2, paddingBottom: () => 1 };
@@ -46,7 +46,7 @@ function buildTicks(question: QuestionOf<'ticks'>, answers: Answers): Content {
   const ticked = getAnswer(answers, key, 'ticks');
   const isLong = hasLongOptions(question);
   const boxes = union(isLong ? [] : options, ticked).map((option) => buildTickBox(option, ticked.includes(option)));
-  return [buildSubheading(label), boxes.length > 0 ? buildColumns(boxes, isLong ? 1 : 4, 2) : 'None'];
+  return [buildSubheading(label), boxes.length > 0 ? buildGrid(boxes, isLong ? 1 : 4, 2) : 'None'];
 }
 
 function buildCompetenceTable(people: readonly Person[]): Content {

@@ -1,27 +1,17 @@
 import { colors, tones, type Tone } from '@soleboard/core/brand/tokens';
-import { chunk, sum } from 'lodash-es';
+import { sum } from 'lodash-es';
 import type { CanvasElement, Content, TableCell } from 'pdfmake/interfaces';
+import { buildGrid } from '../parts/blocks';
 import { CONTENT_WIDTH, pointSizes } from '../parts/page';
 
-const GAP = 12;
 /** The left and right padding of one `ruledLayout` cell. */
 const CELL_PADDING = 12;
 const BOX_SIZE = 8;
 
-export function buildColumns(cells: readonly Content[], columnCount: number, rowGap: number): Content[] {
-  const width = (CONTENT_WIDTH - GAP * (columnCount - 1)) / columnCount;
-  return chunk(cells, columnCount).map((row) => ({
-    unbreakable: true,
-    columnGap: GAP,
-    margin: [0, 0, 0, rowGap],
-    columns: row.map((cell) => ({ width, stack: [cell] })),
-  }));
-}
-
 /** Short labelled values, three to a row, or four if that makes one row. */
 export function buildFactGrid(facts: readonly [label: string, value: string][]): Content[] {
   const cells = facts.map(([label, value]): Content => [{ text: label, style: 'label' }, value]);
-  return buildColumns(cells, facts.length === 4 ? 4 : 3, 5);
+  return buildGrid(cells, facts.length === 4 ? 4 : 3, 5);
 }
 
 /** A section heading on a full-width band. */

@@ -4,7 +4,7 @@ import { formatItemOutcome } from '@soleboard/core/rules/site/reportFacts';
 import { isOpenDefect } from '@soleboard/core/rules/site/reports';
 import { chunk } from 'lodash-es';
 import type { Column, Content } from 'pdfmake/interfaces';
-import { buildHeading, buildPhotoGrid } from '../parts/blocks';
+import { buildHeading, buildPhotoGrid, buildSection } from '../parts/blocks';
 import { ruledLayout } from '../parts/tables';
 
 /** Prints the items in two columns. Returns nothing for an empty checklist. */
@@ -28,9 +28,6 @@ export function buildChecklistSection(items: readonly ChecklistItem[]): Content[
   return [buildHeading('Checklist'), { columns, columnGap: 20 }];
 }
 
-/** Keeps the heading on the same page as the first row. Returns nothing without photos. */
 export function buildPhotoSection(photos: readonly { key: string; caption?: string }[]): Content[] {
-  if (photos.length === 0) return [];
-  const [firstRow, ...otherRows] = buildPhotoGrid(photos);
-  return [{ unbreakable: true, stack: [buildHeading('Photos'), firstRow] }, ...otherRows];
+  return buildSection('Photos', buildPhotoGrid(photos));
 }

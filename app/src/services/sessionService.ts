@@ -2,7 +2,6 @@ import { getDevice } from '@/device/current';
 import { isSignedWork, useQueueStore, type QueueItem } from '@/stores/queueStore';
 import { useRecordStore } from '@/stores/recordStore';
 import { useSessionStore } from '@/stores/sessionStore';
-import type { SessionBody } from '@soleboard/core/records/protocol';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { formatCount } from '@soleboard/core/rules/text';
 import { isEqual, noop } from 'lodash-es';
@@ -15,7 +14,7 @@ import { SyncEngine } from './sync/SyncEngine';
 
 const ACCOUNT_KEY = 'v1/account';
 
-interface Account {
+export interface Account {
   email: string;
   user: RecordOf<'users'> | null;
 }
@@ -45,7 +44,7 @@ const sessionMutex = new Mutex('session');
 /** While true, the feed's 401 is the expected result of signing out, not an expiry. */
 let isSigningOut = false;
 
-function storeAccount(account: Account): Promise<void> {
+export function storeAccount(account: Account): Promise<void> {
   return getDevice().storage.setMany({ [ACCOUNT_KEY]: JSON.stringify(account) });
 }
 
@@ -157,49 +156,6 @@ export function followOtherTabs(): (() => void) | undefined {
     'sessionChanged',
     () => void sessionMutex.runExclusive(reopenChangedSession).catch(reportSyncError),
   );
-}
-
-export async function requestSignInLink(email: string): Promise<void> {
-  await api.post('/auth/link', { email });
-  useSessionStore.setState({ email });
-}
-
-/** `onVerified` runs once the link is spent, before the session opens. */
-export async function verifySignInLink(linkToken: string, onVerified: () => void): Promise<void> {
-  const { token, ...account } = (await api.post<SessionBody & Account>('/auth/verify', { token: linkToken })).data;
-  await getDevice().keystore.writeToken(token);
-  await storeAccount(account);
-  getDevice().tabs?.broadcast('sessionChanged');
-  useSessionStore.setState({ status: 'loading' });
-  onVerified();
-  await restoreSession();
-}
-
-async function requestCompany(values: object): Promise<RecordOf<'users'>> {
-  try {
-    return (await api.post<{ user: RecordOf<'users'> }>('/companies', values)).data.user;
-  } catch (error) {
-    // An earlier attempt succeeded but its response was lost.
-    if (error instanceof RequestError && error.body.user) return error.body.user as RecordOf<'users'>;
-    throw error;
-  }
-}
-
-async function enterCompany(user: RecordOf<'users'>): Promise<void> {
-  const { token, email } = useSessionStore.getState();
-  if (!token) throw new Error('Cannot enter a company: session token is null');
-  await storeAccount({ email, user });
-  getDevice().tabs?.broadcast('sessionChanged');
-  await restoreSession();
-}
-
-export async function createCompany(values: object): Promise<void> {
-  await enterCompany(await requestCompany(values));
-}
-
-/** Accepts the invite from `companyId`. */
-export async function joinCompany(companyId: string): Promise<void> {
-  await enterCompany((await api.post<{ user: RecordOf<'users'> }>('/auth/join', { companyId })).data.user);
 }
 
 /** Lists the writes of every tab that have not reached the server. */

@@ -60,37 +60,6 @@ export function ListRow({
   );
 }
 
-/** A label on the left and its value on the right, for use inside a `Card`. */
-export function FactRow({
-  label,
-  value,
-  isEmphasised,
-}: {
-  label: string;
-  value: string;
-  isEmphasised?: boolean;
-}): ReactElement {
-  return (
-    <View style={styles.fact}>
-      <AppText
-        variant={isEmphasised ? 'title' : 'body'}
-        color={isEmphasised ? colors.ink : colors.secondary}
-        style={styles.factLabel}
-      >
-        {label}
-      </AppText>
-      <AppText
-        variant={isEmphasised ? 'title' : 'body'}
-        align="right"
-        isNumeric={value.includes('£')}
-        style={styles.factValue}
-      >
-        {value}
-      </AppText>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   container: { flexDirection: 'row', alignItems: 'center' },
   row: {
@@ -103,7 +72,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   action: { paddingRight: space.sm },
-  fact: { flexDirection: 'row', gap: space.lg },
-  factLabel: { maxWidth: '60%' },
-  factValue: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import { SwitchField, TextField } from '@/components/fields';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { createCompany, signOut } from '@/services/sessionService';
+import { signOut } from '@/services/sessionService';
+import { createCompany } from '@/services/signInService';
 import { useSessionStore } from '@/stores/sessionStore';
 import { newCompanySchema } from '@soleboard/core/records/company/company';
 import type { ReactElement } from 'react';

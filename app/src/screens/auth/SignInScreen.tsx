@@ -3,7 +3,7 @@ import { TextField } from '@/components/fields';
 import { getDevice } from '@/device/current';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { RequestError } from '@/services/errors';
-import { requestSignInLink, verifySignInLink } from '@/services/sessionService';
+import { requestSignInLink, verifySignInLink } from '@/services/signInService';
 import { showToast } from '@/stores/overlayStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import * as fields from '@soleboard/core/records/fields';

@@ -1,6 +1,6 @@
 import { Button, Notice } from '@/components/common';
 import { api } from '@/services/api';
-import { joinCompany } from '@/services/sessionService';
+import { joinCompany } from '@/services/signInService';
 import { roleLabels } from '@soleboard/core/records/roles';
 import type { ReceivedInvite } from '@soleboard/core/records/staff/invite';
 import { noop } from 'lodash-es';

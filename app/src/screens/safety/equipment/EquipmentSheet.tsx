@@ -11,7 +11,7 @@ import { equipmentItemDefinition } from '@soleboard/core/records/safety/equipmen
 import { buildSearchText } from '@soleboard/core/rules/search';
 import { equipmentTypes, listEquipmentTypes, type RegisterKind } from '@soleboard/core/safety/equipmentTypes';
 import type { ReactElement } from 'react';
-import { useActiveMembers } from '../form/PersonSheet';
+import { useActiveMembers } from '../useActiveMembers';
 
 const DUPLICATE_MESSAGE = 'That serial number is already on the register.';
 

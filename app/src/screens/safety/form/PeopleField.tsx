@@ -8,7 +8,8 @@ import { createPerson } from '@soleboard/core/safety/prefill';
 import { isSamePerson, type Signer } from '@soleboard/core/safety/safetyDoc';
 import { unionWith } from 'lodash-es';
 import { useState, type ReactElement } from 'react';
-import { PersonSheet, useActiveMembers } from './PersonSheet';
+import { useActiveMembers } from '../useActiveMembers';
+import { PersonSheet } from './PersonSheet';
 
 /** A firm with up to this many people sees them all as chips. A larger one adds them from a list. */
 const MAX_LISTED_MEMBER_COUNT = 12;

@@ -2,20 +2,15 @@ import { ListRow, RowCard } from '@/components/common';
 import { TextField } from '@/components/fields';
 import { Sheet } from '@/components/frame';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { useRecords } from '@/hooks/useRecords';
 import * as fields from '@soleboard/core/records/fields';
 import { buildSearchText, createSearchMatcher } from '@soleboard/core/rules/search';
 import { isSamePerson, type Signer } from '@soleboard/core/safety/safetyDoc';
-import { differenceWith, sortBy } from 'lodash-es';
+import { differenceWith } from 'lodash-es';
 import type { ReactElement } from 'react';
 import * as z from 'zod';
+import { useActiveMembers } from '../useActiveMembers';
 
 const nameSchema = z.object({ name: fields.requireText('Enter their name.') });
-
-export function useActiveMembers(): Signer[] {
-  const users = useRecords('users').filter((user) => user.active);
-  return sortBy(users, 'name').map(({ id, name }) => ({ userId: id, name }));
-}
 
 interface PersonSheetProps {
   title: string;

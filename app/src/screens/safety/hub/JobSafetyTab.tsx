@@ -1,5 +1,6 @@
 import { AppText, Button, Card, EmptyState, IconTile, Inline, RowCard, Section, Table } from '@/components/common';
 import { useLayout } from '@/hooks/useLayout';
+import { usePagedItems } from '@/hooks/usePagedItems';
 import { useRecordsWhere } from '@/hooks/useRecords';
 import type { JobTabProps } from '@/navigation/feature';
 import { useAppNavigation } from '@/navigation/hooks';
@@ -9,26 +10,25 @@ import type { SafetyKind } from '@soleboard/core/records/safety/safetyDoc';
 import { safetyForms } from '@soleboard/core/safety/forms/registry';
 import { isOpenDefect } from '@soleboard/core/safety/safetyDoc';
 import { sortBy } from 'lodash-es';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { kindStyles } from '../kindStyles';
 import { createSafetyDocColumns, getKindName, SafetyDocRow } from './SafetyDocRow';
 
 const JOB_KINDS: readonly SafetyKind[] = ['safeStart', 'powra', 'rams', 'toolbox', 'nearMiss', 'defect', 'accident'];
-const PAGE_SIZE = 25;
 const columns = createSafetyDocColumns('Document', getKindName);
 
 export function JobSafetyTab({ job }: JobTabProps): ReactElement {
   const navigation = useAppNavigation();
   const { isWide } = useLayout();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const safetyDocs = useRecordsWhere('safetyDocs', 'jobId', job.id);
   // Open defects and the RAMS stay above the daily forms.
-  const visibleDocs = sortBy(
+  const sortedDocs = sortBy(
     safetyDocs,
     (safetyDoc) => !isOpenDefect(safetyDoc),
     ({ kind }) => kind !== 'rams',
-  ).slice(0, visibleCount);
+  );
+  const { visibleItems: visibleDocs, showMore } = usePagedItems(sortedDocs);
   const startDoc = (kind: SafetyKind): void => navigation.navigate('NewSafetyDoc', { kind, jobId: job.id });
 
   return (
@@ -68,13 +68,7 @@ export function JobSafetyTab({ job }: JobTabProps): ReactElement {
               ))}
             </RowCard>
           )}
-          {safetyDocs.length > visibleCount && (
-            <Button
-              variant="secondary"
-              label="Show older ones"
-              onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-            />
-          )}
+          {showMore && <Button variant="secondary" label="Show older ones" onPress={showMore} />}
         </Section>
       )}
     </>

@@ -12,7 +12,7 @@ import { createSearchMatcher } from '@soleboard/core/rules/search';
 import { COMMON_COURSES, getCourseKey } from '@soleboard/core/safety/training';
 import { union } from 'lodash-es';
 import type { ReactElement } from 'react';
-import { useActiveMembers } from '../form/PersonSheet';
+import { useActiveMembers } from '../useActiveMembers';
 import { useTrainingMatrix } from './useTrainingMatrix';
 
 const MAX_SUGGESTION_COUNT = 4;

@@ -1,6 +1,7 @@
 import { Button, EmptyState, ListRow, RowCard, Section, Table, TwoLineCell } from '@/components/common';
 import { useUser } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
+import { usePagedItems } from '@/hooks/usePagedItems';
 import { useRecordsWhere } from '@/hooks/useRecords';
 import { useScaffoldRows } from '@/hooks/useScaffoldRows';
 import type { JobTabProps } from '@/navigation/feature';
@@ -10,7 +11,6 @@ import { formatCount } from '@soleboard/core/rules/text';
 import { orderBy } from 'lodash-es';
 import { useState, type ReactElement } from 'react';
 import { ScaffoldPicker } from '../common/pickers';
-import { usePagedItems } from '../common/usePagedItems';
 import { buildInspectionColumns, InspectionRow } from './InspectionRow';
 
 const columns = buildInspectionColumns(

@@ -4,6 +4,7 @@ import { PhotoThumbnail } from '@/components/media/PhotoThumbnail';
 import { buildDeleteItem } from '@/components/records/recordMenu';
 import { useIsOffice, useUser } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
+import { usePagedItems } from '@/hooks/usePagedItems';
 import type { JobTabProps } from '@/navigation/feature';
 import { createId } from '@/services/ids';
 import { pickPhotoKeys } from '@/services/mediaService';
@@ -14,7 +15,6 @@ import { limits } from '@soleboard/core/rules/limits';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EditTextSheet } from '../common/EditTextSheet';
-import { usePagedItems } from '../common/usePagedItems';
 import { useJobPhotos, type JobPhoto } from './useJobPhotos';
 
 async function addPhotos(jobId: string, source: 'camera' | 'library'): Promise<void> {

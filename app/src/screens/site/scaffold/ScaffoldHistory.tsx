@@ -1,5 +1,6 @@
 import { Button, ListRow, RowCard, Section } from '@/components/common';
 import { alterationIcons } from '@/components/site/tagStatus';
+import { usePagedItems } from '@/hooks/usePagedItems';
 import { useRecordMap, useRecordsWhere } from '@/hooks/useRecords';
 import { useAppNavigation } from '@/navigation/hooks';
 import { saveRecord } from '@/services/recordService';
@@ -10,7 +11,6 @@ import { joinParts } from '@soleboard/core/rules/text';
 import { orderBy } from 'lodash-es';
 import { useState, type ReactElement } from 'react';
 import { EditTextSheet } from '../common/EditTextSheet';
-import { usePagedItems } from '../common/usePagedItems';
 import { InspectionRow } from '../inspection/InspectionRow';
 
 type Alteration = RecordOf<'alterations'>;
