@@ -54,7 +54,7 @@ export function checkAccess(scaffold: LayherScaffold): Finding {
   const hasBracedDoorway = stairtowerCells.some(({ front, deckedLifts }) =>
     [...deckedLifts].some((lift) => isBraced(scaffold, front, lift + 1)),
   );
-  const doubts = joinParts(
+  const warningText = joinParts(
     [
       hasBracedDoorway && 'A brace crosses the way from the stairtower onto a deck. Confirm that people can pass it.',
       entryHeight > MAX_ENTRY_HEIGHT &&
@@ -65,7 +65,7 @@ export function checkAccess(scaffold: LayherScaffold): Finding {
     ' ',
   );
   const failure = describeFailure(scaffold);
-  const openOutcome = doubts ? 'confirm' : 'pass';
+  const openOutcome = warningText ? 'confirm' : 'pass';
   return {
     rule: 'access',
     title: 'Access',
@@ -74,7 +74,7 @@ export function checkAccess(scaffold: LayherScaffold): Finding {
     limit: 'To every decked lift',
     source: LAYHER_SOURCES.manual,
     passMessage: `${drawn} · to every decked lift`,
-    problem: failure ?? doubts,
+    problem: failure ?? warningText,
     getFault: () => ({
       partIndexes:
         inaccessibleCells.length > 0

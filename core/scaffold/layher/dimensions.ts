@@ -27,7 +27,7 @@ export function getLayherDimensions(params: ScaffoldParams): SystemDimensions {
     frameWidth: params.frameWidth,
     deckReach: BRACKET_WIDTHS[params.insideBrackets] - WEDGE_HEAD_LENGTH,
     baseLevel: BASE_LEVEL,
-    ampleAccessBayLength: MIN_STAIR_BAY_LENGTH,
+    sufficientAccessBayLength: MIN_STAIR_BAY_LENGTH,
     divideSpan: params.insideBrackets === 'none' ? fitBays : fitBaysWithShortCorners,
     calculateFootLevels: (edge, levels) =>
       edge.isOverPlant ? [] : listFootLevels([edge.start, edge.end], levels[edge.firstLift]),

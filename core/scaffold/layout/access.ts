@@ -37,14 +37,14 @@ function getGroundRank({ legs }: Cell, resolution: number): number {
 
 /** Orders cells by preference for a ladder. The last term keeps it away from the first facade brace. */
 function compareLadderCells(first: Cell, second: Cell, dimensions: SystemDimensions): number {
-  const ampleLength = dimensions.ampleAccessBayLength;
+  const sufficientLength = dimensions.sufficientAccessBayLength;
   // A modular climb starts from the base frame, so any fall in the ground becomes a step up to it.
   const resolution = dimensions.isModular ? 100 : 1000;
   return (
     Number(first.isCorner) - Number(second.isCorner) ||
     first.row - second.row ||
     first.firstLift - second.firstLift ||
-    Math.min(second.front.length, ampleLength) - Math.min(first.front.length, ampleLength) ||
+    Math.min(second.front.length, sufficientLength) - Math.min(first.front.length, sufficientLength) ||
     getGroundRank(second, resolution) - getGroundRank(first, resolution) ||
     first.block.faceIndex - second.block.faceIndex ||
     Number(isEndBay(first)) - Number(isEndBay(second)) ||

@@ -5,21 +5,21 @@ import { assertPartCount } from '../ScaffoldError';
 import { getLast, getMax, getMin, getSum } from '../sequences';
 import { planFlights } from './access';
 import { createFace, type Site } from './faces';
-import { layOutBirdcage, layOutLiftShaft, layOutTower } from './grid';
-import { layOutIndependent } from './independent';
+import { layoutBirdcage, layoutLiftShaft, layoutTower } from './grid';
+import { layoutIndependent } from './independent';
 import { listNeighbours, type Cell, type Edge, type Lattice, type SystemDimensions } from './lattice';
 import { findFrames, LatticeBuilder } from './LatticeBuilder';
 import { BASE_CLEARANCE, findLiftAbove } from './levels';
-import { crossesPlant, layOutPlatform, PLANT_TOP_CLEARANCE } from './platform';
+import { crossesPlant, layoutPlatform, PLANT_TOP_CLEARANCE } from './platform';
 
 type LayOutSite = (builder: LatticeBuilder, params: ScaffoldParams, dimensions: SystemDimensions) => Site;
 
-const TYPE_LAYOUTS: Record<ScaffoldType, { layOutSite: LayOutSite; hasFootLift: boolean }> = {
-  independent: { layOutSite: layOutIndependent, hasFootLift: false },
-  birdcage: { layOutSite: layOutBirdcage, hasFootLift: false },
-  tower: { layOutSite: layOutTower, hasFootLift: true },
-  liftShaft: { layOutSite: layOutLiftShaft, hasFootLift: true },
-  platformOnPlant: { layOutSite: layOutPlatform, hasFootLift: true },
+const TYPE_LAYOUTS: Record<ScaffoldType, { layoutSite: LayOutSite; hasFootLift: boolean }> = {
+  independent: { layoutSite: layoutIndependent, hasFootLift: false },
+  birdcage: { layoutSite: layoutBirdcage, hasFootLift: false },
+  tower: { layoutSite: layoutTower, hasFootLift: true },
+  liftShaft: { layoutSite: layoutLiftShaft, hasFootLift: true },
+  platformOnPlant: { layoutSite: layoutPlatform, hasFootLift: true },
 };
 
 /** A corner bay is as tall as the taller bay beside it, and is decked wherever either is. */
@@ -50,9 +50,9 @@ export function createLayout(
   params: ScaffoldParams,
   dimensions: SystemDimensions,
 ): { lattice: Lattice; layout: Layout } {
-  const { layOutSite, hasFootLift } = TYPE_LAYOUTS[type];
+  const { layoutSite, hasFootLift } = TYPE_LAYOUTS[type];
   const builder = new LatticeBuilder();
-  const { faces, levels, solids } = layOutSite(builder, params, dimensions);
+  const { faces, levels, solids } = layoutSite(builder, params, dimensions);
   const plant = solids.find((solid) => solid.kind === 'plant') ?? null;
   // Each lift of a cell needs at least two parts, so an oversized drawing is refused before any is built.
   assertPartCount(2 * getSum(builder.cells.filter(isBuilt).map((cell) => cell.lastLift - cell.firstLift + 1)));

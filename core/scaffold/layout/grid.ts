@@ -37,7 +37,7 @@ export interface GridPlan {
   getBaseZ?: BlockPlan['getBaseZ'];
 }
 
-export function layOutGrid(builder: LatticeBuilder, params: ScaffoldParams, plan: GridPlan): Grid {
+export function layoutGrid(builder: LatticeBuilder, params: ScaffoldParams, plan: GridPlan): Grid {
   const lineOffsets = accumulateOffsets(plan.bayLengths);
   const rowOffsets = accumulateOffsets(plan.bayWidths);
   assertPartCount(lineOffsets.length * rowOffsets.length * MIN_PARTS_PER_LEG);
@@ -102,10 +102,10 @@ export function layOutGrid(builder: LatticeBuilder, params: ScaffoldParams, plan
   return { block, length, width, lowestZ, levels, faces: [frontFace, sideFace], solids: [] };
 }
 
-export function layOutBirdcage(builder: LatticeBuilder, params: ScaffoldParams, dimensions: SystemDimensions): Grid {
+export function layoutBirdcage(builder: LatticeBuilder, params: ScaffoldParams, dimensions: SystemDimensions): Grid {
   const getBays = (entered: number[], span: number): number[] =>
     entered.length > 0 ? entered : dimensions.divideSpan(span, params.bayLength, GRID_FIT);
-  return layOutGrid(builder, params, {
+  return layoutGrid(builder, params, {
     bayLengths: getBays(params.bayLengths, params.length),
     bayWidths: getBays(params.bayWidths, params.width),
     baseLevel: dimensions.baseLevel,
@@ -114,8 +114,8 @@ export function layOutBirdcage(builder: LatticeBuilder, params: ScaffoldParams, 
 }
 
 /** A tied tower has a wall behind it. */
-export function layOutTower(builder: LatticeBuilder, params: ScaffoldParams, dimensions: SystemDimensions): Site {
-  const grid = layOutBirdcage(builder, params, dimensions);
+export function layoutTower(builder: LatticeBuilder, params: ScaffoldParams, dimensions: SystemDimensions): Site {
+  const grid = layoutBirdcage(builder, params, dimensions);
   if (params.tieType === 'none') return grid;
 
   const { block, length, width, lowestZ, levels } = grid;
@@ -147,7 +147,7 @@ function createShaftWalls({ lowestZ, levels }: Grid, params: ScaffoldParams, mar
   ];
 }
 
-export function layOutLiftShaft(builder: LatticeBuilder, params: ScaffoldParams, dimensions: SystemDimensions): Site {
+export function layoutLiftShaft(builder: LatticeBuilder, params: ScaffoldParams, dimensions: SystemDimensions): Site {
   const wallDistance = getWallDistance(params, dimensions);
   const fit: SpanFit = { under: MAX_SHAFT_UNDERRUN, over: 2 * (wallDistance - MIN_WALL_DISTANCE), fallback: 'under' };
   const getBays = (name: 'shaftLength' | 'shaftWidth'): number[] => {
@@ -156,7 +156,7 @@ export function layOutLiftShaft(builder: LatticeBuilder, params: ScaffoldParams,
     const minSize = formatMetres(RANGES.bayLength.min + 2 * wallDistance);
     throw new ScaffoldError(name, `With this wall gap the shaft must be at least ${minSize} each way.`);
   };
-  const grid = layOutGrid(builder, params, {
+  const grid = layoutGrid(builder, params, {
     bayLengths: getBays('shaftLength'),
     bayWidths: getBays('shaftWidth'),
     baseLevel: dimensions.baseLevel,

@@ -106,7 +106,7 @@ function planFace(block: Block, wall: WallPlan, ground: GroundProfile, firstLine
   };
 }
 
-export function layOutIndependent(builder: LatticeBuilder, params: ScaffoldParams, dimensions: SystemDimensions): Site {
+export function layoutIndependent(builder: LatticeBuilder, params: ScaffoldParams, dimensions: SystemDimensions): Site {
   const { frameWidth } = dimensions;
   const plans = planWalls(params, dimensions);
   const profiles = createGroundProfiles(plans, params.allRound);

@@ -139,7 +139,7 @@ export interface SystemDimensions {
   /** The level that the first lift is measured from, above the highest ground. */
   baseLevel: number;
   /** A longer bay is no better for access. */
-  ampleAccessBayLength: number;
+  sufficientAccessBayLength: number;
   divideSpan: (length: number, maxBayLength: number, fit: SpanFit) => number[];
   /** Returns `Edge.footLevels`. */
   calculateFootLevels: (

@@ -5,7 +5,7 @@ import type { ScaffoldParams } from '../params';
 import { ScaffoldError } from '../ScaffoldError';
 import { getIntervals, getLast, getMax, getSum } from '../sequences';
 import type { Site } from './faces';
-import { layOutGrid } from './grid';
+import { layoutGrid } from './grid';
 import type { SpanFit, SystemDimensions } from './lattice';
 import type { LatticeBuilder } from './LatticeBuilder';
 import { BASE_CLEARANCE, findLiftAbove } from './levels';
@@ -47,7 +47,7 @@ function divideAxis(
 }
 
 /** Grid lines run along each side of the plant. A leg inside its outline stands on it unless a level is entered. */
-export function layOutPlatform(builder: LatticeBuilder, params: ScaffoldParams, dimensions: SystemDimensions): Site {
+export function layoutPlatform(builder: LatticeBuilder, params: ScaffoldParams, dimensions: SystemDimensions): Site {
   const { length, width, plantLength, plantWidth } = params;
   const x = divideAxis(params, dimensions, { span: length, plantSize: plantLength, plantOffset: params.plantOffsetX });
   const y = divideAxis(params, dimensions, { span: width, plantSize: plantWidth, plantOffset: params.plantOffsetY });
@@ -56,7 +56,7 @@ export function layOutPlatform(builder: LatticeBuilder, params: ScaffoldParams, 
     max: { x: x.plantStart + plantLength, y: y.plantStart + plantWidth, z: params.plantHeight },
   };
   const enteredLevels = new Map(params.legLevels.map(({ leg, level }) => [leg, level]));
-  const grid = layOutGrid(builder, params, {
+  const grid = layoutGrid(builder, params, {
     bayLengths: x.bays,
     bayWidths: y.bays,
     baseLevel: dimensions.baseLevel,

@@ -22,7 +22,7 @@ export const DECK_SURFACE = DECK_UNDERSIDE + BOARD_THICKNESS;
 export const MID_RAIL_HEIGHT = DECK_SURFACE + 500;
 export const TOP_RAIL_HEIGHT = DECK_SURFACE + 1000;
 
-const AMPLE_LADDER_BAY_LENGTH = 1600;
+const SUFFICIENT_LADDER_BAY_LENGTH = 1600;
 /** Five boards give the customary 1.2 m between standards. */
 const FRAME_ALLOWANCE = 75;
 const SETTING_OUT_STEP = 50;
@@ -53,7 +53,7 @@ export function getTubeDimensions(params: ScaffoldParams): SystemDimensions {
     frameWidth: getFrameWidth(params.mainBoards),
     deckReach: getInsideReach(params) || -TUBE_RADIUS,
     baseLevel: 0,
-    ampleAccessBayLength: AMPLE_LADDER_BAY_LENGTH,
+    sufficientAccessBayLength: SUFFICIENT_LADDER_BAY_LENGTH,
     divideSpan: divideIntoBays,
     calculateFootLevels,
   };

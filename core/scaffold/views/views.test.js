@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { buildScaffold } from '../build';
+import { buildModel } from '../../../test/support/scaffold';
 import { STARTING_POINTS } from '../startingPoints';
 import { layoutAnnotations } from './annotations';
 import { createBox, getCentre } from './boxes';
@@ -10,10 +10,6 @@ import { drawSection } from './section';
 import { findTappedFace, fitView, SCREEN_FONT_SIZE } from './viewport';
 
 const PHONE_FRAME = createBox(8, 56, 374, 260);
-
-function buildModel(type, params) {
-  return buildScaffold({ type, system: 'tube', params }).model;
-}
 
 function listDimensions(view) {
   const texts = layoutAnnotations(view, 0.05, 10).labels.map((label) => label.text);

@@ -5,6 +5,7 @@ export { Chip } from './Chip';
 export { EmptyState, ErrorState, LoadingState } from './EmptyState';
 export { FactRow } from './FactRow';
 export { FigureTile } from './FigureTile';
+export { Grid, GridCell } from './Grid';
 export { Icon, IconTile, type IconName } from './Icon';
 export { LabelledText } from './LabelledText';
 export { Columns, Fill, Inline, Stack } from './Layout';

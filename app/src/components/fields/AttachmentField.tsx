@@ -1,4 +1,5 @@
 import { getDevice } from '@/device/current';
+import type { FieldBinding } from '@/hooks/useDraftForm';
 import { fetchMediaUrl, importMedia } from '@/services/mediaService';
 import { useQueueStore } from '@/stores/queueStore';
 import type { ReactElement } from 'react';
@@ -6,25 +7,29 @@ import { Button, IconButton, Inline, ListRow, RowCard, Stack } from '../common';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { PhotoStrip } from './PhotoStrip';
 
-export interface Attachment {
-  fileKey: string | null;
-  fileType: 'photo' | 'pdf';
+type FileType = 'photo' | 'pdf';
+
+interface AttachmentFieldProps extends FieldFrameProps {
+  keyField: FieldBinding<string | null>;
+  typeField: FieldBinding<FileType>;
 }
 
 /** One photo or one PDF. */
-export function AttachmentField({
-  value: { fileKey, fileType },
-  onChange,
-  ...frameProps
-}: FieldFrameProps & { value: Attachment; onChange(value: Attachment): void }): ReactElement {
+export function AttachmentField({ keyField, typeField, ...frameProps }: AttachmentFieldProps): ReactElement {
+  const fileKey = keyField.value;
   const isUploaded = useQueueStore((state) => (state.media[fileKey ?? '']?.state ?? 'uploaded') === 'uploaded');
+
+  const setFile = (key: string | null, type: FileType): void => {
+    keyField.onChange(key);
+    typeField.onChange(type);
+  };
 
   const choosePdf = async (): Promise<void> => {
     const file = await getDevice().picker.pickDocument('pdf');
-    if (file) onChange({ fileKey: await importMedia(file), fileType: 'pdf' });
+    if (file) setFile(await importMedia(file), 'pdf');
   };
 
-  if (fileKey && fileType === 'pdf') {
+  if (fileKey && typeField.value === 'pdf') {
     const openPdf = async (): Promise<void> => getDevice().share.openUrl(await fetchMediaUrl(fileKey));
     return (
       <FieldFrame {...frameProps}>
@@ -35,13 +40,7 @@ export function AttachmentField({
             icon="file-pdf-box"
             tone="brand"
             onPress={isUploaded ? openPdf : undefined}
-            action={
-              <IconButton
-                icon="trash-can-outline"
-                label="Remove PDF"
-                onPress={() => onChange({ fileKey: null, fileType: 'photo' })}
-              />
-            }
+            action={<IconButton icon="trash-can-outline" label="Remove PDF" onPress={() => setFile(null, 'photo')} />}
           />
         </RowCard>
       </FieldFrame>
@@ -53,7 +52,7 @@ export function AttachmentField({
         {...frameProps}
         maxCount={1}
         value={fileKey ? [fileKey] : []}
-        onChange={([key]) => onChange({ fileKey: key ?? null, fileType: 'photo' })}
+        onChange={([key]) => setFile(key ?? null, 'photo')}
       />
       {!fileKey && (
         <Inline>

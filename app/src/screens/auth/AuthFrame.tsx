@@ -1,12 +1,12 @@
 import { AppText, Button, Stack, Wordmark } from '@/components/common';
 import type { ButtonProps } from '@/components/common/Button';
 import { SubmitContext } from '@/components/frame/ActionButtons';
+import { JobPicture } from '@/components/jobs/JobPicture';
 import { useLayout } from '@/hooks/useLayout';
 import { colors, sizes, space } from '@/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { JobPicture } from '../home/JobPicture';
 
 interface AuthFrameProps {
   title: string;

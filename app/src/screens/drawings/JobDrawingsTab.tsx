@@ -1,4 +1,4 @@
-import { EmptyState, Inline, Section, StatusTag, type Status } from '@/components/common';
+import { EmptyState, Grid, GridCell, Inline, Section, StatusTag, type Status } from '@/components/common';
 import { useCompany, useIsOffice } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
 import { useRecordsWhere } from '@/hooks/useRecords';
@@ -12,7 +12,6 @@ import { formatMetres, formatTonnes } from '@soleboard/core/scaffold/format';
 import { extendLoadList } from '@soleboard/core/scaffold/loadList';
 import type { ReactElement } from 'react';
 import { getSummaryStatus } from './checks/checkStatuses';
-import { Grid, GridCell } from './Grid';
 import { PictureCard } from './PictureCard';
 import { useBuildResult } from './useBuildResult';
 

@@ -1,4 +1,4 @@
-import { Section } from '@/components/common';
+import { Grid, GridCell, Section } from '@/components/common';
 import { ChoiceField } from '@/components/fields';
 import { MissingRecordScreen, Screen } from '@/components/frame';
 import { useLayout } from '@/hooks/useLayout';
@@ -13,7 +13,6 @@ import { STARTING_POINTS, type StartingPoint } from '@soleboard/core/scaffold/st
 import { groupBy } from 'lodash-es';
 import { useState, type ReactElement } from 'react';
 import { createDrawing } from './drawingWrites';
-import { Grid, GridCell } from './Grid';
 import { listOptions } from './params/paramFields';
 import { PictureCard } from './PictureCard';
 

@@ -1,4 +1,5 @@
 import { AppText, Inline, StatusTag, Touchable } from '@/components/common';
+import { JobPicture } from '@/components/jobs/JobPicture';
 import { getTagStatus } from '@/components/site/tagStatus';
 import { useCompany, useUser } from '@/hooks/useAccount';
 import type { Action } from '@/hooks/useAction';
@@ -16,7 +17,6 @@ import { StyleSheet, View } from 'react-native';
 import { bookingTypes, formatShortDay } from '../schedule/bookingText';
 import { useNextBooking } from '../schedule/useBookings';
 import { useLoadWeight } from '../schedule/useLoadWeight';
-import { JobPicture } from './JobPicture';
 import { useStandingText } from './useStandingText';
 
 interface SceneProps {

@@ -1,5 +1,4 @@
 import {
-  AppText,
   EmptyState,
   FloatingSearchBar,
   IconButton,
@@ -7,6 +6,7 @@ import {
   SearchField,
   StatusTag,
   TabStrip,
+  TwoLineCell,
   type TableColumn,
 } from '@/components/common';
 import { Screen } from '@/components/frame';
@@ -29,14 +29,10 @@ const columns: TableColumn<JobRow>[] = [
     title: 'Site',
     flex: 3,
     render: ({ job }) => (
-      <>
-        <AppText variant="strong" numberOfLines={1}>
-          {job.siteAddress}
-        </AppText>
-        <AppText variant="small" numberOfLines={1}>
-          {joinParts([formatJobReference(job.number), joinParts([job.town, job.postcode], ' ')])}
-        </AppText>
-      </>
+      <TwoLineCell
+        title={job.siteAddress}
+        detail={joinParts([formatJobReference(job.number), joinParts([job.town, job.postcode], ' ')])}
+      />
     ),
   },
   { title: 'Client', flex: 2, render: ({ clientName }) => clientName },

@@ -1,5 +1,5 @@
 import type { RecordOf } from '@soleboard/core/records/registry';
-import { countDaysBetween, formatDate, getLondonDate, type CalendarDate } from '@soleboard/core/rules/calendar';
+import { findRelativeDayName, formatDate, getLondonDate, type CalendarDate } from '@soleboard/core/rules/calendar';
 import { formatCount } from '@soleboard/core/rules/text';
 import { calculateTotals } from '@soleboard/core/rules/totals';
 import { sortBookings } from '@soleboard/core/schedule/bookings';
@@ -16,10 +16,8 @@ export interface JobRecords {
   drawingCount: number;
 }
 
-const relativeDays: Record<number, string | undefined> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
-
 function formatDay(date: CalendarDate, today: CalendarDate): string {
-  return relativeDays[countDaysBetween(today, date)] ?? formatDate(date);
+  return findRelativeDayName(date, today)?.toLowerCase() ?? formatDate(date);
 }
 
 function describeQuote({ status, acceptedAt, openedAt, sentAt }: Quote, today: CalendarDate): string {

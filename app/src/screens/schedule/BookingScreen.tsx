@@ -5,6 +5,7 @@ import {
   Fill,
   IconButton,
   Inline,
+  LabelledText,
   ListRow,
   Notice,
   RowCard,
@@ -59,16 +60,6 @@ function DoneNotice({ booking, doneAt }: { booking: Booking; doneAt: string }): 
         onPress={() => navigation.navigate('Job', { jobId: booking.jobId, tab: 'scaffolds' }, { pop: true })}
       />
     </Notice>
-  );
-}
-
-function LabelledText({ label, text }: { label: string; text: string }): ReactElement | null {
-  if (text === '') return null;
-  return (
-    <Stack gap="xs">
-      <AppText variant="label">{label}</AppText>
-      <AppText>{text}</AppText>
-    </Stack>
   );
 }
 

@@ -1,4 +1,5 @@
 import { Fill, RowCard, Section } from '@/components/common';
+import { JobPicture } from '@/components/jobs/JobPicture';
 import { useLayout } from '@/hooks/useLayout';
 import { useToday } from '@/hooks/useToday';
 import { openSection, useAppNavigation } from '@/navigation/hooks';
@@ -6,7 +7,6 @@ import { colors, sizes, space } from '@/theme';
 import { scheduleSizes } from '@/theme/schedule';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { JobPicture } from '../home/JobPicture';
 import { BookingRow } from './BookingRow';
 import { NoBookingsRow } from './NoBookings';
 import { useDayBookings, useUpcomingBookings } from './useBookings';

@@ -1,6 +1,6 @@
 import { Card, Chip, Columns, Inline, Notice } from '@/components/common';
 import { ChoiceField, DateField, DraftNotice, SwitchField, TextField, type Option } from '@/components/fields';
-import { AttachmentField, type Attachment } from '@/components/fields/AttachmentField';
+import { AttachmentField } from '@/components/fields/AttachmentField';
 import { MissingRecordScreen, Screen } from '@/components/frame';
 import { MessageLog } from '@/components/records/MessageLog';
 import { buildDeleteItem } from '@/components/records/recordMenu';
@@ -58,10 +58,6 @@ function WalletItemForm({ item, kind }: { item?: RecordOf<'walletItems'>; kind: 
     });
   const saveItem = createSave(openWallet);
   const saveAndOpenPdf = createSave(() => navigation.navigate('Document', { collection: 'walletItems', id }));
-  const changeAttachment = ({ fileKey, fileType }: Attachment): void => {
-    bindField('fileKey').onChange(fileKey);
-    bindField('fileType').onChange(fileType);
-  };
 
   return (
     <Screen
@@ -110,7 +106,7 @@ function WalletItemForm({ item, kind }: { item?: RecordOf<'walletItems'>; kind: 
         )}
       </Card>
       <Card>
-        <AttachmentField label="Photo or PDF" value={values} onChange={changeAttachment} />
+        <AttachmentField label="Photo or PDF" keyField={bindField('fileKey')} typeField={bindField('fileType')} />
         <SwitchField
           label="Show on your link"
           hint="Anyone with your wallet link can see it"

@@ -1,4 +1,4 @@
-import { EmptyState, Notice, Section } from '@/components/common';
+import { EmptyState, Grid, GridCell, Notice, Section } from '@/components/common';
 import { SendLinkSheet } from '@/components/documents/SendLinkSheet';
 import { Screen } from '@/components/frame';
 import { MessageLog } from '@/components/records/MessageLog';
@@ -12,7 +12,6 @@ import { formatCount } from '@soleboard/core/rules/text';
 import { groupEntriesByKind, listFlaggedEntries, walletKinds, type WalletEntry } from '@soleboard/core/wallet/entries';
 import { head } from 'lodash-es';
 import { useState, type ReactElement } from 'react';
-import { Grid, GridCell } from '../drawings/Grid';
 import { TrainingSheet } from '../safety/training/TrainingSheet';
 import { AddEntrySheet } from './AddEntrySheet';
 import { useWalletEntries } from './useWalletEntries';

@@ -1,13 +1,12 @@
 import { roleLabels } from '@soleboard/core/records/roles';
 import { INVITE_LIFETIME_DAYS } from '@soleboard/core/records/staff/invite';
 import { findInviteConflict, type InviteTarget } from '@soleboard/core/records/staff/membership';
+import { DAY_MS } from '@soleboard/core/rules/calendar';
 import { findActiveUser } from '../../auth/accounts';
 import { createRuleError } from '../../http/errors';
 import { queueRequestedMail } from '../../mail/requestedMail';
 import type { Patch, RecordBehaviour } from '../../records/behaviour';
 import type { RecordTransaction } from '../../records/RecordTransaction';
-
-const DAY_MS = 86_400_000;
 
 /** Queues the invite's e-mail and returns its new dates. */
 export async function sendInvite(transaction: RecordTransaction, invite: InviteTarget): Promise<Patch<'invites'>> {

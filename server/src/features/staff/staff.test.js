@@ -1,3 +1,4 @@
+import { DAY_MS } from '@soleboard/core/rules/calendar';
 import { describe, expect, it } from 'vitest';
 import { signIn } from '../../../../dev/ApiClient';
 import { bookMember, createEmail, createJob, createMember, createOwner } from '../../../../test/support/fixtures';
@@ -10,7 +11,6 @@ import { runRecordTransaction } from '../../records/RecordTransaction';
 const server = await setUpTestServer();
 const owner = await createOwner(server);
 const otherOwner = await createOwner(server, { name: 'Other Scaffolding' });
-const DAY_MS = 86_400_000;
 
 function requestInvite(inviter, email, role = 'lead') {
   return inviter.request('POST', '/invites', { email, name: 'Danny Marsh', role });

@@ -1,13 +1,12 @@
-import { Section } from '@/components/common';
+import { Grid, GridCell, Section } from '@/components/common';
 import { ChoiceField, DraftNotice, MultiChoiceField, SelectField, TextField } from '@/components/fields';
-import { AttachmentField, type Attachment } from '@/components/fields/AttachmentField';
+import { AttachmentField } from '@/components/fields/AttachmentField';
 import { Sheet } from '@/components/frame';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useLayout } from '@/hooks/useLayout';
 import { DESIGN_COVERS, OPTION_LABELS, RANGES, type ScaffoldSystem } from '@soleboard/core/scaffold/options';
 import { complianceSchema, type Compliance } from '@soleboard/core/scaffold/params';
 import type { ReactElement } from 'react';
-import { Grid, GridCell } from '../Grid';
 import { listOptions } from '../params/paramFields';
 import { OptionalRangeField } from '../params/RangeFields';
 
@@ -55,10 +54,6 @@ export function ComplianceSheet({
     onChange(values);
     onClose();
   };
-  const changeAttachment = ({ fileKey, fileType }: Attachment): void => {
-    form.bindField('fileKey').onChange(fileKey);
-    form.bindField('fileType').onChange(fileType);
-  };
   const removeCompliance = (): void => {
     form.discardDraft();
     saveCompliance(null);
@@ -81,7 +76,11 @@ export function ComplianceSheet({
         {...form.bindField('kind')}
       />
       <TextField label="Reference" {...form.bindField('reference')} />
-      <AttachmentField label="Copy to keep with the drawing" value={form.values} onChange={changeAttachment} />
+      <AttachmentField
+        label="Copy to keep with the drawing"
+        keyField={form.bindField('fileKey')}
+        typeField={form.bindField('fileType')}
+      />
       <Section title="The most it allows" hint="Copy the limits it states. One left blank keeps the usual limit.">
         <Grid>
           {LIMIT_FIELDS.map(({ name, label, range }) => (

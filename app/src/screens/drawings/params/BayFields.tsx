@@ -1,10 +1,9 @@
-import { Stack } from '@/components/common';
+import { Grid, GridCell, Stack } from '@/components/common';
 import { SelectField, SwitchField, TextField } from '@/components/fields';
 import { describeOverrun, formatMetres } from '@soleboard/core/scaffold/format';
 import { RANGES } from '@soleboard/core/scaffold/options';
 import { last, range, sum } from 'lodash-es';
 import type { ReactElement } from 'react';
-import { Grid, GridCell } from '../Grid';
 import { layherBayOptions } from './layherOptions';
 import type { CustomFieldProps, ParamForm } from './paramForm';
 import { RangeStepper } from './RangeFields';

@@ -1,10 +1,9 @@
-import { AppText, Button, Inline, LinkButton, Stack } from '@/components/common';
+import { AppText, Button, Grid, GridCell, Inline, LinkButton, Stack } from '@/components/common';
 import { FieldFrame, SelectField } from '@/components/fields';
 import { RANGES } from '@soleboard/core/scaffold/options';
 import type { ScaffoldParams } from '@soleboard/core/scaffold/params';
 import { last } from 'lodash-es';
 import type { ReactElement } from 'react';
-import { Grid, GridCell } from '../Grid';
 import type { CustomFieldProps } from './paramForm';
 import { OptionalRangeField, RangeStepper } from './RangeFields';
 

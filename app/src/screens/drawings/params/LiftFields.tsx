@@ -1,11 +1,10 @@
-import { Stack } from '@/components/common';
+import { Grid, GridCell, Stack } from '@/components/common';
 import { MultiChoiceField, SelectField, SwitchField } from '@/components/fields';
 import { ROSETTE_SPACING } from '@soleboard/core/scaffold/layher/sizes';
 import { OPTION_LABELS, RANGES } from '@soleboard/core/scaffold/options';
 import type { ScaffoldParams } from '@soleboard/core/scaffold/params';
 import { range, sortBy, sum, uniq } from 'lodash-es';
 import type { ReactElement } from 'react';
-import { Grid, GridCell } from '../Grid';
 import { LAYHER_LIFT_RANGE, layherTopDeckOptions } from './layherOptions';
 import { fitLiftsToHeight, listLiftHeights } from './paramEdits';
 import { listOptions } from './paramFields';

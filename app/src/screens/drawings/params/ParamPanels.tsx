@@ -1,9 +1,8 @@
-import { Fill, Section, TabStrip } from '@/components/common';
+import { Fill, Grid, GridCell, Section, TabStrip } from '@/components/common';
 import { SelectField, SwitchField } from '@/components/fields';
 import { space } from '@/theme';
 import { Fragment, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Grid, GridCell } from '../Grid';
 import { customFields } from './customFields';
 import { ElevationChips, ElevationList } from './ElevationFields';
 import { getFieldPath, isElevationField, selectVisibleGroups, type ParamField, type ParamGroup } from './paramFields';

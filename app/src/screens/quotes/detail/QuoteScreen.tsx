@@ -15,7 +15,7 @@ import { canConvertQuote, isExpired } from '@soleboard/core/quotes/quoteState';
 import { formatQuoteNumber } from '@soleboard/core/quotes/wording';
 import { useState, type ReactElement } from 'react';
 import { RecordAcceptanceSheet } from '../acceptance/RecordAcceptanceSheet';
-import { JobPickerSheet } from '../JobPickerSheet';
+import { NewQuoteSheet } from '../NewQuoteSheet';
 import { StreetPictureList } from '../StreetPictureList';
 import { useOfferContext } from '../useOfferContext';
 import { QuoteDocuments } from './QuoteDocuments';
@@ -133,7 +133,7 @@ export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>): ReactE
         <SendQuoteSheet quote={quote} context={context} onClose={() => navigation.setParams({ send: undefined })} />
       )}
       {openSheet === 'acceptance' && <RecordAcceptanceSheet quote={quote} context={context} onClose={closeSheet} />}
-      {openSheet === 'duplicate' && <JobPickerSheet original={quote} onClose={closeSheet} />}
+      {openSheet === 'duplicate' && <NewQuoteSheet original={quote} onClose={closeSheet} />}
     </Screen>
   );
 }

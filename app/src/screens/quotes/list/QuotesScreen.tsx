@@ -17,7 +17,7 @@ import { createSearchMatcher } from '@soleboard/core/rules/search';
 import { formatCount } from '@soleboard/core/rules/text';
 import { round, sumBy } from 'lodash-es';
 import { useMemo, useState, type ReactElement } from 'react';
-import { JobPickerSheet } from '../JobPickerSheet';
+import { NewQuoteSheet } from '../NewQuoteSheet';
 import { quoteStatuses } from '../quoteStatuses';
 import { listQuoteColumns, QuoteCard } from './QuoteListItems';
 import { useQuoteRows, type QuoteRow } from './quoteRows';
@@ -114,7 +114,7 @@ export function QuotesScreen(): ReactElement {
           )
         }
       />
-      {isChoosingJob && <JobPickerSheet onClose={() => setIsChoosingJob(false)} />}
+      {isChoosingJob && <NewQuoteSheet onClose={() => setIsChoosingJob(false)} />}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { Chip, Inline } from '@/components/common';
 import { DateField, DraftNotice, SelectField, SwitchField, TextField } from '@/components/fields';
-import { AttachmentField, type Attachment } from '@/components/fields/AttachmentField';
+import { AttachmentField } from '@/components/fields/AttachmentField';
 import { Sheet } from '@/components/frame';
 import { buildDeleteItem } from '@/components/records/recordMenu';
 import { useDraftForm } from '@/hooks/useDraftForm';
@@ -54,10 +54,6 @@ export function TrainingSheet({
     ? []
     : knownCourses.filter((name) => matchesCourse(getCourseKey(name))).slice(0, MAX_SUGGESTION_COUNT);
 
-  const changeAttachment = ({ fileKey, fileType }: Attachment): void => {
-    bindField('fileKey').onChange(fileKey);
-    bindField('fileType').onChange(fileType);
-  };
   const saveTraining = form.createSubmit(async (input) => {
     await saveRecord('trainingRecords', id ?? createId(), input);
     onClose();
@@ -95,7 +91,11 @@ export function TrainingSheet({
         {...bindField('expires')}
         onClear={() => bindField('expires').onChange(null)}
       />
-      <AttachmentField label="Photo or PDF of the card" value={values} onChange={changeAttachment} />
+      <AttachmentField
+        label="Photo or PDF of the card"
+        keyField={bindField('fileKey')}
+        typeField={bindField('fileType')}
+      />
       <SwitchField
         label="Show in the company wallet"
         hint="Anyone with your wallet link can see it"

@@ -1,32 +1,20 @@
-import { PickerSheet } from '@/components/fields';
-import { useJobOptions } from '@/components/jobs/JobPicker';
+import { JobPickerSheet, useJobOptions } from '@/components/jobs/JobPicker';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { sortBy } from 'lodash-es';
 import type { ReactElement } from 'react';
 
 /** Asks which job a new quote is for and opens its editor. The job of `original`, a quote to copy, is listed first. */
-export function JobPickerSheet({
-  original,
-  onClose,
-}: {
-  original?: RecordOf<'quotes'>;
-  onClose(): void;
-}): ReactElement {
+export function NewQuoteSheet({ original, onClose }: { original?: RecordOf<'quotes'>; onClose(): void }): ReactElement {
   const navigation = useAppNavigation();
   const options = sortBy(useJobOptions(original?.jobId), (option) => option.value !== original?.jobId);
-  const addJob = (): void => {
-    onClose();
-    navigation.navigate('JobForm');
-  };
   return (
-    <PickerSheet
-      title={original ? 'Copy it to which job?' : 'Which job?'}
+    <JobPickerSheet
+      title={original && 'Copy it to which job?'}
       options={options}
       value={original?.jobId}
       onSelect={(jobId) => navigation.navigate('NewQuote', { jobId, copyOf: original?.id })}
       onClose={onClose}
-      actions={[{ label: 'Add a new job', icon: 'plus', onPress: addJob }]}
     />
   );
 }

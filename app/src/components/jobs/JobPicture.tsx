@@ -1,7 +1,7 @@
-import { ScaffoldPicture } from '@/components/scaffold/ScaffoldPicture';
 import { useRecordsWhere } from '@/hooks/useRecords';
 import type { DrawingInput } from '@soleboard/core/scaffold/model';
 import type { ReactElement } from 'react';
+import { ScaffoldPicture } from '../scaffold/ScaffoldPicture';
 
 const DEFAULT_SCENE: DrawingInput = {
   type: 'independent',
