@@ -1,6 +1,6 @@
 import pg from 'pg';
 
-export const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/soleboard_dev';
+const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/soleboard_dev';
 
 export function getDatabaseUrl(): string {
   return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;

@@ -46,7 +46,7 @@ function getMisfitCost(overrun: number, { under, over, fallback }: SpanFit): num
 }
 
 /** Returns the longest catalogue bay of at most `maxLength`, or the shortest if there is none. */
-export function findLongestBay(maxLength: number): number {
+function findLongestBay(maxLength: number): number {
   return BAY_LENGTHS.filter((length) => length <= maxLength).pop() ?? BAY_LENGTHS[0];
 }
 

@@ -25,7 +25,7 @@ export interface Stairtower {
   levels: StairLevel[];
 }
 
-export function canCarryStairtower({ front, row }: Cell): boolean {
+function canCarryStairtower({ front, row }: Cell): boolean {
   return row === 0 && front.length >= MIN_STAIR_BAY_LENGTH && !isAtReentrantCorner(front);
 }
 

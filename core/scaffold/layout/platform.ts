@@ -15,7 +15,7 @@ export const PLANT_SIDE_CLEARANCE = 200;
 /** From the top of the plant to the lowest lift that crosses it. */
 export const PLANT_TOP_CLEARANCE = 300;
 /** Half a base plate: a leg nearer than this to the plant's outline is neither beside it nor on it. */
-export const LEG_CLEARANCE = 75;
+const LEG_CLEARANCE = 75;
 
 /** Bays that fell short would put a leg in the plant. */
 const PLANT_FIT: SpanFit = { under: 0, over: 500, fallback: 'over' };

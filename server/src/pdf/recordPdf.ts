@@ -47,7 +47,7 @@ export async function loadDocument(records: CompanyRecords, source: DocumentSour
  * Returns the key of a signed record's PDF, rendering it first if needed. The first rendering to commit is kept, unless
  * the record changed while it rendered (a later signature, for example); then it is rendered again.
  */
-export async function ensureStoredPdf(records: CompanyRecords, { collection, id }: RecordAddress): Promise<string> {
+async function ensureStoredPdf(records: CompanyRecords, { collection, id }: RecordAddress): Promise<string> {
   const record = await records.get(collection, id);
   if (isSigned(record) && record.pdfKey) return record.pdfKey;
   const { bytes } = await loadDocument(records, await buildDocumentSource(records, collection, record, {}));
