@@ -1,6 +1,8 @@
 /** The limits in docs/server.md. Those on pixels, drawing parts and links per address are tested beside their code. */
 import { chunk, times } from 'lodash-es';
 import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
+import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { ApiClient } from '../../dev/ApiClient';
@@ -60,6 +62,23 @@ describe.each([
       body: { message: expect.stringContaining(statedLimit) },
     });
   });
+});
+
+test('an upload is refused, not truncated, when its first excess byte starts a chunk', async () => {
+  async function* generateChunks() {
+    yield '--boundary\r\nContent-Disposition: form-data; name="file"; filename="upload"\r\n\r\n';
+    yield Buffer.alloc(25 * MEGABYTE, '%PDF-');
+    // Lets the server consume the bytes within the limit first.
+    await sleep(500);
+    yield 'x\r\n--boundary--\r\n';
+  }
+  const response = await server.api.inject({
+    method: 'POST',
+    url: '/media',
+    headers: { authorization: `Bearer ${owner.token}`, 'content-type': 'multipart/form-data; boundary=boundary' },
+    payload: Readable.from(generateChunks(), { objectMode: false }),
+  });
+  expect(response.statusCode).toBe(413);
 });
 
 test('the largest quote has an exact total', async () => {

@@ -26,7 +26,10 @@ export function registerMediaRoutes(api: Api): void {
       const user = getUser(request);
       const part = request.isMultipart() ? await request.file() : undefined;
       if (!part) throw createInvalidError({ file: 'Attach a picture or PDF.' });
-      const file = await normalizeUpload(await part.toBuffer());
+      const bytes = await part.toBuffer();
+      // `toBuffer` returns a truncated file without throwing when the limit falls between two chunks.
+      if (part.file.truncated) throw new api.multipartErrors.RequestFileTooLargeError();
+      const file = await normalizeUpload(bytes);
       return {
         key: await storeMedia(new CompanyRecords(services, user.companyId), file, {
           key: request.query.key,
