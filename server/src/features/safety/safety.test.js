@@ -212,13 +212,17 @@ describe('a document with no job', () => {
 describe('a defect', () => {
   const closeOut = { data: { resolution: 'Scrapped', date: '2025-03-04', note: 'Cut up and binned' } };
 
-  test('stays on devices after its job closes, until it is closed out', async () => {
+  test.each([
+    { outcome: 'stays on devices if it is open', isOpen: true },
+    { outcome: 'leaves devices if it is closed out', isOpen: false },
+  ])('$outcome when its job closes', async ({ isOpen }) => {
     const job = await createJob(owner);
     const defect = await signSafetyDoc(owner, 'defect', { jobId: job.id });
+    if (!isOpen) await owner.runAction('safetyDocs', defect.id, 'follow-up', closeOut);
+    // Stores the PDF now, because a record written after its job closes is not archived.
+    await fetchPdf(owner, defect);
     await owner.updateRecord('jobs', job.id, { status: 'closed' });
-    expect(await isSyncedTo(owner, defect)).toBe(true);
-    await owner.runAction('safetyDocs', defect.id, 'follow-up', closeOut);
-    expect(await isSyncedTo(owner, defect)).toBe(false);
+    expect(await isSyncedTo(owner, defect)).toBe(isOpen);
   });
 
   test('is closed out once', async () => {
@@ -268,7 +272,7 @@ describe('a training card', async () => {
   });
   const path = `/training-records/${card.id}`;
 
-  test.each([path, '/training-records'])(
+  test.each([path, '/training-records', '/sync?since=0'])(
     'shows its number to its holder but not to a colleague at route %#',
     async (url) => {
       expect(JSON.stringify(await lead.send('GET', url))).toContain(card.cardNumber);
