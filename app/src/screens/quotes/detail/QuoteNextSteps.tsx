@@ -1,4 +1,4 @@
-import { ListRow, RowCard, Section } from '@/components/common';
+import { ListRow, RowCard } from '@/components/common';
 import { useNextSteps } from '@/screens/jobs/useNextSteps';
 import type { JobTabProps } from '@/navigation/feature';
 import type { NextStepKind } from '@soleboard/core/rules/nextSteps';
@@ -15,19 +15,17 @@ export function QuoteNextSteps({ job }: JobTabProps): ReactElement | null {
   const steps = useNextSteps(job).filter(({ kind }) => kind in hints);
   if (steps.length === 0) return null;
   return (
-    <Section title="Next on this job">
-      <RowCard>
-        {steps.map(({ kind, action }) => (
-          <ListRow
-            key={kind}
-            title={action.label}
-            subtitle={hints[kind]}
-            icon={action.icon}
-            tone="info"
-            onPress={action.onPress}
-          />
-        ))}
-      </RowCard>
-    </Section>
+    <RowCard>
+      {steps.map(({ kind, action }) => (
+        <ListRow
+          key={kind}
+          title={action.label}
+          subtitle={hints[kind]}
+          icon={action.icon}
+          tone="info"
+          onPress={action.onPress}
+        />
+      ))}
+    </RowCard>
   );
 }

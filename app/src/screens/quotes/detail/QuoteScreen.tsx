@@ -115,6 +115,7 @@ export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>): ReactE
       <Columns gap="lg" minWidth={sizes.panelColumn}>
         <Stack>
           <QuoteSummaryCard quote={quote} context={context} />
+          {quote.status === 'accepted' && !quote.voidedAt && <QuoteNextSteps job={context.job} />}
           <PricedLinesCard
             document={quote}
             showsVat={shouldShowVat(quote, quote.parties?.company ?? context.company)}
@@ -123,7 +124,6 @@ export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>): ReactE
         </Stack>
         <Stack gap="lg">
           <QuoteDocuments quote={quote} />
-          {quote.status === 'accepted' && !quote.voidedAt && <QuoteNextSteps job={context.job} />}
           <QuoteHistory quote={quote} />
           {!isWide && attachments}
           <MessageLog recordId={quoteId} />

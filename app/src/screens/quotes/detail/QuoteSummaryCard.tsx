@@ -1,8 +1,6 @@
-import { AppText, Fill, Inline, ListRow, RowCard, Stack, StatusTag } from '@/components/common';
+import { AppText, Card, Fill, Inline, Stack, StatusTag } from '@/components/common';
 import { ScaffoldPicture } from '@/components/scaffold/ScaffoldPicture';
 import { useLayout } from '@/hooks/useLayout';
-import { useAppNavigation } from '@/navigation/hooks';
-import { space } from '@/theme';
 import { quoteSizes } from '@/theme/quotes';
 import { getQuoteState } from '@soleboard/core/quotes/quoteState';
 import { describeHire } from '@soleboard/core/quotes/wording';
@@ -32,14 +30,12 @@ function describeConditions(quote: QuoteProps['quote'], today: CalendarDate): st
 }
 
 export function QuoteSummaryCard({ quote, context: { job, client, today } }: QuoteProps): ReactElement {
-  const navigation = useAppNavigation();
   const { isDesk } = useLayout();
   const [drawing] = quote.drawings;
-  const needsBooking = quote.status === 'accepted' && !quote.voidedAt && ['enquiry', 'quoted'].includes(job.status);
   const conditions = <AppText variant="small">{describeConditions(quote, today)}</AppText>;
   return (
-    <RowCard>
-      <Stack gap="xs" style={styles.summary}>
+    <Card>
+      <Stack gap="xs">
         <Inline>
           <Fill>
             <Stack gap="xs">
@@ -53,21 +49,11 @@ export function QuoteSummaryCard({ quote, context: { job, client, today } }: Quo
         </Inline>
         {!isDesk && conditions}
       </Stack>
-      {needsBooking && (
-        <ListRow
-          title="Book the gang"
-          subtitle="This job is not on the schedule yet"
-          icon="calendar-plus"
-          tone="info"
-          onPress={() => navigation.navigate('BookingForm', { jobId: job.id })}
-        />
-      )}
-    </RowCard>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { padding: space.lg },
   thumbnail: { width: quoteSizes.thumbnailWidth, height: quoteSizes.thumbnailHeight },
   deskPicture: { width: 2 * quoteSizes.thumbnailWidth, height: 2 * quoteSizes.thumbnailHeight },
 });
