@@ -4,6 +4,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { createSandbox, type Sandbox } from './sandbox';
 
 const START_TIMEOUT_MS = 90_000;
+/** The heap limits of `npm start`. */
+const NODE_FLAGS = ['--max-old-space-size=768', '--max-semi-space-size=8'];
 
 async function isHealthy(url: string): Promise<boolean> {
   return fetch(`${url}/health`).then(
@@ -17,7 +19,7 @@ export async function spawnBuiltServer(
   environment: Record<string, string>,
   { isQuiet = false }: { isQuiet?: boolean } = {},
 ): Promise<ChildProcess> {
-  const child = spawn(process.execPath, ['--enable-source-maps', 'server/dist/main.js'], {
+  const child = spawn(process.execPath, [...NODE_FLAGS, 'server/dist/main.js'], {
     env: environment,
     stdio: ['ignore', isQuiet ? 'ignore' : 'pipe', 'inherit'],
   });

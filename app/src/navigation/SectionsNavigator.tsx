@@ -1,13 +1,25 @@
 import { ErrorBoundary } from '@/components/frame/ErrorBoundary';
 import { useLayout } from '@/hooks/useLayout';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import type { AppSection } from './feature';
 import { SectionContext } from './hooks';
 import { TabBar } from './TabBar';
 import type { SectionRoutes } from './types';
 import { useFeatureEntries } from './useFeatureEntries';
 
 const Tabs = createBottomTabNavigator<SectionRoutes>();
+
+/** Visited sections stay mounted, and without `memo` every navigation would render them all again. */
+const SectionScreen = memo(function SectionScreen({ section }: { section: AppSection }): ReactElement {
+  return (
+    <SectionContext value={section}>
+      <ErrorBoundary>
+        <section.component />
+      </ErrorBoundary>
+    </SectionContext>
+  );
+});
 
 export function SectionsNavigator(): ReactElement {
   const { isWide } = useLayout();
@@ -20,13 +32,7 @@ export function SectionsNavigator(): ReactElement {
     >
       {sections.map((section) => (
         <Tabs.Screen key={section.name} name={section.name}>
-          {() => (
-            <SectionContext value={section}>
-              <ErrorBoundary>
-                <section.component />
-              </ErrorBoundary>
-            </SectionContext>
-          )}
+          {() => <SectionScreen section={section} />}
         </Tabs.Screen>
       ))}
     </Tabs.Navigator>

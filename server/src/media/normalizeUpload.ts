@@ -2,6 +2,9 @@ import { limits } from '@soleboard/core/rules/limits';
 import sharp from 'sharp';
 import { ApiError } from '../http/errors';
 
+// No image operation is repeated on the same buffer, so libvips' operation cache would only hold memory.
+sharp.cache(false);
+
 export interface FileContent {
   bytes: Buffer;
   contentType: string;

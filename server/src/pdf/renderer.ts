@@ -14,7 +14,7 @@ export function createWorkerRenderer(workerUrl: URL): PdfRenderer {
     filename: workerUrl.href,
     minThreads: 1,
     maxThreads: 2,
-    idleTimeout: 60_000,
+    idleTimeout: 5000,
   });
   return (job) => pool.run(job);
 }

@@ -28,7 +28,7 @@ export function RecordList<Item>({
       data={items}
       keyExtractor={getKey}
       initialNumToRender={12}
-      windowSize={5}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, isDesk && styles.deskContent]}
       ListEmptyComponent={empty}
