@@ -54,8 +54,9 @@ export class ApiClient {
   /** Returns the body, and throws unless the status is 2xx. */
   async send<Body>(method: string, path: string, body?: object): Promise<Body> {
     const response = await this.request<Body>(method, path, body);
-    if (response.status >= 300)
+    if (response.status >= 300) {
       throw new Error(`${method} ${path} returned ${response.status}: ${JSON.stringify(response.body)}`);
+    }
     return response.body;
   }
 

@@ -1,6 +1,6 @@
 import { buildMoneyLists } from '@/screens/money/items/moneyLists';
-import { buildInvoicesCsv, buildPaymentsCsv } from '@soleboard/core/rules/invoices/bookkeeping';
-import { buildLedger, calculateDebt, listAgeBands } from '@soleboard/core/rules/invoices/ledger';
+import { buildInvoicesCsv, buildPaymentsCsv } from '@soleboard/core/money/bookkeeping';
+import { buildLedger, calculateDebt, listAgeBands } from '@soleboard/core/money/ledger';
 import { parsePounds } from '@soleboard/core/rules/money';
 import fc from 'fast-check';
 import { range, sum, sumBy } from 'lodash-es';
@@ -53,8 +53,9 @@ async function runOperation(owner, job, { name, targetIndex, pricing, balancePer
   if (!target) return undefined;
   const path = `/${collection}/${target.id}`;
   if (name === 'editInvoice') return owner.request('PUT', path, pricing);
-  if (name === 'editPayment')
+  if (name === 'editPayment') {
     return owner.request('PUT', path, { amountPence: Math.ceil((target.amountPence * balancePercent) / 100) });
+  }
   if (name !== 'addPayment') return owner.request('DELETE', path);
   const paidPence = Math.ceil(((target.totalPence - target.paidPence) * balancePercent) / 100);
   const cisPence = target.cisRate ? Math.floor(paidPence / 7) : 0;

@@ -22,8 +22,9 @@ export class SceneBuilder {
   /** `corners` must outline a convex polygon. */
   addPolygon(material: Material, corners: readonly Point3[]): void {
     const { triangles } = this.getLayer(material);
-    for (let index = 2; index < corners.length; index += 1)
+    for (let index = 2; index < corners.length; index += 1) {
       appendPoints(triangles, [corners[0], corners[index - 1], corners[index]]);
+    }
   }
 
   private getLayer(material: Material): SceneLayer {

@@ -38,8 +38,9 @@ function addSlopingGround(builder: SceneBuilder, site: Bounds, legs: readonly Le
   );
   for (let column = 1; column < xValues.length; column += 1) {
     const [left, right] = [vertices[column - 1], vertices[column]];
-    for (let row = 1; row < yValues.length; row += 1)
+    for (let row = 1; row < yValues.length; row += 1) {
       builder.addPolygon('ground', [left[row - 1], right[row - 1], right[row], left[row]]);
+    }
   }
 }
 

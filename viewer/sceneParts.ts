@@ -51,8 +51,9 @@ function addLadder(builder: SceneBuilder, material: Material, shape: LadderShape
     y: start.y + span.y * fraction + (side * across.y * width) / 2,
     z: start.z + span.z * fraction,
   });
-  for (const side of [-1, 1])
+  for (const side of [-1, 1]) {
     builder.addCylinder(material, getStilePoint(side, 0), getStilePoint(side, 1), tubeDiameter * SYMBOL_SCALES.stile);
+  }
   const gapCount = Math.round(Math.hypot(run, span.z) / RUNG_SPACING);
   for (let index = 1; index < gapCount; index += 1) {
     const [left, right] = [-1, 1].map((side) => getStilePoint(side, index / gapCount));
@@ -72,13 +73,14 @@ export function addPart(
   const material = isAtFault ? faultMaterial : usualMaterial;
   switch (shape.kind) {
     case 'tube':
-      for (const node of listNodes(shape))
+      for (const node of listNodes(shape)) {
         builder.addCylinder(
           material,
           { ...node, z: node.z - NODE_THICKNESS / 2 },
           { ...node, z: node.z + NODE_THICKNESS / 2 },
           tubeDiameter * SYMBOL_SCALES.node,
         );
+      }
       return builder.addCylinder(material, shape.start, shape.end, tubeDiameter);
     case 'box':
       return builder.addBox(material, shape);

@@ -16,8 +16,9 @@ function listSides(bounds: Bounds, z: number): [Point3, Point3][] {
 /** Adds the sides and top of `bounds`, with the sides extended down to `groundZ`. */
 function addBlock(builder: SceneBuilder, material: Material, bounds: Bounds, groundZ: number): void {
   const topZ = bounds.max.z;
-  for (const [start, end] of listSides(bounds, Math.min(groundZ, bounds.min.z)))
+  for (const [start, end] of listSides(bounds, Math.min(groundZ, bounds.min.z))) {
     builder.addPolygon(material, [start, end, { ...end, z: topZ }, { ...start, z: topZ }]);
+  }
   builder.addPolygon(material, listCorners(bounds, topZ));
 }
 

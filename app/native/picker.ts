@@ -63,8 +63,9 @@ export const picker: PickerService = {
       files: [{ uri, fileName: `picked.${kind}` }],
       destination: 'cachesDirectory',
     });
-    if (copy.status === 'error')
+    if (copy.status === 'error') {
       throw new UserError('That file could not be opened. Download it to this device and try again.');
+    }
     return {
       uri: copy.localUri,
       contentType: kind === 'pdf' ? 'application/pdf' : 'text/csv',

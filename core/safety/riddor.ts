@@ -59,8 +59,9 @@ function findImmediateTrigger(answers: Answers): string | null {
   const isWorker = answers.personStatus !== personStatuses.public;
   if (answers.treatment === treatments.fatal) return 'A death';
   if (isWorker && getAnswer(answers, 'specifiedInjuries', 'ticks').length > 0) return 'A specified injury to a worker';
-  if (!isWorker && answers.treatment === treatments.hospital)
+  if (!isWorker && answers.treatment === treatments.hospital) {
     return 'An injury that takes a member of the public straight to hospital for treatment';
+  }
   return getAnswer(answers, 'dangerousOccurrences', 'ticks').length > 0 ? 'A dangerous occurrence' : null;
 }
 

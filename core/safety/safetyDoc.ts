@@ -60,8 +60,9 @@ export function getSafetyStatus(safetyDoc: SafetyDoc): Pick<Outcome, 'label' | '
   if (!safetyDoc.signedAt) return { label: 'Draft', tone: 'neutral' };
   const outcome = getCurrentOutcome(safetyDoc);
   const pendingCount = listPendingSigners(safetyDoc).length;
-  if (pendingCount > 0 && (!outcome || outcome.tone === 'good'))
+  if (pendingCount > 0 && (!outcome || outcome.tone === 'good')) {
     return { label: `${pendingCount} to sign`, tone: 'info' };
+  }
   return outcome ?? { label: 'Signed', tone: 'good' };
 }
 

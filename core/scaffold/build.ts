@@ -57,8 +57,9 @@ function calculateBounds(parts: readonly Part[]): Bounds {
 function assertChoicesOffered(type: ScaffoldType, system: ScaffoldSystem, { tieType, access }: ScaffoldParams): void {
   const describeRefusal = (choice: string): string =>
     `“${choice}” cannot be drawn here in ${SYSTEM_LABELS[system]}. Choose another.`;
-  if (!listTieTypes(type, system).includes(tieType))
+  if (!listTieTypes(type, system).includes(tieType)) {
     throw new ScaffoldError('tieType', describeRefusal(OPTION_LABELS.tieType[tieType]));
+  }
   if (listAccessTypes(type, system).includes(access)) return;
   const message =
     type === 'liftShaft'

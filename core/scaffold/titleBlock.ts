@@ -22,8 +22,9 @@ function describeTies({ params: { tieType }, assembly: { ties } }: BuiltScaffold
   const revealCount = ties.filter((tie) => tie.isReveal).length;
   const anchorCount = getSum(ties.map((tie) => tie.anchorCount ?? 1)) - revealCount;
   if (tieType === 'butt') return formatCount(ties.length, 'butt');
-  if (tieType !== 'anchor' && tieType !== 'halfReveal')
+  if (tieType !== 'anchor' && tieType !== 'halfReveal') {
     return `${ties.length} ${OPTION_LABELS.tieType[tieType].toLowerCase()}`;
+  }
   const reveals = revealCount > 0 ? `${formatCount(revealCount, 'reveal')}, ` : '';
   return `${reveals}${formatCount(anchorCount, 'anchor')} · test ${countProofTests(anchorCount)}`;
 }

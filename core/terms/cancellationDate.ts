@@ -15,8 +15,9 @@ export function findCancellationDateError(
 /** Tells the contractor what a cancellation on `cancelledOn` means. `cancelUntil` is null for a business client. */
 export function describeCancellation(cancelledOn: CalendarDate, cancelUntil: CalendarDate | null): string {
   if (!cancelUntil) return 'A business has no 14-day right to cancel, so your own terms decide what is owed.';
-  if (cancelledOn > cancelUntil)
+  if (cancelledOn > cancelUntil) {
     return `Their right to cancel ended on ${formatDate(cancelUntil)}, so your own terms decide what is owed.`;
+  }
   const refundDate = formatDate(addDays(cancelledOn, REFUND_DAYS));
   return `This is within their 14 days. Refund what they have paid by ${refundDate}. You can charge for work done only if they asked to start early.`;
 }

@@ -64,10 +64,11 @@ const BUSINESS_TYPES = ['business', 'commercial', 'trade', 'company', 'contracto
 
 /** Takes the first of several numbers, and restores the prefix that a spreadsheet drops from a numeric cell. */
 function readPhone(text: string): string {
-  if (/^\d([.,]\d+)?e\+?\d+$/i.test(text))
+  if (/^\d([.,]\d+)?e\+?\d+$/i.test(text)) {
     throw new ImportError(
       `The spreadsheet shortened this phone number to ${text}. Format the column as text and type it again.`,
     );
+  }
   const [firstNumber] = text.replace(/^[a-z ]+: ?/i, '').split(/[\n/;]|, | or | [a-z]+:/i);
   return firstNumber
     .trim()

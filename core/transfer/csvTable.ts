@@ -30,8 +30,9 @@ const ENCODING_MESSAGE =
   'This file is not saved as UTF-8 text, so it cannot be read. Open it in Excel, choose Save As, and pick “CSV UTF-8”.';
 
 export function assertImportSize(byteCount: number): void {
-  if (byteCount > MAX_IMPORT_MEGABYTES * 1024 * 1024)
+  if (byteCount > MAX_IMPORT_MEGABYTES * 1024 * 1024) {
     throw new ImportError(`This file is over ${MAX_IMPORT_MEGABYTES} MB. Split it and import each part.`);
+  }
 }
 
 /** Reduces a heading or keyword to lower-case letters and digits. */

@@ -31,8 +31,9 @@ export function previewImport<Name extends ImportCollection>(
     const { input } = row;
     const identity = { rowNumber, name: input.name };
     const earlier = earlierRows.find(input);
-    if (earlier?.changes)
+    if (earlier?.changes) {
       return { ...identity, outcome: 'error', detail: `Row ${earlier.record.rowNumber} gives this a different price.` };
+    }
     if (earlier) return { ...identity, outcome: 'duplicate', detail: `Same as row ${earlier.record.rowNumber}` };
     earlierRows.add({ ...input, rowNumber });
 

@@ -57,13 +57,15 @@ function readUnit(text: string): PriceUnit {
 /** Rewrites the unambiguous spellings of an amount that `parsePounds` does not accept. */
 function normalizeAmount(text: string, delimiter: string): string {
   const amount = text.replace(/^(GBP|£)|(GBP|£)$/i, '').trim();
-  if (/^\d\.\d+e[+-]\d+$/i.test(amount))
+  if (/^\d\.\d+e[+-]\d+$/i.test(amount)) {
     throw new ImportError(
       `The spreadsheet may have rounded this price to ${text}. Format the column as currency and save it again.`,
     );
+  }
   // Spreadsheets separate cells with semicolons where the decimal mark is a comma.
-  if (delimiter === ';' && /^(\d{1,3}([. ]\d{3})+|\d+),\d{1,2}$/.test(amount))
+  if (delimiter === ';' && /^(\d{1,3}([. ]\d{3})+|\d+),\d{1,2}$/.test(amount)) {
     return amount.replace(/[. ]/g, '').replace(',', '.');
+  }
   // Xero writes four decimal places.
   return amount.replace(/(\.\d\d)0{2,}$/, '$1');
 }
@@ -90,8 +92,9 @@ export const priceImporter: Importer<'prices'> = {
     const priceText = columns.price.map((heading) => cells[heading]).find((text) => text !== undefined);
     const layherPriceText = findCellText(cells, columns.layherPrice);
     if (!priceText) throw new ImportError('This row has no price.');
-    if (/^(y|yes|true)$/i.test(findCellText(cells, columns.includesTax)))
+    if (/^(y|yes|true)$/i.test(findCellText(cells, columns.includesTax))) {
       throw new ImportError('This price includes VAT. Enter it before VAT.');
+    }
     return {
       name: findCellText(cells, columns.name).replace(/\s+/g, ' '),
       unit: readUnit(findCellText(cells, columns.unit)),

@@ -29,8 +29,9 @@ function assertColumns(collection: ImportCollection, header: readonly string[]):
   const missingColumn = requiredColumns.find((column) => !column.headings.some((heading) => keys.includes(heading)));
   if (missingColumn) throw new ImportError(missingColumn.message);
   const repeatedIndex = keys.findIndex((key, index) => headings.includes(key) && keys.indexOf(key) < index);
-  if (repeatedIndex >= 0)
+  if (repeatedIndex >= 0) {
     throw new ImportError(`Two columns are headed “${header[repeatedIndex]}”. Rename or remove one.`);
+  }
 }
 
 /** Returns the rows of a report's footer: lone cells that end the file, after a blank row. */
@@ -52,20 +53,24 @@ function createRowValidator(table: CsvTable): (row: CsvRow) => void {
   return (row) => {
     const { cells } = row;
     const firstText = cells.find(Boolean) ?? '';
-    if (footerRows.includes(row))
+    if (footerRows.includes(row)) {
       throw new ImportError('This looks like a note. If it is not, remove the blank row above it.');
-    if (TOTAL_PATTERN.test(firstText) || firstText.startsWith('# '))
+    }
+    if (TOTAL_PATTERN.test(firstText) || firstText.startsWith('# ')) {
       throw new ImportError('This looks like a total or a note.');
-    if (cells.slice(table.header.length).some(Boolean) || cells.length > Math.max(table.header.length, usualLength))
+    }
+    if (cells.slice(table.header.length).some(Boolean) || cells.length > Math.max(table.header.length, usualLength)) {
       throw new ImportError(
         'This row has more cells than there are headings. Put quotation marks round any value with a comma in it.',
       );
+    }
   };
 }
 
 function parseRow<Name extends ImportCollection>(collection: Name, cells: RowCells, delimiter: string): InputOf<Name> {
-  if (GARBLED_TEXT_PATTERN.test(Object.values(cells).join()))
+  if (GARBLED_TEXT_PATTERN.test(Object.values(cells).join())) {
     throw new ImportError('Some letters in this row were garbled when the file was saved. Type them again.');
+  }
   const values: Record<string, unknown> = importers[collection].readRow(cells, delimiter);
   const result = getDefinition(collection).input.safeParse(values);
   if (result.success) return result.data as InputOf<Name>;

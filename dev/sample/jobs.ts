@@ -118,10 +118,12 @@ export type SampleJobs = Record<keyof typeof jobs, RecordOf<'jobs'>>;
 
 export async function addJobs(owner: ApiClient): Promise<SampleJobs> {
   const clientIds: Record<string, string> = {};
-  for (const [key, client] of Object.entries(clients))
+  for (const [key, client] of Object.entries(clients)) {
     clientIds[key] = (await owner.createRecord('clients', client)).id;
+  }
   const created: Record<string, RecordOf<'jobs'>> = {};
-  for (const [key, { client, ...job }] of Object.entries(jobs))
+  for (const [key, { client, ...job }] of Object.entries(jobs)) {
     created[key] = await owner.createRecord('jobs', { ...job, clientId: clientIds[client] });
+  }
   return created as SampleJobs;
 }

@@ -80,8 +80,9 @@ const addEarlierQuotes: SampleStep = async (context) => {
     [jobs.millLane, { includedWeeks: 10, weeklyHireRate: 12_000 }, buildOfficeRecord(-35, 'Dean Foster', 'CH-44710')],
     [jobs.parkView, { weeklyHireRate: 5500 }, buildDeviceSigning(-32)],
   ];
-  for (const [job, offer, acceptance] of acceptedQuotes)
+  for (const [job, offer, acceptance] of acceptedQuotes) {
     await owner.runAction('quotes', (await addQuote(context, job, offer)).id, 'sign', acceptance);
+  }
 };
 
 const addCurrentQuotes: SampleStep = async (context) => {

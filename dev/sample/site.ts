@@ -1,6 +1,6 @@
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { addDays, getLondonInstant } from '@soleboard/core/rules/calendar';
-import { handoverChecklist, inspectionChecklist } from '@soleboard/core/rules/site/checklists';
+import { handoverChecklist, inspectionChecklist } from '@soleboard/core/site/checklists';
 import { range } from 'lodash-es';
 import { randomUUID } from 'node:crypto';
 import { signIn, type ApiClient } from '../ApiClient';

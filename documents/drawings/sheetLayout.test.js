@@ -54,8 +54,9 @@ function layoutDrawing(type, params) {
 }
 
 test('no label overlaps another on the sheets of random scaffolds', () => {
-  for (const sheet of randomSheets)
+  for (const sheet of randomSheets) {
     expect(listOverlaps(sheet.flatMap((view) => [view.captionBox, ...measureOnPage(view).labelBoxes]))).toEqual([]);
+  }
 });
 
 test('no view overlaps another on the sheets of random scaffolds', () => {

@@ -92,8 +92,9 @@ function splitElevation(view: View, face: Face, partCount: number): View[] {
 
 function splitElevationToFit(view: View, face: Face, denominator: number): View[] {
   let parts = [view];
-  while (parts.some((part) => measureView(part, denominator).width > getWidth(CONTENT_BOX)))
+  while (parts.some((part) => measureView(part, denominator).width > getWidth(CONTENT_BOX))) {
     parts = splitElevation(view, face, parts.length + 1);
+  }
   return parts;
 }
 

@@ -2,9 +2,9 @@ import { colors } from '@soleboard/core/brand/tokens';
 import type { InvoiceContent } from '@soleboard/core/records/money/invoice';
 import type { InputOf } from '@soleboard/core/records/registry';
 import { formatDate } from '@soleboard/core/rules/calendar';
-import { calculateBalance, type InvoiceBalance } from '@soleboard/core/rules/invoices/balance';
-import { listBalanceRows } from '@soleboard/core/rules/invoices/balanceRows';
-import { formatPaymentMethod, listBankDetails, listInvoiceFacts } from '@soleboard/core/rules/invoices/particulars';
+import { calculateBalance, type InvoiceBalance } from '@soleboard/core/money/balance';
+import { listBalanceRows } from '@soleboard/core/money/balanceRows';
+import { formatPaymentMethod, listBankDetails, listInvoiceFacts } from '@soleboard/core/money/particulars';
 import { getReverseChargeNote } from '@soleboard/core/rules/lineText';
 import { formatPence } from '@soleboard/core/rules/money';
 import { formatInvoiceReference, formatQuoteReference, joinParts } from '@soleboard/core/rules/text';
@@ -29,8 +29,9 @@ function listDetails({ content, quoteNumber }: InvoiceData): [label: string, val
   const { parties, payee, cisRate } = content;
   const details = listInvoiceFacts(content, parties);
   if (quoteNumber !== null) details.push(['Quote', formatQuoteReference(quoteNumber)]);
-  if (parties.company.vatRegistered && parties.company.vatNumber)
+  if (parties.company.vatRegistered && parties.company.vatNumber) {
     details.push(['Our VAT no.', parties.company.vatNumber]);
+  }
   if (cisRate !== null && payee.taxReference) details.push(['Our UTR', payee.taxReference]);
   return details;
 }

@@ -60,8 +60,9 @@ function buildPriceSection({ offer, parties }: QuoteContent): Content[] {
   const section = buildPricedLines(offer, shouldShowVat(offer, parties.company));
   const reverseChargeNote = getReverseChargeNote(offer);
   if (offer.summary.trim()) section.unshift({ stack: [buildTypedText(offer.summary)], margin: [0, 0, 0, 12] });
-  if (reverseChargeNote)
+  if (reverseChargeNote) {
     section.push({ text: reverseChargeNote, style: 'muted', alignment: 'right', margin: [0, 4, 6, 0] });
+  }
   return section;
 }
 

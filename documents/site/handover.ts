@@ -7,7 +7,7 @@ import {
   describeClientSigning,
   listHandoverFacts,
   type Fact,
-} from '@soleboard/core/rules/site/reportFacts';
+} from '@soleboard/core/site/reportFacts';
 import type { Content, TDocumentDefinitions } from 'pdfmake/interfaces';
 import { buildPartiesBlock, buildSignatures } from '../parts/blocks';
 import { buildA4Document, pointSizes } from '../parts/page';

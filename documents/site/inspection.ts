@@ -1,15 +1,10 @@
 import type { Parties } from '@soleboard/core/records/parties';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { addDays, formatDate, formatInstant, getLondonDate } from '@soleboard/core/rules/calendar';
-import { formatLoadClass, formatMaximumLoad } from '@soleboard/core/rules/site/loadClass';
-import {
-  inspectionResults,
-  listFindingFacts,
-  listInspectionPhotos,
-  type Fact,
-} from '@soleboard/core/rules/site/reportFacts';
-import { inspectionTitles } from '@soleboard/core/rules/site/reports';
-import { INSPECTION_INTERVAL_DAYS } from '@soleboard/core/rules/site/tagState';
+import { formatLoadClass, formatMaximumLoad } from '@soleboard/core/site/loadClass';
+import { inspectionResults, listFindingFacts, listInspectionPhotos, type Fact } from '@soleboard/core/site/reportFacts';
+import { inspectionTitles } from '@soleboard/core/site/reports';
+import { INSPECTION_INTERVAL_DAYS } from '@soleboard/core/site/tagState';
 import type { Content, TDocumentDefinitions } from 'pdfmake/interfaces';
 import { buildNotice, buildPartiesBlock, buildSignatures } from '../parts/blocks';
 import { buildA4Document } from '../parts/page';

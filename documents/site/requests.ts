@@ -2,7 +2,7 @@
 import type { Parties } from '@soleboard/core/records/parties';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { formatInstant } from '@soleboard/core/rules/calendar';
-import { buildTagUrl } from '@soleboard/core/rules/site/tagCode';
+import { buildTagUrl } from '@soleboard/core/site/tagCode';
 import { formatJobReference, joinParts } from '@soleboard/core/rules/text';
 import { sortBy } from 'lodash-es';
 import type { DocumentRequest } from '../registry';

@@ -1,7 +1,7 @@
 import { tones } from '@soleboard/core/brand/tokens';
 import type { ChecklistItem } from '@soleboard/core/records/site/checklistItem';
-import { formatItemOutcome } from '@soleboard/core/rules/site/reportFacts';
-import { isOpenDefect } from '@soleboard/core/rules/site/reports';
+import { formatItemOutcome } from '@soleboard/core/site/reportFacts';
+import { isOpenDefect } from '@soleboard/core/site/reports';
 import { chunk } from 'lodash-es';
 import type { Column, Content } from 'pdfmake/interfaces';
 import { buildHeading, buildPhotoGrid, buildSection } from '../parts/blocks';

@@ -2,7 +2,7 @@
 import { colors } from '@soleboard/core/brand/tokens';
 import type { Parties } from '@soleboard/core/records/parties';
 import type { RecordOf } from '@soleboard/core/records/registry';
-import { formatLoadClass, formatMaximumLoad } from '@soleboard/core/rules/site/loadClass';
+import { formatLoadClass, formatMaximumLoad } from '@soleboard/core/site/loadClass';
 import { formatJobReference, formatSiteAddress, joinParts } from '@soleboard/core/rules/text';
 import { times, truncate } from 'lodash-es';
 import type { Content, TableCell, TDocumentDefinitions } from 'pdfmake/interfaces';

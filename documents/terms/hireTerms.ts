@@ -81,12 +81,13 @@ export function buildHireTermsDocument(document: HireTermsDocument): TDocumentDe
   if (isPrivate) content.push(buildCancellationSummary(document));
   content.push(...buildClauses(termsText));
   content.push(evidence ? buildEvidenceBlock('Agreed by the client', evidence) : buildBlankSignature(isPrivate));
-  if (hasScanPdf)
+  if (hasScanPdf) {
     content.push({
       text: 'A scan of the signed paper is kept as a separate PDF.',
       style: 'muted',
       margin: [0, 6, 0, 0],
     });
+  }
   // The form has a page of its own, so that the client can return it and keep the terms.
   if (isPrivate) content.push({ stack: buildCancellationNotice(parties.company), pageBreak: 'before' });
   content.push(...buildScanPages(scanKeys));

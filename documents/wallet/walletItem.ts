@@ -26,12 +26,13 @@ export function buildWalletItemDocument({
     { text: item.title, bold: true, fontSize: pointSizes.name, margin: [0, 0, 0, 6] },
     buildFactTable(facts.filter(([, value]) => value !== '')),
   ];
-  if (item.fileKey)
+  if (item.fileKey) {
     content.push({
       image: item.fileKey,
       fit: [CONTENT_WIDTH, PHOTO_HEIGHT],
       alignment: 'center',
       margin: [0, 16, 0, 0],
     });
+  }
   return buildA4Document({ company, title: label, reference: '', content });
 }

@@ -5,8 +5,9 @@ import { importPostcodeDirectory } from './features/postcodes/importDirectory';
 async function loadPostcodes(): Promise<void> {
   const [csvPath] = process.argv.slice(2);
   const databaseUrl = process.env.DATABASE_URL;
-  if (!csvPath || !databaseUrl)
+  if (!csvPath || !databaseUrl) {
     throw new Error('Set DATABASE_URL, then run: npm run postcodes -- <ONS Postcode Directory CSV>');
+  }
   const database = connectDatabase(databaseUrl);
   await migrateDatabase(database);
   const { loadedCount, skippedCount } = await importPostcodeDirectory(database, createReadStream(csvPath));

@@ -19,8 +19,9 @@ const pricedJob = (await sampleOwner.listRecords('jobs')).find(({ siteAddress })
 await addMarkedPrices(sampleOwner, pricedJob);
 await addRecordsMissingFromSample();
 const sampleRecords = {};
-for (const path of Object.keys(collectionRules))
+for (const path of Object.keys(collectionRules)) {
   sampleRecords[path] = (await sampleOwner.send('GET', `/${path}?limit=500`)).items;
+}
 
 async function addRecordsMissingFromSample() {
   await sampleOwner.send('POST', '/invites', { email: createEmail(), name: 'New Starter', role: 'lead' });
@@ -150,8 +151,9 @@ describe('prices', () => {
   async function fetchEverything(client, recordsByPath) {
     const texts = [];
     for (const route of routes.filter(({ method, name }) => method === 'GET' && routeExpectations[name] !== PUBLIC)) {
-      for (const params of listParams(route, recordsByPath))
+      for (const params of listParams(route, recordsByPath)) {
         texts.push(await readResponseText(await callRoute(client, route, params)));
+      }
     }
     for (const key of collectMediaKeys(recordsByPath)) {
       const { status, body } = await client.request('GET', `/media/${key}`);

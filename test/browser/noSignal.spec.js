@@ -50,8 +50,9 @@ test('Acceptance check 10: In airplane mode, complete an inspection with 2 photo
 
   await context.setOffline(false);
   await office.getByRole('button', { name: /Rear elevation.*Safe/ }).click();
-  for (const label of ['Photo 1', 'Photo 2'])
+  for (const label of ['Photo 1', 'Photo 2']) {
     await expect(getButton(office, label).locator('img')).toHaveJSProperty('naturalWidth', 1200);
+  }
   await expect(restartedPage.getByText(/1 waiting/)).toHaveCount(0);
   expect(await owner.listRecords('inspections')).toHaveLength(1);
   await office.close();

@@ -99,8 +99,9 @@ test('a signature refuses a dot, does not scroll the form and survives turning t
   const { x, y } = await pad.boundingBox();
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: x + 100, y: y + 20 }] });
-  for (const offset of [50, 80, 110, 140])
+  for (const offset of [50, 80, 110, 140]) {
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: x + 100, y: y + offset }] });
+  }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   expect(await lastField.boundingBox()).toEqual(fieldBox);
 
@@ -198,8 +199,9 @@ test.describe('in the office', () => {
 
   test('bad weather makes every standing scaffold due', async ({ page, server, owner }) => {
     const job = await createJob(owner);
-    for (const description of ['Front', 'Rear'])
+    for (const description of ['Front', 'Rear']) {
       await createScaffold(owner, job, { description, handedOverAt: getPastInstant(1) });
+    }
     await signInBrowser(page, server, owner, 'inspections');
     await chooseMenuItem(page, 'Bad weather');
     await getButton(page, 'Make all due').click();

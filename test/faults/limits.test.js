@@ -110,7 +110,8 @@ test.each([
   for (const visitors of chunk(
     times(limit + 1, () => new ApiClient(server.url)),
     20,
-  ))
+  )) {
     statuses.push(...(await Promise.all(visitors.map(sendRequest))).map(({ status }) => status));
+  }
   expect(statuses.indexOf(429)).toBe(limit);
 });

@@ -27,8 +27,9 @@ function restoreBackup() {
 /** Edits the scaffold until the company's counter has passed `revision`. */
 async function advanceCounterPast(revision) {
   let record = scaffold;
-  while (record.syncRevision <= revision)
+  while (record.syncRevision <= revision) {
     record = await owner.updateRecord('scaffolds', scaffold.id, { description: `Edit ${record.syncRevision}` });
+  }
 }
 
 describe('after a backup is restored', () => {

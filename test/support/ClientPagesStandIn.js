@@ -57,8 +57,9 @@ export class ClientPagesStandIn {
     const { pathname, searchParams } = new URL(request.url, this.url);
     const [, prefix, key, action] = pathname.split('/');
     if (prefix === 'sync') return this.#readFeed(Number(searchParams.get('since')), searchParams.get('wait') !== '0');
-    if (pathname === '/auth/verify')
+    if (pathname === '/auth/verify') {
       return { body: { token: randomUUID(), email: this.owner.email, user: this.owner } };
+    }
     if (prefix === 'quotes' && action === 'send') return this.#sendQuote(this.#entries.get(key).record);
     if (prefix === 'q') return this.#serveClientPage(key, action, request);
     return { status: 404, body: { code: 'notFound', message: `The stand-in has no route for ${pathname}` } };

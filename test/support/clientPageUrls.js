@@ -1,4 +1,4 @@
-import { buildTagUrl } from '@soleboard/core/rules/site/tagCode';
+import { buildTagUrl } from '@soleboard/core/site/tagCode';
 import { createJob } from './fixtures';
 import { createSentQuote } from './quotes';
 import { createScaffold, signHandover } from './site';

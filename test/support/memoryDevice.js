@@ -43,8 +43,9 @@ export function createMemoryFiles() {
       return body;
     },
     async remove(path) {
-      for (const candidate of contents.keys())
+      for (const candidate of contents.keys()) {
         if (candidate === path || candidate.startsWith(`${path}/`)) contents.delete(candidate);
+      }
     },
   };
 }

@@ -21,8 +21,9 @@ function listPathSegments([operators, coordinates], matrix) {
   const segments = [];
   let offset = 0;
   for (const operator of operators) {
-    if (operator === OPS.lineTo)
+    if (operator === OPS.lineTo) {
       segments.push([offset - 2, offset].map((start) => transformPoint(coordinates.slice(start, start + 2), matrix)));
+    }
     offset += ARGUMENT_COUNTS[operator];
   }
   return segments;

@@ -181,8 +181,9 @@ export function findUnguardedEdges(model) {
           (wall) =>
             wall.max.z > z && isNearInPlan(wall, getPointBeyondEdge(0), wallReach) && isAhead(wall, axis, sign, point),
         )
-      )
+      ) {
         return true;
+      }
       const isBoardEnd = model.layout.faces[board.faceIndex].direction[axis] !== 0;
       const foothold = getPointBeyondEdge(-5);
       if (!isBoardEnd && !isOnPlatform(model, board, foothold, deck)) return true;
@@ -211,8 +212,9 @@ export function findPartsInWalls(model) {
   const isInside = (box) =>
     walls.some((wall) => AXES.every((axis) => box.min[axis] < wall.max[axis] && box.max[axis] > wall.min[axis]));
   return model.parts.filter(({ role, shape }) => {
-    if (shape.kind === 'tube')
+    if (shape.kind === 'tube') {
       return role !== 'tieTube' && [shape.start, shape.end].some((point) => isInside({ min: point, max: point }));
+    }
     return (role === 'board' || role === 'toeBoard') && isInside(shape);
   });
 }

@@ -45,8 +45,9 @@ export function defineSharedProperties({ type, system, curableRules, systemInvar
     for (const model of models.slice(0, sampleCount / 3)) {
       for (const check of model.checks.filter(({ pass }) => !pass)) {
         const fixes = findFixes(model, check);
-        for (const fix of fixes)
+        for (const fix of fixes) {
           expect(listFailedRules(buildModel(type, fix.params, system))).not.toContain(check.rule);
+        }
         if (curableRules.includes(check.rule)) expect(fixes, check.rule).not.toEqual([]);
       }
     }

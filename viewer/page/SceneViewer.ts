@@ -61,8 +61,9 @@ export class SceneViewer {
     this.controls = this.createControls(canvas);
     this.listenForTaps(canvas);
     this.addLights();
-    for (const [material, finish] of Object.entries(options.palette))
+    for (const [material, finish] of Object.entries(options.palette)) {
       this.layers.set(material, new LayerMeshes(finish));
+    }
     this.graph.add(...this.layers.values());
 
     this.renderer.setPixelRatio(Math.min(window.devicePixelRatio, MAX_PIXEL_RATIO));
@@ -71,8 +72,9 @@ export class SceneViewer {
 
   /** Keeps the viewing angle, and also the zoom and pan once the user has changed them. */
   setScene(scene: Scene): void {
-    for (const [material, meshes] of this.layers)
+    for (const [material, meshes] of this.layers) {
       meshes.setLayer(scene.layers.find((layer) => layer.material === material));
+    }
     this.bounds.set(new Vector3(...scene.bounds.min), new Vector3(...scene.bounds.max));
     this.updateFraming();
   }
@@ -163,8 +165,9 @@ export class SceneViewer {
     if (this.bounds.isEmpty() || clientWidth === 0 || clientHeight === 0) return;
     const { width, height } = this.renderer.domElement;
     const pixelRatio = this.renderer.getPixelRatio();
-    if (width !== Math.floor(clientWidth * pixelRatio) || height !== Math.floor(clientHeight * pixelRatio))
+    if (width !== Math.floor(clientWidth * pixelRatio) || height !== Math.floor(clientHeight * pixelRatio)) {
       this.renderer.setSize(clientWidth, clientHeight, false);
+    }
     const distance = this.controls.getDistance();
     const offsetY = -this.options.topInsetPixels / 2;
     this.camera.setViewOffset(clientWidth, clientHeight, 0, offsetY, clientWidth, clientHeight);

@@ -1,6 +1,6 @@
 import type { RecordOf } from '@soleboard/core/records/registry';
-import { findJobInspector } from '@soleboard/core/rules/site/inspectors';
-import { deriveTag, sortByUrgency, type Tag } from '@soleboard/core/rules/site/tagState';
+import { findJobInspector } from '@soleboard/core/site/inspectors';
+import { deriveTag, sortByUrgency, type Tag } from '@soleboard/core/site/tagState';
 import { useMemo } from 'react';
 import { useRecord, useRecordIndex, useRecordMap, useRecordsWhere } from './useRecords';
 import { useToday } from './useToday';

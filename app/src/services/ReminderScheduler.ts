@@ -1,5 +1,5 @@
 import type { PushService } from '@/device/types';
-import type { Reminder } from '@soleboard/core/rules/site/reminders';
+import type { Reminder } from '@soleboard/core/site/reminders';
 import { difference, isEqual, noop } from 'lodash-es';
 
 /** Keeps the device's scheduled notifications equal to a list of reminders. */

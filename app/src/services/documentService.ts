@@ -35,13 +35,15 @@ async function renderFallback(
  * Without signal, the device renders the same definition.
  */
 export async function fetchDocument(address: DocumentAddress): Promise<SharedFile> {
-  if (!(await waitForEmptyQueue()))
+  if (!(await waitForEmptyQueue())) {
     return renderFallback(
       address,
       new UserError('This PDF needs signal, because your latest changes have not synced yet.'),
     );
-  if (useQueueStore.getState().connection === 'offline')
+  }
+  if (useQueueStore.getState().connection === 'offline') {
     return renderFallback(address, new UserError('This PDF needs signal. Try again when you have some.'));
+  }
   try {
     return await downloadDocument(address);
   } catch (error) {

@@ -27,8 +27,9 @@ export function saveDraft(key: string, values: object): void {
 }
 
 export function removeDraft(key: string): void {
-  if (drafts.delete(key))
+  if (drafts.delete(key)) {
     findEngine()
       ?.storage.remove([DRAFT_NAMESPACE + key])
       .catch(noop);
+  }
 }

@@ -22,8 +22,9 @@ export async function readPickedFile(file: PickedFile): Promise<Uint8Array> {
 
 /** The server must hold this device's queued records before it looks for duplicates or builds an archive. */
 async function requireEmptyQueue(): Promise<void> {
-  if (!(await waitForEmptyQueue()))
+  if (!(await waitForEmptyQueue())) {
     throw new UserError('This needs signal, because your latest changes have not synced yet.');
+  }
 }
 
 /** Sends `rows` in batches. After a failure, sending them all again adds only the remainder. */

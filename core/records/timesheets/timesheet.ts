@@ -31,10 +31,11 @@ export const timeEntriesSchema = z
   .superRefine((entries, context) => {
     for (const [date, dayEntries] of Object.entries(groupBy(entries, 'date'))) {
       const total = sumHours(dayEntries);
-      if (total > MAX_DAILY_HOURS)
+      if (total > MAX_DAILY_HOURS) {
         context.addIssue(
           `${formatDate(date, 'dddd')} adds up to ${total} hours. A day has ${MAX_DAILY_HOURS} at most.`,
         );
+      }
     }
   });
 
@@ -53,10 +54,11 @@ export const timesheetDefinition = {
     .superRefine(({ weekStart, days }, context) => {
       // Zod also runs this after a format issue, and calendar arithmetic throws on a malformed date.
       if (context.issues.length > 0) return;
-      if (getWeekStart(weekStart) !== weekStart)
+      if (getWeekStart(weekStart) !== weekStart) {
         context.addIssue({ code: 'custom', path: ['weekStart'], message: 'A week starts on a Monday.' });
-      else if (days.some(({ date }) => getWeekStart(date) !== weekStart))
+      } else if (days.some(({ date }) => getWeekStart(date) !== weekStart)) {
         context.addIssue({ code: 'custom', path: ['days'], message: 'Every day must be in this timesheet’s week.' });
+      }
     }),
   managed: z.object({
     ...signedShape,

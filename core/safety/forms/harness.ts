@@ -89,21 +89,23 @@ export const harnessForm: SafetyForm = {
   ],
   getSummary: (answers) => formatEquipmentName(getAnswer(answers, 'item', 'equipment')),
   getOutcome(answers) {
-    if (hasArrestedFall(answers))
+    if (hasArrestedFall(answers)) {
       return {
         tone: 'danger',
         label: 'Failed',
         title: 'Failed: destroy it',
         detail: 'Equipment that has stopped a fall must not be used again.',
       };
+    }
     const failures = listFailedChecks(checksQuestion, answers);
-    if (failures.length > 0)
+    if (failures.length > 0) {
       return {
         tone: 'danger',
         label: 'Failed',
         title: 'Failed: quarantine it',
         detail: `Do not use. Failed on: ${formatCheckLabels(failures)}.`,
       };
+    }
     const dueDate = getLatestDueDate(answers);
     return dueDate
       ? {

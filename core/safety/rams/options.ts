@@ -1,5 +1,5 @@
 /** The tick boxes of a RAMS. */
-import { formatMaximumLoad, LOAD_CLASS_NUMBERS } from '../../rules/site/loadClass';
+import { formatMaximumLoad, LOAD_CLASS_NUMBERS } from '../../site/loadClass';
 
 export const scaffoldSystems = { tube: 'Tube and fitting', layher: 'Layher' } as const;
 

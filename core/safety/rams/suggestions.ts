@@ -68,8 +68,9 @@ function updateRows<Entry extends { id: string }>(
   const [before, after] = [listSuggested(library, previous), listSuggested(library, current)];
   const withdrawn = difference(before, after);
   let updatedRows = rows.filter((row) => !withdrawn.some((entry) => isEqual(entry, row)));
-  for (const entry of differenceBy(difference(after, before), rows, 'id'))
+  for (const entry of differenceBy(difference(after, before), rows, 'id')) {
     updatedRows = insertInOrder(library, updatedRows, entry);
+  }
   return updatedRows;
 }
 

@@ -6,14 +6,17 @@ import type { Hazard, RamsScaffold } from './schemas';
 export function findScaffoldErrors(scaffold: RamsScaffold): Record<string, string> {
   const errors: Record<string, string> = {};
   if (!scaffold.system) errors.system = 'Choose the system.';
-  if (scaffold.system === scaffoldSystems.layher && scaffold.layherSystems.length === 0)
+  if (scaffold.system === scaffoldSystems.layher && scaffold.layherSystems.length === 0) {
     errors.layherSystems = 'Tick at least one Layher system.';
+  }
   if (scaffold.types.length === 0) errors.types = 'Tick at least one type.';
   if (!scaffold.designBasis) errors.designBasis = 'Choose what it is built to.';
-  if (scaffold.designBasis === designBases.engineered && !scaffold.designReference)
+  if (scaffold.designBasis === designBases.engineered && !scaffold.designReference) {
     errors.designReference = 'Enter the reference of the engineer’s design.';
-  if ([...scaffold.types, ...scaffold.layherSystems].some((tick) => tick.startsWith(OTHER)) && !scaffold.notes)
+  }
+  if ([...scaffold.types, ...scaffold.layherSystems].some((tick) => tick.startsWith(OTHER)) && !scaffold.notes) {
     errors.notes = 'You ticked “Other”. Describe it in the notes.';
+  }
   return errors;
 }
 

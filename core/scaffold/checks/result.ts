@@ -112,8 +112,9 @@ export function applyDesignCover(
   finding: Finding,
 ): Finding {
   if (finding.outcome === 'pass') return finding;
-  if (compliance?.kind !== 'design' || !compliance.designCovers.includes(subject))
+  if (compliance?.kind !== 'design' || !compliance.designCovers.includes(subject)) {
     return { ...finding, needsCompliance: true };
+  }
   return { ...finding, outcome: 'toDesign', limit: 'To design', source: describeCompliance(compliance) };
 }
 

@@ -51,10 +51,12 @@ export function checkEdgeProtection(scaffold: BuiltScaffold): Finding[] {
 /** Returns what is to confirm about ladders that are within their height limit, if anything. */
 function describeLadderProblem({ lattice: { plant }, assembly: { ladders } }: BuiltScaffold): string | null {
   const footCells = ladders.filter(({ flight }) => flight.fromLift === 0).map(({ flight }) => flight.cell);
-  if (plant && footCells.some(({ legs }) => crossesPlant(plant, legs[0], legs[2])))
+  if (plant && footCells.some(({ legs }) => crossesPlant(plant, legs[0], legs[2]))) {
     return 'The plant is in the way of the lowest ladder. Confirm from the design how the platform is reached.';
-  if (ladders.some((ladder) => ladder.slope > SHARED_LIMITS.ladderSlope.value))
+  }
+  if (ladders.some((ladder) => ladder.slope > SHARED_LIMITS.ladderSlope.value)) {
     return 'The ladder bay is too short for a slope of 4 up to 1 out. Add landings, or use a longer bay.';
+  }
   return null;
 }
 

@@ -55,8 +55,9 @@ function checkPlantLoad(scaffold: BuiltScaffold): Finding {
     problem: 'Enter the load that the plant can take under each leg. Its owner must confirm the figure.',
   };
   if (plantLegCapacity === null) return finding;
-  if (designLoad === null)
+  if (designLoad === null) {
     return { ...finding, problem: 'Enter the leg load from the engineer’s design.', needsCompliance: true };
+  }
   return {
     ...finding,
     outcome: load < plantLegCapacity ? 'asEntered' : 'fail',

@@ -32,8 +32,9 @@ function listRemedies(scaffold: LayherScaffold): (Remedy | false)[] {
 
 function describeFailure({ params, assembly }: LayherScaffold): string | null {
   if (params.access === 'none') return 'There is no way up. Every decked lift needs access.';
-  if (assembly.ladders.some(({ rise }) => rise > FULL_LIFT_HEIGHT))
+  if (assembly.ladders.some(({ rise }) => rise > FULL_LIFT_HEIGHT)) {
     return 'No ladder or stair is made for a lift over 2.0 m.';
+  }
   if (assembly.inaccessibleCells.length === 0) return null;
   return params.access === 'stair'
     ? 'A deck has no way up. A stairtower needs a 2.57 or 3.07 m bay with clear ground in front, away from an inside corner.'

@@ -100,7 +100,8 @@ export function addBracing(assembler: LayherAssembler): void {
   }
   for (const axis of ['x', 'y']) {
     const frames = lattice.frames.filter((frame) => frame.edges[0].axis === axis);
-    for (const { edges, faceIndex } of selectBracedFrames(frames, params.frameBracing))
+    for (const { edges, faceIndex } of selectBracedFrames(frames, params.frameBracing)) {
       braceFrame(assembler, edges, faceIndex, LIMITS.baysPerBrace.value);
+    }
   }
 }

@@ -350,7 +350,8 @@ describe.each(Object.keys(SCAFFOLD_TYPE_LABELS))('random Layher drawings of type
   });
 
   it('nothing is labelled TG20', () => {
-    for (const { checks, summary, titleBlock } of models)
+    for (const { checks, summary, titleBlock } of models) {
       expect(JSON.stringify([checks, summary, titleBlock])).not.toMatch(/TG20/);
+    }
   });
 });

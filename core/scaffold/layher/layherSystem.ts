@@ -61,8 +61,9 @@ function assembleParts(type: ScaffoldType, params: ScaffoldParams, lattice: Latt
   for (const upright of assembler.uprights) addStandards(assembler, upright);
   addTies(assembler);
   if (params.cladding !== 'none') {
-    for (const panel of listCladdingPanels(lattice, params, TOP_RAIL_HEIGHT))
+    for (const panel of listCladdingPanels(lattice, params, TOP_RAIL_HEIGHT)) {
       assembler.addPart(TUBE_ITEMS[params.cladding], params.cladding, panel.shape, panel);
+    }
   }
   recordEdgeMembers(assembler);
   return assembler.assembly;

@@ -72,20 +72,23 @@ function addCatchWall(assembler: LayherAssembler, block: Block, sides: readonly 
     const index = Math.min(countAtMost(offsets, offset), sides.length) - 1;
     const { panel, span } = sides[index];
     const placement = getSidePlacement(panel.bay, span);
-    for (const z of [panel.z, panel.z + CATCH_WALL_HEIGHT])
+    for (const z of [panel.z, panel.z + CATCH_WALL_HEIGHT]) {
       assembler.addFitting(ITEMS.netStrap, toWorld(placement, offset - offsets[index], 0, z), netIndexes[index]);
+    }
   }
   sides.forEach(({ panel, span }, index) => {
     const wallDistance = (block.wall?.offset ?? 0) - getSetback(block, span) - TUBE_RADIUS;
     const isAlongWall = (span.start.x === span.end.x) === (block.direction.x === 0);
-    if (isAlongWall && !panel.cell.isCorner)
+    if (isAlongWall && !panel.cell.isCorner) {
       assembler.assembly.catchNets.push({ wallDistance, partIndex: netIndexes[index] });
+    }
   });
 }
 
 export function addRoofCatch(assembler: LayherAssembler, exposedSides: readonly ExposedSide[]): void {
   for (const block of assembler.lattice.blocks) {
-    if (assembler.params.elevations[block.faceIndex].roofCatch)
+    if (assembler.params.elevations[block.faceIndex].roofCatch) {
       addCatchWall(assembler, block, selectCatchSides(block, exposedSides));
+    }
   }
 }

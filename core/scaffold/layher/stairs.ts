@@ -69,8 +69,9 @@ function closeStairwell(assembler: LayherAssembler, bay: Bay, level: StairLevel)
     assembler.addTube(item, 'stairRail', start, end, level);
 
   addRail(ITEMS.stairPost, locateOnRail(railLength, -WELL_POST.below), locateOnRail(railLength, WELL_POST.above));
-  for (const height of RAIL_HEIGHTS)
+  for (const height of RAIL_HEIGHTS) {
     addRail(getFamilyItem(STAIRWELL_LEDGERS, railLength), locateOnRail(0, height), locateOnRail(railLength, height));
+  }
   if (!level.arrivingStair) return;
   addRail(ITEMS.supportLedger, locateOnRail(length / 2, TOP_RAIL_HEIGHT, 0), locateOnRail(length / 2, TOP_RAIL_HEIGHT));
 }

@@ -43,8 +43,9 @@ export function addStandards(assembler: LayherAssembler, upright: Upright): void
     const lift = bracketLift ?? Math.min(countAtMost(lattice.levels, start.z), lattice.levels.length - 1);
     const partIndex = assembler.addPart(item, isPost ? 'post' : 'standard', shape, { faceIndex, lift });
     if (isPost || (isPinned && index > 0)) assembler.addFitting(ITEMS.lockingPin, start, partIndex);
-    if (isPost)
+    if (isPost) {
       assembler.addDetail(partIndex, 'post', { kind: 'tube', start: createPoint(upright, baseZ), end: start });
+    }
     return partIndex;
   });
   if (leg) assembly.memberIndexes.set(leg, partIndexes);

@@ -87,8 +87,9 @@ function planWallTie(assembler: LayherAssembler, wall: Wall, position: TiePositi
   const longTie = planHook(anchor, [inner, outer], MAX_LONG_TIE_LENGTH);
   if (longTie.length > 0) return longTie;
   const wallDistance = wall.offset - getLast(block.rowOffsets);
-  if (wallDistance <= ALLROUND_TIE.maxWallDistance && hasTransom(assembler, position))
+  if (wallDistance <= ALLROUND_TIE.maxWallDistance && hasTransom(assembler, position)) {
     return [{ item: ITEMS.allroundTie, length: ALLROUND_TIE.length, anchor, couplers: [inner] }];
+  }
   const lowerCoupler = createPoint(inner, z - 2 * TUBE_DIAMETER);
   const vTie = [
     ...planHook(locateAnchor(u - wallDistance), [inner]),

@@ -36,8 +36,9 @@ export interface TieRow {
 /** Returns rows at most `rowSpacing` apart, from `lowestZ` up to the last one that `levels` needs. */
 export function listTieRows(levels: readonly number[], lowestZ: number, rowSpacing: number): TieRow[] {
   const rows: TieRow[] = [{ z: levels[0], lift: 0, index: 0 }];
-  while (rows[0].z - rowSpacing > lowestZ)
+  while (rows[0].z - rowSpacing > lowestZ) {
     rows.unshift({ z: rows[0].z - rowSpacing, lift: 0, index: rows[0].index - 1 });
+  }
   for (let row = getLast(rows); row.z + rowSpacing <= getLast(levels); row = getLast(rows)) {
     const lift = Math.max(row.lift + 1, countAtMost(levels, row.z + rowSpacing) - 1);
     rows.push({ z: levels[lift], lift, index: row.index + 1 });

@@ -107,8 +107,9 @@ function braceFrame(assembler: TubeAssembler, edges: readonly Edge[], faceIndex:
       }
     }
   };
-  for (const z of sortUnique(edges.flatMap((edge) => edge.footLevels)))
+  for (const z of sortUnique(edges.flatMap((edge) => edge.footLevels))) {
     braceLevel(0, z, (edge) => needsFootBrace(edge, z));
+  }
   for (const lift of listIntegers(1, getMax(edges.map((edge) => edge.lastLift)))) {
     const isClear = (edge: Edge): boolean => hasLift(edge, lift) && !(edge.isOverPlant && lift === edge.firstLift);
     braceLevel(lift, assembler.lattice.levels[lift], isClear);

@@ -38,8 +38,9 @@ const OUTDOOR_LIMITS: UntiedLimits = {
 function checkBays(scaffold: BuiltScaffold): Finding {
   const { type, params, lattice } = scaffold;
   const entered = findCappedLimit(params, 'maxBayLength', LIMITS.sheetBayLength);
-  if (entered)
+  if (entered) {
     return checkBayLength(scaffold, entered, entered === LIMITS.sheetBayLength ? 'on a sheet' : 'as entered');
+  }
   if (type === 'birdcage') return checkBayLength(scaffold, LIMITS.birdcageGrid, 'for a birdcage');
   if ((type === 'tower' || type === 'liftShaft') && lattice.legs.some(isInternalLeg)) {
     return checkBayLength(scaffold, LIMITS.birdcageGrid, 'around an inner standard');
@@ -52,8 +53,9 @@ function checkLifts(scaffold: BuiltScaffold): Finding {
   const { type, params } = scaffold;
   const upperLimit = findCappedLimit(params, 'maxLiftHeight', SHARED_LIMITS.sheetLiftHeight) ?? LIMITS.liftHeight;
   const entered = findCappedLimit(params, 'maxFirstLiftHeight', SHARED_LIMITS.sheetLiftHeight);
-  if (type === 'birdcage')
+  if (type === 'birdcage') {
     return checkLiftHeight(scaffold, getLowerLimit(LIMITS.birdcageFirstLift, entered), upperLimit);
+  }
   return checkLiftHeight(
     scaffold,
     entered ?? (params.pavementLift ? LIMITS.pavementLiftHeight : upperLimit),

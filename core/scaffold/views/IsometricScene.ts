@@ -43,8 +43,9 @@ function createSilhouette(bounds: Bounds): Silhouette {
 }
 
 function isBelowTop(vertices: readonly number[], silhouette: Silhouette): boolean {
-  for (let index = 0; index < vertices.length; index += 2)
+  for (let index = 0; index < vertices.length; index += 2) {
     if (vertices[index + 1] < silhouette.getTop(vertices[index])) return false;
+  }
   return true;
 }
 

@@ -52,8 +52,9 @@ function layoutDimensions(context: LayoutContext, side: Side, positions: readonl
   const canFit = (text: string, length: number): boolean =>
     estimateTextWidth(text, fontSize) + fontSize * 0.4 <= length * scale;
   const spans = groupEqualSpans(positions).flatMap((run) => {
-    if (run.length === 1 || canFit(String(run[0].length), run[0].length))
+    if (run.length === 1 || canFit(String(run[0].length), run[0].length)) {
       return run.map((span) => ({ ...span, text: String(span.length) }));
+    }
     const length = sumBy(run, 'length');
     return { start: run[0].start, length, text: `${run.length} × ${Math.round(length / run.length)}` };
   });
@@ -85,8 +86,9 @@ function filterCrowdedMarks(marks: readonly Mark[], minGap: number): Mark[] {
   const kept: Mark[] = [];
   for (const mark of marks) {
     const isClearOfLast = mark === lastMark || lastMark.position - mark.position >= minGap;
-    if (kept.length === 0 || (isClearOfLast && mark.position - kept[kept.length - 1].position >= minGap))
+    if (kept.length === 0 || (isClearOfLast && mark.position - kept[kept.length - 1].position >= minGap)) {
       kept.push(mark);
+    }
   }
   return kept;
 }

@@ -19,8 +19,9 @@ function clipPolygon(vertices: readonly number[], edge: number, sign: number): n
     const y = vertices[index + 1];
     const isInside = (x - edge) * sign >= 0;
     const wasInside = (vertices[previous] - edge) * sign >= 0;
-    if (isInside !== wasInside)
+    if (isInside !== wasInside) {
       clipped.push(edge, y + ((edge - x) / (vertices[previous] - x)) * (vertices[previous + 1] - y));
+    }
     if (isInside) clipped.push(x, y);
   }
   return clipped;
@@ -35,8 +36,9 @@ export function cropPolygon(vertices: readonly number[], left: number, right: nu
 export function cropShapes(shapes: readonly Shape[], left: number, right: number): Shape[] {
   return shapes.flatMap((shape) => {
     const segments: number[] = [];
-    for (let index = 0; index < shape.segments.length; index += 4)
+    for (let index = 0; index < shape.segments.length; index += 4) {
       segments.push(...cropSegment(shape.segments.slice(index, index + 4), left, right));
+    }
     const polygons = shape.polygons
       .map((vertices) => cropPolygon(vertices, left, right))
       .filter((vertices) => vertices.length > 0);

@@ -78,8 +78,9 @@ export function drawIsometric(model: ScaffoldModel): View {
     if (style === null || OMITTED_ROLES.has(role)) continue;
     if (shape.kind === 'tube') scene.addSegment(style, shape.start, shape.end);
     else if (shape.kind === 'box') addBox(scene, style, shape);
-    else if (shape.kind === 'ladder')
+    else if (shape.kind === 'ladder') {
       for (const [start, end] of listLadderSegments(shape)) scene.addSegment(style, start, end);
+    }
   }
   const shapes = [...drawTerrain(getFootprint(model), model.layout.legs), ...scene.listShapes()];
   return { title: 'Isometric', bounds: encloseShapes(shapes), shapes, annotations: createAnnotations(), hitAreas: [] };

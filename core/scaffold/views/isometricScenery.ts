@@ -53,7 +53,7 @@ export function listOpenings(start: Point3, end: Point3, top: number, hasDoor: b
   const columnCount = length < WINDOW.width * 1.5 ? 0 : Math.round(length / WINDOW.pitch);
   const groundFloor = Math.max(start.z, end.z);
   const openings: Point3[][] = [];
-  for (let floor = groundFloor; floor + WINDOW.head < top; floor += STOREY_HEIGHT)
+  for (let floor = groundFloor; floor + WINDOW.head < top; floor += STOREY_HEIGHT) {
     for (let column = 0; column < columnCount; column += 1) {
       const isDoor = hasDoor && floor === groundFloor && column === Math.floor(columnCount / 2);
       const halfWidth = (isDoor ? DOOR_WIDTH : WINDOW.width) / 2 / length;
@@ -63,6 +63,7 @@ export function listOpenings(start: Point3, end: Point3, top: number, hasDoor: b
       }));
       openings.push(createUprightQuad(left, right, floor + WINDOW.head));
     }
+  }
   return openings;
 }
 

@@ -87,9 +87,9 @@ export function projectSolids(solids: readonly Solid[], projection: Projection, 
   const viewingAxis = projection.getX({ x: 1, y: 0 }) === projection.getX({ x: 0, y: 0 }) ? 'x' : 'y';
   for (const solid of solids) {
     const { left, top, right, bottom } = projectBounds(projection, solid);
-    if (solid.kind === 'roof' && solid.ridgeAxis === viewingAxis)
+    if (solid.kind === 'roof' && solid.ridgeAxis === viewingAxis) {
       batch.addPolygon('building', [left, bottom, (left + right) / 2, top, right, bottom]);
-    else batch.addBox('building', { left, top, right, bottom: Math.min(bottom, groundY) });
+    } else batch.addBox('building', { left, top, right, bottom: Math.min(bottom, groundY) });
   }
   return batch.listShapes();
 }

@@ -4,8 +4,9 @@ import { SHAPE_STYLES, type Box, type Shape, type ShapeStyle } from './view';
 /** Twice the area of a polygon; the sign gives its winding. */
 export function getSignedArea(vertices: readonly number[]): number {
   let area = 0;
-  for (let index = 0, previous = vertices.length - 2; index < vertices.length; previous = index, index += 2)
+  for (let index = 0, previous = vertices.length - 2; index < vertices.length; previous = index, index += 2) {
     area += vertices[previous] * vertices[index + 1] - vertices[index] * vertices[previous + 1];
+  }
   return area;
 }
 
@@ -78,8 +79,9 @@ export function formatPathData({ segments, polygons, circles }: Shape, scale: nu
   }
   for (const vertices of polygons) {
     let subpath = '';
-    for (let index = 0; index < vertices.length; index += 2)
+    for (let index = 0; index < vertices.length; index += 2) {
       subpath += (index === 0 ? 'M' : 'L') + formatPoint(vertices[index], vertices[index + 1]);
+    }
     subpaths.add(`${subpath}Z`);
   }
   for (let index = 0; index < circles.length; index += 3) {

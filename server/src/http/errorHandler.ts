@@ -6,8 +6,9 @@ function toApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) return error;
   if (error.validation) {
     const fields: Record<string, string> = {};
-    for (const issue of error.validation)
+    for (const issue of error.validation) {
       fields[issue.instancePath.slice(1).replaceAll('/', '.')] ??= issue.message ?? 'Check this.';
+    }
     return createInvalidError(fields);
   }
   if (error.statusCode === 413) {

@@ -55,8 +55,12 @@ export function registerLinkRoutes(api: Api): void {
       const { expires, signature } = request.query;
       const records = new CompanyRecords(api.services, companyId);
       const path = getSignedCopyPath(companyId, address, expires);
-      if (expires * 1000 < Date.parse(records.now) || !verifyMessage(api.services.settings.appSecret, path, signature))
+      if (
+        expires * 1000 < Date.parse(records.now) ||
+        !verifyMessage(api.services.settings.appSecret, path, signature)
+      ) {
         throw new ApiError(410, 'linkExpired', 'This download has expired. Ask us to send your signed copy again.');
+      }
       return sendPdf(reply, await getRecordPdf(records, address));
     },
   );

@@ -34,8 +34,9 @@ export function buildDocumentSource(
 
 /** Renders `source`, or reads it if it is already stored. Call it outside a `RecordTransaction`. */
 export async function loadDocument(records: CompanyRecords, source: DocumentSource): Promise<Pdf> {
-  if ('mediaKey' in source)
+  if ('mediaKey' in source) {
     return { filename: source.filename, bytes: (await readMedia(records, source.mediaKey)).bytes };
+  }
   const images = await loadDocumentImages(records, source.data);
   return {
     filename: source.filename,
@@ -76,12 +77,13 @@ export async function getRecordPdf(
   const record = await records.get(address.collection, address.id);
   const source = await buildDocumentSource(records, address.collection, record, query, viewer);
   if (!isSigned(record) || 'mediaKey' in source) return loadDocument(records, source);
-  if (record.voidedAt)
+  if (record.voidedAt) {
     return loadDocument(records, {
       ...source,
       watermark: 'VOID',
       filename: source.filename.replace(/\.pdf$/, '-void.pdf'),
     });
+  }
   return loadDocument(records, { filename: source.filename, mediaKey: await ensureStoredPdf(records, address) });
 }
 
@@ -89,7 +91,8 @@ export const storePdfTask: Task<RecordAddress & { companyId: string }> = {
   name: 'store-pdf',
   retryLimit: 15,
   async run(services, data) {
-    if (hasDocument(services, data.collection))
+    if (hasDocument(services, data.collection)) {
       await ensureStoredPdf(new CompanyRecords(services, data.companyId), data);
+    }
   },
 };

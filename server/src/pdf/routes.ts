@@ -37,8 +37,9 @@ function registerCollectionRoutes(api: Api, collection: Collection): void {
       const user = getUser(request);
       const records = new CompanyRecords(api.services, user.companyId);
       const record = await getVisibleRecord(records, { user }, collection, request.params.id);
-      for (const behaviour of listBehaviours(api.services, collection))
+      for (const behaviour of listBehaviours(api.services, collection)) {
         await behaviour.prepareDocument?.(records, record, { viewer: { user }, query: request.query });
+      }
       return sendPdf(reply, await getRecordPdf(records, { collection, id: record.id }, request.query, { user }));
     },
   );

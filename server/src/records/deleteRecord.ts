@@ -27,8 +27,9 @@ async function deleteWithDependents(
   collection: Collection,
   record: RecordOf<Collection>,
 ): Promise<void> {
-  for (const behaviour of listBehaviours(transaction.services, collection))
+  for (const behaviour of listBehaviours(transaction.services, collection)) {
     await behaviour.prepareDelete?.(transaction, record);
+  }
   for (const dependent of listDependents(collection)) {
     for (const child of await transaction.list(dependent.collection, { [dependent.field]: record.id })) {
       if (dependent.onDelete === 'cascade') await deleteWithDependents(transaction, dependent.collection, child);

@@ -45,8 +45,9 @@ export async function refreshJobAccess(transaction: RecordTransaction, jobId: st
       userIds,
       currentRows.map((row) => row.userId),
     ).length === 0
-  )
+  ) {
     return;
+  }
 
   await executor.update(jobAccess).set({ isCurrent: false }).where(ofJob);
   if (userIds.length > 0) {

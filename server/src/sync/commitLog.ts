@@ -31,6 +31,7 @@ export async function assertCommitsExist(request: FastifyRequest, companyId: str
   const ids = uniq(parseOrRefuse(commitIdsSchema, String(header).split(',')));
   const { database } = request.server.services;
   const foundCount = await database.$count(commits, and(eq(commits.companyId, companyId), inArray(commits.id, ids)));
-  if (foundCount < ids.length)
+  if (foundCount < ids.length) {
     throw new ApiError(409, RESTORED_ERROR_CODE, 'Your records were restored from a backup and must download again.');
+  }
 }

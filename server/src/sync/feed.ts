@@ -101,8 +101,9 @@ export function readFeed(services: Services, caller: User, since: number): Promi
 
       const { upTo, changed } = await planPage(connection, user, { after: since, upTo: revision });
       const changes: Change[] = [];
-      for (const collection of changed)
+      for (const collection of changed) {
         changes.push(...(await readChanges(records, user, collection, { after: since, upTo })));
+      }
       return { changes, cursor: upTo, commitId, hasMore: upTo < revision, user };
     },
     { isolationLevel: 'repeatable read', accessMode: 'read only' },

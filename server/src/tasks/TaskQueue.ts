@@ -34,8 +34,9 @@ export class TaskQueue {
     await this.boss.start();
     for (const task of tasks) await this.boss.createQueue(task.name);
     for (const task of tasks) {
-      if (task.schedule)
+      if (task.schedule) {
         await this.boss.schedule(task.name, task.schedule, {}, { ...this.getOptions(task), tz: 'Europe/London' });
+      }
       this.workers.set(task.name, new TaskWorker(this.boss, task, services));
     }
   }

@@ -48,8 +48,9 @@ export class TaskWorker {
     while (!this.isStopped) {
       this.wakeController = new AbortController();
       const jobCount = await this.runBatch().catch((error: unknown) => this.logQueueError(error));
-      if (jobCount !== BATCH_SIZE)
+      if (jobCount !== BATCH_SIZE) {
         await sleep(POLL_INTERVAL_MS, undefined, { signal: this.wakeController.signal }).catch(noop);
+      }
     }
   }
 

@@ -58,10 +58,11 @@ async function assertAcknowledgedRecordsExist(state) {
     if (write.path.endsWith('/convert')) return [{ collection: 'invoices', id: write.body.invoiceId }];
     return write.method === 'PUT' ? [{ collection: write.collection, id: write.recordId }] : [];
   });
-  for (const address of addresses.filter(({ collection, id }) => !state.tables[collection].has(id)))
+  for (const address of addresses.filter(({ collection, id }) => !state.tables[collection].has(id))) {
     expect(await wasDeletedByUser(state, address), `missing ${address.collection} ${address.id} was deleted`).toBe(
       true,
     );
+  }
 }
 
 function assertLastEditWins({ writes, tables }) {
@@ -91,8 +92,9 @@ async function assertSignedWorkStoredOnce({ writes, tables, records }) {
     expect(record, `record of ${describeWrite(write)}`).toBeDefined();
     const content = pick(write.body, 'scaffoldId', 'actionTaken', 'photoKeys', 'signature', 'summary', 'signerName');
     expect(listSignedCopies(write, record), `copies of ${describeWrite(write)}`).toMatchObject([content]);
-    for (const key of collectMediaKeys(write.body))
+    for (const key of collectMediaKeys(write.body)) {
       expect((await readMedia(records, key)).bytes.length).toBeGreaterThan(0);
+    }
   }
 }
 

@@ -19,8 +19,9 @@ export function createMemoryBrowser() {
     const tabs = {
       acquireLock,
       broadcast(event) {
-        for (const subscription of subscriptions)
+        for (const subscription of subscriptions) {
           if (subscription.tabs !== tabs && subscription.event === event) queueMicrotask(subscription.listener);
+        }
       },
       subscribe(event, listener) {
         const subscription = { tabs, event, listener };

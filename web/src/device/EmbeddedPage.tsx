@@ -13,8 +13,9 @@ export function EmbeddedPage({ title, html, onMessage, onError, ref }: EmbeddedP
 
   useEffect(() => {
     const handleMessage = (event: MessageEvent): void => {
-      if (event.source === frameRef.current?.contentWindow && typeof event.data === 'string')
+      if (event.source === frameRef.current?.contentWindow && typeof event.data === 'string') {
         receiveMessage(event.data);
+      }
     };
     window.addEventListener('message', handleMessage);
     return () => window.removeEventListener('message', handleMessage);

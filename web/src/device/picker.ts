@@ -38,8 +38,9 @@ export const picker: PickerService = {
   async pickPhotos(source, maxCount) {
     const sourceProperties = source === 'camera' ? { capture: 'environment' } : { multiple: maxCount > 1 };
     const photos: PickedFile[] = [];
-    for (const file of await openFileDialog({ accept: 'image/*', ...sourceProperties }))
+    for (const file of await openFileDialog({ accept: 'image/*', ...sourceProperties })) {
       photos.push(await resizePhoto(file));
+    }
     return photos;
   },
 

@@ -27,7 +27,7 @@ export function AppText({
       {...textProps}
       style={[
         styles.text,
-        textStyles[variant],
+        styles[variant],
         color !== undefined && { color },
         align && { textAlign: align },
         isNumeric && styles.numeric,
@@ -40,6 +40,7 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
+  ...textStyles,
   text: { color: colors.ink, flexShrink: 1 },
   numeric: { fontVariant: ['tabular-nums'], flexShrink: 0 },
 });

@@ -10,19 +10,21 @@ export function useSyncStatus(): Status {
   const pendingCount = useQueueStore((state) => countItems(state, 'pending'));
   const refusedCount = useQueueStore((state) => countItems(state, 'refused'));
   const isOffline = connection === 'offline';
-  if (refusedCount > 0)
+  if (refusedCount > 0) {
     return {
       label: `${refusedCount} ${refusedCount === 1 ? 'needs' : 'need'} attention`,
       tone: 'danger',
       icon: 'cloud-alert-outline',
     };
+  }
   if (connection === 'storageFull') return { label: 'Storage full', tone: 'danger', icon: 'cloud-alert-outline' };
-  if (pendingCount > 0)
+  if (pendingCount > 0) {
     return {
       label: `${pendingCount} waiting`,
       tone: 'warning',
       icon: isOffline ? 'cloud-off-outline' : 'cloud-upload-outline',
     };
+  }
   return isOffline
     ? { label: 'No signal', tone: 'warning', icon: 'cloud-off-outline' }
     : { label: 'Synced', tone: 'good', icon: 'cloud-check-outline' };

@@ -13,8 +13,11 @@ export function buildDeleteItem(
 ): MenuItem {
   const { label } = getDefinition(collection);
   const onPress = async (): Promise<void> => {
-    if (!(await askToConfirm({ title: `Delete this ${label}?`, message, confirmLabel: 'Delete', isDestructive: true })))
+    if (
+      !(await askToConfirm({ title: `Delete this ${label}?`, message, confirmLabel: 'Delete', isDestructive: true }))
+    ) {
       return;
+    }
     await deleteRecord(collection, id);
     onDeleted?.();
     showToast(`${upperFirst(label)} deleted`);

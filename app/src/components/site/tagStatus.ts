@@ -1,7 +1,7 @@
 import type { IconName, Status } from '@/components/common';
 import type { AlterationKind } from '@soleboard/core/records/site/alteration';
-import type { Tag, TagState } from '@soleboard/core/rules/site/tagState';
-import { summarizeTag } from '@soleboard/core/rules/site/tagWording';
+import type { Tag, TagState } from '@soleboard/core/site/tagState';
+import { summarizeTag } from '@soleboard/core/site/tagWording';
 
 export const alterationIcons: Record<AlterationKind, IconName> = {
   alteration: 'wrench-outline',

@@ -5,7 +5,7 @@ import { useScaffoldRows } from '@/hooks/useScaffoldRows';
 import { useToday } from '@/hooks/useToday';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { formatPence } from '@soleboard/core/rules/money';
-import type { Tag } from '@soleboard/core/rules/site/tagState';
+import type { Tag } from '@soleboard/core/site/tagState';
 import type { ReactElement } from 'react';
 import { describeJobActivity, getJobValuePence } from './jobActivity';
 

@@ -24,8 +24,9 @@ const statusOptions = JOB_STATUSES.map((value) => ({ value, ...jobStatuses[value
 
 async function offerToCloseJob(jobId: string): Promise<void> {
   const message = 'It holds signed records or invoices, which have to be kept, so it cannot be deleted.';
-  if (await askToConfirm({ title: 'Close this job instead?', message, confirmLabel: 'Close job' }))
+  if (await askToConfirm({ title: 'Close this job instead?', message, confirmLabel: 'Close job' })) {
     await saveRecord('jobs', jobId, { status: 'closed' });
+  }
 }
 
 export function JobScreen({ route, navigation }: ScreenProps<'Job'>): ReactElement {

@@ -9,15 +9,10 @@ import { UserError } from '@/services/errors';
 import * as fields from '@soleboard/core/records/fields';
 import { addDays, addMonths, type CalendarDate } from '@soleboard/core/rules/calendar';
 import { createCsvFile } from '@soleboard/core/rules/csv';
-import {
-  buildInvoicesCsv,
-  buildPaymentsCsv,
-  isInRange,
-  type DateRange,
-} from '@soleboard/core/rules/invoices/bookkeeping';
-import { formatDateRange } from '@soleboard/core/rules/invoices/hireWeeks';
-import { getMonthStart } from '@soleboard/core/rules/invoices/ledger';
-import { getIssueDate } from '@soleboard/core/rules/invoices/particulars';
+import { buildInvoicesCsv, buildPaymentsCsv, isInRange, type DateRange } from '@soleboard/core/money/bookkeeping';
+import { formatDateRange } from '@soleboard/core/money/hireWeeks';
+import { getMonthStart } from '@soleboard/core/money/ledger';
+import { getIssueDate } from '@soleboard/core/money/particulars';
 import { formatCount } from '@soleboard/core/rules/text';
 import { isEqual } from 'lodash-es';
 import type { ReactElement } from 'react';
@@ -52,8 +47,9 @@ export function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
 
   const createExport = (name: string, buildText: (range: DateRange) => string): (() => Promise<void>) =>
     form.createSubmit((range) => {
-      if (ledger.some(({ invoice }) => invoice.number === null))
+      if (ledger.some(({ invoice }) => invoice.number === null)) {
         throw new UserError('An invoice is still waiting for its number. Export once you have signal.');
+      }
       const filename = `${name} ${formatDateRange(range.from, range.to)}.csv`.replace(/ /g, '-');
       return getDevice().share.saveFile(createCsvFile(filename, buildText(range)));
     });

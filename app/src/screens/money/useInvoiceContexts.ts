@@ -3,7 +3,7 @@ import { useRecordIndex, useRecordMap } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import type { CalendarDate } from '@soleboard/core/rules/calendar';
-import type { InvoiceContext } from '@soleboard/core/rules/invoices/newInvoice';
+import type { InvoiceContext } from '@soleboard/core/money/newInvoice';
 import { memoizeLast } from '@soleboard/core/rules/memoize';
 
 export type InvoiceContextLookup = (job: RecordOf<'jobs'>) => InvoiceContext;

@@ -1,6 +1,6 @@
 import { useRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
-import { buildLedger, type LedgerEntry } from '@soleboard/core/rules/invoices/ledger';
+import { buildLedger, type LedgerEntry } from '@soleboard/core/money/ledger';
 import { memoizeLast } from '@soleboard/core/rules/memoize';
 
 const getLedger = memoizeLast(buildLedger);

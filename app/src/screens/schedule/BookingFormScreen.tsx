@@ -35,8 +35,9 @@ function getInitialValues(
   const booking = findRecord('bookings', params.bookingId);
   const date = schema.shape.date.safeParse(params.date).data;
   // Saving a cancelled booking puts it back on the schedule.
-  if (booking)
+  if (booking) {
     return { ...booking, date: date ?? booking.date, status: booking.status === 'done' ? 'done' : 'planned' };
+  }
   const isStanding = findRecord('jobs', params.jobId)?.status === 'live';
   // The client's request to start early covers the whole job.
   const consentedBooking = jobBookings.find(

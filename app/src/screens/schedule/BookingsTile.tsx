@@ -7,8 +7,9 @@ import type { ReactElement } from 'react';
 import { useDayBookings, useUpcomingBookings } from './useBookings';
 
 function describeDay(bookings: readonly Booking[], nextBooking: Booking | undefined): string {
-  if (bookings.length === 0)
+  if (bookings.length === 0) {
     return nextBooking ? `Next on ${formatDate(nextBooking.date, 'ddd D MMM')}` : 'Nothing booked';
+  }
   const firstPlanned = bookings.find((booking) => booking.status === 'planned');
   if (!firstPlanned) return 'All done';
   return `${firstPlanned === bookings[0] ? 'First' : 'Next'} at ${firstPlanned.arrivalTime}`;

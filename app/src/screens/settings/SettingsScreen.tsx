@@ -23,8 +23,9 @@ async function confirmSignOutEverywhere(): Promise<void> {
       confirmLabel: 'Sign out everywhere',
       isDestructive: true,
     })
-  )
+  ) {
     await confirmSignOut(true);
+  }
 }
 
 export function SettingsScreen(): ReactElement {

@@ -10,8 +10,9 @@ import { showToast } from '@/stores/overlayStore';
 import type { ReactElement } from 'react';
 
 async function enableNotifications(): Promise<void> {
-  if (!(await getDevice().push.register()))
+  if (!(await getDevice().push.register())) {
     throw new UserError('Notifications are blocked. Allow them for Soleboard in your phone’s or browser’s settings.');
+  }
   showToast('Notifications are on');
 }
 

@@ -8,7 +8,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { canvasColors, colors, radii, sizes, space } from '@/theme';
 import { siteSizes } from '@/theme/site';
 import { useIsFocused } from '@react-navigation/native';
-import { buildTagUrl, extractTagCode, normalizeTagCode } from '@soleboard/core/rules/site/tagCode';
+import { buildTagUrl, extractTagCode, normalizeTagCode } from '@soleboard/core/site/tagCode';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -76,8 +76,9 @@ export function ScanTagScreen({ navigation }: ScreenProps<'ScanTag'>): ReactElem
 
   const findTypedCode = (): void => {
     if (extractTagCode(typedCode) === '') setTypedCodeError('Type the code printed under the QR code.');
-    else if (!openScaffold(typedCode))
+    else if (!openScaffold(typedCode)) {
       setTypedCodeError('No scaffold on your jobs has this code. Check it and try again.');
+    }
   };
 
   return (

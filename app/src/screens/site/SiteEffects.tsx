@@ -7,8 +7,8 @@ import { cacheLogo } from '@/services/documents/logoCache';
 import { ReminderScheduler } from '@/services/ReminderScheduler';
 import { useQueueStore } from '@/stores/queueStore';
 import { useSessionStore } from '@/stores/sessionStore';
-import { shouldRemindUser } from '@soleboard/core/rules/site/inspectors';
-import { isSummaryReminder, planReminders } from '@soleboard/core/rules/site/reminders';
+import { shouldRemindUser } from '@soleboard/core/site/inspectors';
+import { isSummaryReminder, planReminders } from '@soleboard/core/site/reminders';
 import { memoize, noop } from 'lodash-es';
 import { useEffect } from 'react';
 

@@ -8,8 +8,9 @@ import type { ReactElement } from 'react';
 import { isInviteExpired } from './staffStatus';
 
 function describeInvite(invite: RecordOf<'invites'>, hasFailed: boolean): { title: string; message: string } {
-  if (hasFailed)
+  if (hasFailed) {
     return { title: 'The invite could not be delivered', message: 'Check the address, then send it again.' };
+  }
   if (isInviteExpired(invite)) return { title: 'The invite has expired', message: 'Send it again to let them join.' };
   const sentText = invite.sentAt ? `Sent ${formatInstant(invite.sentAt)}.` : 'It will be sent when you have signal.';
   return { title: 'Invited', message: `${sentText} They join by signing in as ${invite.email}.` };

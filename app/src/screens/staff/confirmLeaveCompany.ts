@@ -6,8 +6,9 @@ import { useQueueStore } from '@/stores/queueStore';
 
 /** Ends the user's own membership. The sync engine then clears the device, as for any deactivation. */
 export async function confirmLeaveCompany(companyName: string): Promise<void> {
-  if (useQueueStore.getState().items.some((item) => item.state !== 'delivered'))
+  if (useQueueStore.getState().items.some((item) => item.state !== 'delivered')) {
     throw new UserError('Some changes on this device have not been sent. Open Sync and deal with them first.');
+  }
   const isConfirmed = await askToConfirm({
     title: `Leave ${companyName}?`,
     message: 'Your access ends on every device, and only an owner can bring you back. Your past work stays with them.',

@@ -31,8 +31,9 @@ interface Person {
 }
 
 export function assertOwnerRemains(user: RecordOf<'users'>): void {
-  if (user.role === 'owner' && !hasAnotherOwner([...useRecordStore.getState().users.values()], user.id))
+  if (user.role === 'owner' && !hasAnotherOwner([...useRecordStore.getState().users.values()], user.id)) {
     throw new UserError(LAST_OWNER_MESSAGE, { access: LAST_OWNER_MESSAGE });
+  }
 }
 
 function assertInvitable(target: { id: string; userId: string; email: string }): void {
@@ -53,7 +54,8 @@ export async function savePerson(person: Person, values: PersonFormValues): Prom
   if (invite && access === 'none') await deleteRecord('invites', invite.id);
   await waitForDelivery(await saveRecord('users', userId, { name, phone, role: access === 'none' ? 'lead' : access }));
   if (newInvite) await waitForDelivery(await saveRecord('invites', newInvite.id, newInvite));
-  if (access === 'inspector' && values.isDefaultInspector !== (company.defaultInspectorId === userId))
+  if (access === 'inspector' && values.isDefaultInspector !== (company.defaultInspectorId === userId)) {
     await saveRecord('companies', company.id, { defaultInspectorId: values.isDefaultInspector ? userId : null });
+  }
   return needsInvite;
 }

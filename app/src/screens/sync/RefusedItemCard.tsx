@@ -16,8 +16,9 @@ export function RefusedItemCard({ item }: { item: QueueItem }): ReactElement {
 
   const discardItem = async (): Promise<void> => {
     const message = 'It has not been saved anywhere else, so it will be gone for good.';
-    if (await askToConfirm({ title: 'Discard this change?', message, confirmLabel: 'Discard', isDestructive: true }))
+    if (await askToConfirm({ title: 'Discard this change?', message, confirmLabel: 'Discard', isDestructive: true })) {
       await getEngine().queue.remove([item.id]);
+    }
   };
 
   return (

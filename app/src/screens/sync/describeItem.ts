@@ -34,11 +34,12 @@ function formatValue(field: string, value: unknown): string {
   if (typeof value === 'string') return formatText(value);
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (typeof value === 'number') return /Pence$|HireRate$/.test(field) ? formatPence(value) : String(value);
-  if (Array.isArray(value))
+  if (Array.isArray(value)) {
     return joinParts(
       value.map((element) => formatValue(field, element)),
       '\n',
     );
+  }
   return value ? joinParts(listContent(value).map((fact) => `${fact.label}: ${fact.text}`)) : '';
 }
 

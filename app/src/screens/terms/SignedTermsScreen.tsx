@@ -20,7 +20,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { CancellationSheet } from './CancellationSheet';
 import { TermsSummaryCard } from './TermsSummaryCard';
-import { TermsWording } from './TermsWording';
+import { TermsWording } from '@/components/terms/TermsWording';
 
 type SignedTerms = RecordOf<'hireTerms'> & { signedAt: string };
 

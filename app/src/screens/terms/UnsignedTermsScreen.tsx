@@ -21,7 +21,7 @@ import { useState, type ReactElement } from 'react';
 import { DeviceSigningFields, PaperSigningFields } from './SigningFields';
 import { signTerms, termsFormSchema, type TermsContent } from './termsForm';
 import { methodLabels } from './termsText';
-import { TermsWording } from './TermsWording';
+import { TermsWording } from '@/components/terms/TermsWording';
 
 const methodOptions = TERMS_METHODS.map((value) => ({ value, label: methodLabels[value] }));
 const methodHints: Record<TermsMethod, string> = {

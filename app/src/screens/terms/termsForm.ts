@@ -19,8 +19,9 @@ export const termsFormSchema = hireTermsDefinition.input
       if (!values.signatureKey) addIssue('signatureKey', 'Ask the client to sign.');
       return;
     }
-    if (values.scanKeys.length === 0 && !values.scanPdfKey)
+    if (values.scanKeys.length === 0 && !values.scanPdfKey) {
       addIssue('scanKeys', 'Add a photo or scan of the signed paper.');
+    }
     if (!values.signedOn) addIssue('signedOn', 'Choose the date written on the paper.');
     else if (values.signedOn > getToday()) addIssue('signedOn', 'The date on the paper cannot be in the future.');
   });

@@ -13,12 +13,13 @@ interface HoursTextProps {
 
 /** A figure in a grid of hours. Zero shows as a dash. */
 export function HoursText({ hours, variant, isInvalid }: HoursTextProps): ReactElement {
-  if (hours === 0)
+  if (hours === 0) {
     return (
       <AppText tone="neutral" maxFontSizeMultiplier={1.2}>
         –
       </AppText>
     );
+  }
   return (
     <AppText
       variant={variant === 'strong' && String(hours).length > MAX_STRONG_LENGTH ? 'caption' : variant}

@@ -115,8 +115,9 @@ function ImportFlow({ collection }: { collection: ImportCollection }): ReactElem
     }
   };
 
-  if (state.step === 'preview')
+  if (state.step === 'preview') {
     return <PreviewStep collection={collection} file={state.file} onChooseFile={chooseFile} onImport={sendRows} />;
+  }
   return (
     <Screen title={`Import ${collection}`} layout="form">
       {state.step === 'choose' && state.failure && (

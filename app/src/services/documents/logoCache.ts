@@ -24,6 +24,7 @@ export async function cacheLogo(userId: string, key: string): Promise<void> {
     timeout: DOWNLOAD_TIMEOUT_MS,
   });
   const contentType = String(response.headers['content-type']);
-  if (contentType.startsWith('image/'))
+  if (contentType.startsWith('image/')) {
     await getDevice().files.writeBytes(getLogoPath(userId, key), new Uint8Array(response.data), contentType);
+  }
 }

@@ -19,10 +19,11 @@ const CONTENT_TYPES: Record<number, string | undefined> = { 0xff: 'image/jpeg', 
 
 async function readLocalMedia(key: string): Promise<Uint8Array | null> {
   const path = getEngine().media.findPath(key);
-  if (path)
+  if (path) {
     return getDevice()
       .files.readBytes(path)
       .catch(() => null);
+  }
   const { user } = useSessionStore.getState();
   return user && readCachedLogo(user.id, key);
 }

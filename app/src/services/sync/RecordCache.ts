@@ -56,8 +56,9 @@ export class RecordCache {
       const stored = await this.readStoredPosition();
       const coversStoredCursor = this.position.cursor <= stored.cursor && stored.cursor <= position.cursor;
       const hasStoredRole = stored.role === null || stored.role === position.role;
-      if (coversStoredCursor && hasStoredRole)
+      if (coversStoredCursor && hasStoredRole) {
         await this.recordStorage.writeChanges(changes, { [POSITION_KEY]: position });
+      }
       this.updateTables(changes);
       this.position = position;
     });

@@ -218,8 +218,9 @@ export class SyncEngine {
     await this.queue.load();
     await this.media.markWaiting(listMediaKeys(this.queue.items));
     await this.cache.clear();
-    for (const item of this.queue.items.filter(({ state }) => state === 'delivered'))
+    for (const item of this.queue.items.filter(({ state }) => state === 'delivered')) {
       await this.queue.update(item.id, { state: 'pending', revision: undefined, commitId: undefined });
+    }
     this.options.queueStore.setState({ syncedAt: null });
     this.publishRecords();
     this.sendLoop.wake();
@@ -231,13 +232,14 @@ export class SyncEngine {
     const page = await fetchPage(await this.getRequestContext(signal), params);
     const hasNewRole = role !== null && role !== page.user.role;
     if (hasNewRole) await this.cache.clear();
-    else
+    else {
       await this.cache.applyPage(page.changes, {
         cursor: page.cursor,
         commitId: page.commitId,
         role: page.user.role,
         syncedAt: page.hasMore ? syncedAt : new Date().toISOString(),
       });
+    }
 
     this.isCaughtUp = !hasNewRole && !page.hasMore && !signal.aborted;
     this.options.handleUser(page.user);

@@ -60,8 +60,9 @@ export class WriteQueue {
 
   /** Resolves once the item is stored. Nothing changes on screen if storing fails. */
   async add(write: QueuedWrite): Promise<QueueItem> {
-    if (countJsonBytes(write.body) > limits.jsonBodyBytes)
+    if (countJsonBytes(write.body) > limits.jsonBodyBytes) {
       throw new UserError('There is too much text here to save. Shorten it and try again.');
+    }
     return this.runExclusive(async () => {
       const item: QueueItem = {
         ...write,

@@ -52,8 +52,9 @@ function buildFallback({ user, now }: WriteContext, collection: Collection, id: 
 }
 
 function assertUnsigned(collection: Collection, record: object | undefined): void {
-  if (record && isSigned(record))
+  if (record && isSigned(record)) {
     throw new UserError(`This ${getDefinition(collection).label} is signed, so it cannot be changed or deleted.`);
+  }
 }
 
 /** An update sends only the changed fields. Returns null if nothing changed. */

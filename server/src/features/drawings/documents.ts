@@ -60,12 +60,13 @@ async function issueFinal(records: CompanyRecords, drawing: Drawing, user: User)
   const content = getDrawingContent(drawing);
   await runRecordTransaction(records.services, { companyId: records.companyId, user }, async (transaction) => {
     const latest = await transaction.get('drawings', drawing.id);
-    if (latest.revision !== drawing.revision || !isEqual(getDrawingContent(latest), content))
+    if (latest.revision !== drawing.revision || !isEqual(getDrawingContent(latest), content)) {
       throw new ApiError(
         409,
         'changed',
         'The drawing was changed while its PDF was being made. Check it and try again.',
       );
+    }
     if (latest.pdfKey) return;
     const finals = [
       ...latest.finals,
@@ -96,8 +97,9 @@ export const drawingDocumentHooks: RecordBehaviour<'drawings'> = {
     if (revision) return getIssuedSource(records, drawing, revision);
     if (final) {
       assertChecksPass(drawing);
-      if (!drawing.pdfKey)
+      if (!drawing.pdfKey) {
         throw createRuleError('notIssued', 'This revision has not been issued. Issue its final PDF first.');
+      }
       return getIssuedSource(records, drawing, drawing.revision);
     }
     return createDrawingRequest({ ...(await loadDrawingSource(records, drawing)), isFinal: false });

@@ -25,8 +25,9 @@ const drawingBehaviour: RecordBehaviour<'drawings'> = {
   async prepareWrite(transaction, { input, previous }) {
     const isNewToJob = previous?.jobId !== input.jobId;
     const finals = previous?.finals ?? [];
-    if (isNewToJob && finals.length > 0)
+    if (isNewToJob && finals.length > 0) {
       throw createRuleError('issued', 'This drawing has been issued for its job, so it cannot move to another.');
+    }
     const model = buildModelOrRefuse(input);
     assertParamsDrawn(model, input.params, previous?.params);
     // Stored with every default filled in, so that a later change to a default cannot alter the drawing.

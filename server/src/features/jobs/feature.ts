@@ -16,13 +16,15 @@ const jobBehaviour: RecordBehaviour<'jobs'> = {
 
   async handleChange(transaction, { previous, current }) {
     const job = current ?? previous;
-    if (job && (!current || (previous?.inspectorId ?? null) !== current.inspectorId))
+    if (job && (!current || (previous?.inspectorId ?? null) !== current.inspectorId)) {
       await refreshJobAccess(transaction, job.id);
+    }
     if (!previous || !current) return;
     const hasNewClient = previous.clientId !== current.clientId;
     if (hasNewClient) await transaction.update('clients', previous.clientId, {});
-    if (hasNewClient || previous.status === 'closed' || current.status === 'closed')
+    if (hasNewClient || previous.status === 'closed' || current.status === 'closed') {
       await republishJob(transaction, current);
+    }
   },
 
   async handleBlockedDelete(transaction, job) {

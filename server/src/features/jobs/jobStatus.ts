@@ -8,6 +8,7 @@ export async function advanceJobStatus(
   status: JobStatus,
 ): Promise<void> {
   const job = await transaction.get('jobs', jobId);
-  if (JOB_STATUSES.indexOf(job.status) < JOB_STATUSES.indexOf(status))
+  if (JOB_STATUSES.indexOf(job.status) < JOB_STATUSES.indexOf(status)) {
     await transaction.update('jobs', jobId, { status });
+  }
 }

@@ -18,8 +18,9 @@ export async function assertConvertible(records: CompanyRecords, quote: RecordOf
     throw createRuleError('alreadyConverted', message, { invoiceId: quote.invoiceId });
   }
   if (quote.voidedAt) throw createRuleError('notAccepted', 'This quote is void, so it cannot be invoiced.');
-  if (quote.status !== 'accepted')
+  if (quote.status !== 'accepted') {
     throw createRuleError('notAccepted', 'A quote can be invoiced only once it is accepted.');
+  }
 }
 
 /** Raises the invoice of an accepted quote and sets `quote.invoiceId`. `invoiceId` is the id chosen by the device. */

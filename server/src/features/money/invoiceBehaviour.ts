@@ -18,8 +18,9 @@ async function resolveQuoteId(
   const { quoteId } = previous ?? parseOrRefuse(quoteLinkSchema, body);
   if (!quoteId) return null;
   const quote = await records.get('quotes', quoteId);
-  if (quote.jobId !== input.jobId)
+  if (quote.jobId !== input.jobId) {
     throw createRuleError('wrongJob', 'An invoice must be on the same job as its quote.');
+  }
   if (!previous) await assertConvertible(records, quote);
   return quoteId;
 }

@@ -100,8 +100,9 @@ describe('invoices', () => {
 
   it('hides every money collection from a lead', async () => {
     const lead = await createMember(server, owner, 'lead');
-    for (const path of ['/invoices', '/payments', '/cancelled-invoices'])
+    for (const path of ['/invoices', '/payments', '/cancelled-invoices']) {
       expect((await lead.request('GET', path)).status).toBe(403);
+    }
   });
 });
 

@@ -7,7 +7,8 @@ const FINISHED_STATUSES: readonly JobStatus[] = ['struck', 'closed'];
 export const offHireBehaviour: RecordBehaviour<'jobs'> = {
   async handleChange(transaction, { previous, current }) {
     if (!previous || !current?.hireStart || current.offHireDate) return;
-    if (FINISHED_STATUSES.includes(current.status) && !FINISHED_STATUSES.includes(previous.status))
+    if (FINISHED_STATUSES.includes(current.status) && !FINISHED_STATUSES.includes(previous.status)) {
       await transaction.update('jobs', current.id, { offHireDate: transaction.today });
+    }
   },
 };

@@ -1,4 +1,4 @@
-import { calculateBalance, findPaymentError } from '@soleboard/core/rules/invoices/balance';
+import { calculateBalance, findPaymentError } from '@soleboard/core/money/balance';
 import { compact, uniq } from 'lodash-es';
 import { createRuleError } from '../../http/errors';
 import type { RecordBehaviour } from '../../records/behaviour';
@@ -16,8 +16,9 @@ export const paymentBehaviour: RecordBehaviour<'payments'> = {
       payments.filter((payment) => payment.id !== id),
     );
     const message = findPaymentError(input, balancePence);
-    if (message)
+    if (message) {
       throw createRuleError('paymentOutOfRange', message, { balancePence, fields: { amountPence: message } });
+    }
   },
 
   async handleChange(transaction, { previous, current }) {

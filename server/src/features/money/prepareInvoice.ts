@@ -1,8 +1,8 @@
 import { invoiceContentSchema, payeeSchema, type InvoiceContent } from '@soleboard/core/records/money/invoice';
 import type { InputOf, RecordOf } from '@soleboard/core/records/registry';
-import { calculateBalance, findTotalError } from '@soleboard/core/rules/invoices/balance';
-import { coversHireWeek } from '@soleboard/core/rules/invoices/hireWeeks';
-import { applyTaxStatus, refreshParties } from '@soleboard/core/rules/invoices/particulars';
+import { calculateBalance, findTotalError } from '@soleboard/core/money/balance';
+import { coversHireWeek } from '@soleboard/core/money/hireWeeks';
+import { applyTaxStatus, refreshParties } from '@soleboard/core/money/particulars';
 import { formatInvoiceReference } from '@soleboard/core/rules/text';
 import { isEqual } from 'lodash-es';
 import { createInvalidError, createRuleError } from '../../http/errors';
@@ -21,8 +21,9 @@ async function resolveDetails(
   records: CompanyRecords,
   { input, previous, refreshesDetails }: InvoiceWrite,
 ): Promise<Pick<InvoiceContent, 'parties' | 'payee'>> {
-  if (previous?.parties && previous.payee && previous.jobId === input.jobId && !refreshesDetails)
+  if (previous?.parties && previous.payee && previous.jobId === input.jobId && !refreshesDetails) {
     return { parties: previous.parties, payee: previous.payee };
+  }
   return {
     parties: refreshParties(previous?.parties, await records.getParties(input.jobId)),
     payee: payeeSchema.parse(await records.getCompany()),
@@ -32,8 +33,9 @@ async function resolveDetails(
 async function assertHireWeeksUninvoiced(records: CompanyRecords, { input, previous }: InvoiceWrite): Promise<void> {
   const { jobId, hireWeeksFrom, hireWeeksTo } = input;
   if (!hireWeeksFrom && !hireWeeksTo) return;
-  if (!hireWeeksFrom || !hireWeeksTo || hireWeeksTo < hireWeeksFrom)
+  if (!hireWeeksFrom || !hireWeeksTo || hireWeeksTo < hireWeeksFrom) {
     throw createInvalidError({ hireWeeksTo: 'Choose the first day of the hire weeks and a last day after it.' });
+  }
   const duplicate = (await records.list('invoices', { jobId })).find(
     (invoice) => invoice.id !== previous?.id && coversHireWeek(invoice, hireWeeksFrom, hireWeeksTo),
   );

@@ -20,8 +20,9 @@ async function queueReminderMail(
   { to, message }: { to: string; message: string },
 ): Promise<RecordOf<'messages'>> {
   const reference = formatInvoiceReference(invoice.number);
-  if (invoice.status === 'paid')
+  if (invoice.status === 'paid') {
     throw createRuleError('alreadyPaid', `${reference} has been paid, so the reminder was not sent.`);
+  }
   const company = await transaction.getCompany();
   return queueRequestedMail(transaction, {
     to,

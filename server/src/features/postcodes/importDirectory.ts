@@ -16,10 +16,11 @@ const UNLOCATED_LATITUDE = 99.999999;
 function readHeader(header: string[]): string[] {
   const names = header.map((name) => name.toLowerCase());
   const missing = REQUIRED_COLUMNS.filter((name) => !names.includes(name));
-  if (missing.length > 0)
+  if (missing.length > 0) {
     throw new Error(
       `The first row has no ${missing.join(', ')} column. Use the ONS Postcode Directory CSV as downloaded.`,
     );
+  }
   return names;
 }
 
@@ -28,8 +29,9 @@ function readRow(record: Record<string, string>, lineNumber: number): Row | null
   const postcode = parsePostcode(record.pcds);
   const [lat, lng] = [record.lat, record.long].map((text) => (text === '' ? NaN : Number(text)));
   if (!postcode || postcode.startsWith('BT') || lat === UNLOCATED_LATITUDE) return null;
-  if (!(Math.abs(lat) <= 90 && Math.abs(lng) <= 180))
+  if (!(Math.abs(lat) <= 90 && Math.abs(lng) <= 180)) {
     throw new Error(`Line ${lineNumber}: lat "${record.lat}" and long "${record.long}" are not coordinates.`);
+  }
   return { postcode, lat, lng };
 }
 

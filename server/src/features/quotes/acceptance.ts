@@ -29,8 +29,9 @@ export async function applyAcceptance(
   const { signedAt, signerName } = evidence;
   const cancelUntil = content.parties.client?.isPrivate ? getCancelUntil(signedAt) : null;
   await quoteLinks.close(transaction, quote.id, 'spent');
-  if (hasHireTerms(quote))
+  if (hasHireTerms(quote)) {
     await transaction.update('jobs', quote.jobId, pick(quote, 'includedWeeks', 'weeklyHireRate'));
+  }
   await advanceJobStatus(transaction, quote.jobId, 'quoted');
 
   return {
@@ -59,8 +60,9 @@ export async function readStaffAcceptance(
     signatureKey: body.signature,
     ...body,
   });
-  if (request.method === 'office' && request.agreedOn > transaction.today)
+  if (request.method === 'office' && request.agreedOn > transaction.today) {
     throw createRuleError('futureDate', FUTURE_AGREEMENT_MESSAGE, { fields: { agreedOn: FUTURE_AGREEMENT_MESSAGE } });
+  }
 
   if (request.method === 'device') await assertPictures(transaction, 'signatureKey', [request.signatureKey]);
 

@@ -24,8 +24,9 @@ const sendSchema = z.object({
 async function issueQuote(transaction: RecordTransaction, quote: Quote): Promise<{ issued: Quote; url: string }> {
   if (quote.signedAt) throw createLockedError('quote');
   assertHasLines(quote);
-  if (isExpired(quote, transaction.today))
+  if (isExpired(quote, transaction.today)) {
     throw createRuleError('expired', 'This quote is past its “valid until” date. Change the date, then send it.');
+  }
   if (quote.status === 'sent' && quote.acceptUrl) return { issued: quote, url: quote.acceptUrl };
 
   const { token, url } = await quoteLinks.create(transaction, quote.id);

@@ -83,8 +83,9 @@ export function registerClientRoutes(api: Api): void {
   api.get(path, { config, schema: { ...schema, summary: 'Show a quote to its client' } }, async (request, reply) => {
     const { token } = request.params;
     const response = await readPage(token, async ({ quote }, props) => {
-      if (!quote.openedAt && isClientVisit(request))
+      if (!quote.openedAt && isClientVisit(request)) {
         await quoteLinks.runTransaction(api.services, token, recordOpening);
+      }
       return <QuotePage {...props} />;
     });
     return sendResponse(reply, response);

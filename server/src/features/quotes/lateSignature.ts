@@ -38,8 +38,9 @@ export async function keepLateSignature(
 ): Promise<void> {
   const { signedAt, signatureKey } = request.body;
   const storedEvidence = [quote.acceptance, ...quote.lateSignatures.map((signature) => signature.evidence)];
-  if (!signedAt || !signatureKey || storedEvidence.some((evidence) => evidence?.signatureKey === signatureKey))
+  if (!signedAt || !signatureKey || storedEvidence.some((evidence) => evidence?.signatureKey === signatureKey)) {
     throw createLockedError('quote');
+  }
 
   const signedVersion = { ...quote, ...parseOrRefuse(offerSchema, { ...quote, ...request.body }) };
   const { evidence, content } = await readStaffAcceptance(transaction, signedVersion, request);

@@ -37,8 +37,9 @@ async function completeOffer(transaction: RecordTransaction, write: Write<'quote
     'weeklyHireRate' in body &&
     !('extraHirePercent' in body) &&
     merged.weeklyHireRate !== calculateWeeklyHireRate(merged)
-  )
+  ) {
     merged.extraHirePercent = null;
+  }
   const offer = company.vatRegistered || isSigning ? merged : removeVat(merged);
   return { ...offer, weeklyHireRate: calculateWeeklyHireRate(offer) };
 }

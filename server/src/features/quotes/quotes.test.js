@@ -215,8 +215,9 @@ describe('the link', () => {
       expect(body).toMatch(new RegExp(`This quote ${outcome}.*0113 496 0000`, 's'));
       expect(body).not.toContain('£');
     }
-    for (const suffix of ['/pdf', '/drawings/0/scene.json', '/drawings/0/picture.svg'])
+    for (const suffix of ['/pdf', '/drawings/0/scene.json', '/drawings/0/picture.svg']) {
       expect((await visitor.request('GET', quote.acceptUrl + suffix)).status).toBe(410);
+    }
   });
 
   it('is replaced by a new one when a revision is sent', async () => {
@@ -520,8 +521,9 @@ describe('totals', () => {
 
         expect(listTotalRows(quote, true)).toMatchObject(expectedRows);
         expect(invoice.totalPence).toBe(expectedRows[2].pence);
-        for (const text of [pageText, ...(await Promise.all(pdfs.map(readPdfText)))])
+        for (const text of [pageText, ...(await Promise.all(pdfs.map(readPdfText)))]) {
           expect(text).toContain(expectedRows.map(({ label, pence }) => `${label} ${formatPence(pence)}`).join(' '));
+        }
       },
     );
     await fc.assert(property, { seed: 4, numRuns: 6 });
@@ -529,8 +531,9 @@ describe('totals', () => {
 
   it('prints 8.7 × £8.75 as £76.13 + £15.23 = £91.36', async () => {
     const quote = await createSentQuote(owner, { lines: [{ desc: 'Edge protection', qty: 8.7, unitPence: 875 }] });
-    for (const text of [readPageText((await openLink(quote)).body), await readPdfText(await getPdf(quote))])
+    for (const text of [readPageText((await openLink(quote)).body), await readPdfText(await getPdf(quote))]) {
       expect(text).toContain('Subtotal £76.13 VAT at 20% £15.23 Total £91.36');
+    }
   });
 });
 

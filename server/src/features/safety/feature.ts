@@ -44,12 +44,14 @@ const safetyDocBehaviour: RecordBehaviour<'safetyDocs'> = {
   handleRepeatSigning,
 
   async prepareWrite(transaction, { input: { kind, equipmentItemId }, previous }) {
-    if (previous && previous.kind !== kind)
+    if (previous && previous.kind !== kind) {
       throw createInvalidError({ kind: 'The type of a safety document cannot be changed.' });
+    }
     if (!equipmentItemId || kind === 'defect') return;
     const item = await transaction.get('equipmentItems', equipmentItemId);
-    if (equipmentTypes[item.type].register !== kind)
+    if (equipmentTypes[item.type].register !== kind) {
       throw createInvalidError({ equipmentItemId: 'That item needs a different type of check.' });
+    }
   },
 };
 
@@ -63,8 +65,9 @@ export const safetyFeature: ServerFeature = {
       async prepareWrite(transaction, { id, input, previous }) {
         if (!previous || previous.type === input.type) return;
         const history = await transaction.list('safetyDocs', { equipmentItemId: id });
-        if (history.some((safetyDoc) => safetyDoc.signedAt))
+        if (history.some((safetyDoc) => safetyDoc.signedAt)) {
           throw createInvalidError({ type: 'This item has signed checks, so its type cannot be changed.' });
+        }
       },
     },
   },

@@ -24,8 +24,9 @@ export function registerFollowUpRoute(api: Api): void {
       const user = getUser(request);
       const { followUp } = safetyForms[record.kind];
       if (!followUp) throw createRuleError('noFollowUp', 'This type of document has no review or close-out.');
-      if (!isStanding(record))
+      if (!isStanding(record)) {
         throw createRuleError('notSigned', 'This document is a draft or void, so nothing can be added to it.');
+      }
       if (record.followUp) throw createRuleError('alreadyFollowedUp', `${record.followUp.name} has already done this.`);
       const errors = findSigningErrors(followUp.questions, body.data, transaction.today);
       if (!isEmpty(errors)) throw createInvalidError(errors);
@@ -35,8 +36,9 @@ export function registerFollowUpRoute(api: Api): void {
       await appendToSignedDoc(transaction, record, {
         followUp: { data, name: user.name, recordedAt: transaction.now },
       });
-      if (record.equipmentItemId && isDisposal(data.resolution))
+      if (record.equipmentItemId && isDisposal(data.resolution)) {
         await transaction.update('equipmentItems', record.equipmentItemId, { retiredOn: String(data.date) });
+      }
     },
   });
 }

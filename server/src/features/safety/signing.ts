@@ -61,8 +61,9 @@ export async function prepareSigning(
   const errors = drawnSignatures.length > 0 ? findSafetyDocErrors({ ...record, data }, transaction.today) : {};
   if (!isEmpty(errors)) throw createInvalidError(errors);
   const item = getAnswer(readSafetyDoc(record), 'item', 'equipment');
-  if (item && item.id !== record.equipmentItemId)
+  if (item && item.id !== record.equipmentItemId) {
     throw createInvalidError({ equipmentItemId: 'This is not the item that the answers name.' });
+  }
   return {
     data,
     number: await transaction.takeNumber(`safetyDocs/${record.kind}`),
@@ -96,8 +97,9 @@ async function addSignatures(
     (first, second) => first.imageKey === second.imageKey && first.name === second.name,
   );
   if (added.length === 0) return;
-  if (record.signatures.length + added.length > MAX_SIGNATURE_COUNT)
+  if (record.signatures.length + added.length > MAX_SIGNATURE_COUNT) {
     throw createRuleError('tooManySignatures', `A document holds ${MAX_SIGNATURE_COUNT} signatures at most.`);
+  }
   await appendToSignedDoc(transaction, record, buildSignatureFields([...record.signatures, ...added]));
 }
 
@@ -113,8 +115,9 @@ export async function handleRepeatSigning(
   const { user } = transaction;
   const signatures = readDrawnSignatures(request);
   if (!user || signatures.length === 0) throw createLockedError(safetyDocDefinition.label);
-  if (record.voidedAt && record.voidedAt <= request.signedAt)
+  if (record.voidedAt && record.voidedAt <= request.signedAt) {
     throw createRuleError('void', 'This document is void, so it cannot be signed.');
+  }
 
   const sent = parseOrRefuse(safetyDocDefinition.input, { ...record, ...request.body, kind: record.kind });
   const content = { ...sent, data: { ...pick(record.data, 'rescuePlan'), ...sent.data } };

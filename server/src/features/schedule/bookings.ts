@@ -67,8 +67,9 @@ export const gangMemberBehaviour: RecordBehaviour<'users'> = {
     if (!previous || (current && (current.active || !previous.active))) return;
     for (const booking of await transaction.select('bookings', { where: buildGangFilter(previous.id) })) {
       const isUpcoming = booking.status === 'planned' && booking.date >= transaction.today;
-      if (!current || isUpcoming)
+      if (!current || isUpcoming) {
         await transaction.update('bookings', booking.id, { gangUserIds: without(booking.gangUserIds, previous.id) });
+      }
     }
   },
 };

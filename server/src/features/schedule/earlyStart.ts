@@ -26,8 +26,9 @@ export async function prepareEarlyStart(
   const { jobId } = input;
   // One client's consent does not follow a booking to another job.
   if (input.earlyStartConsent && previous?.earlyStartConsent && previous.jobId === jobId) return {};
-  if (body.earlyStartConsent === true)
+  if (body.earlyStartConsent === true) {
     return { earlyStartRecordedAt: transaction.now, earlyStartRecordedBy: transaction.user?.id ?? null };
+  }
   if (!needsPeriodCheck(write)) return NO_CONSENT;
 
   const hireTerms = await transaction.list('hireTerms', { jobId });

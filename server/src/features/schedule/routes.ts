@@ -9,10 +9,12 @@ import { createForbiddenError, createRuleError } from '../../http/errors';
 import { registerRecordAction } from '../../records/actions';
 
 function assertCanReportProgress(user: User, booking: RecordOf<'bookings'>): void {
-  if (!isOfficeRole(user.role) && !booking.gangUserIds.includes(user.id))
+  if (!isOfficeRole(user.role) && !booking.gangUserIds.includes(user.id)) {
     throw createForbiddenError('Only the gang or the office can do this.');
-  if (booking.status === 'cancelled')
+  }
+  if (booking.status === 'cancelled') {
     throw createRuleError('bookingCancelled', 'This booking was cancelled. If the work was done, tell the office.');
+  }
 }
 
 export function registerBookingRoutes(api: Api): void {

@@ -28,8 +28,9 @@ export const alterBookingBehaviour: RecordBehaviour<'bookings'> = {
     );
     if (current && isDone && !wasDone) {
       const { jobId, note, doneAt } = current;
-      for (const { id: scaffoldId } of await transaction.list('scaffolds', { jobId, struckAt: null }))
+      for (const { id: scaffoldId } of await transaction.list('scaffolds', { jobId, struckAt: null })) {
         await transaction.insert('alterations', { scaffoldId, jobId, note, date: doneAt ?? transaction.now });
+      }
     }
     for (const jobId of uniq(compact([previous?.jobId, current?.jobId]))) {
       for (const { id } of await transaction.list('scaffolds', { jobId })) await refreshScaffold(transaction, id);

@@ -1,4 +1,4 @@
-import type { FieldError } from '@soleboard/core/rules/site/reports';
+import type { FieldError } from '@soleboard/core/site/reports';
 import type { User } from '../../auth/sessions';
 import { createRuleError } from '../../http/errors';
 import type { RecordTransaction } from '../../records/RecordTransaction';

@@ -1,6 +1,6 @@
 import * as fields from '@soleboard/core/records/fields';
 import type { RecordOf } from '@soleboard/core/records/registry';
-import { CLIENT_DECLARATION, listHandoverFacts } from '@soleboard/core/rules/site/reportFacts';
+import { CLIENT_DECLARATION, listHandoverFacts } from '@soleboard/core/site/reportFacts';
 import { pick } from 'lodash-es';
 import * as z from 'zod';
 import { createRuleError } from '../../http/errors';
@@ -28,8 +28,9 @@ export async function sendCountersignLink(
   handover: Handover,
   { to, message }: z.output<typeof sendLinkSchema>,
 ): Promise<{ url: string }> {
-  if (!canCountersign(handover))
+  if (!canCountersign(handover)) {
     throw createRuleError('notAwaitingClient', 'This certificate is already signed by the client, or is void.');
+  }
   const url = handover.countersignUrl ?? (await handoverLinks.create(transaction, handover.id)).url;
   await transaction.update('handovers', handover.id, { countersignUrl: url });
   if (to) {

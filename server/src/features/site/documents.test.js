@@ -96,8 +96,9 @@ describe('PDFs', () => {
       'Further action needed None',
       'Sam Hartley Advanced scaffolder',
       'Photo 1: Ties',
-    ])
+    ]) {
       expect(text).toContain(particular);
+    }
   });
 
   test('a failed first rendering is retried without signing again', async () => {
@@ -188,8 +189,9 @@ describe('the 08:00 e-mail', () => {
     const companyOwner = await createOwner(server);
     const inspector = await createMember(server, companyOwner, 'inspector');
     const job = await createJob(companyOwner, { inspectorId: inspector.user.id });
-    for (const [description, age] of Object.entries({ Front: 7, Gable: 9, Chimney: 6 }))
+    for (const [description, age] of Object.entries({ Front: 7, Gable: 9, Chimney: 6 })) {
       await createScaffold(companyOwner, job, { description, handedOverAt: getPastInstant(age) });
+    }
     const runTask = () => companyDueListTask.run(server.api.services, { companyId: job.companyId });
     const listRecipients = async () =>
       (await companyOwner.listRecords('messages'))

@@ -1,8 +1,8 @@
 /** The 08:00 e-mail that lists each person's due inspections. */
 import type { RecordOf } from '@soleboard/core/records/registry';
-import { findJobInspector, shouldRemindUser } from '@soleboard/core/rules/site/inspectors';
-import { deriveTag, sortByUrgency, type Tag } from '@soleboard/core/rules/site/tagState';
-import { summarizeTag } from '@soleboard/core/rules/site/tagWording';
+import { findJobInspector, shouldRemindUser } from '@soleboard/core/site/inspectors';
+import { deriveTag, sortByUrgency, type Tag } from '@soleboard/core/site/tagState';
+import { summarizeTag } from '@soleboard/core/site/tagWording';
 import { formatCount, formatSiteAddress } from '@soleboard/core/rules/text';
 import { and, inArray, isNull, lt, sql } from 'drizzle-orm';
 import type { User } from '../../auth/sessions';
@@ -75,8 +75,9 @@ export const companyDueListTask: Task<{ companyId: string }> = {
     for (const user of users.values()) {
       const assigned = dueScaffolds.filter(({ job }) => shouldRemindUser(user, findJobInspector(job, users)));
       const visible = await filterVisible(records, user, assigned);
-      if (visible.length > 0)
+      if (visible.length > 0) {
         await runRecordTransaction(services, { companyId }, (transaction) => queueDueList(transaction, user, visible));
+      }
     }
   },
 };

@@ -17,8 +17,9 @@ import { registerTagRoutes } from './tagRoutes';
 
 function assertCanChangePhoto(transaction: RecordTransaction, photo: { createdBy: string | null } | null): void {
   const { id, role } = getWriter(transaction);
-  if (photo && photo.createdBy !== id && !isOfficeRole(role))
+  if (photo && photo.createdBy !== id && !isOfficeRole(role)) {
     throw createForbiddenError('Only the office can change a photo that someone else added.');
+  }
 }
 
 const photoBehaviour: RecordBehaviour<'photos'> = {

@@ -1,6 +1,6 @@
 import type { RecordOf } from '@soleboard/core/records/registry';
-import { canSignInspections } from '@soleboard/core/rules/site/inspectors';
-import { copyHandoverDetails, findHandoverError } from '@soleboard/core/rules/site/reports';
+import { canSignInspections } from '@soleboard/core/site/inspectors';
+import { copyHandoverDetails, findHandoverError } from '@soleboard/core/site/reports';
 import { createHandoverRequest } from '@soleboard/documents/site/requests';
 import { maxBy } from 'lodash-es';
 import type { RecordBehaviour } from '../../records/behaviour';
@@ -14,8 +14,9 @@ async function applyHandover(transaction: RecordTransaction, handover: RecordOf<
   const certificates = await transaction.list('handovers', { scaffoldId, voidedAt: null });
   if (maxBy(certificates, 'signedAt')?.signedAt !== handover.signedAt) return;
   const { jobId } = await transaction.update('scaffolds', scaffoldId, { loadClass, tagFitted });
-  if (inspectorId && canSignInspections(await transaction.find('users', inspectorId)))
+  if (inspectorId && canSignInspections(await transaction.find('users', inspectorId))) {
     await transaction.update('jobs', jobId, { inspectorId });
+  }
 }
 
 export const handoverBehaviour: RecordBehaviour<'handovers'> = {

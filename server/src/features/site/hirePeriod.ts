@@ -1,7 +1,7 @@
 /** Keeps a job's hire dates and status in step with its scaffolds. */
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { getLondonDate } from '@soleboard/core/rules/calendar';
-import { canSignInspections } from '@soleboard/core/rules/site/inspectors';
+import { canSignInspections } from '@soleboard/core/site/inspectors';
 import { compact, max, min } from 'lodash-es';
 import type { RecordTransaction } from '../../records/RecordTransaction';
 import { advanceJobStatus } from '../jobs/jobStatus';
@@ -14,8 +14,9 @@ async function startHire(transaction: RecordTransaction, scaffold: Scaffold, han
   const others = (await transaction.list('scaffolds', { jobId: job.id })).filter(({ id }) => id !== scaffold.id);
   const otherDates = compact(others.map((other) => other.handedOverAt)).map(getLondonDate);
   const hireStart = getLondonDate(handedOverAt);
-  if (!job.hireStart || (job.hireStart === min(otherDates) && hireStart < job.hireStart))
+  if (!job.hireStart || (job.hireStart === min(otherDates) && hireStart < job.hireStart)) {
     await transaction.update('jobs', job.id, { hireStart });
+  }
   if (job.status === 'struck' && !scaffold.struckAt) await transaction.update('jobs', job.id, { status: 'live' });
   await advanceJobStatus(transaction, job.id, 'live');
 }
@@ -26,8 +27,9 @@ async function assignDefaultInspector(transaction: RecordTransaction, scaffold: 
   const job = await transaction.get('jobs', scaffold.jobId);
   if (job.inspectorId || !defaultInspectorId) return;
   const certificates = await transaction.list('handovers', { scaffoldId: scaffold.id });
-  if (certificates.length === 0 && canSignInspections(await transaction.find('users', defaultInspectorId)))
+  if (certificates.length === 0 && canSignInspections(await transaction.find('users', defaultInspectorId))) {
     await transaction.update('jobs', job.id, { inspectorId: defaultInspectorId });
+  }
 }
 
 async function endHireIfAllStruck(transaction: RecordTransaction, jobId: string): Promise<void> {

@@ -1,5 +1,5 @@
 import { isOfficeRole, roleLabels } from '@soleboard/core/records/roles';
-import { copyInspectionDetails, findInspectionError, isOpenDefect } from '@soleboard/core/rules/site/reports';
+import { copyInspectionDetails, findInspectionError, isOpenDefect } from '@soleboard/core/site/reports';
 import { createInspectionRequest } from '@soleboard/documents/site/requests';
 import type { RecordBehaviour, Write } from '../../records/behaviour';
 import { assertNoFieldError, getWriter } from './assertions';

@@ -1,7 +1,7 @@
 import type { InputOf } from '@soleboard/core/records/registry';
 import { scaffoldStatusSchema, type ScaffoldStatus } from '@soleboard/core/records/site/scaffold';
-import { findScaffoldDateError } from '@soleboard/core/rules/site/scaffoldDates';
-import { createTagCode } from '@soleboard/core/rules/site/tagCode';
+import { findScaffoldDateError } from '@soleboard/core/site/scaffoldDates';
+import { createTagCode } from '@soleboard/core/site/tagCode';
 import { createTagRequest } from '@soleboard/documents/site/requests';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
@@ -34,23 +34,26 @@ function applyStatus(times: LifecycleTimes, status: ScaffoldStatus | undefined, 
 async function resolveTagCode(transaction: RecordTransaction, write: Write<'scaffolds'>): Promise<string> {
   const tagCode = write.input.tagCode || write.previous?.tagCode || createTagCode(randomUUID());
   const holder = await findScaffoldAddress(transaction.executor, tagCode);
-  if (holder && (holder.companyId !== transaction.companyId || holder.id !== write.id))
+  if (holder && (holder.companyId !== transaction.companyId || holder.id !== write.id)) {
     assertNoFieldError('tagCodeTaken', { field: 'tagCode', message: 'That tag code is on another scaffold.' });
+  }
   return tagCode;
 }
 
 /** Late signed work can restore a deleted scaffold, whose tag must then reflect its alterations again. */
 async function restoreAlterations(transaction: RecordTransaction, scaffoldId: string): Promise<void> {
   const where = eq(alterations.scaffoldId, scaffoldId);
-  for (const { id } of await transaction.select('alterations', { where, isDeleted: true }))
+  for (const { id } of await transaction.select('alterations', { where, isDeleted: true })) {
     await transaction.restore('alterations', id, {});
+  }
 }
 
 export const scaffoldBehaviour: RecordBehaviour<'scaffolds'> = {
   async prepareWrite(transaction, write) {
     const { input, previous } = write;
-    if (previous && previous.jobId !== input.jobId)
+    if (previous && previous.jobId !== input.jobId) {
       assertNoFieldError('jobFixed', { field: 'jobId', message: 'A scaffold cannot be moved to another job.' });
+    }
     const status = getRequestedStatus(write);
     const times = applyStatus(input, status, transaction.now);
     const handedOverAt = times.handedOverAt && capAtNow(transaction, times.handedOverAt);
@@ -65,8 +68,9 @@ export const scaffoldBehaviour: RecordBehaviour<'scaffolds'> = {
 
   /** Alterations refuse deletion themselves, so they are removed here before the cascade reaches them. */
   async prepareDelete(transaction, scaffold) {
-    for (const { id } of await transaction.list('alterations', { scaffoldId: scaffold.id }))
+    for (const { id } of await transaction.list('alterations', { scaffoldId: scaffold.id })) {
       await transaction.markDeleted('alterations', id);
+    }
   },
 
   async buildDocument(records, scaffold) {

@@ -41,8 +41,9 @@ describe('scaffolds', () => {
   test('no PUT clears an unsafe state', async () => {
     const scaffold = await createStandingScaffold();
     await signUnsafeInspection(inspector, scaffold, { date: getPastInstant(1) });
-    for (const status of ['handedOver', 'building', 'struck'])
+    for (const status of ['handedOver', 'building', 'struck']) {
       await owner.updateRecord('scaffolds', scaffold.id, { status });
+    }
     const values = { status: 'handedOver', priorInspectionDate: getLondonDate(new Date()) };
     expect((await owner.updateRecord('scaffolds', scaffold.id, values)).status).toBe('unsafe');
   });
@@ -182,8 +183,9 @@ describe('handovers', () => {
 
   test('the earliest handover starts the hire even if it syncs last', async () => {
     const job = await createJob(owner);
-    for (const dayCount of [1, 4])
+    for (const dayCount of [1, 4]) {
       await signHandover(owner, await createScaffold(owner, job), { signedAt: getPastInstant(dayCount) });
+    }
     expect((await owner.getRecord('jobs', job.id)).hireStart).toBe(getLondonDate(getPastInstant(4)));
   });
 

@@ -1,5 +1,5 @@
-import { listInspectionPhotos } from '@soleboard/core/rules/site/reportFacts';
-import { deriveTag } from '@soleboard/core/rules/site/tagState';
+import { listInspectionPhotos } from '@soleboard/core/site/reportFacts';
+import { deriveTag } from '@soleboard/core/site/tagState';
 import { joinParts } from '@soleboard/core/rules/text';
 import * as z from 'zod';
 import type { Api } from '../../http/api';

@@ -1,6 +1,6 @@
 import type { RecordOf } from '@soleboard/core/records/registry';
-import { normalizeTagCode } from '@soleboard/core/rules/site/tagCode';
-import { deriveTag, getScaffoldStatus, type ScaffoldHistory } from '@soleboard/core/rules/site/tagState';
+import { normalizeTagCode } from '@soleboard/core/site/tagCode';
+import { deriveTag, getScaffoldStatus, type ScaffoldHistory } from '@soleboard/core/site/tagState';
 import { eq, sql } from 'drizzle-orm';
 import { isEqual, pick } from 'lodash-es';
 import type { Executor } from '../../database/connection';
@@ -44,8 +44,9 @@ export async function refreshScaffold(transaction: RecordTransaction, scaffoldId
       .filter((booking) => booking.status === 'planned')
       .map(({ id, date }) => ({ id, date })),
   };
-  if (!isEqual(derived, pick(scaffold, Object.keys(derived))))
+  if (!isEqual(derived, pick(scaffold, Object.keys(derived)))) {
     await transaction.update('scaffolds', scaffoldId, derived);
+  }
 }
 
 /** Returns `instant`, or the server's time if `instant` is later. */

@@ -247,8 +247,9 @@ describe('a company at its hourly e-mail limit', async () => {
     server.api.services,
     { companyId: sender.user.companyId, user: sender.user },
     async (transaction) => {
-      for (let index = 0; index < HOURLY_MAIL_LIMIT; index += 1)
+      for (let index = 0; index < HOURLY_MAIL_LIMIT; index += 1) {
         await transaction.insert('messages', { status: 'sent' });
+      }
     },
   );
   const refusal = { status: 422, body: { code: 'mailLimit' } };

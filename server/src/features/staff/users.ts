@@ -13,8 +13,9 @@ import { sendInvite } from './invites';
 type User = RecordOf<'users'>;
 
 export async function assertAnotherOwner(transaction: RecordTransaction, user: User): Promise<void> {
-  if (!hasAnotherOwner(await transaction.list('users', { role: 'owner' }), user.id))
+  if (!hasAnotherOwner(await transaction.list('users', { role: 'owner' }), user.id)) {
     throw createRuleError('lastOwner', LAST_OWNER_MESSAGE);
+  }
 }
 
 /**
@@ -30,8 +31,9 @@ async function reinviteUser(transaction: RecordTransaction, userId: string, emai
 }
 
 async function withdrawInvites(transaction: RecordTransaction, userId: string): Promise<void> {
-  for (const invite of await transaction.list('invites', { userId }))
+  for (const invite of await transaction.list('invites', { userId })) {
     await transaction.markDeleted('invites', invite.id);
+  }
 }
 
 export const userBehaviour: RecordBehaviour<'users'> = {
@@ -43,8 +45,9 @@ export const userBehaviour: RecordBehaviour<'users'> = {
   },
 
   async handleChange(transaction, { previous, current }) {
-    if (previous && canInspect(previous) && !(current && canInspect(current)))
+    if (previous && canInspect(previous) && !(current && canInspect(current))) {
       await releaseInspector(transaction, previous.id);
+    }
     if (!previous || !current || previous.active === current.active) return;
     if (!current.active) await withdrawInvites(transaction, current.id);
     else if (previous.email) await reinviteUser(transaction, current.id, previous.email);

@@ -18,8 +18,9 @@ function assertUnsigned(terms: HireTerms): void {
 }
 
 function assertInForce(terms: HireTerms): asserts terms is HireTerms & { signedAt: string } {
-  if (!terms.signedAt || terms.voidedAt)
+  if (!terms.signedAt || terms.voidedAt) {
     throw createRuleError('notInForce', 'These hire terms are not signed, or are void, so there is nothing to cancel.');
+  }
 }
 
 /** Returns the open link, or a new one if there is none or the names and addresses have changed since it was made. */

@@ -36,8 +36,9 @@ function getPaperInstant(
   signedOn: CalendarDate | null,
 ): string {
   const statedDate = signedOn ?? getLondonDate(String(request.body.signedAt ?? request.signedAt));
-  if (statedDate > transaction.today)
+  if (statedDate > transaction.today) {
     throw createInvalidError({ signedOn: 'The date on the paper cannot be in the future.' });
+  }
   return statedDate === getLondonDate(request.signedAt)
     ? request.signedAt
     : getLondonInstant(statedDate, '12:00').toISOString();

@@ -60,8 +60,9 @@ describe('signed terms', () => {
 
   it('print the end date, notice, form and weekly hire with VAT for a private client', async () => {
     const text = await readTermsPdf(await signHireTerms(owner, await createJob(owner, { weeklyHireRate: 6000 })));
-    for (const expected of ['15 March 2026', 'Right to cancel', 'Cancellation form', '£72.00 a week with VAT'])
+    for (const expected of ['15 March 2026', 'Right to cancel', 'Cancellation form', '£72.00 a week with VAT']) {
       expect(text).toContain(expected);
+    }
   });
 
   it('print no cancellation form for a business client', async () => {

@@ -41,7 +41,8 @@ export const gangChangeBehaviour: RecordBehaviour<'bookings'> = {
     const conditions = compact([previousGang, currentGang]).map(({ weekStart, userIds }) =>
       and(eq(timesheets.weekStart, weekStart), inArray(timesheets.userId, userIds)),
     );
-    for (const { id } of await transaction.select('timesheets', { where: or(...conditions) }))
+    for (const { id } of await transaction.select('timesheets', { where: or(...conditions) })) {
       await transaction.update('timesheets', id, {});
+    }
   },
 };

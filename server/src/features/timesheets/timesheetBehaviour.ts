@@ -19,8 +19,9 @@ async function assertSingleTimesheet(
     throw createInvalidError({ weekStart: 'A timesheet cannot be moved to another person or week.' });
   }
   const [existing] = await transaction.list('timesheets', { userId, weekStart, voidedAt: null });
-  if (existing)
+  if (existing) {
     throw createRuleError('duplicateTimesheet', 'This person already has a timesheet for that week. Open that one.');
+  }
 }
 
 /** Names each job with hours, even a deleted one. Throws 404 for an added job that the writer was never booked on. */

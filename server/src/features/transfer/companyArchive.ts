@@ -82,8 +82,9 @@ async function* generateEntries(records: CompanyRecords): AsyncGenerator<ZipEntr
     if (file) yield { path: `${basePath}.${file.contentType.split('/')[1]}`, chunks: [file.bytes], compress: false };
     else missingPaths.push(basePath);
   }
-  if (missingPaths.length > 0)
+  if (missingPaths.length > 0) {
     yield createTextEntry('MISSING FILES.txt', ['These files could not be found on the server:', ...missingPaths]);
+  }
 }
 
 export function streamCompanyArchive(records: CompanyRecords): Readable {

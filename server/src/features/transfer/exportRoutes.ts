@@ -50,8 +50,9 @@ export function registerExportRoutes(api: Api): void {
       const { expires, signature } = request.query;
       const records = new CompanyRecords(services, companyId);
       const isExpired = expires * 1000 < Date.parse(records.now);
-      if (isExpired || !verifyMessage(appSecret, getExportPath(companyId, userId, expires), signature))
+      if (isExpired || !verifyMessage(appSecret, getExportPath(companyId, userId, expires), signature)) {
         throw new ApiError(410, 'linkExpired', 'This download has expired. Start it again from Settings.');
+      }
       const user = await records.find('users', userId);
       if (!user?.active || !OWNER_ROLES.includes(user.role)) throw createForbiddenError();
       return reply

@@ -59,8 +59,9 @@ function toCsvCell(field: string, value: unknown): CsvCell {
 export async function* generateCsv(records: CompanyRecords, collection: Collection): AsyncGenerator<string> {
   const fields = listExportedFields(collection);
   yield buildCsv(fields.map(formatHeading), []);
-  for await (const page of readRecordPages(records, collection))
+  for await (const page of readRecordPages(records, collection)) {
     yield formatCsvRows(
       page.map((record: Record<string, unknown>) => fields.map((field) => toCsvCell(field, record[field]))),
     );
+  }
 }

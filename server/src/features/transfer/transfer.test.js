@@ -110,8 +110,9 @@ describe('createZipStream', () => {
     const progress = { entryCount: 0, isClosed: false };
     async function* generateEntries() {
       try {
-        while (progress.entryCount < 100)
+        while (progress.entryCount < 100) {
           yield { path: `${progress.entryCount++}`, chunks: [Buffer.alloc(1_000_000)], compress: false };
+        }
       } finally {
         progress.isClosed = true;
       }

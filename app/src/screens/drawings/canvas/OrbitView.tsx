@@ -54,9 +54,9 @@ export function OrbitView({
 
   const receiveMessage = (message: string): void => {
     const event = JSON.parse(message) as ViewerEvent;
-    if (event.type === 'tapped')
+    if (event.type === 'tapped') {
       onSelectFace(findNearestFaceIndex(model.layout.faces, { x: event.point[0], y: event.point[1] }));
-    else setPageStatus(event.type);
+    } else setPageStatus(event.type);
   };
   const showPreset = (index: number): void => {
     setPresetIndex(index);

@@ -43,9 +43,9 @@ export function useDrawingActions(drawing: RecordOf<'drawings'>, editor: Drawing
       await action();
     };
   const openPdf = (): void => {
-    if (hasFailure && drawing.finals.length === 0)
+    if (hasFailure && drawing.finals.length === 0) {
       navigation.navigate('Document', { collection: 'drawings', id: drawingId });
-    else setOpenSheet('pdf');
+    } else setOpenSheet('pdf');
   };
   const duplicateDrawing = async (): Promise<void> => {
     navigation.replace('Drawing', {

@@ -30,11 +30,12 @@ import { LoadSummary } from './LoadSummary';
 
 async function clearTicks({ id, loadTicks }: RecordOf<'drawings'>): Promise<void> {
   const message = 'Every line goes back to not loaded, for everyone.';
-  if (await askToConfirm({ title: 'Clear the ticks?', message, confirmLabel: 'Clear', isDestructive: true }))
+  if (await askToConfirm({ title: 'Clear the ticks?', message, confirmLabel: 'Clear', isDestructive: true })) {
     await tickLoadLines(
       id,
       loadTicks.map(({ key }) => ({ key, qty: 0 })),
     );
+  }
 }
 
 function LoadedListScreen({ drawing }: { drawing: RecordOf<'drawings'> }): ReactElement {

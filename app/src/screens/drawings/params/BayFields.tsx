@@ -34,8 +34,9 @@ export function WallLengthField({ form, path }: CustomFieldProps): ReactElement 
   const length = model.layout.faces[elevationIndex]?.wall?.length ?? elevation.length;
   const closesLoop = params.allRound && elevationIndex >= params.elevations.length - 2;
   if (closesLoop) return <DerivedLength label="Wall length" hint="Set by the other walls" length={length} />;
-  if (elevation.bayLengths.length > 0 && form.system === 'tube')
+  if (elevation.bayLengths.length > 0 && form.system === 'tube') {
     return <DerivedLength label="Wall length" hint={SET_BY_BAYS_HINT} length={length} />;
+  }
   return (
     <RangeStepper
       label="Wall length"

@@ -16,8 +16,9 @@ function ParamControl({ field, form, path }: CustomFieldProps & { field: ParamFi
     return <CustomField form={form} path={path} />;
   }
   const frameProps = { label: field.label, hint: field.hint };
-  if (field.kind === 'stepper')
+  if (field.kind === 'stepper') {
     return <RangeStepper {...frameProps} range={field.range} {...form.bindParam<number>(path)} />;
+  }
   if (field.kind === 'switch') return <SwitchField {...frameProps} {...form.bindParam<boolean>(path)} />;
   return <SelectField {...frameProps} options={field.getOptions(form)} {...form.bindParam<string | number>(path)} />;
 }

@@ -17,8 +17,9 @@ interface DisplayUnit {
 
 /** Millimetres are shown and typed as metres. */
 function getDisplayUnit({ unit }: Range): DisplayUnit {
-  if (unit === 'mm')
+  if (unit === 'mm') {
     return { symbol: 'm', toDisplay: (stored) => stored / 1000, toStored: (displayed) => Math.round(displayed * 1000) };
+  }
   return { symbol: unit === 'count' || unit === 'ratio' ? '' : unit, toDisplay: Number, toStored: Number };
 }
 

@@ -3,7 +3,7 @@ import { useRecordsWhere } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { formatDate, type CalendarDate } from '@soleboard/core/rules/calendar';
-import { coversUnchargeableWeek, getNextHireDueDate } from '@soleboard/core/rules/invoices/hireWeeks';
+import { coversUnchargeableWeek, getNextHireDueDate } from '@soleboard/core/money/hireWeeks';
 import { formatPence } from '@soleboard/core/rules/money';
 import { formatCount, formatInvoiceReference } from '@soleboard/core/rules/text';
 import { useState, type ReactElement } from 'react';

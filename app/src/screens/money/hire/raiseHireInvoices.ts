@@ -5,7 +5,7 @@ import { saveRecord, waitForDelivery } from '@/services/recordService';
 import { askToConfirm, showToast } from '@/stores/overlayStore';
 import type { QueueItem } from '@/stores/queueStore';
 import type { InputOf } from '@soleboard/core/records/registry';
-import type { HireDue } from '@soleboard/core/rules/invoices/newInvoice';
+import type { HireDue } from '@soleboard/core/money/newInvoice';
 import { formatPence } from '@soleboard/core/rules/money';
 import { formatCount } from '@soleboard/core/rules/text';
 import { calculateTotals } from '@soleboard/core/rules/totals';

@@ -1,6 +1,6 @@
 import { useRecords } from '@/hooks/useRecords';
 import type { RecordOf } from '@soleboard/core/records/registry';
-import { findHireDue, type HireDue } from '@soleboard/core/rules/invoices/newInvoice';
+import { findHireDue, type HireDue } from '@soleboard/core/money/newInvoice';
 import { memoizeLast } from '@soleboard/core/rules/memoize';
 import { orderBy } from 'lodash-es';
 import { useInvoiceContexts, type InvoiceContextLookup } from '../useInvoiceContexts';

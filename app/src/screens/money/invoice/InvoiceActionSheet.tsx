@@ -1,6 +1,6 @@
 import { ShareDocumentSheet } from '@/components/documents/ShareDocumentSheet';
 import { queueAction } from '@/services/recordService';
-import { buildCoverMessage } from '@soleboard/core/rules/invoices/messages';
+import { buildCoverMessage } from '@soleboard/core/money/messages';
 import type { ReactElement } from 'react';
 import type { InvoiceActionName } from './invoiceActions';
 import { PaymentSheet } from './PaymentSheet';

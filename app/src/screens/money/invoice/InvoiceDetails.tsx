@@ -2,7 +2,7 @@ import { AppText, FactRow, ListRow, RowCard, Section, Stack } from '@/components
 import { useRecord } from '@/hooks/useRecords';
 import { useAppNavigation } from '@/navigation/hooks';
 import { space } from '@/theme';
-import { getIssueDate, listInvoiceFacts } from '@soleboard/core/rules/invoices/particulars';
+import { getIssueDate, listInvoiceFacts } from '@soleboard/core/money/particulars';
 import { formatQuoteReference } from '@soleboard/core/rules/text';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';

@@ -3,7 +3,7 @@ import { useUser } from '@/hooks/useAccount';
 import { useAppNavigation } from '@/navigation/hooks';
 import { queueAction } from '@/services/recordService';
 import { canWrite } from '@soleboard/core/records/registry';
-import { listBankDetails, listMissingParticulars } from '@soleboard/core/rules/invoices/particulars';
+import { listBankDetails, listMissingParticulars } from '@soleboard/core/money/particulars';
 import { joinParts } from '@soleboard/core/rules/text';
 import { isEqual } from 'lodash-es';
 import type { ReactElement } from 'react';

@@ -2,8 +2,8 @@ import { AppText, FactRow, Icon, Inline, ListRow, RowCard, Section, Stack } from
 import { colors, space } from '@/theme';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { formatDate } from '@soleboard/core/rules/calendar';
-import { listBalanceRows } from '@soleboard/core/rules/invoices/balanceRows';
-import { formatPaymentMethod } from '@soleboard/core/rules/invoices/particulars';
+import { listBalanceRows } from '@soleboard/core/money/balanceRows';
+import { formatPaymentMethod } from '@soleboard/core/money/particulars';
 import { formatPence } from '@soleboard/core/rules/money';
 import { joinParts } from '@soleboard/core/rules/text';
 import { sortBy } from 'lodash-es';

@@ -7,7 +7,7 @@ import { useGoBack } from '@/navigation/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { showToast } from '@/stores/overlayStore';
 import { moneySizes } from '@/theme/money';
-import type { LedgerEntry } from '@soleboard/core/rules/invoices/ledger';
+import type { LedgerEntry } from '@soleboard/core/money/ledger';
 import { formatInvoiceReference, joinParts } from '@soleboard/core/rules/text';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';

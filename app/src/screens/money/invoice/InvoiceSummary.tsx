@@ -2,7 +2,7 @@ import { AppText, Inline, ListRow, RowCard, Stack, StatusTag } from '@/component
 import { useAppNavigation } from '@/navigation/hooks';
 import { space } from '@/theme';
 import { formatDate, formatInstant } from '@soleboard/core/rules/calendar';
-import type { LedgerEntry } from '@soleboard/core/rules/invoices/ledger';
+import type { LedgerEntry } from '@soleboard/core/money/ledger';
 import { formatPence } from '@soleboard/core/rules/money';
 import { joinParts } from '@soleboard/core/rules/text';
 import type { ReactElement } from 'react';

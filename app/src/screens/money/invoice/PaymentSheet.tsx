@@ -11,8 +11,8 @@ import * as fields from '@soleboard/core/records/fields';
 import { paymentDefinition } from '@soleboard/core/records/money/payment';
 import type { InputOf, RecordOf } from '@soleboard/core/records/registry';
 import type { CalendarDate } from '@soleboard/core/rules/calendar';
-import { calculateBalance, calculateProportionalCis, findPaymentError } from '@soleboard/core/rules/invoices/balance';
-import { formatPaymentMethod } from '@soleboard/core/rules/invoices/particulars';
+import { calculateBalance, calculateProportionalCis, findPaymentError } from '@soleboard/core/money/balance';
+import { formatPaymentMethod } from '@soleboard/core/money/particulars';
 import { formatPence } from '@soleboard/core/rules/money';
 import { formatInvoiceReference, joinParts } from '@soleboard/core/rules/text';
 import { compact, uniq } from 'lodash-es';
@@ -34,8 +34,9 @@ function createPaymentSchema(balancePence: number, today: CalendarDate): z.ZodTy
   return paymentDefinition.input.extend({ cisPence }).superRefine((payment, context) => {
     const message = findPaymentError(payment, balancePence);
     if (message) context.addIssue({ code: 'custom', path: ['amountPence'], message });
-    if (payment.date > today)
+    if (payment.date > today) {
       context.addIssue({ code: 'custom', path: ['date'], message: 'Choose today or an earlier date.' });
+    }
   });
 }
 

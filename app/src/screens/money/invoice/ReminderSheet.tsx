@@ -11,7 +11,7 @@ import * as fields from '@soleboard/core/records/fields';
 import { reminderTextSchema, type ReminderRequest } from '@soleboard/core/records/money/invoice';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { formatInstant } from '@soleboard/core/rules/calendar';
-import { buildReminderMessage } from '@soleboard/core/rules/invoices/messages';
+import { buildReminderMessage } from '@soleboard/core/money/messages';
 import { buildWhatsAppUrl } from '@soleboard/core/rules/links';
 import { formatCount, formatInvoiceReference } from '@soleboard/core/rules/text';
 import type { ReactElement } from 'react';

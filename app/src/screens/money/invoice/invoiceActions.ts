@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/common';
-import { isReminderDue, type LedgerEntry } from '@soleboard/core/rules/invoices/ledger';
+import { isReminderDue, type LedgerEntry } from '@soleboard/core/money/ledger';
 
 export type InvoiceActionName = 'send' | 'remind' | 'pay';
 

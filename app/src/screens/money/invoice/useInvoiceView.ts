@@ -4,8 +4,8 @@ import { useToday } from '@/hooks/useToday';
 import { payeeSchema, type Payee } from '@soleboard/core/records/money/invoice';
 import { copyParties, type Parties } from '@soleboard/core/records/parties';
 import type { RecordOf } from '@soleboard/core/records/registry';
-import { buildLedgerEntry, type LedgerEntry } from '@soleboard/core/rules/invoices/ledger';
-import { refreshParties } from '@soleboard/core/rules/invoices/particulars';
+import { buildLedgerEntry, type LedgerEntry } from '@soleboard/core/money/ledger';
+import { refreshParties } from '@soleboard/core/money/particulars';
 
 export interface InvoiceView {
   entry: LedgerEntry;

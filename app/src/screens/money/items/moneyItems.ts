@@ -1,10 +1,10 @@
 import type { Status } from '@/components/common';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { formatDate, formatInstant } from '@soleboard/core/rules/calendar';
-import { paymentStatusLabels } from '@soleboard/core/rules/invoices/balance';
-import { formatDateRange } from '@soleboard/core/rules/invoices/hireWeeks';
-import type { LedgerEntry } from '@soleboard/core/rules/invoices/ledger';
-import type { HireDue } from '@soleboard/core/rules/invoices/newInvoice';
+import { paymentStatusLabels } from '@soleboard/core/money/balance';
+import { formatDateRange } from '@soleboard/core/money/hireWeeks';
+import type { LedgerEntry } from '@soleboard/core/money/ledger';
+import type { HireDue } from '@soleboard/core/money/newInvoice';
 import { formatPence } from '@soleboard/core/rules/money';
 import { formatCount, formatInvoiceReference, formatQuoteReference } from '@soleboard/core/rules/text';
 import { calculateTotals } from '@soleboard/core/rules/totals';
@@ -51,12 +51,13 @@ function listInvoiceStatuses({ status, overdueDayCount, invoice }: LedgerEntry):
       : { ...paymentStatuses.unpaid, label: `Due ${formatDate(invoice.dueDate, 'D MMM')}` };
   const statuses = status === 'part' ? [paymentStatuses.part, dueStatus] : [dueStatus];
   const lastReminder = invoice.reminders.at(-1);
-  if (lastReminder)
+  if (lastReminder) {
     statuses.push({
       label: `Reminded ${formatInstant(lastReminder.sentAt, 'D MMM')}`,
       tone: 'info',
       icon: 'bell-outline',
     });
+  }
   return statuses;
 }
 

@@ -1,7 +1,7 @@
 import { canConvertQuote } from '@soleboard/core/quotes/quoteState';
 import type { RecordOf } from '@soleboard/core/records/registry';
-import type { LedgerEntry } from '@soleboard/core/rules/invoices/ledger';
-import type { HireDue } from '@soleboard/core/rules/invoices/newInvoice';
+import type { LedgerEntry } from '@soleboard/core/money/ledger';
+import type { HireDue } from '@soleboard/core/money/newInvoice';
 import { once, orderBy, sortBy } from 'lodash-es';
 import { getNextInvoiceAction, type InvoiceActionName } from '../invoice/invoiceActions';
 import {

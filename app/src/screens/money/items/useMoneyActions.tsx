@@ -1,7 +1,7 @@
 import type { Action } from '@/hooks/useAction';
 import { useAppNavigation } from '@/navigation/hooks';
 import { convertQuoteToInvoice } from '@/services/quoteConversionService';
-import { listMissingParticulars } from '@soleboard/core/rules/invoices/particulars';
+import { listMissingParticulars } from '@soleboard/core/money/particulars';
 import { useState, type ReactElement } from 'react';
 import { invoiceJobHire } from '../hire/raiseHireInvoices';
 import { getNextInvoiceAction, invoiceActions, type InvoiceActionName } from '../invoice/invoiceActions';
@@ -28,18 +28,21 @@ export function useMoneyActions(): MoneyActions {
   };
 
   const getAction: MoneyActions['getAction'] = (item) => {
-    if (item.kind === 'quote')
+    if (item.kind === 'quote') {
       return { label: 'Convert to invoice', onPress: async () => openInvoice(await convertQuoteToInvoice(item.quote)) };
-    if (item.kind === 'hire')
+    }
+    if (item.kind === 'hire') {
       return { label: 'Invoice hire weeks', onPress: () => invoiceJobHire(navigation, item.hire) };
+    }
     if (item.kind === 'cancelled') return null;
     const action = getNextInvoiceAction(item.entry);
     if (!action) return null;
     const { label } = invoiceActions[action];
     const { parties } = item.entry.invoice;
     // The invoice screen names the missing particulars before anything is sent.
-    if (action === 'send' && parties && listMissingParticulars(parties).length > 0)
+    if (action === 'send' && parties && listMissingParticulars(parties).length > 0) {
       return { label, onPress: () => openInvoice(item.id) };
+    }
     return { label, onPress: () => setOpenSheet({ action, invoiceId: item.id }) };
   };
 

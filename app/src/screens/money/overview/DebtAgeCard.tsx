@@ -1,6 +1,6 @@
 import { AppText, Card, Fill, Inline } from '@/components/common';
 import { moneySizes } from '@/theme/money';
-import { calculateDebt, listAgeBands } from '@soleboard/core/rules/invoices/ledger';
+import { calculateDebt, listAgeBands } from '@soleboard/core/money/ledger';
 import { formatPence } from '@soleboard/core/rules/money';
 import { formatCount } from '@soleboard/core/rules/text';
 import type { ReactElement } from 'react';

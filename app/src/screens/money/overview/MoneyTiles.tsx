@@ -1,6 +1,6 @@
 import { FigureTile } from '@/components/common';
 import { openSection, useAppNavigation } from '@/navigation/hooks';
-import { calculateDebt, calculateOverdueDebt } from '@soleboard/core/rules/invoices/ledger';
+import { calculateDebt, calculateOverdueDebt } from '@soleboard/core/money/ledger';
 import { formatPenceCompact } from '@soleboard/core/rules/money';
 import { formatCount } from '@soleboard/core/rules/text';
 import { sumBy } from 'lodash-es';

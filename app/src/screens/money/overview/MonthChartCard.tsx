@@ -3,7 +3,7 @@ import { useToday } from '@/hooks/useToday';
 import { colors, radii, sizes, space, tones } from '@/theme';
 import { moneySizes } from '@/theme/money';
 import { formatDate } from '@soleboard/core/rules/calendar';
-import { listMonthTotals, type MonthTotal } from '@soleboard/core/rules/invoices/ledger';
+import { listMonthTotals, type MonthTotal } from '@soleboard/core/money/ledger';
 import { formatPence } from '@soleboard/core/rules/money';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -3,7 +3,7 @@ import { Sheet } from '@/components/frame';
 import { getTermsHeading } from '@soleboard/core/quotes/wording';
 import type { QuoteContent } from '@soleboard/core/records/quotes/quote';
 import { useState, type ReactElement } from 'react';
-import { TermsWording } from '../../terms/TermsWording';
+import { TermsWording } from '../../../components/terms/TermsWording';
 
 /** Opens the terms and, for a private client, the cancellation notice and form. */
 export function TermsCard({ content }: { content: QuoteContent }): ReactElement | null {

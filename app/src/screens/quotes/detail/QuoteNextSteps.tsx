@@ -1,7 +1,7 @@
 import { ListRow, RowCard } from '@/components/common';
 import { useNextSteps } from '@/screens/jobs/useNextSteps';
 import type { JobTabProps } from '@/navigation/feature';
-import type { NextStepKind } from '@soleboard/core/rules/nextSteps';
+import type { NextStepKind } from '@soleboard/core/jobs/nextSteps';
 import type { ReactElement } from 'react';
 
 const hints: Partial<Record<NextStepKind, string>> = {

@@ -32,8 +32,9 @@ export function SendQuoteSheet({ quote, context, onClose }: QuoteProps & { onClo
     const termsText = hasCompanyTerms ? companyTerms : starterTerms[client.isPrivate ? 'private' : 'business'];
     await saveQuote(quote.id, { ...quote, termsText });
     if (hasCompanyTerms) return;
-    if (canWrite('companies', role))
+    if (canWrite('companies', role)) {
       await saveRecord('companies', company.id, client.isPrivate ? { termsText } : { businessTermsText: termsText });
+    }
     showToast(STARTER_TERMS_CAUTION);
   };
 

@@ -25,7 +25,7 @@ export function DrawingsCard({ jobId, quoted, onPrice, onRemove }: DrawingsCardP
     const renderPriceButton = (label: string): ReactElement => (
       <Button label={label} accessibilityLabel={`${label}: ${title}`} onPress={() => onPrice(drawing)} />
     );
-    if (!frozen)
+    if (!frozen) {
       return (
         <ListRow
           key={drawing.id}
@@ -36,7 +36,8 @@ export function DrawingsCard({ jobId, quoted, onPrice, onRemove }: DrawingsCardP
           action={renderPriceButton('Price it')}
         />
       );
-    if (hasDrawingChanged(frozen, drawing))
+    }
+    if (hasDrawingChanged(frozen, drawing)) {
       return (
         <ListRow
           key={drawing.id}
@@ -47,6 +48,7 @@ export function DrawingsCard({ jobId, quoted, onPrice, onRemove }: DrawingsCardP
           action={renderPriceButton('Reprice')}
         />
       );
+    }
     const removeButton = (
       <IconButton
         icon="close"

@@ -34,8 +34,9 @@ export function SendDrawingScreen({
         ['draft', 'sent'].includes(getQuoteState(quote, context.today)) &&
         quote.drawings.some(({ id }) => id === drawing.id),
     );
-    if (existing?.drawings.some((quoted) => quoted.id === drawing.id && !hasDrawingChanged(quoted, drawing)))
+    if (existing?.drawings.some((quoted) => quoted.id === drawing.id && !hasDrawingChanged(quoted, drawing))) {
       return existing.id;
+    }
     const lines = (await confirmRevision(existing)) && (await requestLines(drawing));
     if (!lines) return null;
     const offer = existing ?? createBlankOffer(context);

@@ -50,8 +50,9 @@ export function RateSheet({ rate, use, onClose }: RateTarget & { onClose(): void
   };
 
   const saveRate = createSubmit(async (input) => {
-    for (const other of rates.filter(({ id }) => id !== rate?.id))
+    for (const other of rates.filter(({ id }) => id !== rate?.id)) {
       await saveRecord('prices', other.id, { uses: difference(other.uses, input.uses) });
+    }
     await saveRecord('prices', rate?.id ?? createId(), input);
     onClose();
   });

@@ -19,8 +19,9 @@ import { EquipmentSheet } from './EquipmentSheet';
 
 function describeState({ status, nextDueDate }: EquipmentState): string {
   if (status === 'retired') return 'It is out of service. Its history is kept.';
-  if (status === 'quarantined')
+  if (status === 'quarantined') {
     return 'Do not use. It needs any defect closed out and any failed check passed again. If it has stopped a fall, scrap it.';
+  }
   if (!nextDueDate) return 'Do not use it until it has passed a check.';
   return status === 'overdue'
     ? `Do not use. Its check was due by ${formatDate(nextDueDate)}.`
@@ -43,8 +44,9 @@ export function EquipmentItemScreen({ route, navigation }: ScreenProps<'Equipmen
   const startDoc = (kind: SafetyKind): void => navigation.navigate('NewSafetyDoc', { kind, equipmentItemId });
   const scrapItem = async (): Promise<void> => {
     const message = 'Destroy it so that nobody can use it. Its history stays on the register.';
-    if (await askToConfirm({ title: 'Scrap this item?', message, confirmLabel: 'Scrap', isDestructive: true }))
+    if (await askToConfirm({ title: 'Scrap this item?', message, confirmLabel: 'Scrap', isDestructive: true })) {
       await saveRecord('equipmentItems', equipmentItemId, { retiredOn: today });
+    }
   };
 
   return (

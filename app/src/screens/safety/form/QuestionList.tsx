@@ -74,8 +74,9 @@ function QuestionField({
     }
     case 'ticks': {
       const ticked = getAnswer(answers, key, 'ticks');
-      if (!hasLongOptions(question))
+      if (!hasLongOptions(question)) {
         return <MultiChoiceField {...field} options={createOptions(question.options)} value={ticked} />;
+      }
       return (
         <FieldFrame {...frame}>
           <Stack gap="xs">

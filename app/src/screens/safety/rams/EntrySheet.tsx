@@ -43,8 +43,9 @@ export function EntrySheet<Entry extends object>({
         confirmLabel: `Remove ${noun}`,
         isDestructive: true,
       }))
-    )
+    ) {
       return;
+    }
     onRemove?.();
     onClose();
   };

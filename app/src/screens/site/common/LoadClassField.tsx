@@ -1,6 +1,6 @@
 import { SelectField } from '@/components/fields';
 import type { FieldBinding } from '@/hooks/useDraftForm';
-import { formatLoadClass, formatMaximumLoad, LOAD_CLASS_NUMBERS } from '@soleboard/core/rules/site/loadClass';
+import { formatLoadClass, formatMaximumLoad, LOAD_CLASS_NUMBERS } from '@soleboard/core/site/loadClass';
 import type { ReactElement } from 'react';
 
 const options = LOAD_CLASS_NUMBERS.map((value) => ({

@@ -1,4 +1,4 @@
-import { getLatestTime, type Tag } from '@soleboard/core/rules/site/tagState';
+import { getLatestTime, type Tag } from '@soleboard/core/site/tagState';
 
 /**
  * Returns the time for a warning raised now. It is never before the last check that this device knows of, so a slow

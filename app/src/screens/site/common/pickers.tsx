@@ -7,7 +7,7 @@ import { useAppNavigation } from '@/navigation/hooks';
 import { saveRecord } from '@/services/recordService';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { roleLabels } from '@soleboard/core/records/roles';
-import { canSignInspections } from '@soleboard/core/rules/site/inspectors';
+import { canSignInspections } from '@soleboard/core/site/inspectors';
 import { joinParts } from '@soleboard/core/rules/text';
 import { sortBy } from 'lodash-es';
 import type { ReactElement } from 'react';

@@ -10,8 +10,8 @@ import {
   TextField,
 } from '@/components/fields';
 import { MAX_LOADED_LIFT_COUNT } from '@soleboard/core/records/site/handover';
-import { handoverChecklist } from '@soleboard/core/rules/site/checklists';
-import { CLIENT_DECLARATION, CONTRACTOR_DECLARATION } from '@soleboard/core/rules/site/reportFacts';
+import { handoverChecklist } from '@soleboard/core/site/checklists';
+import { CLIENT_DECLARATION, CONTRACTOR_DECLARATION } from '@soleboard/core/site/reportFacts';
 import type { ReactElement } from 'react';
 import { LoadClassField } from '../common/LoadClassField';
 import { useInspectorOptions } from '../common/pickers';

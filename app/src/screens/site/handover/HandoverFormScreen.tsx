@@ -8,7 +8,7 @@ import { useScaffoldRow, type ScaffoldRow } from '@/hooks/useScaffoldRows';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { siteSizes } from '@/theme/site';
-import { listHandoverTerms } from '@soleboard/core/rules/site/reportFacts';
+import { listHandoverTerms } from '@soleboard/core/site/reportFacts';
 import type { ReactElement } from 'react';
 import { FactList } from '../common/ReportParts';
 import { ScaffoldHeading } from '../common/ScaffoldHeading';

@@ -10,7 +10,7 @@ import { useRecord } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/navigation/types';
 import { siteSizes } from '@/theme/site';
 import { HANDOVER_ROLES } from '@soleboard/core/records/site/handover';
-import { describeClientSigning, listHandoverFacts } from '@soleboard/core/rules/site/reportFacts';
+import { describeClientSigning, listHandoverFacts } from '@soleboard/core/site/reportFacts';
 import { useState, type ReactElement } from 'react';
 import { QueuedNotice } from '../common/QueuedNotice';
 import { ChecklistSummary, FactList, SignatureRow } from '../common/ReportParts';

@@ -4,9 +4,9 @@ import { createId } from '@/services/ids';
 import { findRecord, saveRecord, signRecord } from '@/services/recordService';
 import type { InputOf, RecordOf } from '@soleboard/core/records/registry';
 import { handoverDefinition } from '@soleboard/core/records/site/handover';
-import { handoverChecklist } from '@soleboard/core/rules/site/checklists';
-import { canSignInspections } from '@soleboard/core/rules/site/inspectors';
-import { copyHandoverDetails, findHandoverError } from '@soleboard/core/rules/site/reports';
+import { handoverChecklist } from '@soleboard/core/site/checklists';
+import { canSignInspections } from '@soleboard/core/site/inspectors';
+import { copyHandoverDetails, findHandoverError } from '@soleboard/core/site/reports';
 import * as z from 'zod';
 import { readDrawingDetails } from '../common/drawingDetails';
 

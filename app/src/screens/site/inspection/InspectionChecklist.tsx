@@ -1,5 +1,5 @@
 import { RowCard, Section } from '@/components/common';
-import { inspectionChecklist } from '@soleboard/core/rules/site/checklists';
+import { inspectionChecklist } from '@soleboard/core/site/checklists';
 import type { ReactElement } from 'react';
 import { ChecklistItemRow } from './ChecklistItemRow';
 import { countFreePhotoSlots, findItemError, type FormItem, type InspectionForm } from './inspectionForm';

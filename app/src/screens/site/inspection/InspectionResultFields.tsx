@@ -3,8 +3,8 @@ import { FieldFrame, PhotoStrip, SelectField, TextField } from '@/components/fie
 import { colors, radii, sizes, space, tones } from '@/theme';
 import { siteSizes } from '@/theme/site';
 import { INSPECTION_REASONS } from '@soleboard/core/records/site/inspection';
-import { inspectionResults } from '@soleboard/core/rules/site/reportFacts';
-import { inspectionTitles, isOpenDefect, needsSafeExplanation } from '@soleboard/core/rules/site/reports';
+import { inspectionResults } from '@soleboard/core/site/reportFacts';
+import { inspectionTitles, isOpenDefect, needsSafeExplanation } from '@soleboard/core/site/reports';
 import { formatCount, joinParts } from '@soleboard/core/rules/text';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

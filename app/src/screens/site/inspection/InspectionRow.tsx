@@ -3,7 +3,7 @@ import { useAppNavigation } from '@/navigation/hooks';
 import { siteSizes } from '@/theme/site';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { formatInstant } from '@soleboard/core/rules/calendar';
-import { inspectionTitles } from '@soleboard/core/rules/site/reports';
+import { inspectionTitles } from '@soleboard/core/site/reports';
 import { joinParts } from '@soleboard/core/rules/text';
 import type { ReactElement, ReactNode } from 'react';
 

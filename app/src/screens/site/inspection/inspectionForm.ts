@@ -7,14 +7,14 @@ import type { RecordOf } from '@soleboard/core/records/registry';
 import { checklistItemSchema } from '@soleboard/core/records/site/checklistItem';
 import { inspectionDefinition, type InspectionReason } from '@soleboard/core/records/site/inspection';
 import { limits } from '@soleboard/core/rules/limits';
-import { inspectionChecklist } from '@soleboard/core/rules/site/checklists';
+import { inspectionChecklist } from '@soleboard/core/site/checklists';
 import {
   copyInspectionDetails,
   findInspectionError,
   isOpenDefect,
   needsSafeExplanation,
-} from '@soleboard/core/rules/site/reports';
-import type { Tag } from '@soleboard/core/rules/site/tagState';
+} from '@soleboard/core/site/reports';
+import type { Tag } from '@soleboard/core/site/tagState';
 import * as z from 'zod';
 import { getWarningTime } from '../common/eventTime';
 
@@ -39,8 +39,9 @@ export const inspectionFormSchema = inspectionDefinition.input
     const error = findInspectionError(values);
     if (error) addIssue(error.field, error.message);
     if (values.result === null) addIssue('result', 'Choose whether the scaffold is safe to use.');
-    if (values.result === 'unsafe' && !values.items.some(isOpenDefect) && !values.actionNeeded)
+    if (values.result === 'unsafe' && !values.items.some(isOpenDefect) && !values.actionNeeded) {
       addIssue('actionNeeded', 'Say what must be done before the scaffold can be used.');
+    }
   });
 
 export type InspectionFormValues = z.output<typeof inspectionFormSchema>;

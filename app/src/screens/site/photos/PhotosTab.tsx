@@ -18,8 +18,9 @@ import { EditTextSheet } from '../common/EditTextSheet';
 import { useJobPhotos, type JobPhoto } from './useJobPhotos';
 
 async function addPhotos(jobId: string, source: 'camera' | 'library'): Promise<void> {
-  for (const fileKey of await pickPhotoKeys(source, limits.photosPerRecord))
+  for (const fileKey of await pickPhotoKeys(source, limits.photosPerRecord)) {
     await saveRecord('photos', createId(), { jobId, fileKey, addedAt: new Date().toISOString() });
+  }
 }
 
 function PhotoTile({ photo: { key, label, date, record } }: { photo: JobPhoto }): ReactElement {

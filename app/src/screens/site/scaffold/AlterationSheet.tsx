@@ -4,7 +4,7 @@ import { Sheet } from '@/components/frame';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import type { ScaffoldRow } from '@/hooks/useScaffoldRows';
 import { alterationDefinition, type AlterationKind } from '@soleboard/core/records/site/alteration';
-import { alterationLabels } from '@soleboard/core/rules/site/tagWording';
+import { alterationLabels } from '@soleboard/core/site/tagWording';
 import type { ReactElement } from 'react';
 import { recordAlteration } from './scaffoldActions';
 

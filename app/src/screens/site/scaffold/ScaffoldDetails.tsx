@@ -8,7 +8,7 @@ import { useAppNavigation } from '@/navigation/hooks';
 import { saveRecord } from '@/services/recordService';
 import { getDrawingTitle } from '@soleboard/core/records/drawings/labels';
 import { formatDate, formatInstant } from '@soleboard/core/rules/calendar';
-import { formatLoadClass, formatMaximumLoad } from '@soleboard/core/rules/site/loadClass';
+import { formatLoadClass, formatMaximumLoad } from '@soleboard/core/site/loadClass';
 import { formatJobReference, joinParts } from '@soleboard/core/rules/text';
 import { useState, type ReactElement } from 'react';
 import { InspectorPicker } from '../common/pickers';

@@ -6,7 +6,7 @@ import { useAppNavigation } from '@/navigation/hooks';
 import { saveRecord } from '@/services/recordService';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { formatInstant } from '@soleboard/core/rules/calendar';
-import { alterationLabels } from '@soleboard/core/rules/site/tagWording';
+import { alterationLabels } from '@soleboard/core/site/tagWording';
 import { joinParts } from '@soleboard/core/rules/text';
 import { orderBy } from 'lodash-es';
 import { useState, type ReactElement } from 'react';

@@ -12,7 +12,7 @@ import { saveRecord } from '@/services/recordService';
 import { siteSizes } from '@/theme/site';
 import { HANDOVER_ROLES } from '@soleboard/core/records/site/handover';
 import { canInspect } from '@soleboard/core/records/staff/user';
-import { buildTagUrl } from '@soleboard/core/rules/site/tagCode';
+import { buildTagUrl } from '@soleboard/core/site/tagCode';
 import { joinParts } from '@soleboard/core/rules/text';
 import { useState, type ReactElement } from 'react';
 import { JobArchiveNotice } from '../../jobs/JobArchiveNotice';

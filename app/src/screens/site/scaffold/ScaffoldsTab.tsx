@@ -16,7 +16,7 @@ import type { JobTabProps } from '@/navigation/feature';
 import { useAppNavigation } from '@/navigation/hooks';
 import { siteSizes } from '@/theme/site';
 import { formatInstant } from '@soleboard/core/rules/calendar';
-import { formatLoadClass } from '@soleboard/core/rules/site/loadClass';
+import { formatLoadClass } from '@soleboard/core/site/loadClass';
 import { joinParts } from '@soleboard/core/rules/text';
 import type { ReactElement } from 'react';
 

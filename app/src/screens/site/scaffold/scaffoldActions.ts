@@ -32,8 +32,9 @@ export async function confirmStrike({ scaffold }: ScaffoldRow): Promise<void> {
     message: 'Its inspections stop. If it is the last one on the job, the hire ends today.',
     confirmLabel: 'Mark as struck',
   });
-  if (isConfirmed)
+  if (isConfirmed) {
     await saveRecord('scaffolds', scaffold.id, { struckAt: new Date().toISOString() }, { status: 'struck' });
+  }
 }
 
 export async function confirmBadWeather(rows: readonly ScaffoldRow[]): Promise<void> {

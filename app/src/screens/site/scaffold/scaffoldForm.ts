@@ -7,8 +7,8 @@ import * as fields from '@soleboard/core/records/fields';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { scaffoldDefinition } from '@soleboard/core/records/site/scaffold';
 import { getLondonDate, getLondonInstant } from '@soleboard/core/rules/calendar';
-import { findScaffoldDateError } from '@soleboard/core/rules/site/scaffoldDates';
-import { createTagCode } from '@soleboard/core/rules/site/tagCode';
+import { findScaffoldDateError } from '@soleboard/core/site/scaffoldDates';
+import { createTagCode } from '@soleboard/core/site/tagCode';
 import * as z from 'zod';
 import { readDrawingDetails } from '../common/drawingDetails';
 
@@ -71,10 +71,11 @@ export async function saveScaffoldForm(
     priorInspectionDate: isAlreadyStanding ? values.priorInspectionDate : null,
   };
   const error = findScaffoldDateError(dates, scaffold, getToday());
-  if (error)
+  if (error) {
     throw new UserError(error.message, {
       [error.field === 'handedOverAt' ? 'handoverDate' : error.field]: error.message,
     });
+  }
   const id = scaffold?.id ?? createId();
   const tagCode = scaffold?.tagCode ?? createTagCode(createId());
   await saveRecord('scaffolds', id, { jobId, tagCode, description, loadClass, drawingId, ...dates });

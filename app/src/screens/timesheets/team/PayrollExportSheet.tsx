@@ -7,7 +7,7 @@ import { UserError } from '@/services/errors';
 import { addCurrentNames } from '@/services/timesheetService';
 import { addDays, type CalendarDate } from '@soleboard/core/rules/calendar';
 import { createCsvFile } from '@soleboard/core/rules/csv';
-import { formatDateRange } from '@soleboard/core/rules/invoices/hireWeeks';
+import { formatDateRange } from '@soleboard/core/money/hireWeeks';
 import { formatCount, joinParts } from '@soleboard/core/rules/text';
 import { buildJobHoursCsv, buildWeeklyTotalsCsv, type NamedTimesheet } from '@soleboard/core/timesheets/payroll';
 import { useState, type ReactElement } from 'react';

@@ -3,7 +3,7 @@ import { Avatar } from '@/components/staff/Avatar';
 import { useRecordMap } from '@/hooks/useRecords';
 import { useAppNavigation } from '@/navigation/hooks';
 import { addDays, formatInstant } from '@soleboard/core/rules/calendar';
-import { formatDateRange } from '@soleboard/core/rules/invoices/hireWeeks';
+import { formatDateRange } from '@soleboard/core/money/hireWeeks';
 import { joinParts } from '@soleboard/core/rules/text';
 import { formatWeekTotals, type Timesheet } from '@soleboard/core/timesheets/hours';
 import type { ReactElement } from 'react';

@@ -1,7 +1,7 @@
 import { mdiAccountHardHatOutline, mdiMapMarkerOutline } from '@mdi/js';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { formatInstant } from '@soleboard/core/rules/calendar';
-import { CLIENT_DECLARATION, CONTRACTOR_DECLARATION, listHandoverFacts } from '@soleboard/core/rules/site/reportFacts';
+import { CLIENT_DECLARATION, CONTRACTOR_DECLARATION, listHandoverFacts } from '@soleboard/core/site/reportFacts';
 import { formatSiteAddress } from '@soleboard/core/rules/text';
 import type { ReactElement } from 'react';
 import { SignerFields } from '../../../links/SignerFields';

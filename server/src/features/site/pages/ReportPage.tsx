@@ -1,10 +1,10 @@
 import { mdiAccountOutline, mdiAlert, mdiCheck, mdiChevronLeft, mdiMapMarkerOutline } from '@mdi/js';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { formatInstant } from '@soleboard/core/rules/calendar';
-import { formatItemOutcome, inspectionResults, listFindingFacts } from '@soleboard/core/rules/site/reportFacts';
-import { inspectionTitles, isOpenDefect } from '@soleboard/core/rules/site/reports';
-import { buildTagUrl } from '@soleboard/core/rules/site/tagCode';
-import { describeTag } from '@soleboard/core/rules/site/tagWording';
+import { formatItemOutcome, inspectionResults, listFindingFacts } from '@soleboard/core/site/reportFacts';
+import { inspectionTitles, isOpenDefect } from '@soleboard/core/site/reports';
+import { buildTagUrl } from '@soleboard/core/site/tagCode';
+import { describeTag } from '@soleboard/core/site/tagWording';
 import type { ReactElement } from 'react';
 import { PageIcon } from '../../../pages/PageIcon';
 import { PageLayout } from '../../../pages/PageLayout';

@@ -16,12 +16,12 @@ import {
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { formatDate, formatInstant } from '@soleboard/core/rules/calendar';
 import { buildPhoneUrl } from '@soleboard/core/rules/links';
-import { formatLoadClass, formatMaximumLoad } from '@soleboard/core/rules/site/loadClass';
-import { listDefects } from '@soleboard/core/rules/site/reportFacts';
-import { inspectionTitles } from '@soleboard/core/rules/site/reports';
-import { buildTagUrl } from '@soleboard/core/rules/site/tagCode';
-import type { Tag, TagState } from '@soleboard/core/rules/site/tagState';
-import { describeTag } from '@soleboard/core/rules/site/tagWording';
+import { formatLoadClass, formatMaximumLoad } from '@soleboard/core/site/loadClass';
+import { listDefects } from '@soleboard/core/site/reportFacts';
+import { inspectionTitles } from '@soleboard/core/site/reports';
+import { buildTagUrl } from '@soleboard/core/site/tagCode';
+import type { Tag, TagState } from '@soleboard/core/site/tagState';
+import { describeTag } from '@soleboard/core/site/tagWording';
 import { joinParts } from '@soleboard/core/rules/text';
 import type { ReactElement } from 'react';
 import { PageIcon } from '../../../pages/PageIcon';

@@ -1,5 +1,5 @@
 import type { Tone } from '@soleboard/core/brand/tokens';
-import type { Fact } from '@soleboard/core/rules/site/reportFacts';
+import type { Fact } from '@soleboard/core/site/reportFacts';
 import type { ReactElement } from 'react';
 import { PageIcon } from '../../../pages/PageIcon';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { sumBy } from 'lodash-es';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
-import { addDays } from '../calendar';
+import { addDays } from '../rules/calendar';
 import {
   countWholeWeeks,
   coversHireWeek,

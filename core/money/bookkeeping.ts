@@ -1,9 +1,9 @@
 import { sortBy } from 'lodash-es';
-import type { RecordOf } from '../../records/registry';
-import { formatDate, type CalendarDate } from '../calendar';
-import { buildCsv, type CsvCell } from '../csv';
-import { formatInvoiceReference, formatSiteAddress } from '../text';
-import { calculateTotals } from '../totals';
+import type { RecordOf } from '../records/registry';
+import { formatDate, type CalendarDate } from '../rules/calendar';
+import { buildCsv, type CsvCell } from '../rules/csv';
+import { formatInvoiceReference, formatSiteAddress } from '../rules/text';
+import { calculateTotals } from '../rules/totals';
 import { paymentStatusLabels } from './balance';
 import type { LedgerEntry } from './ledger';
 import { getIssueDate } from './particulars';

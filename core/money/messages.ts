@@ -1,8 +1,8 @@
-import type { Payee } from '../../records/money/invoice';
-import type { Parties } from '../../records/parties';
-import { formatDate } from '../calendar';
-import { formatPence } from '../money';
-import { formatCount, formatInvoiceReference, joinParts } from '../text';
+import type { Payee } from '../records/money/invoice';
+import type { Parties } from '../records/parties';
+import { formatDate } from '../rules/calendar';
+import { formatPence } from '../rules/money';
+import { formatCount, formatInvoiceReference, joinParts } from '../rules/text';
 import type { LedgerEntry } from './ledger';
 import { listBankDetails } from './particulars';
 

@@ -1,6 +1,6 @@
 import { groupBy, sortBy, uniq } from 'lodash-es';
-import type { RecordOf } from '../../records/registry';
-import { addDays, getLondonDate, getLondonInstant, type CalendarDate } from '../calendar';
+import type { RecordOf } from '../records/registry';
+import { addDays, getLondonDate, getLondonInstant, type CalendarDate } from '../rules/calendar';
 import type { Tag } from './tagState';
 
 const REMINDER_TIME = '08:00';

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { addDays } from '../calendar';
+import { addDays } from '../rules/calendar';
 import { calculateProportionalCis } from './balance';
 import { buildInvoicesCsv, buildPaymentsCsv } from './bookkeeping';
 import { buildLedgerEntry, isReminderDue, listAgeBands, listMonthTotals } from './ledger';

@@ -1,6 +1,6 @@
 import { range } from 'lodash-es';
 import { expect, test } from 'vitest';
-import { addDays } from '../calendar';
+import { addDays } from '../rules/calendar';
 import { isSummaryReminder, planReminders } from './reminders';
 
 function buildRow(dueDate, id = 'scaffold') {

@@ -1,7 +1,7 @@
 /** The wording of reports and certificates, shared by their screens, client pages and PDFs. */
-import type { InputOf, RecordOf } from '../../records/registry';
-import type { ChecklistItem } from '../../records/site/checklistItem';
-import { formatCount, joinParts } from '../text';
+import type { InputOf, RecordOf } from '../records/registry';
+import type { ChecklistItem } from '../records/site/checklistItem';
+import { formatCount, joinParts } from '../rules/text';
 import { formatLoadClass, formatMaximumLoad } from './loadClass';
 
 type Inspection = RecordOf<'inspections'>;

@@ -1,9 +1,9 @@
 import { upperFirst } from 'lodash-es';
-import type { Line } from '../../records/lines';
-import type { InvoiceContent, Payee } from '../../records/money/invoice';
-import type { Parties } from '../../records/parties';
-import { formatDate, getLondonDate, type CalendarDate } from '../calendar';
-import { formatInvoiceReference } from '../text';
+import type { Line } from '../records/lines';
+import type { InvoiceContent, Payee } from '../records/money/invoice';
+import type { Parties } from '../records/parties';
+import { formatDate, getLondonDate, type CalendarDate } from '../rules/calendar';
+import { formatInvoiceReference } from '../rules/text';
 import { formatDateRange } from './hireWeeks';
 
 export type Fact = [label: string, value: string];

@@ -1,9 +1,9 @@
 /** The one rule for what a tag shows and when its scaffold is next inspected. */
 import { compact, max, maxBy, min, sortBy, uniqBy } from 'lodash-es';
-import type { RecordOf } from '../../records/registry';
-import type { AlterationKind } from '../../records/site/alteration';
-import type { ScaffoldStatus } from '../../records/site/scaffold';
-import { addDays, countDaysBetween, getLondonDate, getLondonInstant, type CalendarDate } from '../calendar';
+import type { RecordOf } from '../records/registry';
+import type { AlterationKind } from '../records/site/alteration';
+import type { ScaffoldStatus } from '../records/site/scaffold';
+import { addDays, countDaysBetween, getLondonDate, getLondonInstant, type CalendarDate } from '../rules/calendar';
 
 /** Work at Height Regulations 2005, regulation 12(4). */
 export const INSPECTION_INTERVAL_DAYS = 7;

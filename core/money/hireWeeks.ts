@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, formatDate, type CalendarDate } from '../calendar';
+import { addDays, countDaysBetween, formatDate, type CalendarDate } from '../rules/calendar';
 
 export interface JobHire {
   hireStart: CalendarDate | null;

@@ -1,6 +1,6 @@
 import { sumBy } from 'lodash-es';
-import { divideAndRound, formatPence } from '../money';
-import { calculateTotals, type PricedDocument } from '../totals';
+import { divideAndRound, formatPence } from '../rules/money';
+import { calculateTotals, type PricedDocument } from '../rules/totals';
 
 export interface PaymentAmounts {
   amountPence: number;

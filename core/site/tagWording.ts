@@ -1,8 +1,8 @@
 /** What the app, the public page, reminders and e-mails say about a tag. */
-import type { Tone } from '../../brand/tokens';
-import type { AlterationKind } from '../../records/site/alteration';
-import { formatDate } from '../calendar';
-import { formatCount } from '../text';
+import type { Tone } from '../brand/tokens';
+import type { AlterationKind } from '../records/site/alteration';
+import { formatDate } from '../rules/calendar';
+import { formatCount } from '../rules/text';
 import type { Tag } from './tagState';
 
 export const alterationLabels: Record<AlterationKind, string> = {

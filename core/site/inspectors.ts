@@ -1,5 +1,5 @@
-import type { RecordOf } from '../../records/registry';
-import { canInspect } from '../../records/staff/user';
+import type { RecordOf } from '../records/registry';
+import { canInspect } from '../records/staff/user';
 
 type User = RecordOf<'users'>;
 

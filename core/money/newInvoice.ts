@@ -1,7 +1,7 @@
 import { sumBy } from 'lodash-es';
-import { getDefaultVatRate } from '../../records/company/company';
-import type { InputOf, RecordOf } from '../../records/registry';
-import { addDays, type CalendarDate } from '../calendar';
+import { getDefaultVatRate } from '../records/company/company';
+import type { InputOf, RecordOf } from '../records/registry';
+import { addDays, type CalendarDate } from '../rules/calendar';
 import { formatDateRange, listUninvoicedHire, type HirePeriod } from './hireWeeks';
 
 export interface InvoiceContext {

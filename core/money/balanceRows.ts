@@ -1,4 +1,4 @@
-import type { TotalRow } from '../totalRows';
+import type { TotalRow } from '../rules/totalRows';
 import type { InvoiceBalance } from './balance';
 
 /** The rows from an invoice's total to what is left to pay. The screen and the PDF both print this list. */
@@ -8,7 +8,8 @@ export function listBalanceRows(balance: InvoiceBalance): TotalRow[] {
   if (receivedPence > 0) rows.push({ label: 'Received', pence: -receivedPence });
   if (cisWithheldPence > 0) rows.push({ label: 'CIS withheld', pence: -cisWithheldPence });
   rows.push({ label: 'Balance', pence: balancePence });
-  if (cisDuePence > 0)
+  if (cisDuePence > 0) {
     rows.push({ label: 'CIS still to withhold', pence: -cisDuePence }, { label: 'Left to pay', pence: cashDuePence });
+  }
   return rows.map((row, index) => ({ ...row, isEmphasised: index === rows.length - 1 }));
 }

@@ -1,8 +1,8 @@
 /** Rules of inspection reports and handover certificates that the forms and the server share. */
-import type { InputOf, RecordOf } from '../../records/registry';
-import { roleLabels } from '../../records/roles';
-import type { InspectionReason } from '../../records/site/inspection';
-import { scaffoldSnapshotSchema } from '../../records/site/scaffold';
+import type { InputOf, RecordOf } from '../records/registry';
+import { roleLabels } from '../records/roles';
+import type { InspectionReason } from '../records/site/inspection';
+import { scaffoldSnapshotSchema } from '../records/site/scaffold';
 
 type User = RecordOf<'users'>;
 type Scaffold = RecordOf<'scaffolds'>;
@@ -42,13 +42,15 @@ export function findInspectionError(inspection: {
 export function findHandoverError(
   handover: Pick<InputOf<'handovers'>, 'clientName' | 'clientSignature' | 'photoKeys'>,
 ): FieldError | null {
-  if (handover.clientSignature && !handover.clientName)
+  if (handover.clientSignature && !handover.clientName) {
     return { field: 'clientName', message: 'Enter the name of the person signing for the client.' };
-  if (!handover.clientSignature && handover.photoKeys.length === 0)
+  }
+  if (!handover.clientSignature && handover.photoKeys.length === 0) {
     return {
       field: 'photoKeys',
       message: 'Nobody is signing for the client, so add a photo of the finished scaffold.',
     };
+  }
   return null;
 }
 

@@ -1,5 +1,5 @@
-import type { RecordOf } from '../../records/registry';
-import { formatDate, getLondonDate, type CalendarDate } from '../calendar';
+import type { RecordOf } from '../records/registry';
+import { formatDate, getLondonDate, type CalendarDate } from '../rules/calendar';
 import type { FieldError } from './reports';
 
 type EnteredDates = Pick<RecordOf<'scaffolds'>, 'handedOverAt' | 'priorInspectionDate'>;
@@ -15,8 +15,9 @@ export function findScaffoldDateError(
 ): FieldError | null {
   const recordedDate = previous ? getLondonDate(previous.createdAt) : today;
   const latestHandoverDate = previous?.wasHandedOver ? recordedDate : today;
-  if (handedOverAt && handedOverAt !== previous?.handedOverAt && getLondonDate(handedOverAt) > latestHandoverDate)
+  if (handedOverAt && handedOverAt !== previous?.handedOverAt && getLondonDate(handedOverAt) > latestHandoverDate) {
     return { field: 'handedOverAt', message: `The handover date cannot be after ${formatDate(latestHandoverDate)}.` };
+  }
   if (priorInspectionDate && priorInspectionDate > recordedDate) {
     const message = `This date cannot be after ${formatDate(recordedDate)}. Sign a report for any later inspection.`;
     return { field: 'priorInspectionDate', message };

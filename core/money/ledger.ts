@@ -1,7 +1,7 @@
 import { groupBy, range, sumBy } from 'lodash-es';
-import type { RecordOf } from '../../records/registry';
-import { addMonths, countDaysBetween, getLondonDate, type CalendarDate } from '../calendar';
-import { memoizePerRecord } from '../memoize';
+import type { RecordOf } from '../records/registry';
+import { addMonths, countDaysBetween, getLondonDate, type CalendarDate } from '../rules/calendar';
+import { memoizePerRecord } from '../rules/memoize';
 import { calculateBalance, type InvoiceBalance } from './balance';
 import { getIssueDate } from './particulars';
 

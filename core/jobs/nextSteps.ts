@@ -1,8 +1,8 @@
 import { compact } from 'lodash-es';
 import { canConvertQuote } from '../quotes/quoteState';
 import type { RecordOf } from '../records/registry';
-import type { CalendarDate } from './calendar';
-import type { Tag } from './site/tagState';
+import type { CalendarDate } from '../rules/calendar';
+import type { Tag } from '../site/tagState';
 
 /** One job's records, newest first. */
 export interface JobProgress {
@@ -54,8 +54,9 @@ function listSalesSteps({ job, drawings, quotes, hireTerms }: JobProgress): (Nex
   const currentQuotes = quotes.filter((quote) => !quote.voidedAt);
   const terms = hireTerms.find((candidate) => !candidate.voidedAt);
   if (terms?.cancelled) return [];
-  if (!terms?.signedAt && !currentQuotes.some((quote) => quote.status === 'accepted'))
+  if (!terms?.signedAt && !currentQuotes.some((quote) => quote.status === 'accepted')) {
     return [createStep('openQuote', currentQuotes[0]) ?? createStep('priceDrawing', drawings[0])];
+  }
   return [
     terms ? createStep('openTerms', !terms.signedAt && terms) : createStep('addTerms', job),
     createStep('bookErect', job),
