@@ -6,6 +6,8 @@ export default defineConfig({
   test: {
     include: ['{core,documents,viewer,server,app/src,dev,test}/**/*.test.{js,ts,tsx}'],
     exclude: ['**/node_modules/**', 'test/phone/**', 'test/release/**'],
+    // Server tests mostly wait on PostgreSQL, so no core is held back.
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
