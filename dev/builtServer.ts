@@ -5,7 +5,7 @@ import { createSandbox, type Sandbox } from './sandbox';
 
 const START_TIMEOUT_MS = 90_000;
 /** The heap limits of `npm start`. */
-const NODE_FLAGS = ['--max-old-space-size=768', '--max-semi-space-size=8'];
+const NODE_FLAGS = ['--max-old-space-size=768'];
 
 async function isHealthy(url: string): Promise<boolean> {
   return fetch(`${url}/health`).then(

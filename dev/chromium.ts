@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
+import { loadEnvironmentFile } from './environment';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
@@ -14,7 +15,7 @@ export const chromiumArguments = [
 
 /** Returns `CHROMIUM_PATH`, or the first Chromium on the `PATH`. */
 export function findChromium(): string {
-  if (existsSync('.env')) process.loadEnvFile('.env');
+  loadEnvironmentFile();
   const directories = (process.env.PATH ?? '').split(delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap((name) => directories.map((directory) => join(directory, name)));
   const path = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);

@@ -9,6 +9,7 @@ import { readSettings } from '@soleboard/server/settings';
 import { fileURLToPath } from 'node:url';
 import { createServer as createViteServer } from 'vite';
 import { DatabaseUnreachableError, ensureDatabase, getDatabaseUrl } from './database';
+import { loadEnvironmentFile } from './environment';
 import { createInboxSite } from './inbox/inboxSite';
 import { MailInbox } from './inbox/MailInbox';
 import { loadSampleCompany } from './sample/loadSampleCompany';
@@ -27,6 +28,7 @@ async function registerViteWebsite(api: Api): Promise<void> {
 }
 
 async function startDevelopment(): Promise<void> {
+  loadEnvironmentFile();
   const databaseUrl = getDatabaseUrl();
   await ensureDatabase(databaseUrl);
   const inbox = new MailInbox();

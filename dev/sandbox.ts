@@ -1,12 +1,12 @@
 /** Throwaway resources for a server under test or benchmark. */
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { dropDatabase, ensureDatabase, getDatabaseUrl, replaceDatabaseName } from './database';
+import { loadEnvironmentFile } from './environment';
 import { MailInbox } from './inbox/MailInbox';
 
 export interface Sandbox {
@@ -27,7 +27,7 @@ export async function findFreePort(): Promise<number> {
 
 /** Creates an empty database on the `DATABASE_URL` server, a media directory and a mail inbox. */
 export async function createSandbox(): Promise<Sandbox> {
-  if (existsSync('.env')) process.loadEnvFile('.env');
+  loadEnvironmentFile();
   const databaseUrl = replaceDatabaseName(getDatabaseUrl(), `soleboard_test_${randomBytes(6).toString('hex')}`);
   await ensureDatabase(databaseUrl);
   const inbox = new MailInbox();

@@ -200,3 +200,25 @@ test('the editor saves a rate, a new order, a discount and a captioned picture',
     .poll(async () => (await owner.getRecord('quotes', quote.id)).lines.map((line) => line.unitPence))
     .toEqual([12_800, 50_000, -11_280]);
 });
+
+async function createPicturedQuote(owner) {
+  const job = await createJob(owner);
+  const drawing = await owner.createRecord('drawings', { jobId: job.id, type: 'tower' });
+  return createSentQuote(owner, { jobId: job.id, drawings: [drawing] });
+}
+
+test('the client’s page keeps the isometric picture where there is no WebGL', async ({ page, owner }) => {
+  const quote = await createPicturedQuote(owner);
+  await page.addInitScript(() => {
+    const { getContext } = HTMLCanvasElement.prototype;
+    HTMLCanvasElement.prototype.getContext = function (type, options) {
+      if (!type.startsWith('webgl')) return getContext.call(this, type, options);
+      window.hasRequestedWebGl = true;
+      return null;
+    };
+  });
+  await page.goto(quote.acceptUrl);
+  await expect.poll(() => page.evaluate(() => window.hasRequestedWebGl)).toBe(true);
+  await expect(page.getByRole('img', { name: /scaffold/i })).toBeVisible();
+  await expect(getText(page, 'Drag to turn')).toBeHidden();
+});

@@ -53,9 +53,10 @@ export function getSectionTabs(page) {
 /** Signs in as `member` through an e-mailed link, then opens `path` under `/app/` if given. */
 export async function signInBrowser(page, server, member, path) {
   await page.goto(await requestSignInLink(server, member.user.email));
+  // The app opens at the current address once signed in, which saves loading it twice.
+  if (path) await page.evaluate((url) => history.replaceState(null, '', url), `/app/${path}`);
   await getButton(page, 'Sign in').click();
   await expect(getSectionTabs(page)).toBeVisible();
-  if (path) await page.goto(`${server.url}/app/${path}`);
 }
 
 export async function openSection(page, name) {
