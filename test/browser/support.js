@@ -95,6 +95,8 @@ export async function chooseFiles(page, button, buffers, { extension = 'jpg', mi
   await chooser.setFiles(
     buffers.map((buffer, index) => ({ name: `file-${index + 1}.${extension}`, mimeType, buffer })),
   );
+  // The button stays busy while pictures are resized and stored.
+  await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
 }
 
 /** Makes the API unreachable while the website's own files still load. Returns a function that reconnects. */
