@@ -14,7 +14,6 @@ export const drawingSizes = {
   startingPicture: 124,
   wideStartingPicture: 168,
   progressBar: 8,
-  loadSummary: 280,
   codeColumn: 120,
   weightColumn: 80,
   sparesField: 112,

@@ -48,6 +48,8 @@ export const sizes = {
   content: 1240,
   statusColumn: 112,
   fieldColumn: 140,
+  /** Narrow enough for two columns on an upright tablet. */
+  minPanel: 300,
   panelColumn: 340,
   searchField: 340,
   narrowSearchField: 280,

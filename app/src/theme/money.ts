@@ -4,7 +4,6 @@ export const moneySizes = {
   actionColumn: 190,
   chartHeight: 112,
   chartBar: 16,
-  summaryColumn: 300,
   progressBar: 8,
   ageLabel: 116,
   ageAmount: 96,

@@ -6,7 +6,6 @@ export const safetySizes = {
   signatureHeight: 40,
   riskLabel: 60,
   kindTile: 80,
-  hubColumn: 300,
   statusColumn: 150,
   dateColumn: 124,
   matrixName: 170,

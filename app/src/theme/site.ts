@@ -1,6 +1,4 @@
 export const siteSizes = {
-  /** Narrow enough for two columns on an upright tablet. */
-  column: 300,
   bannerIcon: 56,
   viewfinder: 340,
   viewfinderTarget: 200,

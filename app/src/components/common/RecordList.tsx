@@ -1,5 +1,6 @@
 import { useLayout } from '@/hooks/useLayout';
-import { sizes, space } from '@/theme';
+import { usePageWidthStyle } from '@/hooks/usePageWidthStyle';
+import { space } from '@/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { TableHeader, TableRow, type TableProps } from './Table';
@@ -22,7 +23,8 @@ export function RecordList<Item>({
   empty,
   header,
 }: RecordListProps<Item>): ReactElement {
-  const { isWide, isDesk } = useLayout();
+  const { isWide } = useLayout();
+  const pageWidthStyle = usePageWidthStyle();
   return (
     <FlatList
       data={items}
@@ -30,7 +32,7 @@ export function RecordList<Item>({
       initialNumToRender={12}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, isDesk && styles.deskContent]}
+      contentContainerStyle={[pageWidthStyle, styles.content]}
       ListEmptyComponent={empty}
       ListHeaderComponent={
         <>
@@ -50,8 +52,7 @@ export function RecordList<Item>({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, width: '100%', maxWidth: sizes.content, alignSelf: 'center', padding: space.lg },
-  deskContent: { paddingHorizontal: space.xxxl },
+  content: { flexGrow: 1, paddingVertical: space.lg },
   header: { gap: space.lg, marginBottom: space.lg },
   card: { marginBottom: space.md },
 });

@@ -72,11 +72,12 @@ export function SearchField({
   );
 }
 
+export interface ListSearchProps extends Pick<SearchFieldProps, 'label' | 'placeholder' | 'value' | 'onChange'> {
+  add?: { label: string; onPress: Action } | false;
+}
+
 /** The phone's capsule at the foot of a list: search, with a round add button. */
-export function FloatingSearchBar({
-  add,
-  ...searchProps
-}: SearchFieldProps & { add?: { label: string; onPress: Action } | false }): ReactElement {
+export function FloatingSearchBar({ add, ...searchProps }: ListSearchProps): ReactElement {
   return (
     <SearchField {...searchProps} style={styles.floating}>
       {add ? (

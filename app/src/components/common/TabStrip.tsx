@@ -1,4 +1,5 @@
 import { useLayout } from '@/hooks/useLayout';
+import { usePageWidthStyle } from '@/hooks/usePageWidthStyle';
 import { colors, fonts, sizes, space } from '@/theme';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -20,7 +21,8 @@ export function TabStrip<Value extends string>({
   onChange,
   isOnPage,
 }: TabStripProps<Value>): ReactElement {
-  const { isWide, isDesk } = useLayout();
+  const { isWide } = useLayout();
+  const pageWidthStyle = usePageWidthStyle();
   const isInset = isOnPage && isWide;
   const scrollView = useRef<ScrollView>(null);
   const offsets = useRef(new Map<string, number>());
@@ -31,7 +33,7 @@ export function TabStrip<Value extends string>({
   useEffect(() => scrollToTab(value), [value]);
 
   return (
-    <View style={isInset ? [styles.inset, isDesk && styles.deskInset] : styles.bar}>
+    <View style={isInset ? [pageWidthStyle, styles.inset] : styles.bar}>
       <ScrollView
         style={styles.strip}
         ref={scrollView}
@@ -72,14 +74,7 @@ export function TabStrip<Value extends string>({
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.card },
-  inset: {
-    width: '100%',
-    maxWidth: sizes.content,
-    alignSelf: 'center',
-    paddingHorizontal: space.lg,
-    marginTop: space.sm,
-  },
-  deskInset: { paddingHorizontal: space.xxxl },
+  inset: { marginTop: space.sm },
   insetTabs: { paddingHorizontal: 0 },
   strip: { borderBottomWidth: sizes.border, borderBottomColor: colors.border },
   tabs: { flexDirection: 'row', gap: space.xl, paddingHorizontal: space.lg },

@@ -7,5 +7,6 @@ export { PhotoStrip } from './PhotoStrip';
 export { PickerSheet, SelectField } from './SelectField';
 export { SignatureField, SignatureSheet } from './SignatureField';
 export { StepperField } from './StepperField';
+export { SuggestionChips } from './SuggestionChips';
 export { CheckboxField, SwitchField } from './SwitchField';
 export { TextField } from './TextField';

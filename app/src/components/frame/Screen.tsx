@@ -7,6 +7,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Fill } from '../common';
+import { FloatingSearchBar, SearchField, type ListSearchProps } from '../common/SearchField';
 import { MenuButton, type MenuItems } from '../overlay/MenuSheet';
 import { ActionButtons, listActions, SubmitContext, type ScreenAction } from './ActionButtons';
 import { ScreenHeader } from './ScreenHeader';
@@ -21,6 +22,8 @@ interface ScreenFrameProps {
   actions?: readonly ScreenAction[];
   /** Items behind the "…" button. */
   menu?: MenuItems;
+  /** In the header when wide. On a phone it floats at the foot, with `add` as a round button. */
+  search?: ListSearchProps;
   /** Extra controls at the right of the header. */
   headerRight?: ReactNode;
   /** Replaces the whole header. */
@@ -41,6 +44,7 @@ export function Screen({
   subtitle,
   actions = [],
   menu = [],
+  search,
   headerRight,
   header,
   top,
@@ -64,6 +68,7 @@ export function Screen({
     >
       {header ?? (
         <ScreenHeader title={title} subtitle={subtitle}>
+          {isWide && search && <SearchField {...search} isInHeader />}
           {headerRight}
           {isWide && buttons.length > 0 && <ActionButtons actions={buttons} isStretched={false} />}
           <MenuButton title={title} items={menu} />
@@ -75,6 +80,7 @@ export function Screen({
         <Fill>{layout === 'fill' ? children : <ScrollBody isNarrow={layout === 'form'}>{children}</ScrollBody>}</Fill>
       </SubmitContext>
       {bottom}
+      {!isWide && search && <FloatingSearchBar {...search} />}
       {!isWide && buttons.length > 0 ? (
         <View style={[styles.bottomBar, { paddingBottom: Math.max(bottomInset, space.md) }]}>
           <ActionButtons actions={buttons} isStretched />

@@ -1,4 +1,5 @@
 import { useLayout } from '@/hooks/useLayout';
+import { usePageWidthStyle } from '@/hooks/usePageWidthStyle';
 import { useGoBack, useHasBackButton } from '@/navigation/hooks';
 import { colors, sizes, space } from '@/theme';
 import type { ReactElement, ReactNode } from 'react';
@@ -15,21 +16,16 @@ export function ScreenHeader({
   subtitle?: string;
   children?: ReactNode;
 }): ReactElement {
-  const { isWide, isDesk } = useLayout();
+  const { isWide } = useLayout();
+  const pageWidthStyle = usePageWidthStyle();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
   const hasBackButton = useHasBackButton();
   const isPageTitle = isWide && !hasBackButton;
+  const marginStyle = isPageTitle ? [pageWidthStyle, styles.pageTitle] : [styles.bar, isWide && styles.wideBar];
   return (
     <View style={[!isPageTitle && styles.surface, { paddingTop: insets.top }]}>
-      <View
-        style={[
-          styles.bar,
-          isWide && styles.wideBar,
-          isPageTitle && styles.pageBar,
-          isPageTitle && isDesk && styles.deskPageBar,
-        ]}
-      >
+      <View style={[styles.row, isWide && styles.wideRow, marginStyle]}>
         {!isPageTitle && (
           <View style={styles.side}>
             {hasBackButton && <IconButton icon="chevron-left" label="Back" onPress={goBack} />}
@@ -58,10 +54,11 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   surface: { backgroundColor: colors.card, borderBottomWidth: sizes.border, borderBottomColor: colors.border },
-  bar: { minHeight: sizes.header, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
-  wideBar: { minHeight: sizes.wideHeader, paddingLeft: space.sm, paddingRight: space.lg },
-  pageBar: { width: '100%', maxWidth: sizes.content, alignSelf: 'center', paddingTop: space.xl, paddingLeft: space.lg },
-  deskPageBar: { paddingLeft: space.xxxl, paddingRight: space.xxxl },
+  row: { minHeight: sizes.header, flexDirection: 'row', alignItems: 'center' },
+  wideRow: { minHeight: sizes.wideHeader },
+  bar: { paddingHorizontal: space.xs },
+  wideBar: { paddingLeft: space.sm, paddingRight: space.lg },
+  pageTitle: { paddingTop: space.xl },
   side: { minWidth: sizes.touch, flexDirection: 'row', alignItems: 'center' },
   wideSide: { gap: space.sm, marginLeft: space.md },
 });

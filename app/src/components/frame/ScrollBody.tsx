@@ -1,15 +1,15 @@
-import { useLayout } from '@/hooks/useLayout';
+import { usePageWidthStyle } from '@/hooks/usePageWidthStyle';
 import { sizes, space } from '@/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 /** A padded, scrolling column. `isNarrow` limits it to a form's width. */
 export function ScrollBody({ isNarrow, children }: { isNarrow?: boolean; children: ReactNode }): ReactElement {
-  const { isDesk } = useLayout();
+  const pageWidthStyle = usePageWidthStyle();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, isDesk && styles.deskContent, isNarrow && styles.narrow]}
+      contentContainerStyle={[pageWidthStyle, styles.content, isNarrow && styles.narrow]}
     >
       {children}
     </ScrollView>
@@ -17,15 +17,6 @@ export function ScrollBody({ isNarrow, children }: { isNarrow?: boolean; childre
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    width: '100%',
-    maxWidth: sizes.content,
-    alignSelf: 'center',
-    gap: space.lg,
-    padding: space.lg,
-    paddingBottom: space.xxxl,
-  },
-  deskContent: { paddingHorizontal: space.xxxl },
+  content: { flexGrow: 1, gap: space.lg, paddingTop: space.lg, paddingBottom: space.xxxl },
   narrow: { maxWidth: sizes.form },
 });

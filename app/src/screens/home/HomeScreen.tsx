@@ -1,4 +1,4 @@
-import { Columns, Inline, SearchField, Stack } from '@/components/common';
+import { Inline, PanelColumns, SearchField, Stack } from '@/components/common';
 import { Screen } from '@/components/frame';
 import { ErrorBoundary } from '@/components/frame/ErrorBoundary';
 import { useIsOffice, useUser } from '@/hooks/useAccount';
@@ -56,9 +56,7 @@ export function HomeScreen(): ReactElement {
       <Inline wraps gap="md" style={styles.tiles}>
         {renderSlot('tile')}
       </Inline>
-      <Columns gap="xl" minWidth={sizes.panelColumn}>
-        {renderSlot('panel')}
-      </Columns>
+      <PanelColumns>{renderSlot('panel')}</PanelColumns>
       {renderSlot('wide')}
     </>
   );

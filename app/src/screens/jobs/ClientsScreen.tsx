@@ -1,4 +1,4 @@
-import { EmptyState, FloatingSearchBar, ListRow, RecordList, RowCard, SearchField } from '@/components/common';
+import { EmptyState, ListRow, RecordList, RowCard } from '@/components/common';
 import { Screen } from '@/components/frame';
 import { useLayout } from '@/hooks/useLayout';
 import { useRecordIndex } from '@/hooks/useRecords';
@@ -24,21 +24,20 @@ export function ClientsScreen({ navigation }: ScreenProps<'Clients'>): ReactElem
     icon: 'file-import-outline' as const,
     onPress: () => navigation.navigate('Import', { collection: 'clients' }),
   };
-  const searchProps = {
-    label: 'Search clients',
-    placeholder: 'Name, address or phone',
-    value: query,
-    onChange: setQuery,
-  };
 
   return (
     <Screen
       title="Clients"
       layout="fill"
-      headerRight={isWide && <SearchField {...searchProps} isInHeader />}
+      search={{
+        label: 'Search clients',
+        placeholder: 'Name, address or phone',
+        value: query,
+        onChange: setQuery,
+        add: addAction,
+      }}
       actions={[isWide && addAction]}
       menu={[importAction]}
-      bottom={!isWide && <FloatingSearchBar {...searchProps} add={addAction} />}
     >
       <RecordList
         header={

@@ -1,9 +1,7 @@
 import {
   EmptyState,
-  FloatingSearchBar,
   IconButton,
   RecordList,
-  SearchField,
   StatusTag,
   TabStrip,
   TwoLineCell,
@@ -73,12 +71,6 @@ export function JobsScreen(): ReactElement {
     icon: 'account-multiple-outline' as const,
     onPress: () => navigation.navigate('Clients'),
   };
-  const searchProps = {
-    label: 'Search jobs',
-    placeholder: 'Client, address or postcode',
-    value: query,
-    onChange: setQuery,
-  };
   const tabs = [
     { value: 'all' as const, label: `All ${rows.length}` },
     ...JOB_STATUSES.map((value) => ({ value, label: jobStatuses[value].label })),
@@ -92,12 +84,16 @@ export function JobsScreen(): ReactElement {
       title="Jobs"
       subtitle={formatCount(rows.length, 'job')}
       layout="fill"
-      headerRight={
-        isWide ? <SearchField {...searchProps} isInHeader /> : clientsAction && <IconButton {...clientsAction} />
-      }
+      search={{
+        label: 'Search jobs',
+        placeholder: 'Client, address or postcode',
+        value: query,
+        onChange: setQuery,
+        add: addAction,
+      }}
+      headerRight={!isWide && clientsAction && <IconButton {...clientsAction} />}
       actions={isWide ? [clientsAction, addAction] : []}
       top={<TabStrip tabs={tabs} value={status} onChange={setStatus} isOnPage />}
-      bottom={!isWide && <FloatingSearchBar {...searchProps} add={addAction} />}
     >
       <RecordList
         items={matches}

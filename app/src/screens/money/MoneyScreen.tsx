@@ -1,4 +1,4 @@
-import { FloatingSearchBar, IconButton, SearchField, TabStrip } from '@/components/common';
+import { IconButton, TabStrip } from '@/components/common';
 import { Screen } from '@/components/frame';
 import { useLayout } from '@/hooks/useLayout';
 import { openSection, useAppNavigation } from '@/navigation/hooks';
@@ -40,21 +40,21 @@ export function MoneyScreen(): ReactElement {
   ];
   const addAction = { label: 'New invoice', icon: 'plus' as const, onPress: () => setOpenSheet('new') };
   const exportAction = { label: 'Export', icon: 'download-outline' as const, onPress: () => setOpenSheet('export') };
-  const searchProps = {
-    label: 'Search invoices',
-    placeholder: 'Number, client or site',
-    value: query,
-    onChange: setQuery,
-  };
 
   return (
     <Screen
       title="Money"
       layout="fill"
-      headerRight={isWide ? <SearchField {...searchProps} isInHeader /> : <IconButton {...exportAction} />}
+      search={{
+        label: 'Search invoices',
+        placeholder: 'Number, client or site',
+        value: query,
+        onChange: setQuery,
+        add: addAction,
+      }}
+      headerRight={!isWide && <IconButton {...exportAction} />}
       actions={isWide ? [exportAction, addAction] : []}
       top={<TabStrip tabs={tabs} value={view} onChange={selectView} isOnPage />}
-      bottom={!isWide && <FloatingSearchBar {...searchProps} add={addAction} />}
     >
       {view === 'overview' ? (
         <MoneyOverview />

@@ -1,4 +1,4 @@
-import { AppText, Card, Columns, EmptyState, ListRow, RowCard, Section } from '@/components/common';
+import { AppText, Card, EmptyState, ListRow, PanelColumns, RowCard, Section } from '@/components/common';
 import { DraftNotice, TextField } from '@/components/fields';
 import { Screen } from '@/components/frame';
 import { useCompany, useUser } from '@/hooks/useAccount';
@@ -6,7 +6,6 @@ import { useDraftForm } from '@/hooks/useDraftForm';
 import { useGoBack } from '@/navigation/hooks';
 import { saveRecord } from '@/services/recordService';
 import { showToast } from '@/stores/overlayStore';
-import { sizes } from '@/theme';
 import { companyDefinition } from '@soleboard/core/records/company/company';
 import type { ComponentProps, ReactElement } from 'react';
 
@@ -44,7 +43,7 @@ function RescuePlanEditor(): ReactElement {
   return (
     <Screen title="Rescue plan" actions={[{ label: 'Save plan', onPress: savePlan }]}>
       <DraftNotice form={form} />
-      <Columns gap="xl" minWidth={sizes.panelColumn}>
+      <PanelColumns>
         <Section
           title="Your plan"
           hint="It goes into every RAMS exactly as typed. A signed RAMS keeps the plan it was signed with."
@@ -64,7 +63,7 @@ function RescuePlanEditor(): ReactElement {
             ))}
           </RowCard>
         </Section>
-      </Columns>
+      </PanelColumns>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { EmptyState, FloatingSearchBar, RecordList, RowCard, SearchField } from '@/components/common';
+import { EmptyState, RecordList, RowCard } from '@/components/common';
 import type { TableProps } from '@/components/common/Table';
 import { Screen, type MenuItems } from '@/components/frame';
 import { useLayout } from '@/hooks/useLayout';
@@ -38,15 +38,13 @@ export function SearchableListScreen<Item>({
     [isSearching, items, listSearchTerms],
   );
   const matchesQuery = createSearchMatcher(query);
-  const search = { label: 'Search', placeholder: searchPlaceholder, value: query, onChange: setQuery };
   return (
     <Screen
       title={title}
       layout="fill"
+      search={{ label: 'Search', placeholder: searchPlaceholder, value: query, onChange: setQuery, add }}
       menu={menu}
       actions={[isWide && { ...add, icon: 'plus' }]}
-      headerRight={isWide && <SearchField {...search} isInHeader />}
-      bottom={!isWide && <FloatingSearchBar {...search} add={add} />}
     >
       <RecordList
         {...listProps}

@@ -1,5 +1,5 @@
 import { RowCard, Section } from '@/components/common';
-import { useLayout } from '@/hooks/useLayout';
+import { usePageWidthStyle } from '@/hooks/usePageWidthStyle';
 import { useRecordIndex, useRecordsWhere } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { space } from '@/theme';
@@ -17,7 +17,7 @@ const UNFINISHED_DAY_COUNT = 3;
 
 /** Every booked day from today on, after any recent bookings that were not marked done. */
 export function AgendaView(): ReactElement {
-  const { isDesk } = useLayout();
+  const pageWidthStyle = usePageWidthStyle();
   const today = useToday();
   const bookingsByDate = useRecordIndex('bookings', 'date');
   const dates = useMemo(
@@ -49,7 +49,7 @@ export function AgendaView(): ReactElement {
       initialNumToRender={6}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, isDesk && styles.deskContent]}
+      contentContainerStyle={[pageWidthStyle, styles.content]}
       ListHeaderComponent={unfinished.length > 0 ? unfinishedSection : null}
       ListEmptyComponent={<NoBookings title="Nothing coming up" />}
       renderItem={({ item }) => <DaySection date={item} />}
@@ -58,6 +58,5 @@ export function AgendaView(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: space.xl, padding: space.lg, paddingBottom: space.xxxl },
-  deskContent: { paddingHorizontal: space.xxxl },
+  content: { flexGrow: 1, gap: space.xl, paddingTop: space.lg, paddingBottom: space.xxxl },
 });

@@ -8,6 +8,7 @@ import {
   LabelledText,
   ListRow,
   Notice,
+  PanelColumns,
   RowCard,
   Section,
   Stack,
@@ -32,7 +33,6 @@ import { formatJobReference, joinParts } from '@soleboard/core/rules/text';
 import type { Booking } from '@soleboard/core/schedule/bookings';
 import { compact } from 'lodash-es';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { confirmCancelBooking, markBookingDone, reopenBooking } from './bookingActions';
 import { BookingDrawings } from './BookingDrawings';
 import { BookingNotices } from './BookingNotices';
@@ -166,8 +166,8 @@ export function BookingScreen({ route, navigation }: ScreenProps<'Booking'>): Re
       {status === 'cancelled' && <Notice tone="danger" icon="close-circle" title="This booking is cancelled" />}
       {booking.doneAt !== null && <DoneNotice booking={booking} doneAt={booking.doneAt} />}
       <BookingNotices booking={booking} />
-      <Stack gap="lg" style={isWide && styles.columns}>
-        <Stack gap="lg" style={isWide && styles.mainColumn}>
+      <PanelColumns>
+        <Stack gap="lg">
           <Section
             title={joinParts([formatDay(booking.date, today), booking.arrivalTime])}
             link={isOffice && status !== 'cancelled' && { label: 'Edit', onPress: editBooking }}
@@ -178,17 +178,9 @@ export function BookingScreen({ route, navigation }: ScreenProps<'Booking'>): Re
           {isOffice && <ConsentNotice booking={booking} />}
           {isWide && <GangSection booking={booking} />}
         </Stack>
-        <View style={isWide && styles.sideColumn}>
-          <BookingDrawings jobId={job.id} />
-        </View>
-      </Stack>
+        <BookingDrawings jobId={job.id} />
+      </PanelColumns>
       {!isWide && <GangSection booking={booking} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { flexDirection: 'row' },
-  mainColumn: { flex: 6 },
-  sideColumn: { flex: 5 },
-});

@@ -1,4 +1,4 @@
-import { AppText, Columns, ListRow, RowCard, Section } from '@/components/common';
+import { AppText, ListRow, PanelColumns, RowCard, Section } from '@/components/common';
 import { Screen } from '@/components/frame';
 import { useSyncStatus } from '@/components/frame/SyncBadge';
 import { useCompany, useUser } from '@/hooks/useAccount';
@@ -6,7 +6,6 @@ import type { SettingsLink } from '@/navigation/feature';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useFeatureEntries } from '@/navigation/useFeatureEntries';
 import { askToConfirm } from '@/stores/overlayStore';
-import { sizes } from '@/theme';
 import { roleLabels } from '@soleboard/core/records/roles';
 import { joinParts } from '@soleboard/core/rules/text';
 import { partition } from 'lodash-es';
@@ -50,7 +49,7 @@ export function SettingsScreen(): ReactElement {
   const isOwner = user.role === 'owner';
   return (
     <Screen title="Settings" subtitle={company.name}>
-      <Columns gap="xl" minWidth={sizes.panelColumn}>
+      <PanelColumns>
         {(isOwner || companyLinks.length > 0) && (
           <Section title="Company">
             <RowCard>
@@ -104,7 +103,7 @@ export function SettingsScreen(): ReactElement {
           </RowCard>
           <AppText variant="small">Town locations are from GeoNames, under CC BY 4.0.</AppText>
         </Section>
-      </Columns>
+      </PanelColumns>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { AppText, Button, Card, Columns, Notice, Stack } from '@/components/common';
+import { AppText, Button, Card, Notice, PanelColumns, Stack } from '@/components/common';
 import { TextField } from '@/components/fields';
 import { Screen } from '@/components/frame';
 import { getDevice } from '@/device/current';
@@ -83,7 +83,7 @@ export function ScanTagScreen({ navigation }: ScreenProps<'ScanTag'>): ReactElem
 
   return (
     <Screen title="Scan tag" onSubmit={findTypedCode}>
-      <Columns gap="lg" minWidth={siteSizes.column}>
+      <PanelColumns>
         <Stack>
           {failure ? (
             <CameraNotice failure={failure} onRetry={() => setFailure(null)} />
@@ -109,7 +109,7 @@ export function ScanTagScreen({ navigation }: ScreenProps<'ScanTag'>): ReactElem
           />
           <Button label="Find scaffold" icon="magnify" onPress={findTypedCode} />
         </Card>
-      </Columns>
+      </PanelColumns>
     </Screen>
   );
 }

@@ -1,10 +1,9 @@
-import { Columns, EmptyState, Section } from '@/components/common';
+import { EmptyState, PanelColumns, Section } from '@/components/common';
 import { useLayout } from '@/hooks/useLayout';
 import { useRecord, useRecordsWhere } from '@/hooks/useRecords';
 import type { JobTabProps } from '@/navigation/feature';
 import { useAppNavigation } from '@/navigation/hooks';
 import { createId } from '@/services/ids';
-import { sizes } from '@/theme';
 import { joinParts } from '@soleboard/core/rules/text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -35,12 +34,12 @@ export function JobTermsTab({ job }: JobTabProps): ReactElement {
   const areAllSigned = jobTerms.every((terms) => terms.signedAt);
   return (
     <Section title="Hire terms" link={areAllSigned && { label: 'Add new terms', onPress: addTerms }}>
-      <Columns gap="lg" minWidth={sizes.panelColumn}>
+      <PanelColumns>
         {jobTerms.map((terms) => (
           <TermsSummaryCard key={terms.id} terms={terms} onPress={() => openTerms(terms.id)} />
         ))}
         {isDesk && jobTerms.length === 1 && <View />}
-      </Columns>
+      </PanelColumns>
     </Section>
   );
 }

@@ -1,4 +1,4 @@
-import { Card, Columns, ListRow, Notice, RowCard, Section, Stack } from '@/components/common';
+import { Card, ListRow, Notice, PanelColumns, RowCard, Section, Stack } from '@/components/common';
 import { ShareDocumentSheet } from '@/components/documents/ShareDocumentSheet';
 import { PhotoStrip } from '@/components/fields';
 import { Screen, type MenuItems } from '@/components/frame';
@@ -128,7 +128,7 @@ export function SignedTermsScreen({ terms, job }: { terms: SignedTerms; job: Rec
     >
       <VoidNotice record={terms} />
       <CancelledNotice terms={terms} />
-      <Columns gap="lg" minWidth={sizes.panelColumn}>
+      <PanelColumns>
         <Stack gap="lg">
           <TermsSummaryCard terms={terms} />
           <SignedCopySection terms={terms} />
@@ -141,7 +141,7 @@ export function SignedTermsScreen({ terms, job }: { terms: SignedTerms; job: Rec
           isPrivate={terms.cancelUntil !== null}
           isCollapsible={!isWide}
         />
-      </Columns>
+      </PanelColumns>
       {openSheet === 'share' && (
         <ShareDocumentSheet address={{ collection: 'hireTerms', id: terms.id }} onClose={() => setOpenSheet(null)} />
       )}

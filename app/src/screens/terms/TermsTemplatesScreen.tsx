@@ -1,8 +1,7 @@
-import { AppText, Card, Columns, EmptyState, ListRow, RowCard, Section } from '@/components/common';
+import { AppText, Card, EmptyState, ListRow, PanelColumns, RowCard, Section } from '@/components/common';
 import { Screen } from '@/components/frame';
 import { useRecords } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/navigation/types';
-import { sizes } from '@/theme';
 import { formatInstant } from '@soleboard/core/rules/calendar';
 import { STARTER_TERMS_CAUTION } from '@soleboard/core/signing/starterTerms';
 import { starterTemplates } from '@soleboard/core/terms/templates';
@@ -18,7 +17,7 @@ export function TermsTemplatesScreen({ navigation }: ScreenProps<'TermsTemplates
       subtitle="Changing a template never alters terms that are already sent or signed."
       actions={[{ label: 'Add template', icon: 'plus', onPress: () => navigation.navigate('TermsTemplate') }]}
     >
-      <Columns gap="lg" minWidth={sizes.panelColumn}>
+      <PanelColumns>
         <Section title="Your templates">
           {templates.length === 0 ? (
             <Card>
@@ -57,7 +56,7 @@ export function TermsTemplatesScreen({ navigation }: ScreenProps<'TermsTemplates
           </RowCard>
           <AppText variant="small">{STARTER_TERMS_CAUTION}</AppText>
         </Section>
-      </Columns>
+      </PanelColumns>
     </Screen>
   );
 }

@@ -1,5 +1,13 @@
-import { Card, Chip, Columns, Inline, Notice } from '@/components/common';
-import { ChoiceField, DateField, DraftNotice, SwitchField, TextField, type Option } from '@/components/fields';
+import { Card, Columns, Notice } from '@/components/common';
+import {
+  ChoiceField,
+  DateField,
+  DraftNotice,
+  SuggestionChips,
+  SwitchField,
+  TextField,
+  type Option,
+} from '@/components/fields';
 import { AttachmentField } from '@/components/fields/AttachmentField';
 import { MissingRecordScreen, Screen } from '@/components/frame';
 import { MessageLog } from '@/components/records/MessageLog';
@@ -74,19 +82,7 @@ function WalletItemForm({ item, kind }: { item?: RecordOf<'walletItems'>; kind: 
       <Card>
         <ChoiceField label="Type" options={listKindChoices(item?.kind ?? kind)} {...bindField('kind')} />
         <TextField label="Title" {...bindField('title')} />
-        {titleSuggestions.length > 0 && (
-          <Inline wraps>
-            {titleSuggestions.map((title) => (
-              <Chip
-                key={title}
-                role="radio"
-                label={title}
-                isSelected={false}
-                onPress={() => bindField('title').onChange(title)}
-              />
-            ))}
-          </Inline>
-        )}
+        <SuggestionChips suggestions={titleSuggestions} onSelect={bindField('title').onChange} />
         <Columns minWidth={walletSizes.fieldColumn}>
           <TextField label={issuerLabel} kind="name" placeholder="Optional" {...bindField('issuer')} />
           <TextField label={referenceLabel} kind="code" placeholder="Optional" {...bindField('reference')} />

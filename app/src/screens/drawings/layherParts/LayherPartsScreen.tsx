@@ -1,16 +1,6 @@
-import {
-  AppText,
-  EmptyState,
-  FloatingSearchBar,
-  ListRow,
-  RecordList,
-  RowCard,
-  SearchField,
-  StatusTag,
-} from '@/components/common';
+import { AppText, EmptyState, ListRow, RecordList, RowCard, StatusTag } from '@/components/common';
 import { Screen } from '@/components/frame';
 import { useCompany } from '@/hooks/useAccount';
-import { useLayout } from '@/hooks/useLayout';
 import { buildSearchText, createSearchMatcher } from '@soleboard/core/rules/search';
 import { joinParts } from '@soleboard/core/rules/text';
 import { LAYHER_PARTS } from '@soleboard/core/scaffold/layher/catalogue';
@@ -18,7 +8,6 @@ import { useState, type ReactElement } from 'react';
 import { formatWeight, PartSheet, type CompanyPart } from './PartSheet';
 
 export function LayherPartsScreen(): ReactElement {
-  const { isWide } = useLayout();
   const { partOverrides } = useCompany();
   const [query, setQuery] = useState('');
   const [editedPart, setEditedPart] = useState<CompanyPart | null>(null);
@@ -28,14 +17,12 @@ export function LayherPartsScreen(): ReactElement {
     item,
     override: partOverrides.find(({ catalogueCode }) => catalogueCode === item.code),
   })).filter(({ item, override }) => matchesQuery(buildSearchText([item.name, item.code, override?.code])));
-  const searchProps = { label: 'Search parts', placeholder: 'Name or part number', value: query, onChange: setQuery };
 
   return (
     <Screen
       title="Layher parts"
       layout="fill"
-      headerRight={isWide && <SearchField {...searchProps} isInHeader />}
-      bottom={!isWide && <FloatingSearchBar {...searchProps} />}
+      search={{ label: 'Search parts', placeholder: 'Name or part number', value: query, onChange: setQuery }}
     >
       <RecordList<CompanyPart>
         items={parts}

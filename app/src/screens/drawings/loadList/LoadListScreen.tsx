@@ -1,4 +1,4 @@
-import { AppText, Button, Notice, RowCard, Section, Stack } from '@/components/common';
+import { AppText, Button, Notice, RowCard, Section, SummaryColumns } from '@/components/common';
 import { MissingRecordScreen, Screen } from '@/components/frame';
 import { getDevice } from '@/device/current';
 import { useCompany, useIsOffice, useUser } from '@/hooks/useAccount';
@@ -7,7 +7,6 @@ import { useRecord } from '@/hooks/useRecords';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { askToConfirm } from '@/stores/overlayStore';
-import { drawingSizes } from '@/theme/drawings';
 import { LOADER_ROLES } from '@soleboard/core/records/drawings/drawing';
 import { formatDrawingReference, getDrawingTitle } from '@soleboard/core/records/drawings/labels';
 import { getLoadedQuantity } from '@soleboard/core/records/drawings/loadTicks';
@@ -19,7 +18,6 @@ import { formatLoadListCsv } from '@soleboard/core/scaffold/loadListCsv';
 import { LOAD_GROUP_LABELS, type LoadGroup } from '@soleboard/core/scaffold/model';
 import { groupBy } from 'lodash-es';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { ChangedSinceIssueNotice } from '../ChangedSinceIssueNotice';
 import { tickLoadLines } from '../drawingWrites';
 import { UnbuildableDrawingScreen } from '../UnbuildableDrawingScreen';
@@ -80,36 +78,31 @@ function LoadedListScreen({ drawing }: { drawing: RecordOf<'drawings'> }): React
       {result.model.summary.failCount > 0 && (
         <Notice tone="danger" title="The drawing fails a check" message="Putting it right may change this list." />
       )}
-      <Stack gap="lg" style={isWide && styles.columns}>
-        <Stack style={isWide && styles.summaryColumn}>
-          <LoadSummary drawing={drawing} loadList={loadList} />
-        </Stack>
-        <Stack gap="lg" style={isWide && styles.listColumn}>
-          {Object.entries(groupBy(loadList.lines, 'group')).map(([group, lines]) => (
-            <Section key={group} title={LOAD_GROUP_LABELS[group as LoadGroup]}>
-              <RowCard>
-                {lines.map((line, index) => (
-                  <LoadLineRow
-                    key={line.key}
-                    line={line}
-                    loadedQuantity={getLoadedQuantity(drawing.loadTicks, line.key)}
-                    onTick={canTick ? (qty) => tickLoadLines(drawing.id, [{ key: line.key, qty }]) : undefined}
-                    onEdit={isOffice && group === 'extras' ? () => setEditedLineIndex(index) : undefined}
-                  />
-                ))}
-              </RowCard>
-            </Section>
-          ))}
-          {isOffice && (
-            <Button
-              label="Add a line"
-              icon="plus"
-              variant="secondary"
-              onPress={() => setEditedLineIndex(drawing.extraLines.length)}
-            />
-          )}
-        </Stack>
-      </Stack>
+      <SummaryColumns summary={<LoadSummary drawing={drawing} loadList={loadList} />}>
+        {Object.entries(groupBy(loadList.lines, 'group')).map(([group, lines]) => (
+          <Section key={group} title={LOAD_GROUP_LABELS[group as LoadGroup]}>
+            <RowCard>
+              {lines.map((line, index) => (
+                <LoadLineRow
+                  key={line.key}
+                  line={line}
+                  loadedQuantity={getLoadedQuantity(drawing.loadTicks, line.key)}
+                  onTick={canTick ? (qty) => tickLoadLines(drawing.id, [{ key: line.key, qty }]) : undefined}
+                  onEdit={isOffice && group === 'extras' ? () => setEditedLineIndex(index) : undefined}
+                />
+              ))}
+            </RowCard>
+          </Section>
+        ))}
+        {isOffice && (
+          <Button
+            label="Add a line"
+            icon="plus"
+            variant="secondary"
+            onPress={() => setEditedLineIndex(drawing.extraLines.length)}
+          />
+        )}
+      </SummaryColumns>
       {editedLineIndex !== null && (
         <ExtraLineSheet drawing={drawing} lineIndex={editedLineIndex} onClose={() => setEditedLineIndex(null)} />
       )}
@@ -121,9 +114,3 @@ export function LoadListScreen({ route }: ScreenProps<'LoadList'>): ReactElement
   const drawing = useRecord('drawings', route.params.drawingId);
   return drawing ? <LoadedListScreen drawing={drawing} /> : <MissingRecordScreen label="drawing" />;
 }
-
-const styles = StyleSheet.create({
-  columns: { flexDirection: 'row-reverse', alignItems: 'flex-start' },
-  summaryColumn: { width: drawingSizes.loadSummary },
-  listColumn: { flex: 1 },
-});

@@ -1,4 +1,4 @@
-import { Card, Columns, Notice, Section, Stack } from '@/components/common';
+import { Card, Columns, Notice, PanelColumns, Section, Stack } from '@/components/common';
 import { ChoiceField, DateField, DraftNotice, TextField } from '@/components/fields';
 import { MissingRecordScreen, Screen } from '@/components/frame';
 import { BuilderTaxFields } from '@/components/pricing/BuilderTaxFields';
@@ -9,7 +9,6 @@ import { useAppNavigation, useGoBack } from '@/navigation/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { createId } from '@/services/ids';
 import { saveRecord, waitForDelivery } from '@/services/recordService';
-import { sizes } from '@/theme';
 import { addDays, countDaysBetween, type CalendarDate } from '@soleboard/core/rules/calendar';
 import { formatDateRange } from '@soleboard/core/money/hireWeeks';
 import { buildBlankInvoice, type InvoiceContext } from '@soleboard/core/money/newInvoice';
@@ -72,7 +71,7 @@ function InvoiceForm({ context, view }: { context: InvoiceContext; view: Invoice
           message={`Hire from ${formatDateRange(values.hireWeeksFrom, values.hireWeeksTo)} counts as invoiced, whatever you charge for it.`}
         />
       ) : null}
-      <Columns gap="lg" minWidth={sizes.panelColumn}>
+      <PanelColumns>
         <Section title="Charges" hint={joinParts([context.job.siteAddress, client?.name])}>
           <LinesEditor
             document={values}
@@ -124,7 +123,7 @@ function InvoiceForm({ context, view }: { context: InvoiceContext; view: Invoice
             </Section>
           )}
         </Stack>
-      </Columns>
+      </PanelColumns>
     </Screen>
   );
 }

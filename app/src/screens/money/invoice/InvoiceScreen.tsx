@@ -1,4 +1,4 @@
-import { Fill, Inline, Section, Stack } from '@/components/common';
+import { Section, SummaryColumns } from '@/components/common';
 import { Screen, type MenuItem, type MenuItems } from '@/components/frame';
 import { PricedLinesCard } from '@/components/pricing/PricedLinesCard';
 import { buildDeleteItem } from '@/components/records/recordMenu';
@@ -6,11 +6,9 @@ import { useLayout } from '@/hooks/useLayout';
 import { useGoBack } from '@/navigation/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { showToast } from '@/stores/overlayStore';
-import { moneySizes } from '@/theme/money';
 import type { LedgerEntry } from '@soleboard/core/money/ledger';
 import { formatInvoiceReference, joinParts } from '@soleboard/core/rules/text';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { CancelledInvoiceScreen } from './CancelledInvoiceScreen';
 import { EarlierVersions } from './EarlierVersions';
 import { canRemind, getNextInvoiceAction, invoiceActions, type InvoiceActionName } from './invoiceActions';
@@ -68,21 +66,6 @@ export function InvoiceScreen({ route, navigation }: ScreenProps<'Invoice'>): Re
   ];
   const hasReminderLink = canRemind(entry) && !buttonActions.includes('remind');
 
-  const charges = (
-    <>
-      <Section title="Charges" link={{ label: 'Edit', accessibilityLabel: 'Edit charges', onPress: editInvoice }}>
-        <PricedLinesCard document={invoice} showsVat={parties.company.vatRegistered} />
-      </Section>
-      <InvoicePayments view={view} />
-    </>
-  );
-  const history = (
-    <>
-      <InvoiceHistory invoice={invoice} onRemind={hasReminderLink ? () => setOpenAction('remind') : undefined} />
-      <EarlierVersions collection="invoices" invoice={invoice} />
-    </>
-  );
-
   return (
     <Screen
       title={joinParts([invoice.number !== null && 'Invoice', formatInvoiceReference(invoice.number)], ' ')}
@@ -92,35 +75,25 @@ export function InvoiceScreen({ route, navigation }: ScreenProps<'Invoice'>): Re
       menu={menu}
     >
       <InvoiceNotices view={view} />
-      {isWide ? (
-        <Inline gap="xl" style={styles.columns}>
-          <Stack gap="lg" style={styles.summaryColumn}>
+      <SummaryColumns
+        summary={
+          <>
             <InvoiceSummary view={view} />
-            <InvoiceDetails view={view} />
-          </Stack>
-          <Fill>
-            <Stack gap="lg">
-              {charges}
-              {history}
-            </Stack>
-          </Fill>
-        </Inline>
-      ) : (
-        <>
-          <InvoiceSummary view={view} />
-          {charges}
-          <InvoiceDetails view={view} />
-          {history}
-        </>
-      )}
+            {isWide && <InvoiceDetails view={view} />}
+          </>
+        }
+      >
+        <Section title="Charges" link={{ label: 'Edit', accessibilityLabel: 'Edit charges', onPress: editInvoice }}>
+          <PricedLinesCard document={invoice} showsVat={parties.company.vatRegistered} />
+        </Section>
+        <InvoicePayments view={view} />
+        {!isWide && <InvoiceDetails view={view} />}
+        <InvoiceHistory invoice={invoice} onRemind={hasReminderLink ? () => setOpenAction('remind') : undefined} />
+        <EarlierVersions collection="invoices" invoice={invoice} />
+      </SummaryColumns>
       {openAction && (
         <InvoiceActionSheet action={openAction} invoiceId={invoiceId} onClose={() => setOpenAction(null)} />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { alignItems: 'flex-start' },
-  summaryColumn: { width: '36%', minWidth: moneySizes.summaryColumn },
-});

@@ -1,4 +1,4 @@
-import { AppText, Card, Columns, Section, Stack } from '@/components/common';
+import { AppText, Card, PanelColumns, Section, Stack } from '@/components/common';
 import { CheckboxField, SignatureField, TextField } from '@/components/fields';
 import { MissingRecordScreen, Screen } from '@/components/frame';
 import { PricedLinesCard } from '@/components/pricing/PricedLinesCard';
@@ -8,7 +8,6 @@ import { useAppNavigation } from '@/navigation/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { acceptQuote } from '@/services/quoteService';
 import { findRecord } from '@/services/recordService';
-import { sizes } from '@/theme';
 import { quoteSizes } from '@/theme/quotes';
 import { deviceAcceptanceSchema } from '@soleboard/core/quotes/acceptance';
 import { getQuoteContent, shouldShowVat } from '@soleboard/core/quotes/offer';
@@ -53,7 +52,7 @@ function SigningForm({ quote, context: { company, client, job } }: QuoteProps): 
       subtitle={formatQuoteNumber(quote)}
       actions={[{ label: ACCEPT_LABEL, onPress: signQuote }]}
     >
-      <Columns gap="lg" minWidth={sizes.panelColumn}>
+      <PanelColumns>
         <Stack>
           {quote.drawings.map((drawing) => (
             <ScaffoldPicture key={drawing.id} drawing={drawing} style={styles.picture} />
@@ -83,7 +82,7 @@ function SigningForm({ quote, context: { company, client, job } }: QuoteProps): 
             </Card>
           </Section>
         </Stack>
-      </Columns>
+      </PanelColumns>
     </Screen>
   );
 }

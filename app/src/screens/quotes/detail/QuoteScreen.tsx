@@ -1,4 +1,4 @@
-import { AppText, Card, Columns, Section, Stack } from '@/components/common';
+import { AppText, Card, PanelColumns, Section, Stack } from '@/components/common';
 import { MissingRecordScreen, Screen, type MenuItems, type ScreenAction } from '@/components/frame';
 import { PricedLinesCard } from '@/components/pricing/PricedLinesCard';
 import { MessageLog } from '@/components/records/MessageLog';
@@ -9,7 +9,6 @@ import { useRecord } from '@/hooks/useRecords';
 import { useGoBack } from '@/navigation/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { convertQuoteToInvoice } from '@/services/quoteConversionService';
-import { sizes } from '@/theme';
 import { shouldShowVat } from '@soleboard/core/quotes/offer';
 import { canConvertQuote, isExpired } from '@soleboard/core/quotes/quoteState';
 import { formatQuoteNumber } from '@soleboard/core/quotes/wording';
@@ -112,7 +111,7 @@ export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>): ReactE
       menu={menu}
     >
       <QuoteNotices quote={quote} context={context} />
-      <Columns gap="lg" minWidth={sizes.panelColumn}>
+      <PanelColumns>
         <Stack>
           <QuoteSummaryCard quote={quote} context={context} />
           {quote.status === 'accepted' && !quote.voidedAt && <QuoteNextSteps job={context.job} />}
@@ -128,7 +127,7 @@ export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>): ReactE
           {!isWide && attachments}
           <MessageLog recordId={quoteId} />
         </Stack>
-      </Columns>
+      </PanelColumns>
       {send === 'true' && canSend && (
         <SendQuoteSheet quote={quote} context={context} onClose={() => navigation.setParams({ send: undefined })} />
       )}

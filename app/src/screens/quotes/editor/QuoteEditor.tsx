@@ -1,11 +1,10 @@
-import { Columns, Notice, Section, Stack } from '@/components/common';
+import { Notice, PanelColumns, Section, Stack } from '@/components/common';
 import { DraftNotice, TextField } from '@/components/fields';
 import { Screen } from '@/components/frame';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useAppNavigation } from '@/navigation/hooks';
 import { createId } from '@/services/ids';
 import { saveQuote } from '@/services/quoteService';
-import { sizes } from '@/theme';
 import { NEGATIVE_TOTAL_MESSAGE, pickOffer, type OfferContext } from '@soleboard/core/quotes/offer';
 import { formatQuoteNumber } from '@soleboard/core/quotes/wording';
 import { offerSchema, type Offer, type QuotedDrawing } from '@soleboard/core/records/quotes/quote';
@@ -79,7 +78,7 @@ export function QuoteEditor({
       ) : (
         <DraftNotice form={form} />
       )}
-      <Columns gap="lg" minWidth={sizes.panelColumn}>
+      <PanelColumns>
         <Stack gap="lg">
           <PriceSection form={form} context={context} initialDrawing={initialDrawing} />
           <Section title="Note to the client">
@@ -100,7 +99,7 @@ export function QuoteEditor({
             <TermsField clientKind={client.isPrivate ? 'private' : 'business'} {...form.bindField('termsText')} />
           </Section>
         </Stack>
-      </Columns>
+      </PanelColumns>
     </Screen>
   );
 }

@@ -1,12 +1,4 @@
-import {
-  EmptyState,
-  FigureTile,
-  FloatingSearchBar,
-  Inline,
-  RecordList,
-  SearchField,
-  TabStrip,
-} from '@/components/common';
+import { EmptyState, FigureTile, Inline, RecordList, TabStrip } from '@/components/common';
 import { Screen } from '@/components/frame';
 import { useLayout } from '@/hooks/useLayout';
 import { useRecords } from '@/hooks/useRecords';
@@ -43,12 +35,6 @@ export function QuotesScreen(): ReactElement {
 
   const openQuote = ({ quote }: QuoteRow): void => navigation.navigate('Quote', { quoteId: quote.id });
   const addAction = { label: 'New quote', icon: 'plus' as const, onPress: () => setIsChoosingJob(true) };
-  const searchProps = {
-    label: 'Search quotes',
-    placeholder: 'Client, address or number',
-    value: query,
-    onChange: setQuery,
-  };
 
   const renderTile = (state: QuoteState, label: string): ReactElement => {
     const stateRows = rows.filter((row) => row.state === state);
@@ -69,7 +55,13 @@ export function QuotesScreen(): ReactElement {
       title="Quotes"
       subtitle={formatCount(rows.length, 'quote')}
       layout="fill"
-      headerRight={isWide && <SearchField {...searchProps} isInHeader />}
+      search={{
+        label: 'Search quotes',
+        placeholder: 'Client, address or number',
+        value: query,
+        onChange: setQuery,
+        add: addAction,
+      }}
       actions={[isWide && addAction]}
       top={
         <TabStrip
@@ -79,7 +71,6 @@ export function QuotesScreen(): ReactElement {
           isOnPage
         />
       }
-      bottom={!isWide && <FloatingSearchBar {...searchProps} add={addAction} />}
     >
       <RecordList
         items={matches}

@@ -1,9 +1,8 @@
-import { AppText, Card, Columns, EmptyState, ListRow, RowCard, Section } from '@/components/common';
+import { AppText, Card, EmptyState, ListRow, PanelColumns, RowCard, Section } from '@/components/common';
 import { Screen } from '@/components/frame';
 import { useCompany } from '@/hooks/useAccount';
 import { useRecords } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/navigation/types';
-import { sizes } from '@/theme';
 import { findRate } from '@soleboard/core/quotes/priceDrawing';
 import { priceUnits, priceUses } from '@soleboard/core/quotes/priceUses';
 import { EXTRA_USES, SCAFFOLD_USES, type PriceUse } from '@soleboard/core/records/quotes/price';
@@ -62,7 +61,7 @@ export function PricesScreen({ navigation }: ScreenProps<'Prices'>): ReactElemen
         { label: 'Add rate', icon: 'plus', onPress: () => setTarget({}) },
       ]}
     >
-      <Columns gap="lg" minWidth={sizes.panelColumn}>
+      <PanelColumns>
         <Section
           title="Scaffolds"
           hint={joinParts(['The rate that prices each type of drawing', vatRegistered && 'before VAT'], ', ')}
@@ -94,7 +93,7 @@ export function PricesScreen({ navigation }: ScreenProps<'Prices'>): ReactElemen
             </Card>
           )}
         </Section>
-      </Columns>
+      </PanelColumns>
       {target && <RateSheet {...target} onClose={() => setTarget(null)} />}
     </Screen>
   );

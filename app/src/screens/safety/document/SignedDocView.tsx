@@ -1,14 +1,12 @@
-import { Button, ListRow, Notice, RowCard, Stack, StatusTag } from '@/components/common';
+import { Button, ListRow, Notice, RowCard, StatusTag, SummaryColumns } from '@/components/common';
 import { ShareDocumentSheet } from '@/components/documents/ShareDocumentSheet';
 import { Screen } from '@/components/frame';
 import { MessageLog } from '@/components/records/MessageLog';
 import { buildVoidItem } from '@/components/records/recordMenu';
 import { VoidNotice } from '@/components/records/VoidNotice';
 import { useIsOffice } from '@/hooks/useAccount';
-import { useLayout } from '@/hooks/useLayout';
 import { useRecord, useRecordsWhere } from '@/hooks/useRecords';
 import { useAppNavigation } from '@/navigation/hooks';
-import { sizes, space } from '@/theme';
 import { formatDate } from '@soleboard/core/rules/calendar';
 import { joinParts } from '@soleboard/core/rules/text';
 import { safetyForms } from '@soleboard/core/safety/forms/registry';
@@ -21,7 +19,6 @@ import {
   type SafetyDoc,
 } from '@soleboard/core/safety/safetyDoc';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { createStatus, kindStyles } from '../kindStyles';
 import { OutcomeNotice } from '../OutcomeNotice';
 import { DocAnswers } from './DocAnswers';
@@ -52,10 +49,32 @@ export function SignedDocView({ safetyDoc }: { safetyDoc: SafetyDoc }): ReactEle
   const { id, kind, voidedAt } = safetyDoc;
   const navigation = useAppNavigation();
   const isOffice = useIsOffice();
-  const { isWide } = useLayout();
   const job = useRecord('jobs', safetyDoc.jobId);
   const [isSharing, setIsSharing] = useState(false);
   const address = { collection: 'safetyDocs', id } as const;
+  const summary = (
+    <>
+      <RowCard>
+        <ListRow
+          icon={kindStyles[kind].icon}
+          tone={kindStyles[kind].tone}
+          title={
+            safetyDoc.parties?.job?.siteAddress ?? job?.siteAddress ?? (getSummary(safetyDoc) || safetyForms[kind].name)
+          }
+          subtitle={joinParts([formatSafetyReference(safetyDoc), formatDate(getSafetyDocDate(safetyDoc))])}
+          trailing={<StatusTag {...createStatus(getSafetyStatus(safetyDoc))} />}
+        />
+      </RowCard>
+      {voidedAt ? <VoidNotice record={safetyDoc} /> : <OutcomeNotice outcome={getCurrentOutcome(safetyDoc)} />}
+      {kind === 'accident' && (
+        <Notice tone="neutral" icon="lock-outline" message="Only the office and the author can read this report." />
+      )}
+      <VariantNotice safetyDoc={safetyDoc} />
+      <SignatureSection safetyDoc={safetyDoc} />
+      <FollowUpSection safetyDoc={safetyDoc} />
+      <MessageLog recordId={id} />
+    </>
+  );
 
   return (
     <Screen
@@ -80,42 +99,10 @@ export function SignedDocView({ safetyDoc }: { safetyDoc: SafetyDoc }): ReactEle
         isOffice && !voidedAt && buildVoidItem('safetyDocs', id),
       ]}
     >
-      <View style={[styles.columns, isWide && styles.wideColumns]}>
-        <Stack gap="lg" style={isWide && styles.sideColumn}>
-          <RowCard>
-            <ListRow
-              icon={kindStyles[kind].icon}
-              tone={kindStyles[kind].tone}
-              title={
-                safetyDoc.parties?.job?.siteAddress ??
-                job?.siteAddress ??
-                (getSummary(safetyDoc) || safetyForms[kind].name)
-              }
-              subtitle={joinParts([formatSafetyReference(safetyDoc), formatDate(getSafetyDocDate(safetyDoc))])}
-              trailing={<StatusTag {...createStatus(getSafetyStatus(safetyDoc))} />}
-            />
-          </RowCard>
-          {voidedAt ? <VoidNotice record={safetyDoc} /> : <OutcomeNotice outcome={getCurrentOutcome(safetyDoc)} />}
-          {kind === 'accident' && (
-            <Notice tone="neutral" icon="lock-outline" message="Only the office and the author can read this report." />
-          )}
-          <VariantNotice safetyDoc={safetyDoc} />
-          <SignatureSection safetyDoc={safetyDoc} />
-          <FollowUpSection safetyDoc={safetyDoc} />
-          <MessageLog recordId={id} />
-        </Stack>
-        <Stack gap="lg" style={isWide && styles.mainColumn}>
-          <DocAnswers safetyDoc={safetyDoc} />
-        </Stack>
-      </View>
+      <SummaryColumns summary={summary}>
+        <DocAnswers safetyDoc={safetyDoc} />
+      </SummaryColumns>
       {isSharing && <ShareDocumentSheet address={address} onClose={() => setIsSharing(false)} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { gap: space.xl },
-  wideColumns: { flexDirection: 'row', alignItems: 'flex-start' },
-  sideColumn: { flex: 2, minWidth: sizes.panelColumn },
-  mainColumn: { flex: 3 },
-});

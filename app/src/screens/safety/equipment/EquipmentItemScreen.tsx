@@ -1,4 +1,4 @@
-import { Card, Columns, FactRow, Notice, RowCard, Section } from '@/components/common';
+import { Card, FactRow, Notice, PanelColumns, RowCard, Section } from '@/components/common';
 import { MissingRecordScreen, Screen } from '@/components/frame';
 import { buildDeleteItem } from '@/components/records/recordMenu';
 import { useRecord, useRecordsWhere } from '@/hooks/useRecords';
@@ -7,7 +7,6 @@ import { useGoBack } from '@/navigation/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { saveRecord } from '@/services/recordService';
 import { askToConfirm } from '@/stores/overlayStore';
-import { sizes } from '@/theme';
 import type { SafetyKind } from '@soleboard/core/records/safety/safetyDoc';
 import { formatDate } from '@soleboard/core/rules/calendar';
 import { equipmentStatuses, getEquipmentState, type EquipmentState } from '@soleboard/core/safety/equipmentState';
@@ -77,7 +76,7 @@ export function EquipmentItemScreen({ route, navigation }: ScreenProps<'Equipmen
         title={equipmentStatuses[state.status].label}
         message={describeState(state)}
       />
-      <Columns gap="lg" minWidth={sizes.panelColumn}>
+      <PanelColumns>
         <Section title="Details">
           <Card>
             {listEquipmentFacts(item).map(([label, value]) => (
@@ -97,7 +96,7 @@ export function EquipmentItemScreen({ route, navigation }: ScreenProps<'Equipmen
             </RowCard>
           )}
         </Section>
-      </Columns>
+      </PanelColumns>
       {isEditing && <EquipmentSheet register={register} item={item} onClose={() => setIsEditing(false)} />}
     </Screen>
   );

@@ -1,9 +1,8 @@
-import { Columns, IconButton, ListRow, RowCard, Section } from '@/components/common';
+import { IconButton, ListRow, PanelColumns, RowCard, Section } from '@/components/common';
 import { Screen } from '@/components/frame';
 import { useRecordIndex } from '@/hooks/useRecords';
 import { useAppNavigation } from '@/navigation/hooks';
-import { colors, sizes } from '@/theme';
-import { safetySizes } from '@/theme/safety';
+import { colors } from '@/theme';
 import type { SafetyKind } from '@soleboard/core/records/safety/safetyDoc';
 import { groupThousands } from '@soleboard/core/rules/money';
 import type { RegisterKind } from '@soleboard/core/safety/equipmentTypes';
@@ -54,7 +53,7 @@ export function SafetyHubScreen(): ReactElement {
   return (
     <Screen title="Safety" subtitle="Briefings, reports and registers">
       {bookings.length + alerts.length > 0 && (
-        <Columns gap="lg" minWidth={sizes.panelColumn}>
+        <PanelColumns>
           {bookings.length > 0 && <TodayPanel bookings={bookings} />}
           {alerts.length > 0 && (
             <Section title="Needs attention">
@@ -65,9 +64,9 @@ export function SafetyHubScreen(): ReactElement {
               </RowCard>
             </Section>
           )}
-        </Columns>
+        </PanelColumns>
       )}
-      <Columns gap="lg" minWidth={safetySizes.hubColumn}>
+      <PanelColumns>
         <Section title="Before work">
           <RowCard>
             {renderKind('rams')}
@@ -103,7 +102,7 @@ export function SafetyHubScreen(): ReactElement {
             />
           </RowCard>
         </Section>
-      </Columns>
+      </PanelColumns>
       {newKind && <NewDocSheet kind={newKind} onClose={() => setNewKind(null)} />}
     </Screen>
   );

@@ -1,8 +1,8 @@
-import { Columns } from '@/components/common';
+import { Columns, PanelColumns } from '@/components/common';
 import { TextField } from '@/components/fields';
 import type { DraftForm, FieldBinding } from '@/hooks/useDraftForm';
 import { createId } from '@/services/ids';
-import { safetySizes } from '@/theme/safety';
+import { sizes } from '@/theme';
 import { hazardLibrary } from '@soleboard/core/safety/rams/hazards';
 import { hazardSchema, type Hazard } from '@soleboard/core/safety/rams/schemas';
 import { insertInOrder } from '@soleboard/core/safety/rams/suggestions';
@@ -27,15 +27,15 @@ function createBlankHazard(): Hazard {
 function HazardFields({ form: { bindField } }: { form: DraftForm<Hazard> }): ReactElement {
   return (
     <>
-      <Columns minWidth={safetySizes.hubColumn}>
+      <Columns minWidth={sizes.minPanel}>
         <TextField label="Hazard" {...bindField('title')} />
         <TextField label="Who is at risk" {...bindField('peopleAtRisk')} />
       </Columns>
       <TextField label="Controls" hint="One on each line." lineCount={7} {...bindField('controls')} />
-      <Columns gap="xxl" minWidth={safetySizes.hubColumn}>
+      <PanelColumns>
         <RiskMatrixField label="Before controls" {...bindField('before')} />
         <RiskMatrixField label="After controls" {...bindField('after')} />
-      </Columns>
+      </PanelColumns>
     </>
   );
 }

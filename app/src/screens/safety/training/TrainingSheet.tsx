@@ -1,5 +1,4 @@
-import { Chip, Inline } from '@/components/common';
-import { DateField, DraftNotice, SelectField, SwitchField, TextField } from '@/components/fields';
+import { DateField, DraftNotice, SelectField, SuggestionChips, SwitchField, TextField } from '@/components/fields';
 import { AttachmentField } from '@/components/fields/AttachmentField';
 import { Sheet } from '@/components/frame';
 import { buildDeleteItem } from '@/components/records/recordMenu';
@@ -71,19 +70,7 @@ export function TrainingSheet({
       <DraftNotice form={form} />
       <SelectField label="Person" options={memberOptions} {...bindField('userId')} />
       <TextField label="Course or card" placeholder="Start typing" {...bindField('course')} />
-      {suggestions.length > 0 && (
-        <Inline wraps>
-          {suggestions.map((name) => (
-            <Chip
-              key={name}
-              role="radio"
-              label={name}
-              isSelected={false}
-              onPress={() => bindField('course').onChange(name)}
-            />
-          ))}
-        </Inline>
-      )}
+      <SuggestionChips suggestions={suggestions} onSelect={bindField('course').onChange} />
       <TextField label="Card number" kind="code" {...bindField('cardNumber')} />
       <DateField
         label="Expires"

@@ -1,4 +1,4 @@
-import { EmptyState, FloatingSearchBar, IconButton, SearchField, TabStrip } from '@/components/common';
+import { EmptyState, IconButton, TabStrip } from '@/components/common';
 import { Screen } from '@/components/frame';
 import { useIsOffice, useUser } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
@@ -73,12 +73,6 @@ export function InspectionsScreen(): ReactElement {
           onPress: ({ scaffold }) => navigation.navigate('InspectionForm', { scaffoldId: scaffold.id }),
         };
 
-  const searchProps = {
-    label: 'Search scaffolds',
-    placeholder: 'Site, scaffold or tag code',
-    value: query,
-    onChange: setQuery,
-  };
   const matchesQuery = createSearchMatcher(query);
   const empty = query ? (
     <EmptyState
@@ -101,9 +95,15 @@ export function InspectionsScreen(): ReactElement {
       title="Inspections"
       subtitle={`${formatCount(rows.length, 'scaffold')} standing`}
       layout="fill"
+      search={{
+        label: 'Search scaffolds',
+        placeholder: 'Site, scaffold or tag code',
+        value: query,
+        onChange: setQuery,
+        add: addAction,
+      }}
       headerRight={
         <>
-          {isWide && <SearchField {...searchProps} isInHeader />}
           {!isDesk && <IconButton {...scanAction} />}
           {isWide && !isDesk && addAction && <IconButton {...addAction} />}
         </>
@@ -126,7 +126,6 @@ export function InspectionsScreen(): ReactElement {
           isOnPage
         />
       }
-      bottom={!isWide && <FloatingSearchBar {...searchProps} add={addAction} />}
     >
       {view === 'reports' ? (
         <ReportList query={query} empty={empty} />

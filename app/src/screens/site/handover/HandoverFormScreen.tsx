@@ -1,4 +1,4 @@
-import { Button, Card, Columns, Notice, Section, Stack } from '@/components/common';
+import { Button, Card, Notice, PanelColumns, Section, Stack } from '@/components/common';
 import { DraftNotice } from '@/components/fields';
 import { MissingRecordScreen, Screen } from '@/components/frame';
 import { useUser } from '@/hooks/useAccount';
@@ -7,7 +7,6 @@ import { useRecord } from '@/hooks/useRecords';
 import { useScaffoldRow, type ScaffoldRow } from '@/hooks/useScaffoldRows';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { ScreenProps } from '@/navigation/types';
-import { siteSizes } from '@/theme/site';
 import { listHandoverTerms } from '@soleboard/core/site/reportFacts';
 import type { ReactElement } from 'react';
 import { FactList } from '../common/ReportParts';
@@ -66,7 +65,7 @@ function HandoverEditor({ row }: { row: ScaffoldRow }): ReactElement {
           message="Its drawing fails a check. Make sure that what is built is right before you sign."
         />
       )}
-      <Columns gap="xl" minWidth={siteSizes.column}>
+      <PanelColumns>
         <Stack gap="xl">
           <HandoverChecks form={form} />
           {hasSignature ? <SignedLimits form={form} /> : <HandoverLimits form={form} />}
@@ -74,7 +73,7 @@ function HandoverEditor({ row }: { row: ScaffoldRow }): ReactElement {
         <Stack gap="xl">
           <HandoverSignOff form={form} tagCode={scaffold.tagCode} />
         </Stack>
-      </Columns>
+      </PanelColumns>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { Button, Card, Columns, Notice, Section, Stack } from '@/components/common';
+import { Button, Card, Notice, PanelColumns, Section, Stack } from '@/components/common';
 import { ShareDocumentSheet } from '@/components/documents/ShareDocumentSheet';
 import { PhotoStrip } from '@/components/fields';
 import { MissingRecordScreen, Screen } from '@/components/frame';
@@ -8,7 +8,6 @@ import { VoidNotice } from '@/components/records/VoidNotice';
 import { useIsOffice, useUser } from '@/hooks/useAccount';
 import { useRecord } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/navigation/types';
-import { siteSizes } from '@/theme/site';
 import { HANDOVER_ROLES } from '@soleboard/core/records/site/handover';
 import { describeClientSigning, listHandoverFacts } from '@soleboard/core/site/reportFacts';
 import { useState, type ReactElement } from 'react';
@@ -64,7 +63,7 @@ export function HandoverScreen({ route, navigation }: ScreenProps<'Handover'>): 
         siteAddress={job?.siteAddress}
         onPress={() => navigation.navigate('Scaffold', { scaffoldId }, { pop: true })}
       />
-      <Columns gap="xl" minWidth={siteSizes.column}>
+      <PanelColumns>
         <Section title="Loading and use">
           <Card>
             <FactList facts={listHandoverFacts(handover)} />
@@ -93,7 +92,7 @@ export function HandoverScreen({ route, navigation }: ScreenProps<'Handover'>): 
           <ChecklistSummary items={handover.items} />
           <MessageLog recordId={id} />
         </Stack>
-      </Columns>
+      </PanelColumns>
       {openSheet === 'share' && <ShareDocumentSheet address={address} onClose={closeSheet} />}
       {openSheet === 'countersign' && <CountersignSheet handover={handover} onClose={closeSheet} />}
     </Screen>

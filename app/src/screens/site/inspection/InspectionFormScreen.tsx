@@ -1,4 +1,4 @@
-import { Columns, Notice } from '@/components/common';
+import { Notice, PanelColumns } from '@/components/common';
 import { DraftNotice, SignatureSheet } from '@/components/fields';
 import { MissingRecordScreen, Screen, ScrollBody } from '@/components/frame';
 import { useUser } from '@/hooks/useAccount';
@@ -9,7 +9,6 @@ import { useScaffoldRow, type ScaffoldRow } from '@/hooks/useScaffoldRows';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { UserError } from '@/services/errors';
-import { siteSizes } from '@/theme/site';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { roleLabels } from '@soleboard/core/records/roles';
 import { inspectionTitles, isOpenDefect } from '@soleboard/core/site/reports';
@@ -83,10 +82,10 @@ function InspectionEditor({ row }: { row: ScaffoldRow }): ReactElement {
         {showsChecklist && tag.trigger?.note ? (
           <Notice tone="warning" title={alterationLabels[tag.trigger.kind]} message={tag.trigger.note} />
         ) : null}
-        <Columns gap="xl" minWidth={siteSizes.column}>
+        <PanelColumns>
           {showsChecklist && <InspectionChecklist form={form} showsErrors={showsItemErrors} />}
           {showsResult && <InspectionResultFields form={form} />}
-        </Columns>
+        </PanelColumns>
       </ScrollBody>
       {isSigning && (
         <SignatureSheet title={`Sign as ${user.name}`} onSign={saveReport} onClose={() => setIsSigning(false)} />

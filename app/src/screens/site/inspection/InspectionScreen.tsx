@@ -1,4 +1,4 @@
-import { Card, Columns, Section, Stack } from '@/components/common';
+import { Card, PanelColumns, Section, Stack } from '@/components/common';
 import { ShareDocumentSheet } from '@/components/documents/ShareDocumentSheet';
 import { MissingRecordScreen, Screen } from '@/components/frame';
 import { MessageLog } from '@/components/records/MessageLog';
@@ -7,7 +7,6 @@ import { VoidNotice } from '@/components/records/VoidNotice';
 import { useIsOffice } from '@/hooks/useAccount';
 import { useRecord } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/navigation/types';
-import { siteSizes } from '@/theme/site';
 import { useState, type ReactElement } from 'react';
 import { QueuedNotice } from '../common/QueuedNotice';
 import { ChecklistSummary, SignatureRow } from '../common/ReportParts';
@@ -44,7 +43,7 @@ export function InspectionScreen({ route, navigation }: ScreenProps<'Inspection'
         siteAddress={job?.siteAddress}
         onPress={() => navigation.navigate('Scaffold', { scaffoldId }, { pop: true })}
       />
-      <Columns gap="xl" minWidth={siteSizes.column}>
+      <PanelColumns>
         <Stack gap="xl">
           <Section title="Result">
             <InspectionFindings inspection={inspection} />
@@ -62,7 +61,7 @@ export function InspectionScreen({ route, navigation }: ScreenProps<'Inspection'
           <MessageLog recordId={id} />
         </Stack>
         {inspection.items.length > 0 && <ChecklistSummary items={inspection.items} />}
-      </Columns>
+      </PanelColumns>
       {isSharing && <ShareDocumentSheet address={address} onClose={() => setIsSharing(false)} />}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { Columns, Section, Stack } from '@/components/common';
+import { PanelColumns, Section, Stack } from '@/components/common';
 import { MissingRecordScreen, Screen, type MenuItems, type ScreenAction } from '@/components/frame';
 import { buildDeleteItem } from '@/components/records/recordMenu';
 import { getDevice } from '@/device/current';
@@ -9,7 +9,6 @@ import { useScaffoldRow } from '@/hooks/useScaffoldRows';
 import { useGoBack } from '@/navigation/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { saveRecord } from '@/services/recordService';
-import { siteSizes } from '@/theme/site';
 import { HANDOVER_ROLES } from '@soleboard/core/records/site/handover';
 import { canInspect } from '@soleboard/core/records/staff/user';
 import { buildTagUrl } from '@soleboard/core/site/tagCode';
@@ -111,7 +110,7 @@ export function ScaffoldScreen({ route, navigation }: ScreenProps<'Scaffold'>): 
       <TagBanner tag={tag} />
       <SyncAgeNotice />
       {job.status === 'closed' && !isStanding && <JobArchiveNotice job={job} />}
-      <Columns gap="xl" minWidth={siteSizes.column}>
+      <PanelColumns>
         <Stack gap="xl">
           {latestInspection && (
             <Section
@@ -127,7 +126,7 @@ export function ScaffoldScreen({ route, navigation }: ScreenProps<'Scaffold'>): 
           {isWide ? history : details}
         </Stack>
         {isWide ? details : history}
-      </Columns>
+      </PanelColumns>
       {isRecordingAlteration && <AlterationSheet row={row} onClose={() => setIsRecordingAlteration(false)} />}
     </Screen>
   );
