@@ -73,8 +73,12 @@ function findDenominator(isAcceptable: (denominator: number) => boolean): number
 
 /** Returns the largest scale at which each of `views` fits a sheet in one `dimension`. */
 function findFittingDenominator(views: readonly View[], dimension: 'width' | 'height'): number {
-  const limit = dimension === 'width' ? getWidth(CONTENT_BOX) : getHeight(CONTENT_BOX);
-  return findDenominator((denominator) => views.every((view) => measureView(view, denominator)[dimension] <= limit));
+  const getSize = dimension === 'width' ? getWidth : getHeight;
+  const limit = getSize(CONTENT_BOX);
+  // The bounds rule out most scales without the cost of laying out annotations.
+  const isWithinLimit = (view: View, denominator: number): boolean =>
+    getSize(view.bounds) * getPaperScale(denominator) <= limit && measureView(view, denominator)[dimension] <= limit;
+  return findDenominator((denominator) => views.every((view) => isWithinLimit(view, denominator)));
 }
 
 /** Splits at grid lines, which then appear in both neighbouring parts. */
