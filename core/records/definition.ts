@@ -34,6 +34,11 @@ export interface RecordDefinition {
   /** Foreign keys, by field name. */
   references?: Record<string, Reference>;
   signing?: SigningPolicy;
+  /**
+   * Marks an unsigned safety warning, which has a `date` and `voidShape`. Like signed work, it is voided instead of
+   * deleted, and is accepted from someone since taken off the job or deactivated.
+   */
+  isWarning?: boolean;
   /** True for a record whose PDF must not be addressed to the job's client by default. */
   isConfidential?: (record: Record<string, unknown>) => boolean;
   /** Left out of sync while the job is closed with no scaffold standing; fetched when the job is opened. */
@@ -51,17 +56,23 @@ export const baseShape = {
   createdBy: fields.id.nullable(),
 };
 
-/** Server-set fields of a record that can be signed. The record is locked once `signedAt` is set. */
-export const signedShape = {
-  signedAt: fields.allowBlank(fields.instant),
-  parties: fields.allowBlank(partiesSchema),
-  pdfKey: fields.allowBlank(fields.mediaKey),
+/** Server-set fields of a record that can be voided. */
+export const voidShape = {
   voidedAt: fields.allowBlank(fields.instant),
   voidedBy: fields.allowBlank(fields.id),
   voidReason: fields.allowBlank(fields.longText),
 };
 
+/** Server-set fields of a record that can be signed. The record is locked once `signedAt` is set. */
+export const signedShape = {
+  signedAt: fields.allowBlank(fields.instant),
+  parties: fields.allowBlank(partiesSchema),
+  pdfKey: fields.allowBlank(fields.mediaKey),
+  ...voidShape,
+};
+
 export type BaseFields = z.output<z.ZodObject<typeof baseShape>>;
+export type VoidFields = z.output<z.ZodObject<typeof voidShape>>;
 export type SignedFields = z.output<z.ZodObject<typeof signedShape>>;
 
 export const jobReference: Reference = { collection: 'jobs', onDelete: 'cascade' };

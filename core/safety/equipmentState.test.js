@@ -11,6 +11,7 @@ function createDoc(kind, date, answers, fields) {
     kind,
     data: createAnswers(kind, { date, ...answers }),
     signedAt: `${date}T12:00:00.000Z`,
+    signatures: [{ name: 'Jo Reid', imageKey: 'signature' }],
     voidedAt: null,
     followUp: null,
     ...fields,
@@ -39,6 +40,11 @@ test.each([
   ['an unsigned pass', [{ ...pass, signedAt: null }], 'unchecked'],
   ['a voided pass', [{ ...pass, voidedAt: VOIDED_AT }], 'unchecked'],
   ['a paper check with no answers', [{ ...pass, data: {} }], 'unchecked'],
+  [
+    'a paper pass dated after its signing',
+    [{ ...pass, signatures: [{ name: 'Jo Reid', imageKey: null }], signedAt: '2025-03-02T12:00:00.000Z' }],
+    'unchecked',
+  ],
   ['a failure after a pass', [failure, pass], 'quarantined'],
   ['a voided failure', [pass, { ...failure, voidedAt: VOIDED_AT }], 'quarantined'],
   [

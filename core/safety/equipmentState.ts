@@ -5,7 +5,7 @@ import { addMonths, countDaysBetween, getLondonDate, type CalendarDate } from '.
 import { getAnswer } from './answers';
 import { equipmentTypes, type RegisterKind } from './equipmentTypes';
 import { hasArrestedFall } from './forms/harness';
-import { getOutcome, isOpenDefect, readSafetyDoc, type SafetyDoc } from './safetyDoc';
+import { getOutcome, isIncompletePaperRecord, isOpenDefect, readSafetyDoc, type SafetyDoc } from './safetyDoc';
 
 export const DUE_SOON_DAYS = 14;
 
@@ -43,7 +43,8 @@ function isFailed(check: SafetyDoc): boolean {
 }
 
 function isValidPass(check: SafetyDoc): boolean {
-  return !check.voidedAt && ['good', 'info'].includes(getOutcome(check)?.tone ?? '');
+  if (check.voidedAt || isIncompletePaperRecord(check)) return false;
+  return ['good', 'info'].includes(getOutcome(check)?.tone ?? '');
 }
 
 /** Returns the earliest of the type's interval, the examiner's own date and a repair deadline. */

@@ -1,5 +1,5 @@
 /** What a stored safety document says: its answers, outcome, status and signers. */
-import { isEmpty, isEqual } from 'lodash-es';
+import { compact, isEmpty, isEqual } from 'lodash-es';
 import type { RecordOf } from '../records/registry';
 import { formatDate, getLondonDate, type CalendarDate } from '../rules/calendar';
 import { getAnswer, type Answers, type Person } from './answers';
@@ -35,11 +35,22 @@ export function isComplete({ kind, data }: SafetyContent): boolean {
   return isEmpty(findSigningErrors(listQuestions(safetyForms[kind]), data, null));
 }
 
+/** True for a document recorded as signed on paper whose answers would not have allowed a drawn signature. */
+export function isIncompletePaperRecord(safetyDoc: SafetyDoc): boolean {
+  const { signedAt, signatures } = safetyDoc;
+  if (!signedAt || signatures[0]?.imageKey !== null) return false;
+  return !isEmpty(findSafetyDocErrors(safetyDoc, getLondonDate(signedAt)));
+}
+
+function isWarning(outcome: Outcome | null): boolean {
+  return outcome?.tone === 'danger' || outcome?.tone === 'warning';
+}
+
 /** A warning shows as soon as one answer causes it. Any other outcome needs every answer. */
 export function getOutcome(content: SafetyContent): Outcome | null {
   const outcome = safetyForms[content.kind].getOutcome?.(readSafetyDoc(content));
   if (!outcome) return null;
-  return outcome.tone === 'danger' || outcome.tone === 'warning' || isComplete(content) ? outcome : null;
+  return isWarning(outcome) || isComplete(content) ? outcome : null;
 }
 
 /** Returns the outcome as it now stands: a close-out replaces it. */
@@ -55,10 +66,23 @@ export function getCurrentOutcome(safetyDoc: SafetyDoc): Outcome | null {
   };
 }
 
+const incompleteOutcome: Outcome = {
+  tone: 'warning',
+  label: 'Incomplete',
+  title: 'Incomplete record',
+  detail: 'It was recorded as signed on paper, and some answers are missing or not valid. Check the paper original.',
+};
+
+/** Lists what to show above the answers, most important first. An incomplete record shows only warnings. */
+export function listOutcomes(safetyDoc: SafetyDoc): Outcome[] {
+  const outcomes = compact([getCurrentOutcome(safetyDoc)]);
+  return isIncompletePaperRecord(safetyDoc) ? [...outcomes.filter(isWarning), incompleteOutcome] : outcomes;
+}
+
 export function getSafetyStatus(safetyDoc: SafetyDoc): Pick<Outcome, 'label' | 'tone'> {
   if (safetyDoc.voidedAt) return { label: 'Void', tone: 'neutral' };
   if (!safetyDoc.signedAt) return { label: 'Draft', tone: 'neutral' };
-  const outcome = getCurrentOutcome(safetyDoc);
+  const outcome = listOutcomes(safetyDoc).at(0);
   const pendingCount = listPendingSigners(safetyDoc).length;
   if (pendingCount > 0 && (!outcome || outcome.tone === 'good')) {
     return { label: `${pendingCount} to sign`, tone: 'info' };
@@ -77,7 +101,7 @@ export function isOpenDefect(safetyDoc: SafetyDoc): boolean {
 /** True for an incident that may have to be reported under RIDDOR and has not been closed out. */
 export function isAwaitingRiddor(safetyDoc: SafetyDoc): boolean {
   if (!['accident', 'nearMiss'].includes(safetyDoc.kind) || !isStanding(safetyDoc) || safetyDoc.followUp) return false;
-  return ['danger', 'warning'].includes(getOutcome(safetyDoc)?.tone ?? '');
+  return isWarning(getOutcome(safetyDoc));
 }
 
 export function getSafetyDocDate(safetyDoc: SafetyDoc): CalendarDate {

@@ -169,3 +169,29 @@ describe('an alteration', () => {
     expect(deriveOnDay(4, { handovers: [{ signedAt: getInstant(4) }], alterations }).state).toBe('altered');
   });
 });
+
+describe('a void alteration', () => {
+  const buildVoidAlteration = (kind) => ({ kind, date: getInstant(4), voidedAt: getInstant(5) });
+
+  test.each([
+    ['alteration', 'altered'],
+    ['weather', 'altered'],
+    ['incident', 'altered'],
+    ['unsafe', 'unsafe'],
+  ])('of kind %s leaves the tag %s', (kind, expected) => {
+    expect(deriveOnDay(5, { alterations: [buildVoidAlteration(kind)] })).toMatchObject({
+      state: expected,
+      isDue: true,
+    });
+  });
+
+  test('is cleared by a later inspection', () => {
+    const history = { alterations: [buildVoidAlteration('unsafe')], inspections: [buildInspection(6, 'safe')] };
+    expect(deriveOnDay(6, history).state).toBe('safe');
+  });
+
+  test('does not hide an earlier alteration that stands', () => {
+    const alterations = [{ kind: 'incident', date: getInstant(3) }, buildVoidAlteration('weather')];
+    expect(deriveOnDay(5, { alterations }).trigger.kind).toBe('incident');
+  });
+});

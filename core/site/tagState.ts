@@ -28,6 +28,8 @@ export interface InspectionTrigger {
   date: string;
   /** For staff only. A booking's trigger has none. */
   note?: string;
+  /** Set if the office has voided the alteration. */
+  isVoid?: boolean;
 }
 
 export interface Tag {
@@ -84,9 +86,25 @@ function listBookingTriggers({ scaffold, bookings }: ScaffoldHistory): Inspectio
   });
 }
 
+/**
+ * A void alteration still needs an inspection. The office cannot see the scaffold, and anyone who saw the warning on the
+ * tag had no reason to record another.
+ */
+function listAlterationTriggers({ alterations }: ScaffoldHistory): InspectionTrigger[] {
+  return alterations.map(({ kind, date, note, voidedAt }) =>
+    voidedAt ? { kind, date, isVoid: true } : { kind, date, note },
+  );
+}
+
+/** Returns the latest trigger that is not void, or else the latest void one. */
+function findDecidingTrigger(triggers: readonly InspectionTrigger[]): InspectionTrigger | undefined {
+  return sortBy(triggers, [({ isVoid }) => !isVoid, 'date']).pop();
+}
+
 /** `today` is London's date. The result does not depend on the order of any list in `history`. */
 export function deriveTag(history: ScaffoldHistory, today: CalendarDate): Tag {
-  const { scaffold, alterations } = history;
+  const { scaffold } = history;
+  const alterations = listAlterationTriggers(history);
   const handedOverAt = getHandoverTime(history);
   const latestInspection = findLatestInspection(history.inspections);
   const buildTag = (state: TagState, dueDate: CalendarDate | null, trigger: InspectionTrigger | null = null): Tag => ({
@@ -104,9 +122,8 @@ export function deriveTag(history: ScaffoldHistory, today: CalendarDate): Tag {
 
   if (scaffold.struckAt) return buildTag('struck', null);
 
-  const closure = maxBy(
+  const closure = findDecidingTrigger(
     alterations.filter(({ kind, date }) => kind === 'unsafe' && (!latestInspection || date >= latestInspection.date)),
-    'date',
   );
   if (closure) return buildTag('unsafe', getEventDate(closure), closure);
   if (latestInspection?.result === 'unsafe') return buildTag('unsafe', getEventDate(latestInspection));
@@ -129,7 +146,7 @@ export function deriveTag(history: ScaffoldHistory, today: CalendarDate): Tag {
     ...bookingTriggers.map(({ date }) => getLondonDate(date)),
   ].sort();
 
-  if (activeTriggers.length > 0) return buildTag('altered', dueDate, maxBy(activeTriggers, 'date'));
+  if (activeTriggers.length > 0) return buildTag('altered', dueDate, findDecidingTrigger(activeTriggers));
   if (dueDate < today) return buildTag('overdue', dueDate);
   return buildTag(latestInspection || priorInspectionTime ? 'safe' : 'handedOver', dueDate);
 }

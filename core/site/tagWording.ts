@@ -3,7 +3,7 @@ import type { Tone } from '../brand/tokens';
 import type { AlterationKind } from '../records/site/alteration';
 import { formatDate } from '../rules/calendar';
 import { formatCount } from '../rules/text';
-import type { Tag } from './tagState';
+import type { InspectionTrigger, Tag } from './tagState';
 
 export const alterationLabels: Record<AlterationKind, string> = {
   alteration: 'Altered',
@@ -19,6 +19,11 @@ const triggerMessages: Record<AlterationKind, string> = {
   unsafe: 'This scaffold has been taken out of use.',
 };
 
+function describeTrigger(trigger: InspectionTrigger | null): string {
+  if (trigger?.isVoid) return 'A warning on this scaffold was withdrawn. Do not use it until it has been inspected.';
+  return triggerMessages[trigger?.kind ?? 'alteration'];
+}
+
 export interface TagWording {
   title: string;
   message: string;
@@ -32,13 +37,13 @@ export function describeTag({ state, trigger, dueDate, isDue }: Tag): TagWording
     case 'struck':
       return { title: 'STRUCK', message: 'This scaffold is recorded as taken down. Do not use it.', tone: 'neutral' };
     case 'unsafe': {
-      const message = trigger ? triggerMessages[trigger.kind] : 'This scaffold failed its last inspection.';
+      const message = trigger ? describeTrigger(trigger) : 'This scaffold failed its last inspection.';
       return { title: 'DO NOT USE', message, tone: 'danger' };
     }
     case 'building':
       return { title: 'NOT HANDED OVER', message: 'This scaffold is not finished. Keep off it.', tone: 'warning' };
     case 'altered':
-      return { title: 'INSPECTION NEEDED', message: triggerMessages[trigger?.kind ?? 'alteration'], tone: 'warning' };
+      return { title: 'INSPECTION NEEDED', message: describeTrigger(trigger), tone: 'warning' };
     case 'overdue': {
       const message = `It was due on ${dueDateText}. Do not use this scaffold until it has been inspected.`;
       return { title: 'INSPECTION OVERDUE', message, tone: 'danger' };
@@ -59,7 +64,10 @@ export function summarizeTag({ state, trigger, dueDate, isDue, overdueDayCount }
   if (state === 'struck') return { label: 'Struck', tone: 'neutral' };
   if (state === 'unsafe') return { label: 'Do not use', tone: 'danger' };
   if (!dueDate) return { label: 'Not handed over', tone: 'neutral' };
-  if (trigger) return { label: alterationLabels[trigger.kind], tone: overdueDayCount > 0 ? 'danger' : 'warning' };
+  if (trigger) {
+    const label = trigger.isVoid ? 'Inspection needed' : alterationLabels[trigger.kind];
+    return { label, tone: overdueDayCount > 0 ? 'danger' : 'warning' };
+  }
   if (overdueDayCount > 0) return { label: `${formatCount(overdueDayCount, 'day')} overdue`, tone: 'danger' };
   if (isDue) return { label: 'Due today', tone: 'warning' };
   return { label: `Next ${formatDate(dueDate, 'ddd D MMM')}`, tone: 'good' };

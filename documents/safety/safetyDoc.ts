@@ -7,8 +7,8 @@ import { listOtherDetails } from '@soleboard/core/safety/otherDetails';
 import {
   formatSafetyReference,
   getCapacity,
-  getCurrentOutcome,
   isComplete,
+  listOutcomes,
   listPendingSigners,
   readSafetyDoc,
   type SafetyDoc,
@@ -40,10 +40,10 @@ function buildDetails({ kind, signedAt }: SafetyDoc, { job, client }: Parties): 
 }
 
 function buildOutcome(safetyDoc: SafetyDoc): Content[] {
-  const outcome = getCurrentOutcome(safetyDoc);
+  const isUnfinishedDraft = !safetyDoc.signedAt && !isComplete(safetyDoc);
   return [
-    ...(outcome ? [buildNotice(outcome.tone, outcome.title, outcome.detail)] : []),
-    ...(isComplete(safetyDoc) ? [] : [buildNotice('neutral', 'Some questions are not answered here')]),
+    ...listOutcomes(safetyDoc).map(({ tone, title, detail }) => buildNotice(tone, title, detail)),
+    ...(isUnfinishedDraft ? [buildNotice('neutral', 'Some questions are not answered here')] : []),
   ];
 }
 

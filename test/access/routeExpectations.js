@@ -54,7 +54,7 @@ export const collectionRules = {
     hasPdf: true,
     actions: { sign: OFFICE_AND_INSPECTOR, void: OFFICE },
   },
-  alterations: { read: STAFF, write: STAFF },
+  alterations: { read: STAFF, write: STAFF, actions: { void: OFFICE } },
   photos: { read: STAFF, write: STAFF },
   'reminder-preferences': { read: STAFF, write: STAFF },
   invoices: {

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import type { RecordDefinition } from '../definition';
+import { voidShape, type RecordDefinition } from '../definition';
 import * as fields from '../fields';
 import { ALL_ROLES } from '../roles';
 import { scaffoldReference } from './scaffold';
@@ -8,7 +8,7 @@ import { scaffoldReference } from './scaffold';
 const ALTERATION_KINDS = ['alteration', 'weather', 'incident', 'unsafe'] as const;
 export type AlterationKind = (typeof ALTERATION_KINDS)[number];
 
-/** An event after which a scaffold must be inspected. Only its note can be edited, and it cannot be deleted. */
+/** An event after which a scaffold must be inspected. Only its note can be edited, and voiding it does not clear the tag. */
 export const alterationDefinition = {
   label: 'alteration',
   input: z.object({
@@ -18,9 +18,10 @@ export const alterationDefinition = {
     date: fields.instant,
     note: fields.longText.trim().default(''),
   }),
-  managed: z.object({ jobId: fields.allowBlank(fields.id) }),
+  managed: z.object({ ...voidShape, jobId: fields.allowBlank(fields.id) }),
   readers: ALL_ROLES,
   writers: ALL_ROLES,
   references: { scaffoldId: scaffoldReference },
+  isWarning: true,
   archivesWithJob: true,
 } satisfies RecordDefinition;

@@ -35,7 +35,7 @@ declare module 'fastify' {
   }
   interface FastifyContextConfig {
     access?: Access;
-    /** Lets a deactivated member's device deliver work that was signed before deactivation. */
+    /** Lets a deactivated member's device deliver signed work and warnings dated before deactivation. */
     acceptsLateWork?: boolean;
   }
 }

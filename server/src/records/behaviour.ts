@@ -41,6 +41,8 @@ export type DocumentSource = DocumentRequest | { filename: string; mediaKey: str
 export interface RecordBehaviour<Name extends Collection> {
   /** Validates a `PUT` or sign request and returns derived fields to store with it. */
   prepareWrite?(transaction: RecordTransaction, write: Write<Name>): Promise<Patch<Name> | void>;
+  /** Returns the body to use for a sign request. It runs before the body's references are restored or created. */
+  resolveSigningBody?(transaction: RecordTransaction, body: Body): Promise<Body>;
   /** Checks that `record` is complete and returns fields to store as it locks. */
   prepareSigning?(
     transaction: RecordTransaction,

@@ -5,18 +5,24 @@ import {
   getRecordPath,
   getReadableFields,
   type Collection,
+  type RecordOf,
 } from '@soleboard/core/records/registry';
-import { OFFICE_ROLES } from '@soleboard/core/records/roles';
+import { ALL_ROLES, OFFICE_ROLES } from '@soleboard/core/records/roles';
 import type { FastifySchemaCompiler } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { getUser } from '../auth/authentication';
+import type { User } from '../auth/sessions';
 import type { Api } from '../http/api';
 import { idParamsSchema, registerRecordAction } from './actions';
 import type { Body } from './behaviour';
 import { CompanyRecords } from './CompanyRecords';
 import { deleteRecord } from './deleteRecord';
+import { saveWarning } from './lateWork';
 import { createListQuerySchema, listRecords } from './listRecords';
+import type { RecordTransaction } from './RecordTransaction';
+import type { RecordAddress } from './references';
+import { queueRefusedWorkMail } from './refusedWorkMail';
 import { saveRecord } from './saveRecord';
 import { signingSchema, signRecord, voidRecord } from './signRecord';
 import { runUserWrite } from './userWrite';
@@ -74,25 +80,32 @@ function registerReadRoutes(api: Api, collection: Collection): void {
   );
 }
 
+function putRecord(
+  transaction: RecordTransaction,
+  user: User,
+  write: RecordAddress & { body: Body; ipAddress: string },
+): Promise<RecordOf<Collection>> {
+  const { signing, isWarning } = getDefinition(write.collection);
+  if (signing?.isSignedBody?.(write.body)) return signRecord(transaction, user, write);
+  return isWarning ? saveWarning(transaction, user, write) : saveRecord(transaction, { user }, write);
+}
+
 function registerWriteRoutes(api: Api, collection: Collection): void {
-  const { label, writers, input, signing } = getDefinition(collection);
+  const { label, writers, input, isWarning } = getDefinition(collection);
   const config = { access: writers };
   const schema = { tags: [collection], params: idParamsSchema };
 
   api.put(
     getRecordPath(collection, ':id'),
     {
-      config,
+      config: { ...config, acceptsLateWork: isWarning },
       validatorCompiler: compileMergeValidator,
       schema: { ...schema, summary: `Create or update one ${label}`, body: input },
     },
     (request, reply) =>
       runUserWrite(request, reply, async (transaction, user) => {
         const write = { collection, id: request.params.id, body: request.body as Body, ipAddress: request.ip };
-        const record = signing?.isSignedBody?.(write.body)
-          ? await signRecord(transaction, user, write)
-          : await saveRecord(transaction, { user }, write);
-        return getReadableFields(collection, user, record);
+        return getReadableFields(collection, user, await putRecord(transaction, user, write));
       }),
   );
 
@@ -107,14 +120,13 @@ function registerWriteRoutes(api: Api, collection: Collection): void {
   );
 }
 
-function registerSigningRoutes(api: Api, collection: Collection): void {
-  const { label, input, signing } = getDefinition(collection);
-  if (!signing) return;
-
+function registerSignRoute(api: Api, collection: Collection): void {
+  const { label, input } = getDefinition(collection);
   api.post(
     `${getRecordPath(collection, ':id')}/sign`,
     {
-      config: { access: signing.signers, acceptsLateWork: true },
+      // `signRecord` checks the role, so that the office is told of work that a change of role has made unacceptable.
+      config: { access: ALL_ROLES, acceptsLateWork: true },
       validatorCompiler: compileMergeValidator,
       schema: {
         summary: `Save, sign and lock one ${label}`,
@@ -123,26 +135,30 @@ function registerSigningRoutes(api: Api, collection: Collection): void {
         body: signingSchema.extend(input.shape),
       },
     },
-    (request, reply) =>
-      runUserWrite(request, reply, async (transaction, user) => {
-        const { id } = await signRecord(transaction, user, {
-          collection,
-          id: request.params.id,
-          body: request.body as Body,
-          ipAddress: request.ip,
-        });
-        // Someone taken off the job may deliver signed work but may not read the record back.
-        const record = await transaction.find(collection, id, {
-          where: buildVisibilityFilter(api.services, collection, { user }),
-        });
-        return record ? getReadableFields(collection, user, record) : { received: true };
-      }),
+    (request, reply) => {
+      const write = { collection, id: request.params.id, body: request.body as Body, ipAddress: request.ip };
+      return runUserWrite(
+        request,
+        reply,
+        async (transaction, user) => {
+          const { id } = await signRecord(transaction, user, write);
+          // Someone taken off the job may deliver signed work but may not read the record back.
+          const record = await transaction.find(collection, id, {
+            where: buildVisibilityFilter(api.services, collection, { user }),
+          });
+          return record ? getReadableFields(collection, user, record) : { received: true };
+        },
+        (transaction, error) => queueRefusedWorkMail(transaction, getUser(request), { ...write, error }),
+      );
+    },
   );
+}
 
+function registerVoidRoute(api: Api, collection: Collection): void {
   registerRecordAction(api, {
     collection,
     action: 'void',
-    summary: `Void a signed ${label}`,
+    summary: `Void one ${getDefinition(collection).label}`,
     roles: OFFICE_ROLES,
     body: voidSchema,
     run: (transaction, record, { reason }) => voidRecord(transaction, collection, record, reason),
@@ -151,8 +167,10 @@ function registerSigningRoutes(api: Api, collection: Collection): void {
 
 export function registerRecordRoutes(api: Api): void {
   for (const collection of collections) {
+    const { writers, signing, isWarning } = getDefinition(collection);
     registerReadRoutes(api, collection);
-    if (getDefinition(collection).writers.length > 0) registerWriteRoutes(api, collection);
-    registerSigningRoutes(api, collection);
+    if (writers.length > 0) registerWriteRoutes(api, collection);
+    if (signing) registerSignRoute(api, collection);
+    if (signing || isWarning) registerVoidRoute(api, collection);
   }
 }

@@ -3,12 +3,12 @@ import * as fields from '@soleboard/core/records/fields';
 import { collectMediaKeys } from '@soleboard/core/records/mediaKeys';
 import { canWrite, getDefinition, type Collection, type RecordOf } from '@soleboard/core/records/registry';
 import * as z from 'zod';
-import { createDeactivatedError } from '../auth/authentication';
 import type { User } from '../auth/sessions';
 import { createForbiddenError, createLockedError, createRuleError, parseOrRefuse } from '../http/errors';
 import { assertMediaVisible } from '../media/access';
 import { storePdfTask } from '../pdf/recordPdf';
 import { listBehaviours, type Body, type Patch } from './behaviour';
+import { assertActiveAt } from './lateWork';
 import type { RecordTransaction } from './RecordTransaction';
 import { listReferences, restoreIfDeleted, type RecordAddress } from './references';
 import { saveRecord } from './saveRecord';
@@ -59,15 +59,17 @@ export async function signRecord<Name extends Collection>(
   user: User,
   request: RecordAddress<Name> & { body: Body; ipAddress: string },
 ): Promise<RecordOf<Name>> {
-  const { collection, id, body, ipAddress } = request;
+  const { collection, id, ipAddress } = request;
   const { label, signing } = getDefinition(collection);
   if (!signing?.signers.includes(user.role)) throw createForbiddenError();
-  const { signedAt: deviceTime, related } = parseOrRefuse(signingSchema, body);
+  const { signedAt: deviceTime, related } = parseOrRefuse(signingSchema, request.body);
   const signedAt = deviceTime && deviceTime < transaction.now ? deviceTime : transaction.now;
-  if (!user.active && !(user.deactivatedAt && signedAt < user.deactivatedAt)) throw createDeactivatedError();
+  assertActiveAt(user, signedAt);
 
   const viewer: Viewer = { user, includesFormerJobs: Boolean(deviceTime) };
   const behaviours = listBehaviours(transaction.services, collection);
+  const resolver = behaviours.find((candidate) => candidate.resolveSigningBody);
+  const body = (await resolver?.resolveSigningBody?.(transaction, request.body)) ?? request.body;
   await restoreIfDeleted(transaction, request);
   await recoverReferences(transaction, viewer, collection, body, related);
   await assertMediaVisible(transaction, viewer, collectMediaKeys(body));
@@ -95,8 +97,10 @@ export async function voidRecord(
   record: RecordOf<Collection>,
   reason: string,
 ): Promise<void> {
-  const { label } = getDefinition(collection);
-  if (!isSigned(record)) throw createRuleError('notSigned', `This ${label} is not signed. Delete it instead.`);
+  const { label, isWarning } = getDefinition(collection);
+  if (!isWarning && !isSigned(record)) {
+    throw createRuleError('notSigned', `This ${label} is not signed. Delete it instead.`);
+  }
   if (isVoided(record)) throw createRuleError('alreadyVoid', `This ${label} is already void.`);
   await transaction.update(collection, record.id, {
     voidedAt: transaction.now,

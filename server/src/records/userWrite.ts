@@ -60,8 +60,14 @@ function commitOutcome(
 /**
  * Runs a signed-in request's write. A repeated `Idempotency-Key` returns the first success without writing again.
  * A refusal is stored for the request's attempt id, so a delayed copy cannot apply a write that the user saw refused.
+ * `handleRefusal` runs once for each attempt, in the transaction that stores the refusal.
  */
-export async function runUserWrite(request: FastifyRequest, reply: FastifyReply, write: UserWrite): Promise<object> {
+export async function runUserWrite(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  write: UserWrite,
+  handleRefusal?: (transaction: RecordTransaction, error: ApiError) => Promise<void>,
+): Promise<object> {
   const user = getUser(request);
   await assertCommitsExist(request, user.companyId);
   const { statusCode, response, revision, commitId } = await commitOutcome(request, async (transaction) => ({
@@ -69,7 +75,10 @@ export async function runUserWrite(request: FastifyRequest, reply: FastifyReply,
     response: await write(transaction, user),
   })).catch((error: unknown) => {
     if (!(error instanceof ApiError) || !request.headers[ATTEMPT_HEADER]) throw error;
-    return commitOutcome(request, async () => ({ statusCode: error.statusCode, response: error.body }));
+    return commitOutcome(request, async (transaction) => {
+      await handleRefusal?.(transaction, error);
+      return { statusCode: error.statusCode, response: error.body };
+    });
   });
 
   reply.status(statusCode);

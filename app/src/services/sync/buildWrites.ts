@@ -129,9 +129,16 @@ export function buildSign(
   };
 }
 
-/** Returns the records that deleting this one removes, or null if a signed or restricting dependent prevents it. */
+/** A quote's `invoiceId` is not a declared reference. The server clears it when the invoice is deleted. */
+function planQuoteRelease(tables: RecordTables, invoiceId: string): Effect[] {
+  const quote = tables.quotes.get(tables.invoices.get(invoiceId)?.quoteId ?? '');
+  return quote?.invoiceId === invoiceId ? [{ collection: 'quotes', id: quote.id, patch: { invoiceId: null } }] : [];
+}
+
+/** Returns the effects of deleting this record, or null if a signed or restricting dependent prevents it. */
 export function planDeletion(tables: RecordTables, collection: Collection, id: string): Effect[] | null {
   const effects: Effect[] = [{ collection, id, patch: null }];
+  if (collection === 'invoices') effects.push(...planQuoteRelease(tables, id));
   for (const dependent of listDependents(collection)) {
     const children: Iterable<Fields> = tables[dependent.collection].values();
     for (const child of children) {

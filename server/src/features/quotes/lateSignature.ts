@@ -1,6 +1,7 @@
 /** A signature taken on a device that had not heard that the quote was already accepted. */
 import { getQuoteFilename } from '@soleboard/core/quotes/wording';
 import { offerSchema } from '@soleboard/core/records/quotes/quote';
+import type { DocumentRequest } from '@soleboard/documents/registry';
 import { createLockedError, createNotFoundError, createRuleError, parseOrRefuse } from '../../http/errors';
 import { storeMedia } from '../../media/storage';
 import { loadDocument } from '../../pdf/recordPdf';
@@ -13,14 +14,21 @@ import { appendEvent, type Quote } from './quoteRecord';
 
 const FILENAME_SUFFIX = 'signed-in-person';
 
+function buildDocumentRequest({ content, evidence }: Quote['lateSignatures'][number]): DocumentRequest {
+  return {
+    kind: 'quote',
+    filename: getQuoteFilename(content, FILENAME_SUFFIX),
+    data: { content, acceptance: evidence },
+  };
+}
+
 export const storeLatePdfTask: Task<{ companyId: string; quoteId: string; index: number }> = {
   name: 'store-late-quote-pdf',
   retryLimit: 15,
   async run(services, { companyId, quoteId, index }) {
     const records = new CompanyRecords(services, companyId);
-    const { content, evidence } = (await records.get('quotes', quoteId)).lateSignatures[index];
-    const filename = getQuoteFilename(content, FILENAME_SUFFIX);
-    const { bytes } = await loadDocument(records, { kind: 'quote', filename, data: { content, acceptance: evidence } });
+    const signature = (await records.get('quotes', quoteId)).lateSignatures[index];
+    const { bytes } = await loadDocument(records, buildDocumentRequest(signature));
     const pdfKey = await storeMedia(records, { bytes, contentType: 'application/pdf' });
     await runRecordTransaction(services, { companyId }, async (transaction) => {
       const { lateSignatures } = await transaction.get('quotes', quoteId);
@@ -52,9 +60,12 @@ export async function keepLateSignature(
   });
 }
 
+/** Returns the stored PDF. For a void quote it returns a request instead, which `getRecordPdf` watermarks. */
 export function getLateSignatureDocument(quote: Quote, index: number): DocumentSource {
   const signature = quote.lateSignatures[index];
   if (!signature) throw createNotFoundError('signed copy');
+  const request = buildDocumentRequest(signature);
+  if (quote.voidedAt) return request;
   if (!signature.pdfKey) throw createRuleError('pdfPending', 'This signed copy is being made. Try again in a moment.');
-  return { filename: getQuoteFilename(signature.content, FILENAME_SUFFIX), mediaKey: signature.pdfKey };
+  return { filename: request.filename, mediaKey: signature.pdfKey };
 }

@@ -443,6 +443,16 @@ describe('signing on a device', () => {
       /£1,200\.00.*Signed on the contractor’s device/,
     );
   });
+
+  it('watermarks the PDF of a second signature once the quote is void', async () => {
+    const shown = await createSentQuote(owner);
+    await postForm(shown, 'accept');
+    await signQuoteOnDevice(owner, shown);
+    await owner.runAction('quotes', shown.id, 'void', { reason: 'Job cancelled' });
+    const text = await readPdfText(await getPdf(shown, '?signature=0'));
+    expect(text).toContain('Signed on the contractor’s device');
+    expect(text).toContain('VOID');
+  });
 });
 
 describe('recording an acceptance', () => {

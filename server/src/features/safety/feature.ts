@@ -4,7 +4,8 @@ import { createInvalidError } from '../../http/errors';
 import type { RecordBehaviour } from '../../records/behaviour';
 import { buildJobScope, type Viewer } from '../../records/visibility';
 import type { ServerFeature } from '../feature';
-import { buildMatrixSource, buildRegisterSource, buildSafetyDocSource } from './documents';
+import { buildMatrixSource, buildSafetyDocSource } from './documents';
+import { equipmentItemBehaviour, redirectToRegisteredItem } from './equipment';
 import { registerFollowUpRoute } from './followUp';
 import { handleRepeatSigning, prepareSigning } from './signing';
 import { safetyDocs } from './tables';
@@ -40,6 +41,7 @@ const safetyDocBehaviour: RecordBehaviour<'safetyDocs'> = {
   buildSiteFilter,
   buildArchiveExemption,
   buildDocument: buildSafetyDocSource,
+  resolveSigningBody: redirectToRegisteredItem,
   prepareSigning,
   handleRepeatSigning,
 
@@ -60,15 +62,6 @@ export const safetyFeature: ServerFeature = {
   behaviours: {
     safetyDocs: safetyDocBehaviour,
     trainingRecords: { buildDocument: buildMatrixSource },
-    equipmentItems: {
-      buildDocument: buildRegisterSource,
-      async prepareWrite(transaction, { id, input, previous }) {
-        if (!previous || previous.type === input.type) return;
-        const history = await transaction.list('safetyDocs', { equipmentItemId: id });
-        if (history.some((safetyDoc) => safetyDoc.signedAt)) {
-          throw createInvalidError({ type: 'This item has signed checks, so its type cannot be changed.' });
-        }
-      },
-    },
+    equipmentItems: equipmentItemBehaviour,
   },
 };

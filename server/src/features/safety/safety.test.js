@@ -51,6 +51,11 @@ describe('a body with only the specified fields', () => {
       await getStatus(owner, 'PUT', `/safety-docs/${id}`, { data: { place: 'Yard' }, signedBy: ['Lee Dawson'] }),
     ).toBe(423);
   });
+
+  test('prints as incomplete when it names signers but lacks answers', async () => {
+    const talk = await owner.createRecord('safetyDocs', { kind: 'toolbox', data: {}, signedBy: ['Lee Dawson'] });
+    expect(await readPdfText(await fetchPdf(owner, talk))).toContain('Incomplete record');
+  });
 });
 
 describe('signing', () => {
@@ -252,6 +257,30 @@ describe('the registers', () => {
     });
     const text = await readPdfText(await owner.send('GET', `/equipment-items/${item.id}/pdf`));
     expect(text).toContain('H-77 Harness Danny Marsh 3 months 3 Mar 2025 Quarantined');
+  });
+
+  test('refuse an edit that duplicates a serial number', async () => {
+    await owner.createRecord('equipmentItems', { type: 'rope', serialNumber: 'R-20' });
+    const { id } = await owner.createRecord('equipmentItems', { type: 'rope', serialNumber: 'R-21' });
+    await expect(lead.updateRecord('equipmentItems', id, { serialNumber: 'r20' })).rejects.toThrow(
+      /422.*duplicateSerialNumber/,
+    );
+  });
+
+  test('allow one serial number on items of different types', async () => {
+    await owner.createRecord('equipmentItems', { type: 'harness', serialNumber: 'SET-1' });
+    expect(
+      await getStatus(owner, 'PUT', `/equipment-items/${randomUUID()}`, { type: 'lanyard', serialNumber: 'SET-1' }),
+    ).toBe(200);
+  });
+
+  test('file a late check under an item that was deleted and added again', async () => {
+    const values = { type: 'harness', serialNumber: 'H-30' };
+    const item = await owner.createRecord('equipmentItems', values);
+    await owner.send('DELETE', `/equipment-items/${item.id}`);
+    const replacement = await owner.createRecord('equipmentItems', values);
+    const check = await signSafetyDoc(lead, 'harness', { equipmentItemId: item.id, data: { item } });
+    expect(check.equipmentItemId).toBe(replacement.id);
   });
 
   test('refuse a harness check on a gin wheel', async () => {

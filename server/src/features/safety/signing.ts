@@ -38,7 +38,7 @@ async function resolveRescuePlan(transaction: RecordTransaction, { body }: Signi
   return plan;
 }
 
-/** A drawn signature needs every answer. Names alone record a paper document, which is kept as given. */
+/** A drawn signature needs every answer. Names alone record a paper document, which is kept as given: see `isIncompletePaperRecord`. */
 export async function prepareSigning(
   transaction: RecordTransaction,
   record: SafetyDoc,

@@ -5,13 +5,14 @@ import { capAtNow, refreshScaffold } from './tags';
 
 export const alterationBehaviour: RecordBehaviour<'alterations'> = {
   async prepareWrite(transaction, { input, previous }) {
+    if (previous?.voidedAt) throw createRuleError('void', 'This alteration is void, so it cannot be changed.');
     if (previous) return pick(previous, 'scaffoldId', 'kind', 'date');
     const { jobId } = await transaction.get('scaffolds', input.scaffoldId);
     return { jobId, date: capAtNow(transaction, input.date) };
   },
 
   async prepareDelete() {
-    throw createRuleError('safetyRecord', 'This is part of the scaffold’s safety record. An inspection clears it.');
+    throw createRuleError('safetyRecord', 'This is part of the scaffold’s safety record. The office can void it.');
   },
 
   async handleChange(transaction, { current }) {

@@ -101,6 +101,28 @@ describe('alterations', () => {
     expect(updated).toMatchObject({ date, note: 'Hop-up moved' });
   });
 
+  const createVoidAlteration = async (scaffold) =>
+    owner.runAction('alterations', (await createAlteration(scaffold)).id, 'void', { reason: 'Wrong scaffold' });
+
+  test('voiding one records who, when and why', async () => {
+    expect(await createVoidAlteration(await createStandingScaffold())).toMatchObject({
+      voidedBy: owner.user.id,
+      voidedAt: expect.any(String),
+      voidReason: 'Wrong scaffold',
+    });
+  });
+
+  test('the public tag still asks for an inspection after one is voided', async () => {
+    const scaffold = await createStandingScaffold();
+    await createVoidAlteration(scaffold);
+    expect(await owner.send('GET', `/t/${scaffold.tagCode}`)).toMatch(/INSPECTION NEEDED.*was withdrawn/s);
+  });
+
+  test('a void one cannot be edited', async () => {
+    const { id } = await createVoidAlteration(await createStandingScaffold());
+    await expect(owner.updateRecord('alterations', id, { note: 'Edited' })).rejects.toThrow(/422.*void/);
+  });
+
   test('one is deleted only with its scaffold or job', async () => {
     const { id, jobId } = await createAlteration(await createStandingScaffold());
     expect((await owner.request('DELETE', `/alterations/${id}`)).status).toBe(422);

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, uniqueIndex } from 'drizzle-orm/pg-core';
+import { date, index, jsonb, pgTable, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { defineRecordTable } from '../../database/recordTable';
 
 export const timesheets = defineRecordTable('timesheets', (columns) => [
@@ -8,3 +8,14 @@ export const timesheets = defineRecordTable('timesheets', (columns) => [
     .on(columns.companyId, columns.userId, columns.weekStart)
     .where(sql`deleted_at is null and voided_at is null`),
 ]);
+
+/** Each gang that a booking had before it was changed, moved to another week, cancelled or deleted. */
+export const formerGangs = pgTable(
+  'former_gangs',
+  {
+    companyId: uuid('company_id').notNull(),
+    weekStart: date('week_start').notNull(),
+    userIds: jsonb('user_ids').$type<string[]>().notNull(),
+  },
+  (columns) => [index('former_gangs_week_index').on(columns.companyId, columns.weekStart)],
+);

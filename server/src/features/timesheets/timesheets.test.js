@@ -151,6 +151,27 @@ describe('a lead', () => {
     await lead.send('POST', `${path}/sign`, { signedAt: booking.createdAt });
     expect((await owner.getRecord('timesheets', id)).status).toBe('signed');
   });
+
+  it.each([
+    ['they are taken off that booking', (userId) => ({ gangUserIds: [userId] })],
+    ['the worker is taken off that booking', () => ({ gangUserIds: [lead.user.id] })],
+    ['that booking moves to another week', () => ({ date: '2030-06-17' })],
+  ])('who stays on the job delivers an offline sign-off after %s', async (_description, buildChange) => {
+    const { id, path, body, userId } = await prepareTimesheet();
+    await bookMember(owner, job, lead, { date: '2030-07-01' });
+    const booking = await bookWith(lead, userId);
+    await owner.updateRecord('bookings', booking.id, buildChange(userId));
+    await lead.send('POST', `${path}/sign`, { ...body, signedAt: booking.createdAt });
+    expect(await owner.getRecord('timesheets', id)).toMatchObject({ status: 'signed', signedBy: lead.user.id });
+  });
+
+  it('cannot sign off another gang on the same job', async () => {
+    const { path, userId } = await createTimesheet();
+    await bookMember(owner, job, lead);
+    const booking = await bookMember(owner, job, lead, { gangUserIds: [userId] });
+    await owner.updateRecord('bookings', booking.id, { status: 'cancelled' });
+    expect((await lead.request('POST', `${path}/sign`, { signedAt: booking.createdAt })).status).toBe(404);
+  });
 });
 
 it('shows an inspector only their own timesheets', async () => {

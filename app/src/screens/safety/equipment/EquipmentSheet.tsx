@@ -8,12 +8,10 @@ import { createId } from '@/services/ids';
 import { canDeleteRecord, saveRecord } from '@/services/recordService';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { equipmentItemDefinition } from '@soleboard/core/records/safety/equipmentItem';
-import { buildSearchText } from '@soleboard/core/rules/search';
 import { equipmentTypes, listEquipmentTypes, type RegisterKind } from '@soleboard/core/safety/equipmentTypes';
+import { DUPLICATE_SERIAL_MESSAGE, isDuplicateEquipment } from '@soleboard/core/safety/serialNumbers';
 import type { ReactElement } from 'react';
 import { useActiveMembers } from '../useActiveMembers';
-
-const DUPLICATE_MESSAGE = 'That serial number is already on the register.';
 
 interface EquipmentSheetProps {
   register: RegisterKind;
@@ -24,7 +22,7 @@ interface EquipmentSheetProps {
 
 export function EquipmentSheet({ register, item, onSaved, onClose }: EquipmentSheetProps): ReactElement {
   const types = listEquipmentTypes(register);
-  const otherItems = useRecords('equipmentItems').filter(({ id }) => id !== item?.id);
+  const items = useRecords('equipmentItems');
   const holderOptions = [{ userId: null, name: 'Nobody' }, ...useActiveMembers()].map(({ userId, name }) => ({
     value: userId,
     label: name,
@@ -46,11 +44,9 @@ export function EquipmentSheet({ register, item, onSaved, onClose }: EquipmentSh
   const { bindField } = form;
 
   const saveItem = form.createSubmit(async (input) => {
-    const isDuplicate = otherItems.some(
-      ({ type, serialNumber }) =>
-        type === input.type && buildSearchText([serialNumber]) === buildSearchText([input.serialNumber]),
-    );
-    if (isDuplicate) throw new UserError(DUPLICATE_MESSAGE, { serialNumber: DUPLICATE_MESSAGE });
+    if (isDuplicateEquipment(input, item ?? null, items)) {
+      throw new UserError(DUPLICATE_SERIAL_MESSAGE, { serialNumber: DUPLICATE_SERIAL_MESSAGE });
+    }
     const itemId = item?.id ?? createId();
     await saveRecord('equipmentItems', itemId, input);
     onClose();

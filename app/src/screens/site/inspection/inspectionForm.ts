@@ -47,8 +47,9 @@ export const inspectionFormSchema = inspectionDefinition.input
 export type InspectionFormValues = z.output<typeof inspectionFormSchema>;
 export type InspectionForm = DraftForm<InspectionFormValues>;
 
-function getDefaultReason({ state, trigger }: Tag): InspectionReason {
+function getDefaultReason({ state, trigger, latestInspection }: Tag): InspectionReason {
   if (state === 'building') return 'firstUse';
+  if (trigger?.isVoid && latestInspection?.result !== 'unsafe') return 'weekly';
   if (state === 'unsafe' || trigger?.kind === 'unsafe') return 'repair';
   return trigger?.kind ?? 'weekly';
 }

@@ -1,19 +1,22 @@
-import { Button, ListRow, RowCard, Section } from '@/components/common';
+import { Button, ListRow, RowCard, Section, StatusTag } from '@/components/common';
 import { alterationIcons } from '@/components/site/tagStatus';
 import { usePagedItems } from '@/hooks/usePagedItems';
-import { useRecordMap, useRecordsWhere } from '@/hooks/useRecords';
+import { useRecord, useRecordMap, useRecordsWhere } from '@/hooks/useRecords';
 import { useAppNavigation } from '@/navigation/hooks';
-import { saveRecord } from '@/services/recordService';
+import type { Tone } from '@/theme';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { formatInstant } from '@soleboard/core/rules/calendar';
 import { alterationLabels } from '@soleboard/core/site/tagWording';
 import { joinParts } from '@soleboard/core/rules/text';
 import { orderBy } from 'lodash-es';
 import { useState, type ReactElement } from 'react';
-import { EditTextSheet } from '../common/EditTextSheet';
 import { InspectionRow } from '../inspection/InspectionRow';
+import { AlterationDetailSheet } from './AlterationDetailSheet';
 
-type Alteration = RecordOf<'alterations'>;
+function getAlterationTone({ kind, voidedAt }: RecordOf<'alterations'>): Tone {
+  if (voidedAt) return 'neutral';
+  return kind === 'unsafe' ? 'danger' : 'warning';
+}
 
 function describeHandover({
   signedAt,
@@ -30,7 +33,8 @@ function describeHandover({
 export function ScaffoldHistory({ scaffoldId }: { scaffoldId: string }): ReactElement {
   const navigation = useAppNavigation();
   const users = useRecordMap('users');
-  const [editedAlteration, setEditedAlteration] = useState<Alteration | null>(null);
+  const [openAlterationId, setOpenAlterationId] = useState<string | null>(null);
+  const openAlteration = useRecord('alterations', openAlterationId);
 
   const inspections = useRecordsWhere('inspections', 'scaffoldId', scaffoldId).map((inspection) => ({
     date: inspection.date,
@@ -55,10 +59,11 @@ export function ScaffoldHistory({ scaffoldId }: { scaffoldId: string }): ReactEl
       <ListRow
         key={alteration.id}
         icon={alterationIcons[alteration.kind]}
-        tone={alteration.kind === 'unsafe' ? 'danger' : 'warning'}
+        tone={getAlterationTone(alteration)}
         title={joinParts([alterationLabels[alteration.kind], alteration.note], ': ')}
         subtitle={joinParts([formatInstant(alteration.date), users.get(alteration.createdBy ?? '')?.name])}
-        onPress={() => setEditedAlteration(alteration)}
+        trailing={alteration.voidedAt ? <StatusTag label="Void" tone="neutral" icon="cancel" /> : undefined}
+        onPress={() => setOpenAlterationId(alteration.id)}
       />
     ),
   }));
@@ -79,14 +84,8 @@ export function ScaffoldHistory({ scaffoldId }: { scaffoldId: string }): ReactEl
         )}
       </RowCard>
       {showMore && <Button variant="secondary" label="Show earlier" onPress={showMore} />}
-      {editedAlteration && (
-        <EditTextSheet
-          title={alterationLabels[editedAlteration.kind]}
-          label="Details"
-          initialText={editedAlteration.note}
-          onSave={(note) => saveRecord('alterations', editedAlteration.id, { note })}
-          onClose={() => setEditedAlteration(null)}
-        />
+      {openAlteration && (
+        <AlterationDetailSheet alteration={openAlteration} onClose={() => setOpenAlterationId(null)} />
       )}
     </Section>
   );
