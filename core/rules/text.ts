@@ -32,3 +32,11 @@ export function formatQuoteReference(number: number | null): string {
 export function formatInvoiceReference(number: number | null): string {
   return number === null ? 'New invoice' : `INV-${number}`;
 }
+
+/** Matches a job or drawing reference, a tag code, or else one word. */
+const FILENAME_PART_PATTERN = /J-\d{4,}(-\d{2,})?|[A-Z\d]{4}-[A-Z\d]{4}\b|[^-]+/g;
+
+/** Replaces the hyphens of a PDF's `filename` with spaces, except those inside a reference. */
+export function formatDocumentTitle(filename: string): string {
+  return joinParts(filename.replace(/\.pdf$/, '').match(FILENAME_PART_PATTERN) ?? [], ' ');
+}

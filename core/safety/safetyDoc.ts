@@ -54,7 +54,7 @@ export function getOutcome(content: SafetyContent): Outcome | null {
 }
 
 /** Returns the outcome as it now stands: a close-out replaces it. */
-export function getCurrentOutcome(safetyDoc: SafetyDoc): Outcome | null {
+function getCurrentOutcome(safetyDoc: SafetyDoc): Outcome | null {
   const label = safetyForms[safetyDoc.kind].followUp?.doneLabel;
   if (!safetyDoc.followUp || !label) return getOutcome(safetyDoc);
   const { data } = safetyDoc.followUp;

@@ -1,6 +1,7 @@
 import { emailDocumentSchema } from '@soleboard/core/records/company/message';
 import { isSigned } from '@soleboard/core/records/definition';
 import { collections, getDefinition, getRecordPath, type Collection } from '@soleboard/core/records/registry';
+import { formatDocumentTitle } from '@soleboard/core/rules/text';
 import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 import { getUser } from '../auth/authentication';
@@ -54,11 +55,12 @@ function registerCollectionRoutes(api: Api, collection: Collection): void {
       const viewer = transaction.user ? { user: transaction.user } : undefined;
       const source = await buildDocumentSource(transaction, collection, record, query, viewer);
       const company = await transaction.getCompany();
+      const title = formatDocumentTitle(source.filename);
       return queueRequestedMail(transaction, {
         to,
         recordId: record.id,
-        subject: `${source.filename.replace(/\.pdf$/, '').replaceAll('-', ' ')} from ${company.name}`,
-        paragraphs: [message || `Please find our ${label} attached.`],
+        subject: `${title} from ${company.name}`,
+        paragraphs: [message || `Please find attached: ${title}.`],
         // An unsigned record is attached as it is now, in case it is edited before the mail goes.
         attachment: isSigned(record) ? { collection, id: record.id, query } : source,
       });

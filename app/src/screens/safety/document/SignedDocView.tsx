@@ -12,10 +12,10 @@ import { joinParts } from '@soleboard/core/rules/text';
 import { safetyForms } from '@soleboard/core/safety/forms/registry';
 import {
   formatSafetyReference,
-  getCurrentOutcome,
   getSafetyDocDate,
   getSafetyStatus,
   getSummary,
+  listOutcomes,
   type SafetyDoc,
 } from '@soleboard/core/safety/safetyDoc';
 import { useState, type ReactElement } from 'react';
@@ -65,7 +65,8 @@ export function SignedDocView({ safetyDoc }: { safetyDoc: SafetyDoc }): ReactEle
           trailing={<StatusTag {...createStatus(getSafetyStatus(safetyDoc))} />}
         />
       </RowCard>
-      {voidedAt ? <VoidNotice record={safetyDoc} /> : <OutcomeNotice outcome={getCurrentOutcome(safetyDoc)} />}
+      <VoidNotice record={safetyDoc} />
+      {!voidedAt && listOutcomes(safetyDoc).map((outcome) => <OutcomeNotice key={outcome.label} outcome={outcome} />)}
       {kind === 'accident' && (
         <Notice tone="neutral" icon="lock-outline" message="Only the office and the author can read this report." />
       )}
