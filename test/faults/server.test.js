@@ -114,6 +114,24 @@ describe('a server killed', () => {
     expect(await readPdfText(attachments[0].content)).toMatch(/Accepted.*Grace Okafor/i);
     expect(attachments[0].content.equals(await owner.send('GET', `/quotes/${quote.id}/pdf`))).toBe(true);
   });
+
+  test('after sending an e-mail repeats it under the same Message-ID', async () => {
+    const to = createEmail('client');
+    const invoice = await createInvoice(owner, job);
+    await smtpProxy.stop();
+    await owner.runAction('invoices', invoice.id, 'email', { to });
+    await interruptWrite(
+      'messages',
+      () => smtpProxy.start(),
+      () => killProcess(serverProcess),
+    );
+    await expireRunningTasks();
+    serverProcess = await spawnServer();
+
+    await pollValue(() => listMail(to, /Invoice/).length).toBe(2);
+    const [first, second] = listMail(to, /Invoice/);
+    expect(second.messageId).toBe(first.messageId);
+  });
 });
 
 describe('when PostgreSQL is cut off', () => {

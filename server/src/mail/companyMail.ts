@@ -58,6 +58,7 @@ export const companyMailTask: Task<CompanyMailData> = {
     const footer = joinParts([company.legalName || company.name, company.address, company.postcode, company.phone]);
     await services.mailer.send({
       ...renderMail(company.name, { footer, ...data }),
+      id: data.messageId,
       to: data.to,
       replyTo: await getCompanyEmail(records),
       attachments: pdf && [{ filename: pdf.filename, content: pdf.bytes }],

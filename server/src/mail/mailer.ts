@@ -1,6 +1,8 @@
 import nodemailer from 'nodemailer';
 
 export interface Mail {
+  /** The local part of the Message-ID. A retry repeats it, so that the recipient's server can discard a duplicate. */
+  id?: string;
   to: string;
   /** The display name on the server's own sending address. */
   senderName: string;
@@ -19,10 +21,12 @@ export interface Mailer {
 export function createSmtpMailer(smtpUrl: string, mailFrom: string): Mailer {
   const transport = nodemailer.createTransport(smtpUrl);
   const address = /<(.+)>/.exec(mailFrom)?.[1] ?? mailFrom;
+  const [, domain] = address.split('@');
   return {
-    async send({ senderName, ...mail }) {
+    async send({ id, senderName, ...mail }) {
       await transport.sendMail({
         ...mail,
+        messageId: id && `<${id}@${domain}>`,
         from: { name: senderName, address },
         disableFileAccess: true,
         disableUrlAccess: true,
