@@ -46,9 +46,15 @@ interface Address {
   postcode: string;
 }
 
+function readAddressText(cells: RowCells, prefix: string): string | undefined {
+  // Google's Outlook format holds the whole address beside its parts.
+  const [address, street, city] = ['address', 'street', 'city'].map((suffix) => cells[prefix + suffix] ?? '');
+  if (street && address.includes(street) && address.includes(city)) return address;
+  return compact(LINE_SUFFIXES.map((suffix) => cells[prefix + suffix])).join('\n') || cells[prefix + FORMATTED_SUFFIX];
+}
+
 function readPrefixedAddress(cells: RowCells, prefix: string): Address {
-  const text =
-    compact(LINE_SUFFIXES.map((suffix) => cells[prefix + suffix])).join('\n') || cells[prefix + FORMATTED_SUFFIX];
+  const text = readAddressText(cells, prefix);
   const address = uniq(compact(text?.split(/[, ]*\n ?/)))
     .join(', ')
     .replace(COUNTRY_PATTERN, '');

@@ -1,4 +1,4 @@
-import { mapValues, zip } from 'lodash-es';
+import { compact, mapValues, zip } from 'lodash-es';
 import type { InputOf } from '../records/registry';
 import { buildPhoneUrl } from '../rules/links';
 import { buildSearchText } from '../rules/search';
@@ -49,18 +49,31 @@ const columns = {
     'tel',
     'telno',
     'contactnumber',
+    'contactno',
     'mainphone',
     'primaryphone',
     'businessphone',
     'homephone',
+    'phone2value',
+    'phone3value',
+    'companymainphone',
+    'otherphone',
   ],
   type: ['type', 'clienttype', 'customertype'],
   isPrivate: ['private', 'isprivate'],
+  outlookMarker: ['sensitivity'],
 };
 
 const BUSINESS_NAME_PATTERN = /\b(ltd|limited|plc|llp)\.?$/i;
+const MOBILE_PATTERN = /^(\+?44 ?(\(0\) ?)?|0)?7/;
 const PRIVATE_TYPES = ['private', 'domestic', 'residential', 'individual', 'homeowner'];
 const BUSINESS_TYPES = ['business', 'commercial', 'trade', 'company', 'contractor', 'builder'];
+
+/** Prefers a mobile number, because WhatsApp needs one. */
+function findPhoneText(cells: RowCells): string {
+  const texts = compact(columns.phone.map((heading) => cells[heading]));
+  return texts.find((text) => MOBILE_PATTERN.test(text)) ?? texts[0] ?? '';
+}
 
 /** Takes the first of several numbers, and restores the prefix that a spreadsheet drops from a numeric cell. */
 function readPhone(text: string): string {
@@ -85,7 +98,9 @@ function readEmail(text: string): string {
 
 /** A client is private unless the row shows otherwise, because a consumer must get the cancellation notice. */
 function readIsPrivate(cells: RowCells, name: string): boolean {
-  const flag = normalizeKeyword(findCellText(cells, columns.isPrivate));
+  // Outlook's "Private" column means hidden from colleagues, and is "False" for an ordinary contact.
+  const isFromOutlook = columns.outlookMarker.some((heading) => heading in cells);
+  const flag = isFromOutlook ? '' : normalizeKeyword(findCellText(cells, columns.isPrivate));
   const type = normalizeKeyword(findCellText(cells, columns.type));
   if (['yes', 'y', 'true', '1'].includes(flag) || PRIVATE_TYPES.includes(type)) return true;
   if (['no', 'n', 'false', '0'].includes(flag) || BUSINESS_TYPES.includes(type)) return false;
@@ -126,7 +141,7 @@ export const clientImporter: Importer<'clients'> = {
     return {
       name: name.replace(/\s+/g, ' '),
       email: readEmail(findCellText(cells, columns.email)),
-      phone: readPhone(findCellText(cells, columns.phone)),
+      phone: readPhone(findPhoneText(cells)),
       isPrivate: readIsPrivate(cells, name),
       ...readAddress(cells),
     };

@@ -53,6 +53,18 @@ describe('a client', () => {
         'First Name,Last Name,Company,Business Street,Business Postal Code,Home Street,Home City,Home Postal Code,Home Phone,Mobile Phone,E-mail Address',
         'Siân,Park,,,,2 Chapel Row,Leeds,LS12 3HD,01134960000,07700900123,Siân Park <sian@example.com>',
       ],
+      'desktop Outlook, whose Private column is a visibility flag': [
+        'First Name,Last Name,Home Street,Home City,Home Postal Code,Mobile Phone,E-mail Address,Private,Sensitivity',
+        'Siân,Park,2 Chapel Row,Leeds,LS12 3HD,07700900123,sian@example.com,False,Normal',
+      ],
+      'Google in Outlook format, which repeats the address whole': [
+        'First Name,Last Name,E-mail Address,Other Phone,Home Address,Home Street,Home City,Home Postal Code',
+        'Siân,Park,sian@example.com,07700900123,"2 Chapel Row\nLeeds LS12 3HD\nGB",2 Chapel Row,Leeds,LS12 3HD',
+      ],
+      'Google, with the mobile as the second number': [
+        'First Name,Last Name,E-mail 1 - Value,Phone 1 - Value,Phone 2 - Value,Address 1 - Formatted',
+        'Siân,Park,sian@example.com,01134960000,07700900123,"2 Chapel Row\nLeeds LS12 3HD"',
+      ],
     }),
   )('is read from %s', (_source, lines) => expect(readInputs('clients', lines)).toMatchObject([expected]));
 
@@ -93,6 +105,11 @@ describe('a price', () => {
 });
 
 describe('a row error', () => {
+  it('is given for a price that includes VAT', () => {
+    const [row] = readRows('prices', ['Name,Sales Price / Rate,Price/Rate Includes Tax', 'Tower,120,Yes']);
+    expect(row.error).toMatch(/includes VAT/);
+  });
+
   it.each([
     ['clients', 'Jo,jo.example.com,,', /“jo.example.com”: Enter an e-mail address/],
     ['clients', 'Jo,,4.47701E+11,', /shortened this phone number/],

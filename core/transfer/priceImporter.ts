@@ -33,7 +33,7 @@ const columns = {
   ],
   layherPrice: ['layherprice', 'layherrate', 'layherunitpounds', 'layher'],
   unit: ['unit', 'units', 'per', 'uom', 'unitofmeasure'],
-  includesTax: ['salespriceincludestax', 'salespriceincludesvat', 'includesvat'],
+  includesTax: ['salespriceincludestax', 'salespriceincludesvat', 'pricerateincludestax', 'includesvat'],
 };
 
 /** Normalised, without a leading "per". */
