@@ -25,3 +25,10 @@ export function getReverseChargeNote(document: PricedDocument): string | null {
   if (amounts.length === 0) return null;
   return `Reverse charge (VAT Act 1994, section 55A): customer must account to HMRC for VAT of ${amounts.join(' and ')}.`;
 }
+
+const MAX_SHORT_DESCRIPTION_LENGTH = 48;
+
+/** A long description takes the full width of its row, with the amount beneath it. */
+export function hasLongDescription({ desc }: Pick<Line, 'desc'>): boolean {
+  return desc.length > MAX_SHORT_DESCRIPTION_LENGTH;
+}

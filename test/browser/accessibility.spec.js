@@ -1,24 +1,13 @@
-import axe from 'axe-core';
 import { requestSignInLink } from '../../dev/ApiClient';
 import { loadSampleCompany } from '../../dev/sample/loadSampleCompany';
 import { createClientPageUrls } from '../support/clientPageUrls';
 import { createEmail } from '../support/fixtures';
 import { listScreenAddresses } from '../support/screenAddresses';
+import { listViolations } from './steps/accessibility';
 import { openAddress } from './steps/navigation';
 import { expect, getButton, signInBrowser, test, viewports } from './support';
 
 const SWEEP_TIMEOUT_MS = 600_000;
-
-/** Returns one line for each element with a serious or critical violation. */
-async function listViolations(page) {
-  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
-  return page.evaluate(async () => {
-    const { violations } = await window.axe.run({ resultTypes: ['violations'], iframes: false, preload: false });
-    return violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-  });
-}
 
 async function expectNoViolations(page, description) {
   expect.soft(await listViolations(page), description).toEqual([]);

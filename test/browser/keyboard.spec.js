@@ -81,7 +81,7 @@ test('a dialog keeps focus until Escape returns it to its button', async ({ page
   const dialog = page.getByRole('dialog');
   await tabTo(page, dialog.getByRole('button').last());
   await page.keyboard.press('Tab');
-  await expect(getButton(dialog, 'Close')).toBeFocused();
+  await expect(getButton(dialog, 'Edit job')).toBeFocused();
 
   await page.keyboard.press('Escape');
   await expect(dialog).toBeHidden();

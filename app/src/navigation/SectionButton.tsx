@@ -1,5 +1,5 @@
 import { AppText, Icon, Touchable } from '@/components/common';
-import { colors, fonts, radii, sizes, space } from '@/theme';
+import { colors, fonts, hoverColors, radii, sizes, space } from '@/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { AppSection } from './feature';
@@ -14,6 +14,7 @@ interface SectionButtonProps {
 export function SectionButton({ section, isActive, variant }: SectionButtonProps): ReactElement {
   const navigation = useAppNavigation();
   const isSidebar = variant === 'sidebar';
+  const isHighlighted = isActive && variant !== 'tab';
   const color = isActive ? colors.brand : colors.secondary;
   return (
     <Touchable
@@ -21,7 +22,8 @@ export function SectionButton({ section, isActive, variant }: SectionButtonProps
       aria-label={section.name}
       aria-selected={isActive}
       onPress={() => openSection(navigation, section.name)}
-      style={[styles[variant], isActive && variant !== 'tab' && styles.active]}
+      hoverColor={isHighlighted ? colors.brandTint : hoverColors.plain}
+      style={[styles[variant], isHighlighted && styles.active]}
     >
       <Icon name={section.icon} size={sizes.iconLarge} color={color} />
       <AppText

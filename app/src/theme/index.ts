@@ -43,11 +43,14 @@ export const sizes = {
   textArea: 96,
   sidebar: 224,
   rail: 88,
+  popover: 320,
   dialog: 480,
   form: 720,
   content: 1240,
   statusColumn: 112,
   fieldColumn: 140,
+  labelColumn: 200,
+  valueColumn: 260,
   /** Narrow enough for two columns on an upright tablet. */
   minPanel: 300,
   panelColumn: 340,
@@ -57,4 +60,6 @@ export const sizes = {
 
 export const breakpoints = { wide: 768, desk: 1100 } as const;
 export const opacities = { pressed: 0.7, disabled: 0.45 } as const;
+/** Backgrounds under a pointer, by the control's usual background. */
+export const hoverColors = { plain: colors.page, ink: '#34344E', danger: colors.brand } as const;
 export const shadows = { floating: '0 4px 14px rgba(26, 26, 46, 0.14)' } as const;

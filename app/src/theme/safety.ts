@@ -9,6 +9,6 @@ export const safetySizes = {
   statusColumn: 150,
   dateColumn: 124,
   matrixName: 170,
-  matrixCell: 132,
+  matrixCell: 120,
   matrixRow: 68,
 } as const;

@@ -26,7 +26,7 @@ export const ramsForm: SafetyForm = {
           key: 'duration',
           type: 'text',
           label: 'Expected duration',
-          placeholder: '2 days to erect, 1 to dismantle',
+          placeholder: '2 days up, 1 down',
           requiredMessage: 'Say how long the work should take.',
         },
         { key: 'principalContractor', type: 'text', label: 'Principal contractor or client', isName: true },

@@ -37,7 +37,10 @@ main{flex:1}
 .bottom .column{display:flex;gap:${space.sm}px}.bottom .button{flex:1 1 auto}
 .field{display:flex;flex-direction:column;gap:${space.xs}px;color:${colors.secondary};font-size:${fontSizes.small}px;font-weight:500}
 .field input,.field textarea,.field select{min-height:48px;padding:${space.md}px;border:1px solid ${colors.fieldBorder};border-radius:${radii.field}px;background:${colors.card};color:${colors.ink};font:400 ${fontSizes.heading}px Inter,system-ui,sans-serif}
+.field textarea{resize:vertical}
 .check{display:flex;gap:${space.md}px}.check input{flex:none;width:24px;height:24px;margin:0;accent-color:${colors.ink}}
 :focus-visible{outline:2px solid ${tones.info.color};outline-offset:2px}
 svg{flex:none}
+@media(hover:hover){.button:hover{opacity:.88}a.row:hover{background:${colors.page}}}
+@media(min-width:768px){main{flex:none}.bottom{background:${colors.page};border-color:${colors.transparent}}}
 `;

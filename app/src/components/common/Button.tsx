@@ -1,6 +1,6 @@
 import { useAction, type Action } from '@/hooks/useAction';
 import { useLayout } from '@/hooks/useLayout';
-import { colors, radii, sizes, space, tones } from '@/theme';
+import { colors, hoverColors, radii, sizes, space, tones } from '@/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -9,9 +9,19 @@ import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 const variants = {
-  primary: { backgroundColor: colors.ink, borderColor: colors.ink, color: colors.card },
-  secondary: { backgroundColor: colors.card, borderColor: colors.fieldBorder, color: colors.ink },
-  danger: { backgroundColor: tones.danger.color, borderColor: tones.danger.color, color: colors.card },
+  primary: { backgroundColor: colors.ink, borderColor: colors.ink, color: colors.card, hoverColor: hoverColors.ink },
+  secondary: {
+    backgroundColor: colors.card,
+    borderColor: colors.fieldBorder,
+    color: colors.ink,
+    hoverColor: hoverColors.plain,
+  },
+  danger: {
+    backgroundColor: tones.danger.color,
+    borderColor: tones.danger.color,
+    color: colors.card,
+    hoverColor: hoverColors.danger,
+  },
 };
 
 export interface ButtonProps {
@@ -37,13 +47,14 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { run, isRunning } = useAction(onPress);
   const { isDesk } = useLayout();
-  const { color, ...surface } = variants[variant];
+  const { color, hoverColor, ...surface } = variants[variant];
   return (
     <Touchable
       onPress={run}
       disabled={isDisabled}
       aria-label={accessibilityLabel ?? label}
       aria-busy={isRunning}
+      hoverColor={hoverColor}
       style={[styles.button, isDesk && styles.deskButton, surface, style]}
     >
       {isRunning ? (

@@ -1,5 +1,5 @@
 import type { Action } from '@/hooks/useAction';
-import { colors, radii, sizes, space } from '@/theme';
+import { colors, hoverColors, radii, sizes, space } from '@/theme';
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Divider } from 'react-native-paper';
@@ -13,7 +13,7 @@ interface CardProps {
 
 function Surface({ onPress, style, children }: CardProps): ReactElement {
   return onPress ? (
-    <Touchable onPress={onPress} style={[styles.surface, style]}>
+    <Touchable onPress={onPress} hoverColor={hoverColors.plain} style={[styles.surface, style]}>
       {children}
     </Touchable>
   ) : (

@@ -1,6 +1,6 @@
 import type { Action } from '@/hooks/useAction';
 import { useLayout } from '@/hooks/useLayout';
-import { colors, sizes, space } from '@/theme';
+import { colors, hoverColors, sizes, space } from '@/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
@@ -25,6 +25,7 @@ export function Chip({ label, isSelected, onPress, icon, role = 'checkbox' }: Ch
       aria-checked={isSelected}
       aria-label={label}
       onPress={onPress}
+      hoverColor={isSelected ? hoverColors.ink : hoverColors.plain}
       style={[styles.chip, isDesk && styles.deskChip, isSelected && styles.selected]}
     >
       {iconName && <Icon name={iconName} color={color} />}
@@ -38,18 +39,20 @@ export function Chip({ label, isSelected, onPress, icon, role = 'checkbox' }: Ch
 const styles = StyleSheet.create({
   chip: {
     minHeight: sizes.touch,
+    minWidth: sizes.touch,
     maxWidth: '100%',
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
     paddingVertical: space.sm,
     gap: space.sm,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     // A capsule on one line, and a rounded box when the label wraps.
     borderRadius: sizes.touch / 2,
     borderWidth: sizes.border,
     borderColor: colors.fieldBorder,
     backgroundColor: colors.card,
   },
-  deskChip: { minHeight: sizes.pointer },
+  deskChip: { minHeight: sizes.pointer, paddingHorizontal: space.lg },
   selected: { backgroundColor: colors.ink, borderColor: colors.ink },
 });

@@ -1,5 +1,5 @@
 import type { Action } from '@/hooks/useAction';
-import { colors, sizes, space, type Tone } from '@/theme';
+import { colors, hoverColors, sizes, space, type Tone } from '@/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
@@ -17,6 +17,8 @@ interface ListRowProps {
   trailing?: ReactNode;
   /** A control beside the row, outside its pressable area. */
   action?: ReactNode;
+  /** Cuts the title and subtitle to two lines each, for a summary of records. */
+  isBrief?: boolean;
   onPress?: Action;
 }
 
@@ -28,17 +30,18 @@ export function ListRow({
   leading,
   trailing,
   action,
+  isBrief,
   onPress,
 }: ListRowProps): ReactElement {
   const content = (
     <>
       {icon ? <IconTile name={icon} tone={tone} /> : leading}
       <Fill>
-        <AppText variant="strong" numberOfLines={3}>
+        <AppText variant="strong" numberOfLines={isBrief ? 2 : 3}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="small" numberOfLines={4}>
+          <AppText variant="small" numberOfLines={isBrief ? 2 : 4}>
             {subtitle}
           </AppText>
         ) : null}
@@ -49,7 +52,7 @@ export function ListRow({
   return (
     <View style={styles.container}>
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.row}>
+        <Touchable onPress={onPress} hoverColor={hoverColors.plain} style={styles.row}>
           {content}
         </Touchable>
       ) : (

@@ -12,6 +12,7 @@ interface SearchFieldProps {
   value: string;
   onChange(value: string): void;
   onFocusChange?(isFocused: boolean): void;
+  onSubmit?(): void;
   autoFocus?: boolean;
   /** Gives the field a fixed width, for a wide screen's header. */
   isInHeader?: boolean;
@@ -25,6 +26,7 @@ export function SearchField({
   value,
   onChange,
   onFocusChange,
+  onSubmit,
   autoFocus,
   isInHeader,
   style,
@@ -56,6 +58,7 @@ export function SearchField({
         onChangeText={onChange}
         onFocus={() => changeFocus(true)}
         onBlur={() => changeFocus(false)}
+        onSubmitEditing={onSubmit}
         autoFocus={autoFocus}
         autoCorrect={false}
         autoCapitalize="none"
@@ -115,7 +118,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  clear: { width: sizes.pointer, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  clear: { width: sizes.touch, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
   floating: {
     minHeight: sizes.header,
     marginHorizontal: space.lg,

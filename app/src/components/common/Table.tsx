@@ -1,4 +1,5 @@
-import { colors, radii, sizes, space } from '@/theme';
+import { useHover } from '@/hooks/useHover';
+import { colors, hoverColors, radii, sizes, space } from '@/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from './AppText';
@@ -62,6 +63,7 @@ export function TableRow<Item>({
   isLast,
   onPress,
 }: Pick<TableProps<Item>, 'columns' | 'onPress'> & { item: Item; isLast: boolean }): ReactElement {
+  const { isHovered, hoverHandlers } = useHover();
   const renderCell = (column: TableColumn<Item>): ReactElement => {
     const content = column.render(item);
     const isStrong = column === columns[0] || column.isRightAligned;
@@ -79,9 +81,9 @@ export function TableRow<Item>({
   };
   const cells = columns.filter((column) => !column.isAction).map(renderCell);
   return (
-    <View style={[styles.row, isLast && styles.lastRow]}>
+    <View style={[styles.row, isLast && styles.lastRow, isHovered && styles.hoveredRow]}>
       {onPress ? (
-        <Touchable onPress={() => onPress(item)} style={styles.cells}>
+        <Touchable {...hoverHandlers} onPress={() => onPress(item)} style={styles.cells}>
           {cells}
         </Touchable>
       ) : (
@@ -128,6 +130,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.card,
   },
   lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  hoveredRow: { backgroundColor: hoverColors.plain },
   cells: { flex: 1, minHeight: sizes.wideHeader, flexDirection: 'row', alignItems: 'center' },
   cell: { minWidth: 0, padding: space.sm },
   rightAligned: { alignItems: 'flex-end' },

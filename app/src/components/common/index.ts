@@ -17,6 +17,6 @@ export { SearchField } from './SearchField';
 export { Section } from './Section';
 export { StatusTag, type Status } from './StatusTag';
 export { Table, TwoLineCell, type TableColumn } from './Table';
-export { TabStrip } from './TabStrip';
+export { TabStrip, type Tab } from './TabStrip';
 export { Touchable } from './Touchable';
 export { Wordmark } from './Wordmark';

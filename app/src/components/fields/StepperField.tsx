@@ -65,6 +65,7 @@ export function StepperField({
     onChange(clamp(round(value + direction * step, 3), min, max));
   };
 
+  const buttonStyle = [styles.button, !isWhole && styles.narrowButton];
   return (
     <FieldFrame {...frameProps} error={message}>
       <View style={[fieldStyles.box, isFocused && fieldStyles.focused, Boolean(message) && fieldStyles.invalid]}>
@@ -72,7 +73,7 @@ export function StepperField({
           aria-label={`Decrease ${label}`}
           disabled={value <= min}
           onPress={() => stepValue(-1)}
-          style={styles.button}
+          style={buttonStyle}
         >
           <Icon name="minus" color={colors.secondary} />
         </Touchable>
@@ -93,7 +94,7 @@ export function StepperField({
           aria-label={`Increase ${label}`}
           disabled={value >= max}
           onPress={() => stepValue(1)}
-          style={styles.button}
+          style={buttonStyle}
         >
           <Icon name="plus" color={colors.secondary} />
         </Touchable>
@@ -103,6 +104,8 @@ export function StepperField({
 }
 
 const styles = StyleSheet.create({
-  button: { width: '28%', maxWidth: sizes.touch, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  button: { width: '35%', maxWidth: sizes.touch, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  // Leaves room for a decimal and its unit in a narrow column.
+  narrowButton: { width: '28%' },
   input: { textAlign: 'center', fontFamily: fonts.semibold },
 });

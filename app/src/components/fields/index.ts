@@ -4,7 +4,7 @@ export { DraftNotice } from './DraftNotice';
 export { FieldFrame } from './FieldFrame';
 export { MoneyField, NumberField } from './NumberField';
 export { PhotoStrip } from './PhotoStrip';
-export { PickerSheet, SelectField } from './SelectField';
+export { PickerSheet, SelectField, type AddOptionAction } from './SelectField';
 export { SignatureField, SignatureSheet } from './SignatureField';
 export { StepperField } from './StepperField';
 export { SuggestionChips } from './SuggestionChips';

@@ -16,13 +16,15 @@ export function ScreenHeader({
   subtitle?: string;
   children?: ReactNode;
 }): ReactElement {
-  const { isWide } = useLayout();
+  const { isWide, isDesk } = useLayout();
   const pageWidthStyle = usePageWidthStyle();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
   const hasBackButton = useHasBackButton();
   const isPageTitle = isWide && !hasBackButton;
-  const marginStyle = isPageTitle ? [pageWidthStyle, styles.pageTitle] : [styles.bar, isWide && styles.wideBar];
+  const marginStyle = isPageTitle
+    ? [pageWidthStyle, styles.pageTitle]
+    : [styles.bar, isWide && styles.wideBar, isDesk && styles.deskBar];
   return (
     <View style={[!isPageTitle && styles.surface, { paddingTop: insets.top }]}>
       <View style={[styles.row, isWide && styles.wideRow, marginStyle]}>
@@ -58,6 +60,7 @@ const styles = StyleSheet.create({
   wideRow: { minHeight: sizes.wideHeader },
   bar: { paddingHorizontal: space.xs },
   wideBar: { paddingLeft: space.sm, paddingRight: space.lg },
+  deskBar: { paddingRight: space.xxxl },
   pageTitle: { paddingTop: space.xl },
   side: { minWidth: sizes.touch, flexDirection: 'row', alignItems: 'center' },
   wideSide: { gap: space.sm, marginLeft: space.md },

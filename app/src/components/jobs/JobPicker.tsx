@@ -3,7 +3,7 @@ import { useRecordMap, useRecords } from '@/hooks/useRecords';
 import { useAppNavigation } from '@/navigation/hooks';
 import { formatJobReference, joinParts } from '@soleboard/core/rules/text';
 import { useMemo, type ReactElement } from 'react';
-import { PickerSheet, SelectField, type Option } from '../fields';
+import { PickerSheet, SelectField, type AddOptionAction, type Option } from '../fields';
 
 /** Lists the open jobs, and `includedJobId` even if it is closed. */
 export function useJobOptions(includedJobId?: string | null): Option<string>[] {
@@ -22,12 +22,19 @@ export function useJobOptions(includedJobId?: string | null): Option<string>[] {
   );
 }
 
+function useAddJobAction(): AddOptionAction | false {
+  const navigation = useAppNavigation();
+  return useIsOffice() && { label: 'Add a new job', onPress: () => navigation.navigate('JobForm') };
+}
+
 export function JobField(props: {
   value: string | null | undefined;
   onChange(jobId: string): void;
   error?: string;
 }): ReactElement {
-  return <SelectField label="Job" placeholder="Choose a job" options={useJobOptions(props.value)} {...props} />;
+  const options = useJobOptions(props.value);
+  const addAction = useAddJobAction();
+  return <SelectField label="Job" placeholder="Choose a job" options={options} addAction={addAction} {...props} />;
 }
 
 interface JobPickerSheetProps<Value> {
@@ -43,17 +50,5 @@ export function JobPickerSheet<Value>({
   title = 'Which job?',
   ...pickerProps
 }: JobPickerSheetProps<Value>): ReactElement {
-  const navigation = useAppNavigation();
-  const isOffice = useIsOffice();
-  const addJob = (): void => {
-    pickerProps.onClose();
-    navigation.navigate('JobForm');
-  };
-  return (
-    <PickerSheet
-      title={title}
-      actions={[isOffice && { label: 'Add a new job', icon: 'plus', onPress: addJob }]}
-      {...pickerProps}
-    />
-  );
+  return <PickerSheet title={title} addAction={useAddJobAction()} {...pickerProps} />;
 }

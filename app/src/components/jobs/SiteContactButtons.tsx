@@ -31,5 +31,5 @@ export function SiteContactButtons({ job }: { job: RecordOf<'jobs'> }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  button: { paddingHorizontal: space.md },
+  button: { flexGrow: 1, gap: space.xs, paddingHorizontal: space.md },
 });

@@ -1,7 +1,11 @@
 import type { Action } from '@/hooks/useAction';
+import { useLayout } from '@/hooks/useLayout';
 import { waitForDismissal } from '@/stores/overlayStore';
-import { useState, type ReactElement } from 'react';
+import { compact } from 'lodash-es';
+import { useRef, useState, type ReactElement } from 'react';
+import { View, type LayoutRectangle } from 'react-native';
 import { IconButton, ListRow, type IconName } from '../common';
+import { Popover } from './Popover';
 import { Sheet } from './Sheet';
 
 export interface MenuItem {
@@ -15,41 +19,39 @@ export interface MenuItem {
 /** Falsy entries are skipped, so that items can be conditional. */
 export type MenuItems = readonly (MenuItem | false | null | undefined)[];
 
-export function MenuSheet({
-  title,
-  items,
-  onClose,
-}: {
-  title: string;
+interface MenuProps {
   items: MenuItems;
   onClose(): void;
-}): ReactElement {
+}
+
+function MenuRows({ items, onClose }: MenuProps): ReactElement[] {
   const selectItem = async (item: MenuItem): Promise<void> => {
     onClose();
     await waitForDismissal();
     await item.onPress();
   };
+  return compact(items).map((item) => (
+    <ListRow
+      key={item.label}
+      title={item.label}
+      subtitle={item.hint}
+      icon={item.icon}
+      tone={item.isDestructive ? 'danger' : 'neutral'}
+      trailing={false}
+      onPress={() => selectItem(item)}
+    />
+  ));
+}
+
+export function MenuSheet({ title, ...menuProps }: MenuProps & { title: string }): ReactElement {
   return (
-    <Sheet title={title} layout="list" onClose={onClose}>
-      {items.map(
-        (item) =>
-          item && (
-            <ListRow
-              key={item.label}
-              title={item.label}
-              subtitle={item.hint}
-              icon={item.icon}
-              tone={item.isDestructive ? 'danger' : 'neutral'}
-              trailing={false}
-              onPress={() => selectItem(item)}
-            />
-          ),
-      )}
+    <Sheet title={title} layout="list" onClose={menuProps.onClose}>
+      <MenuRows {...menuProps} />
     </Sheet>
   );
 }
 
-/** The "…" button. It renders nothing if there are no items. */
+/** The "…" button, which opens a sheet, or a popover at a desk. It renders nothing if there are no items. */
 export function MenuButton({
   title,
   items,
@@ -59,12 +61,26 @@ export function MenuButton({
   items: MenuItems;
   label?: string;
 }): ReactElement | null {
-  const [isOpen, setIsOpen] = useState(false);
+  const { isDesk } = useLayout();
+  const button = useRef<View>(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [popoverAnchor, setPopoverAnchor] = useState<LayoutRectangle | null>(null);
   if (!items.some(Boolean)) return null;
+
+  const openMenu = (): void => {
+    if (isDesk) button.current?.measureInWindow((x, y, width, height) => setPopoverAnchor({ x, y, width, height }));
+    else setIsSheetOpen(true);
+  };
+  const closePopover = (): void => setPopoverAnchor(null);
   return (
-    <>
-      <IconButton icon="dots-horizontal" label={label} onPress={() => setIsOpen(true)} />
-      {isOpen && <MenuSheet title={title} items={items} onClose={() => setIsOpen(false)} />}
-    </>
+    <View ref={button} collapsable={false}>
+      <IconButton icon="dots-horizontal" label={label} onPress={openMenu} />
+      {isSheetOpen && <MenuSheet title={title} items={items} onClose={() => setIsSheetOpen(false)} />}
+      {popoverAnchor && (
+        <Popover label={title} anchor={popoverAnchor} onClose={closePopover}>
+          <MenuRows items={items} onClose={closePopover} />
+        </Popover>
+      )}
+    </View>
   );
 }

@@ -1,10 +1,12 @@
 import { useLayout } from '@/hooks/useLayout';
 import { colors, radii, sizes, space } from '@/theme';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Fill, IconButton } from '../common';
 import { ActionButtons, listActions, SubmitContext, type ScreenAction } from '../frame/ActionButtons';
+import { ModalLayer } from './ModalLayer';
+import { PanelScrollView } from './PanelScrollView';
 
 export interface ModalPanelProps {
   title: string;
@@ -34,57 +36,36 @@ export function ModalPanel({
     ? [styles.dialog, isLarge && styles.largeDialog]
     : [styles.sheet, { paddingBottom: insets.bottom }];
   return (
-    // Without animation, iOS can present the next modal as soon as this one closes.
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="none"
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
+    <ModalLayer
+      label={title}
+      onClose={onClose}
+      style={[styles.scrim, isWide && styles.centred, { paddingTop: insets.top + space.lg }]}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, isWide && styles.centred, { paddingTop: insets.top + space.lg }]}
-      >
-        <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
-        <View style={[styles.panel, panelStyle]}>
-          <View style={styles.header}>
-            <Fill>
-              <AppText variant="title" role="heading" numberOfLines={3}>
-                {title}
-              </AppText>
-            </Fill>
-            <IconButton icon="close" label="Close" color={colors.secondary} onPress={onClose} />
-          </View>
-          <SubmitContext value={buttons[buttons.length - 1]?.onPress}>
-            {layout === 'fixed' ? (
-              children
-            ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                style={styles.scroll}
-                contentContainerStyle={layout === 'form' ? styles.form : styles.list}
-              >
-                {children}
-              </ScrollView>
-            )}
-          </SubmitContext>
-          {buttons.length > 0 && (
-            <View style={styles.actions}>
-              <ActionButtons actions={buttons} isStretched={!isWide} />
-            </View>
-          )}
+      <View style={[styles.panel, panelStyle]}>
+        <View style={styles.header}>
+          <Fill>
+            <AppText variant="title" role="heading" numberOfLines={3}>
+              {title}
+            </AppText>
+          </Fill>
+          <IconButton icon="close" label="Close" color={colors.secondary} onPress={onClose} />
         </View>
-        {overlay}
-      </KeyboardAvoidingView>
-    </Modal>
+        <SubmitContext value={buttons[buttons.length - 1]?.onPress}>
+          {layout === 'fixed' ? children : <PanelScrollView isPadded={layout === 'form'}>{children}</PanelScrollView>}
+        </SubmitContext>
+        {buttons.length > 0 && (
+          <View style={styles.actions}>
+            <ActionButtons actions={buttons} isStretched={!isWide} />
+          </View>
+        )}
+      </View>
+      {overlay}
+    </ModalLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  scrim: { justifyContent: 'flex-end', backgroundColor: colors.scrim },
   centred: { justifyContent: 'center', alignItems: 'center' },
   panel: { flexShrink: 1, backgroundColor: colors.card, overflow: 'hidden' },
   sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
@@ -95,10 +76,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: space.lg,
     paddingRight: space.xs,
-    paddingVertical: space.sm,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
   },
-  scroll: { flexGrow: 0 },
-  form: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
-  list: { paddingBottom: space.sm },
-  actions: { padding: space.lg, paddingTop: space.sm },
+  actions: { padding: space.lg, paddingTop: space.md },
 });

@@ -31,7 +31,7 @@ interface DiscountSheetProps {
 export function DiscountSheet({ lines, onAdd, onClose }: DiscountSheetProps): ReactElement {
   const form = useDraftForm({ schema: discountSchema, initialValues: { basis: 'sum', desc: 'Discount', pence: NaN } });
   const subtotalPence = sumBy(lines, calculateLinePence);
-  const hint = `Off ${formatPence(subtotalPence)}`;
+  const hint = `Taken off the subtotal of ${formatPence(subtotalPence)}`;
 
   const addDiscount = form.createSubmit((values) => {
     const isSum = values.basis === 'sum';

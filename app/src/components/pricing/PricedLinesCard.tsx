@@ -1,6 +1,6 @@
 import { space } from '@/theme';
 import type { Line } from '@soleboard/core/records/lines';
-import { describeLine, getReverseChargeNote } from '@soleboard/core/rules/lineText';
+import { describeLine, getReverseChargeNote, hasLongDescription } from '@soleboard/core/rules/lineText';
 import { formatPence } from '@soleboard/core/rules/money';
 import { listTotalRows } from '@soleboard/core/rules/totalRows';
 import { calculateLinePence, type PricedDocument } from '@soleboard/core/rules/totals';
@@ -15,16 +15,21 @@ export interface PricedLinesProps {
 }
 
 export function LineSummary({ line, showsVat }: { line: Line; showsVat: boolean }): ReactElement {
+  const isLong = hasLongDescription(line);
+  const description = <AppText variant="strong">{line.desc}</AppText>;
   return (
-    <Inline gap="md">
-      <Fill>
-        <AppText variant="strong">{line.desc}</AppText>
-        <AppText variant="small">{describeLine(line, showsVat)}</AppText>
-      </Fill>
-      <AppText variant="strong" tone={line.unitPence < 0 ? 'good' : undefined} isNumeric>
-        {formatPence(calculateLinePence(line))}
-      </AppText>
-    </Inline>
+    <>
+      {isLong && description}
+      <Inline gap="md">
+        <Fill>
+          {!isLong && description}
+          <AppText variant="small">{describeLine(line, showsVat)}</AppText>
+        </Fill>
+        <AppText variant="strong" tone={line.unitPence < 0 ? 'good' : undefined} isNumeric>
+          {formatPence(calculateLinePence(line))}
+        </AppText>
+      </Inline>
+    </>
   );
 }
 

@@ -21,7 +21,8 @@ export function MessageLog({ recordId }: { recordId: string }): ReactElement | n
           <ListRow
             key={message.id}
             title={message.to}
-            subtitle={`${message.subject} · ${formatInstant(message.createdAt, 'D MMM, HH:mm')}`}
+            subtitle={`${formatInstant(message.createdAt, 'D MMM, HH:mm')} · ${message.subject}`}
+            isBrief
             trailing={<StatusTag {...messageStatuses[message.status]} />}
           />
         ))}

@@ -1,10 +1,8 @@
 import { useRecordsWhere } from '@/hooks/useRecords';
 import { formatCount } from '@soleboard/core/rules/text';
 
-/** Counts the scaffolds that are handed over and not struck, as a phrase. */
+/** Counts the scaffolds that are not struck, as a phrase. */
 export function useStandingText(): string {
-  const standingCount = useRecordsWhere('scaffolds', 'struckAt', null).filter(
-    ({ handedOverAt }) => handedOverAt,
-  ).length;
+  const standingCount = useRecordsWhere('scaffolds', 'struckAt', null).length;
   return standingCount === 0 ? 'No scaffolds standing' : `${formatCount(standingCount, 'scaffold')} standing`;
 }

@@ -71,6 +71,7 @@ export function JobScreen({ route, navigation }: ScreenProps<'Job'>): ReactEleme
           <JobSummary job={job} />
           {activeTab && (
             <TabStrip
+              placement="header"
               tabs={tabs.map(({ key, label }) => ({ value: key, label }))}
               value={activeTab.key}
               onChange={(key) => navigation.setParams({ tab: key })}

@@ -72,7 +72,7 @@ export function JobsScreen(): ReactElement {
     onPress: () => navigation.navigate('Clients'),
   };
   const tabs = [
-    { value: 'all' as const, label: `All ${rows.length}` },
+    { value: 'all' as const, label: 'All', count: rows.length },
     ...JOB_STATUSES.map((value) => ({ value, label: jobStatuses[value].label })),
   ];
   const emptyMessage = isOffice
@@ -82,7 +82,7 @@ export function JobsScreen(): ReactElement {
   return (
     <Screen
       title="Jobs"
-      subtitle={formatCount(rows.length, 'job')}
+      subtitle={rows.length > 0 ? formatCount(rows.length, 'job') : undefined}
       layout="fill"
       search={{
         label: 'Search jobs',
@@ -93,7 +93,7 @@ export function JobsScreen(): ReactElement {
       }}
       headerRight={!isWide && clientsAction && <IconButton {...clientsAction} />}
       actions={isWide ? [clientsAction, addAction] : []}
-      top={<TabStrip tabs={tabs} value={status} onChange={setStatus} isOnPage />}
+      top={<TabStrip tabs={tabs} value={status} onChange={setStatus} placement="page" />}
     >
       <RecordList
         items={matches}

@@ -3,7 +3,6 @@ import { Screen } from '@/components/frame';
 import { useLayout } from '@/hooks/useLayout';
 import { openSection, useAppNavigation } from '@/navigation/hooks';
 import type { SectionRoute } from '@/navigation/types';
-import { joinParts } from '@soleboard/core/rules/text';
 import { useRoute } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ExportSheet } from './ExportSheet';
@@ -33,10 +32,11 @@ export function MoneyScreen(): ReactElement {
   };
   const tabs = [
     { value: 'overview' as const, label: 'Overview' },
-    ...moneyViewNames.map((name) => {
-      const itemCount = COUNTED_VIEWS.includes(name) ? lists[name].length : 0;
-      return { value: name, label: joinParts([moneyViews[name].label, itemCount > 0 && String(itemCount)], ' ') };
-    }),
+    ...moneyViewNames.map((name) => ({
+      value: name,
+      label: moneyViews[name].label,
+      count: COUNTED_VIEWS.includes(name) ? lists[name].length : undefined,
+    })),
   ];
   const addAction = { label: 'New invoice', icon: 'plus' as const, onPress: () => setOpenSheet('new') };
   const exportAction = { label: 'Export', icon: 'download-outline' as const, onPress: () => setOpenSheet('export') };
@@ -54,7 +54,7 @@ export function MoneyScreen(): ReactElement {
       }}
       headerRight={!isWide && <IconButton {...exportAction} />}
       actions={isWide ? [exportAction, addAction] : []}
-      top={<TabStrip tabs={tabs} value={view} onChange={selectView} isOnPage />}
+      top={<TabStrip tabs={tabs} value={view} onChange={selectView} placement="page" />}
     >
       {view === 'overview' ? (
         <MoneyOverview />

@@ -1,4 +1,4 @@
-import { AppText, RowCard, StatusTag, Table } from '@/components/common';
+import { AppText, RowCard, StatusTag, Table, type TableColumn } from '@/components/common';
 import { useLayout } from '@/hooks/useLayout';
 import { useRecordMap } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
@@ -54,14 +54,19 @@ export function BookingList({
       </>
     );
   };
+  const timeColumn: TableColumn<Booking> = {
+    title: 'Arrive',
+    width: sizes.thumbnail,
+    render: (booking) => booking.arrivalTime,
+  };
+  const subjectColumn = { title: listedBy === 'day' ? 'Site' : 'Day', flex: 1.2, render: renderSubject };
   return (
     <Table<Booking>
       items={bookings}
       getKey={(booking) => booking.id}
       onPress={(booking) => navigation.navigate('Booking', { bookingId: booking.id })}
       columns={[
-        { title: 'Arrive', width: sizes.thumbnail, render: (booking) => booking.arrivalTime },
-        { title: listedBy === 'day' ? 'Site' : 'Day', flex: 1.2, render: renderSubject },
+        ...(listedBy === 'day' ? [timeColumn, subjectColumn] : [subjectColumn, timeColumn]),
         { title: 'Gang', render: (booking) => formatGang(booking.gangUserIds, users) },
         ...(isDesk ? [{ title: 'Note', flex: 1.2, render: (booking: Booking) => booking.note }] : []),
         { title: 'Work', width: sizes.fieldColumn, render: (booking) => <StatusTag {...getBookingStatus(booking)} /> },

@@ -2,7 +2,7 @@ import { AppText, Fill, Icon, Inline, StatusTag, Touchable } from '@/components/
 import { useRecord, useRecordMap } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { useAppNavigation } from '@/navigation/hooks';
-import { sizes, space, tones } from '@/theme';
+import { hoverColors, sizes, space, tones } from '@/theme';
 import { scheduleSizes } from '@/theme/schedule';
 import { joinParts } from '@soleboard/core/rules/text';
 import type { Booking } from '@soleboard/core/schedule/bookings';
@@ -43,7 +43,11 @@ export function BookingRow({ booking, listedBy }: BookingRowProps): ReactElement
     formatGang(booking.gangUserIds, useRecordMap('users')),
   ]);
   return (
-    <Touchable style={styles.row} onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}>
+    <Touchable
+      hoverColor={hoverColors.plain}
+      style={styles.row}
+      onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}
+    >
       <AppText variant="strong" style={styles.time}>
         {booking.arrivalTime}
       </AppText>

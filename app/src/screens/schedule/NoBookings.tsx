@@ -28,13 +28,18 @@ function useNextStep(date?: CalendarDate): NextStep {
   };
 }
 
-export function NoBookings({ title, date }: { title: string; date?: CalendarDate }): ReactElement {
+interface NoBookingsProps {
+  title: string;
+  date?: CalendarDate;
+}
+
+export function NoBookings({ title, date }: NoBookingsProps): ReactElement {
   return <EmptyState icon="calendar-outline" title={title} {...useNextStep(date)} />;
 }
 
-/** The same empty state as one row, for a Home panel. */
-export function NoBookingsRow({ title }: { title: string }): ReactElement {
-  const { message, action } = useNextStep();
+/** The same empty state as one row. */
+export function NoBookingsRow({ title, date }: NoBookingsProps): ReactElement {
+  const { message, action } = useNextStep(date);
   return (
     <RowCard>
       <ListRow icon="calendar-plus-outline" tone="info" title={title} subtitle={message} onPress={action?.onPress} />

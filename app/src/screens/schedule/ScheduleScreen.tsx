@@ -2,6 +2,7 @@ import { AppText, IconButton, Stack, TabStrip } from '@/components/common';
 import { Screen } from '@/components/frame';
 import { useIsOffice } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
+import { useRecordIndex } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { SectionRoute, SectionRoutes } from '@/navigation/types';
@@ -14,8 +15,8 @@ import { StyleSheet } from 'react-native';
 import { AgendaView } from './AgendaView';
 import { formatDay } from './bookingText';
 import { DaySection } from './DaySection';
-import { NoBookings } from './NoBookings';
-import { useDayBookings } from './useBookings';
+import { NoBookings, NoBookingsRow } from './NoBookings';
+import { listScheduled, useDayBookings } from './useBookings';
 import { WeekBoard } from './WeekBoard';
 import { DayStrip, WeekNavigator } from './WeekNavigator';
 
@@ -38,6 +39,8 @@ function DayView({ date }: { date: CalendarDate }): ReactElement {
 function WeekView({ date, onOpenDay }: { date: CalendarDate; onOpenDay(date: CalendarDate): void }): ReactElement {
   const { isWide } = useLayout();
   const isOffice = useIsOffice();
+  const bookingsByDate = useRecordIndex('bookings', 'date');
+  const hasBookings = listWeekDates(date).some((day) => listScheduled(bookingsByDate.get(day)).length > 0);
   if (!isWide) {
     return (
       <Stack gap="xl">
@@ -49,8 +52,9 @@ function WeekView({ date, onOpenDay }: { date: CalendarDate; onOpenDay(date: Cal
   }
   return (
     <>
+      {!hasBookings && <NoBookingsRow title="Nothing booked this week" date={date} />}
       <WeekBoard date={date} onOpenDay={onOpenDay} />
-      {isOffice && <AppText variant="small">Drag a booking to move it to another day.</AppText>}
+      {isOffice && hasBookings && <AppText variant="small">Drag a booking to move it to another day.</AppText>}
     </>
   );
 }
@@ -78,7 +82,7 @@ export function ScheduleScreen(): ReactElement {
       layout={view === 'agenda' ? 'fill' : 'page'}
       headerRight={isOffice && !isWide && <IconButton {...addAction} color={colors.brand} />}
       actions={[isOffice && isWide && addAction]}
-      top={<TabStrip tabs={views} value={view} onChange={(value) => setParams({ view: value })} isOnPage />}
+      top={<TabStrip tabs={views} value={view} onChange={(value) => setParams({ view: value })} placement="page" />}
     >
       {view === 'agenda' ? (
         <AgendaView />

@@ -1,4 +1,4 @@
-import { AppText, Button, Card, Section } from '@/components/common';
+import { AppText, Button, Card, Inline, Section } from '@/components/common';
 import { SwitchField } from '@/components/fields';
 import { Screen } from '@/components/frame';
 import { getDevice } from '@/device/current';
@@ -40,7 +40,9 @@ export function RemindersScreen(): ReactElement {
             The phone app notifies you at 08:00 on the due day, even with no signal. A browser does so only while
             Soleboard is open.
           </AppText>
-          <Button variant="secondary" icon="bell-outline" label="Allow notifications" onPress={enableNotifications} />
+          <Inline>
+            <Button variant="secondary" icon="bell-outline" label="Allow notifications" onPress={enableNotifications} />
+          </Inline>
         </Card>
       </Section>
     </Screen>

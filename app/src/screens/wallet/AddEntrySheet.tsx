@@ -4,6 +4,7 @@ import { Sheet } from '@/components/frame';
 import { useRecordMap } from '@/hooks/useRecords';
 import { useAppNavigation } from '@/navigation/hooks';
 import { saveRecord } from '@/services/recordService';
+import { waitForDismissal } from '@/stores/overlayStore';
 import { WALLET_KINDS, type WalletKind } from '@soleboard/core/records/wallet/walletItem';
 import { walletKinds } from '@soleboard/core/wallet/entries';
 import { compact } from 'lodash-es';
@@ -12,25 +13,33 @@ import { TrainingSheet } from '../safety/training/TrainingSheet';
 import { useTrainingMatrix } from '../safety/training/useTrainingMatrix';
 import { kindOptions } from './kindOptions';
 
+type SheetName = 'kinds' | 'newCard' | 'matrix';
+
 /** Asks what to add. A team card is a training record, either new or chosen from the matrix. */
-export function AddEntrySheet({ onClose }: { onClose(): void }): ReactElement {
+export function AddEntrySheet({ onClose }: { onClose(): void }): ReactElement | null {
   const navigation = useAppNavigation();
   const trainingRecords = useRecordMap('trainingRecords');
-  const [cardSource, setCardSource] = useState<'new' | 'matrix' | null>(null);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>('kinds');
   const unlistedCards = useTrainingMatrix().rows.flatMap(({ name, cards }) =>
     compact(cards)
       .filter(({ id }) => !trainingRecords.get(id)?.showInWallet)
       .map(({ id, course }) => ({ value: id, label: name, hint: course })),
   );
 
-  const selectKind = (kind: WalletKind): void => {
-    if (kind === 'card') return setCardSource('new');
+  const switchSheet = async (name: SheetName): Promise<void> => {
+    setOpenSheet(null);
+    await waitForDismissal();
+    setOpenSheet(name);
+  };
+  const selectKind = async (kind: WalletKind): Promise<void> => {
+    if (kind === 'card') return switchSheet('newCard');
     onClose();
     navigation.navigate('WalletItem', { kind });
   };
 
-  if (cardSource === 'new') return <TrainingSheet target={{ showInWallet: true }} onClose={onClose} />;
-  if (cardSource === 'matrix') {
+  if (openSheet === null) return null;
+  if (openSheet === 'newCard') return <TrainingSheet target={{ showInWallet: true }} onClose={onClose} />;
+  if (openSheet === 'matrix') {
     return (
       <PickerSheet
         title="Which card?"
@@ -60,7 +69,7 @@ export function AddEntrySheet({ onClose }: { onClose(): void }): ReactElement {
           icon="table-account"
           title="From the training matrix"
           subtitle="Show a card you have already entered"
-          onPress={() => setCardSource('matrix')}
+          onPress={() => switchSheet('matrix')}
         />
       )}
     </Sheet>

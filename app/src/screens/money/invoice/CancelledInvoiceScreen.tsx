@@ -18,7 +18,7 @@ export function CancelledInvoiceScreen({ invoiceId }: { invoiceId: string }): Re
     <Screen
       title={`Invoice ${formatInvoiceReference(invoice.number)}`}
       layout="form"
-      actions={[{ label: 'View PDF', icon: 'file-document-outline', onPress: openPdf }]}
+      actions={[{ label: 'View PDF', icon: 'file-pdf-box', onPress: openPdf }]}
     >
       <Notice
         tone="danger"

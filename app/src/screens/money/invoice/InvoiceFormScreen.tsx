@@ -4,6 +4,7 @@ import { MissingRecordScreen, Screen } from '@/components/frame';
 import { BuilderTaxFields } from '@/components/pricing/BuilderTaxFields';
 import { LinesEditor } from '@/components/pricing/LinesEditor';
 import { useDraftForm } from '@/hooks/useDraftForm';
+import { useLayout } from '@/hooks/useLayout';
 import { useRecord } from '@/hooks/useRecords';
 import { useAppNavigation, useGoBack } from '@/navigation/hooks';
 import type { ScreenProps } from '@/navigation/types';
@@ -24,6 +25,7 @@ import { useInvoiceView, type InvoiceView } from './useInvoiceView';
 /** Without `view`, the form raises a new invoice. */
 function InvoiceForm({ context, view }: { context: InvoiceContext; view: InvoiceView | undefined }): ReactElement {
   const navigation = useAppNavigation();
+  const { isWide } = useLayout();
   const goBack = useGoBack();
   const invoice = view?.entry.invoice;
   const [invoiceId] = useState(() => invoice?.id ?? createId());
@@ -51,9 +53,11 @@ function InvoiceForm({ context, view }: { context: InvoiceContext; view: Invoice
     else navigation.replace('Invoice', { invoiceId });
   });
 
+  const subtitle = joinParts([context.job.siteAddress, client?.name]);
   return (
     <Screen
       title={invoice?.number ? `Edit ${formatInvoiceReference(invoice.number)}` : 'New invoice'}
+      subtitle={subtitle}
       onSubmit={saveInvoice}
       actions={[{ label: invoice ? 'Save invoice' : 'Raise invoice', onPress: saveInvoice }]}
     >
@@ -72,7 +76,7 @@ function InvoiceForm({ context, view }: { context: InvoiceContext; view: Invoice
         />
       ) : null}
       <PanelColumns>
-        <Section title="Charges" hint={joinParts([context.job.siteAddress, client?.name])}>
+        <Section title="Charges" hint={isWide ? undefined : subtitle}>
           <LinesEditor
             document={values}
             showsVat={company.vatRegistered}

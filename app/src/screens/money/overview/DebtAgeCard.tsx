@@ -1,5 +1,5 @@
-import { AppText, Card, Fill, Inline } from '@/components/common';
-import { moneySizes } from '@/theme/money';
+import { AppText, Card, Inline, Stack } from '@/components/common';
+import { space } from '@/theme';
 import { calculateDebt, listAgeBands } from '@soleboard/core/money/ledger';
 import { formatPence } from '@soleboard/core/rules/money';
 import { formatCount } from '@soleboard/core/rules/text';
@@ -20,30 +20,24 @@ export function DebtAgeCard(): ReactElement {
         <AppText variant="small">{formatCount(debt.invoiceCount, 'invoice')}</AppText>
       </Inline>
       {listAgeBands(ledger).map(({ label, balancePence, isOverdue }) => (
-        <Inline key={label}>
-          <AppText variant="label" style={styles.label}>
-            {label}
-          </AppText>
-          <Fill>
-            <ProportionBar value={balancePence} total={debt.balancePence} tone={isOverdue ? 'danger' : 'neutral'} />
-          </Fill>
-          <AppText
-            variant={balancePence > 0 ? 'strong' : 'body'}
-            tone={balancePence > 0 ? undefined : 'neutral'}
-            align="right"
-            isNumeric
-            style={styles.amount}
-          >
-            {formatPence(balancePence)}
-          </AppText>
-        </Inline>
+        <Stack key={label} gap="xs">
+          <Inline isSpread>
+            <AppText variant="label">{label}</AppText>
+            <AppText
+              variant={balancePence > 0 ? 'strong' : 'body'}
+              tone={balancePence > 0 ? undefined : 'neutral'}
+              isNumeric
+            >
+              {formatPence(balancePence)}
+            </AppText>
+          </Inline>
+          <ProportionBar value={balancePence} total={debt.balancePence} tone={isOverdue ? 'danger' : 'neutral'} />
+        </Stack>
       ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'space-between' },
-  label: { width: moneySizes.ageLabel },
-  amount: { minWidth: moneySizes.ageAmount },
+  card: { flexGrow: 1, justifyContent: 'space-between', gap: space.sm },
 });

@@ -80,7 +80,7 @@ export function MonthChartCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: space.sm },
+  card: { flexGrow: 1, justifyContent: 'space-between', gap: space.sm },
   swatch: { width: space.sm, height: space.sm, borderRadius: radii.capsule },
   months: { flexDirection: 'row' },
   month: { flex: 1, gap: space.xs, paddingTop: space.sm, paddingBottom: space.xs, borderRadius: radii.field },

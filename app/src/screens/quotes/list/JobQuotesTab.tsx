@@ -3,7 +3,6 @@ import { useLayout } from '@/hooks/useLayout';
 import { useRecordsWhere } from '@/hooks/useRecords';
 import type { JobTabProps } from '@/navigation/feature';
 import { useAppNavigation } from '@/navigation/hooks';
-import { formatCount } from '@soleboard/core/rules/text';
 import type { ReactElement } from 'react';
 import { listQuoteColumns, QuoteCard } from './QuoteListItems';
 import { useQuoteRows, type QuoteRow } from './quoteRows';
@@ -23,7 +22,7 @@ export function JobQuotesTab({ job }: JobTabProps): ReactElement {
     return <EmptyState icon="file-sign" tone="good" title="No quotes yet" message={message} action={addAction} />;
   }
   return (
-    <Section title={formatCount(rows.length, 'quote')} link={addAction}>
+    <Section title="Quotes" link={addAction}>
       {isWide ? (
         <Table columns={columns} items={rows} getKey={({ quote }) => quote.id} onPress={openQuote} />
       ) : (

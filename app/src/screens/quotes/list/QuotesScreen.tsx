@@ -53,7 +53,7 @@ export function QuotesScreen(): ReactElement {
   return (
     <Screen
       title="Quotes"
-      subtitle={formatCount(rows.length, 'quote')}
+      subtitle={rows.length > 0 ? formatCount(rows.length, 'quote') : undefined}
       layout="fill"
       search={{
         label: 'Search quotes',
@@ -65,10 +65,10 @@ export function QuotesScreen(): ReactElement {
       actions={[isWide && addAction]}
       top={
         <TabStrip
-          tabs={[{ value: 'all', label: `All ${rows.length}` }, ...stateTabs]}
+          tabs={[{ value: 'all', label: 'All', count: rows.length }, ...stateTabs]}
           value={filter}
           onChange={setFilter}
-          isOnPage
+          placement="page"
         />
       }
     >

@@ -1,11 +1,11 @@
-import { Card, FactRow, LabelledText, ListRow, RowCard, Section, Stack, StatusTag } from '@/components/common';
+import { Card, LabelledText, ListRow, RowCard, Section, Stack, StatusTag } from '@/components/common';
 import { PhotoStrip } from '@/components/fields';
 import { getAnswer, type Answers } from '@soleboard/core/safety/answers';
 import { listEquipmentFacts } from '@soleboard/core/safety/equipmentTypes';
 import { safetyForms } from '@soleboard/core/safety/forms/registry';
 import { listOtherDetails } from '@soleboard/core/safety/otherDetails';
 import { groupAdjacent, listAsked, type Question, type QuestionOf } from '@soleboard/core/safety/questions';
-import { formatAnswer, isShortAnswer, readSafetyDoc, type SafetyDoc } from '@soleboard/core/safety/safetyDoc';
+import { formatAnswer, readSafetyDoc, type SafetyDoc } from '@soleboard/core/safety/safetyDoc';
 import { isBlankAnswer } from '@soleboard/core/safety/validation';
 import type { ReactElement, ReactNode } from 'react';
 import { CompetenceList } from '../form/PeopleField';
@@ -57,7 +57,7 @@ function Answer({ question, answers }: { question: Question; answers: Answers })
       return (
         item &&
         listEquipmentFacts(item).map(([factLabel, value]) => (
-          <FactRow key={factLabel} label={factLabel} value={value} />
+          <LabelledText key={factLabel} label={factLabel} text={value} />
         ))
       );
     }
@@ -73,14 +73,8 @@ function Answer({ question, answers }: { question: Question; answers: Answers })
       return getAnswer(answers, key, 'method').map((entry, index) => (
         <MethodCard key={index} entry={entry} index={index} />
       ));
-    default: {
-      const text = formatAnswer(question, answers);
-      return isShortAnswer(question, answers) ? (
-        <FactRow label={label} value={text} />
-      ) : (
-        <LabelledText label={label} text={text} />
-      );
-    }
+    default:
+      return <LabelledText label={label} text={formatAnswer(question, answers)} />;
   }
 }
 

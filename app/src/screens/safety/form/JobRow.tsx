@@ -21,7 +21,7 @@ export function JobRow({ value, isOptional, error, onChange }: JobRowProps): Rea
         <ListRow
           icon="map-marker-outline"
           tone="info"
-          title={job?.siteAddress ?? 'Not on a job'}
+          title={job?.siteAddress ?? (isOptional ? 'Not on a job' : 'No job chosen')}
           subtitle={job && joinParts([formatJobReference(job.number), joinParts([job.town, job.postcode], ' ')])}
           trailing={<LinkButton label="Change" accessibilityLabel="Change job" onPress={() => setIsChoosing(true)} />}
         />

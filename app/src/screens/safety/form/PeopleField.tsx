@@ -41,7 +41,7 @@ export function PeopleField({ label, hint, showsCards, value, onChange, error }:
 
   return (
     <Section
-      title={`${label} · ${value.length}`}
+      title={value.length > 0 ? `${label} · ${value.length}` : label}
       hint={hint}
       link={{ label: 'Add person', onPress: () => setIsAdding(true) }}
     >

@@ -125,7 +125,8 @@ function sharesCard(question: Question): boolean {
 /** Pairs neighbouring one-line fields. A phone has room only for a date beside its time. */
 function groupIntoRows(questions: readonly Question[], isWide: boolean): Question[][] {
   const sharesRow = (question: Question): boolean => {
-    if (question.type === 'text') return isWide && question.lineCount === undefined;
+    const precedesDateAndTime = questions[questions.indexOf(question) + 2]?.type === 'time';
+    if (question.type === 'text') return isWide && question.lineCount === undefined && !precedesDateAndTime;
     return question.type === 'time' || (question.type === 'date' && (isWide || question.requiredMessage !== undefined));
   };
   return groupAdjacent(questions, sharesRow).flatMap((group) => chunk(group, 2));

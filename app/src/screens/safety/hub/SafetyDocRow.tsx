@@ -54,6 +54,7 @@ export function SafetyDocRow({ safetyDoc, title }: { safetyDoc: SafetyDoc; title
   const navigation = useAppNavigation();
   return (
     <ListRow
+      isBrief
       title={title}
       subtitle={joinParts([formatDate(getSafetyDocDate(safetyDoc)), getSummary(safetyDoc)])}
       trailing={renderStatus(safetyDoc)}

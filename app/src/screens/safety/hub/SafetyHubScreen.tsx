@@ -59,7 +59,7 @@ export function SafetyHubScreen(): ReactElement {
             <Section title="Needs attention">
               <RowCard>
                 {alerts.map((alert, index) => (
-                  <ListRow key={index} {...alert} />
+                  <ListRow key={index} {...alert} isBrief />
                 ))}
               </RowCard>
             </Section>

@@ -35,7 +35,7 @@ export function SafetyListScreen({ route, navigation }: ScreenProps<'SafetyList'
       emptyState={{
         icon,
         tone,
-        title: 'None yet',
+        title: 'No documents yet',
         message: `${purpose}. Fill one in and sign it on site, with or without signal.`,
       }}
       items={items}

@@ -32,10 +32,7 @@ export function EntryListField<Entry extends { id: string }>({
   const unusedPresets = presets.filter(({ entry }) => !isListed(entry));
   const addLabel = `Add ${editor.noun}`;
 
-  const startBlankEntry = (): void => {
-    setIsChoosing(false);
-    setEditedEntry(createBlank());
-  };
+  const startBlankEntry = (): void => setEditedEntry(createBlank());
   const saveEntry = (saved: Entry): void =>
     onChange(
       isListed(saved) ? value.map((entry) => (entry.id === saved.id ? saved : entry)) : insertEntry(value, saved),
@@ -60,7 +57,7 @@ export function EntryListField<Entry extends { id: string }>({
           options={unusedPresets.map((preset, index) => ({ ...preset, value: index }))}
           onSelect={(index) => saveEntry(unusedPresets[index].entry)}
           onClose={() => setIsChoosing(false)}
-          actions={[{ label: blankLabel, icon: 'pencil-outline', onPress: startBlankEntry }]}
+          addAction={{ label: blankLabel, onPress: startBlankEntry }}
         />
       )}
       {editedEntry && (

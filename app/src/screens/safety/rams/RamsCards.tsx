@@ -1,5 +1,5 @@
 /** The parts of a RAMS as they read. With `onEdit`, each has an edit link. */
-import { AppText, Card, FactRow, Fill, Icon, Inline, LinkButton, Stack, StatusTag } from '@/components/common';
+import { AppText, Card, Fill, Icon, Inline, LabelledText, LinkButton, Stack, StatusTag } from '@/components/common';
 import { colors, sizes } from '@/theme';
 import { safetySizes } from '@/theme/safety';
 import { getRiskBand, getRiskScore } from '@soleboard/core/safety/rams/risk';
@@ -66,7 +66,7 @@ export function ScaffoldCard({ entry, index, onEdit }: RamsCardProps<RamsScaffol
     <Card>
       <CardTitle title={entry.name} number={index + 1} onEdit={onEdit} />
       {listScaffoldFacts(entry).map(([label, value]) => (
-        <FactRow key={label} label={label} value={value} />
+        <LabelledText key={label} label={label} text={value} />
       ))}
       {gaps.length > 0 && (
         <AppText variant="label" tone="warning">

@@ -67,5 +67,5 @@ export function SignatureRow({ name, capacity, signedAt, mediaKey }: SignatureRo
 }
 
 const styles = StyleSheet.create({
-  signature: { width: siteSizes.signatureWidth, height: siteSizes.signatureHeight },
+  signature: { width: siteSizes.signatureWidth, maxWidth: '40%', height: siteSizes.signatureHeight },
 });

@@ -58,6 +58,7 @@ export function InspectionsPanel(): ReactElement {
           return (
             <ListRow
               key={scaffold.id}
+              isBrief
               icon={isDesk ? status.icon : undefined}
               tone={status.tone}
               title={job.siteAddress}
@@ -72,7 +73,7 @@ export function InspectionsPanel(): ReactElement {
             icon="clipboard-check-outline"
             tone="good"
             title="No inspections due"
-            subtitle={rows.length === 0 ? 'Add a scaffold to start its inspections' : describeWorkload(rows)}
+            subtitle={rows.length === 0 ? 'Add a scaffold to start them.' : describeWorkload(rows)}
             onPress={openList}
           />
         )}

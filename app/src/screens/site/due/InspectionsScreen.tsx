@@ -1,4 +1,4 @@
-import { EmptyState, IconButton, TabStrip } from '@/components/common';
+import { EmptyState, IconButton, TabStrip, type Tab } from '@/components/common';
 import { Screen } from '@/components/frame';
 import { useIsOffice, useUser } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
@@ -9,8 +9,8 @@ import { useRoute } from '@react-navigation/native';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { canInspect } from '@soleboard/core/records/staff/user';
 import { createSearchMatcher } from '@soleboard/core/rules/search';
-import { formatCount } from '@soleboard/core/rules/text';
 import { useState, type ReactElement } from 'react';
+import { useStandingText } from '../../home/useStandingText';
 import { InspectorPicker, NewScaffoldJobPicker, ScaffoldPicker } from '../common/pickers';
 import { confirmBadWeather } from '../scaffold/scaffoldActions';
 import { ReportList } from './ReportList';
@@ -41,6 +41,7 @@ export function InspectionsScreen(): ReactElement {
   const user = useUser();
   const isOffice = useIsOffice();
   const rows = useStandingScaffolds();
+  const standingText = useStandingText();
   const [query, setQuery] = useState('');
   const [picker, setPicker] = useState<'job' | 'scaffold' | null>(null);
   const [jobToAssign, setJobToAssign] = useState<RecordOf<'jobs'> | null>(null);
@@ -52,10 +53,12 @@ export function InspectionsScreen(): ReactElement {
     unassigned: rowsInService.filter(({ inspector }) => !inspector),
   };
   const showsUnassigned = isOffice && (lists.unassigned.length > 0 || params?.view === 'unassigned');
-  const tabs: { value: ListName; label: string }[] = [
-    { value: 'due', label: `Due ${lists.due.length}` },
-    ...(showsUnassigned ? [{ value: 'unassigned' as const, label: `No inspector ${lists.unassigned.length}` }] : []),
-    { value: 'standing', label: `Standing ${rows.length}` },
+  const tabs: Tab<ListName>[] = [
+    { value: 'due', label: 'Due', count: lists.due.length },
+    ...(showsUnassigned
+      ? [{ value: 'unassigned' as const, label: 'No inspector', count: lists.unassigned.length }]
+      : []),
+    { value: 'standing', label: 'Standing', count: rows.length },
     { value: 'reports', label: 'Reports' },
   ];
   const view = tabs.find(({ value }) => value === params?.view)?.value ?? 'due';
@@ -93,7 +96,7 @@ export function InspectionsScreen(): ReactElement {
   return (
     <Screen
       title="Inspections"
-      subtitle={`${formatCount(rows.length, 'scaffold')} standing`}
+      subtitle={standingText}
       layout="fill"
       search={{
         label: 'Search scaffolds',
@@ -123,7 +126,7 @@ export function InspectionsScreen(): ReactElement {
           tabs={tabs}
           value={view}
           onChange={(value) => openSection(navigation, 'Inspections', { view: value })}
-          isOnPage
+          placement="page"
         />
       }
     >

@@ -34,7 +34,7 @@ export function HandoverScreen({ route, navigation }: ScreenProps<'Handover'>): 
     <Screen
       title="Handover certificate"
       actions={[
-        { label: 'View PDF', onPress: () => navigation.navigate('Document', address) },
+        { label: 'View PDF', icon: 'file-pdf-box', onPress: () => navigation.navigate('Document', address) },
         { label: 'Send to client', icon: 'send-outline', onPress: () => setOpenSheet('share') },
       ]}
       menu={[isOffice && !handover.voidedAt && buildVoidItem('handovers', id, VOID_MESSAGE)]}

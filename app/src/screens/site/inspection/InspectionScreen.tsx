@@ -31,7 +31,7 @@ export function InspectionScreen({ route, navigation }: ScreenProps<'Inspection'
     <Screen
       title="Inspection report"
       actions={[
-        { label: 'View PDF', onPress: () => navigation.navigate('Document', address) },
+        { label: 'View PDF', icon: 'file-pdf-box', onPress: () => navigation.navigate('Document', address) },
         { label: 'Send to client', icon: 'send-outline', onPress: () => setIsSharing(true) },
       ]}
       menu={[isOffice && !inspection.voidedAt && buildVoidItem('inspections', id, voidMessages[inspection.result])]}

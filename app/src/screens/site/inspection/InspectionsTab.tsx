@@ -7,7 +7,6 @@ import { useScaffoldRows } from '@/hooks/useScaffoldRows';
 import type { JobTabProps } from '@/navigation/feature';
 import { useAppNavigation } from '@/navigation/hooks';
 import { canInspect } from '@soleboard/core/records/staff/user';
-import { formatCount } from '@soleboard/core/rules/text';
 import { orderBy } from 'lodash-es';
 import { useState, type ReactElement } from 'react';
 import { ScaffoldPicker } from '../common/pickers';
@@ -58,7 +57,7 @@ export function InspectionsTab({ job }: JobTabProps): ReactElement {
               onPress={() => navigation.navigate('Document', { collection: 'jobs', id: job.id })}
             />
           </RowCard>
-          <Section title={formatCount(inspections.length, 'report')} link={addAction}>
+          <Section title="Reports" link={addAction}>
             {isWide ? (
               <Table
                 columns={columns}

@@ -1,6 +1,6 @@
 import { shouldShowVat } from '@soleboard/core/quotes/offer';
 import type { QuoteContent } from '@soleboard/core/records/quotes/quote';
-import { describeLine, getReverseChargeNote } from '@soleboard/core/rules/lineText';
+import { describeLine, getReverseChargeNote, hasLongDescription } from '@soleboard/core/rules/lineText';
 import { formatPence } from '@soleboard/core/rules/money';
 import { listTotalRows } from '@soleboard/core/rules/totalRows';
 import { calculateLinePence } from '@soleboard/core/rules/totals';
@@ -12,11 +12,9 @@ export function PricedLines({ content: { offer, parties } }: { content: QuoteCon
   return (
     <div className="card">
       {offer.lines.map((line, index) => (
-        <div key={index} className="row">
-          <div className="grow">
-            <strong className="typed">{line.desc}</strong>
-            <p className="muted">{describeLine(line, showsVat)}</p>
-          </div>
+        <div key={index} className={hasLongDescription(line) ? 'row line long' : 'row line'}>
+          <strong className="typed">{line.desc}</strong>
+          <p className="muted">{describeLine(line, showsVat)}</p>
           <span className="money">{formatPence(calculateLinePence(line))}</span>
         </div>
       ))}
