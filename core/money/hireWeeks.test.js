@@ -61,6 +61,13 @@ describe('listUninvoicedHire', () => {
     ]);
   });
 
+  it('offsets a week that two invoices cover against an uncovered week', () => {
+    const invoices = [createInvoice('2027-04-17', '2027-04-23'), createInvoice('2027-04-21', '2027-04-27')];
+    expect(listUninvoicedHire(job, invoices, '2027-05-03')).toEqual([
+      { from: '2027-04-26', to: '2027-05-02', weekCount: 1 },
+    ]);
+  });
+
   it('bills every week exactly once, even if hireStart is moved earlier part-way', () => {
     const dayGaps = fc.array(fc.integer({ min: 1, max: 40 }), { minLength: 1, maxLength: 6 });
     const property = fc.property(dayGaps, fc.nat(20), dayGaps, (gapsBefore, shiftDayCount, gapsAfter) => {

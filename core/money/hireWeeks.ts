@@ -1,3 +1,4 @@
+import { sumBy, times } from 'lodash-es';
 import { addDays, countDaysBetween, formatDate, type CalendarDate } from '../rules/calendar';
 
 export interface JobHire {
@@ -56,6 +57,17 @@ export function coversHireWeek(invoice: InvoicedHire, from: CalendarDate, to: Ca
   return coveredDays !== null && sharesWeek(coveredDays, { first: 0, last: countDaysBetween(from, to) });
 }
 
+/** After repeated edits of `hireStart`, two invoices can cover one week. Each duplicate offsets an uncovered week. */
+function listUninvoicedWeeks(weekCount: number, invoicedRanges: readonly DayRange[]): DayRange[] {
+  const weeks = times(weekCount, (index) => {
+    const days = { first: index * DAYS_PER_WEEK, last: (index + 1) * DAYS_PER_WEEK - 1 };
+    return { days, invoiceCount: invoicedRanges.filter((range) => sharesWeek(range, days)).length };
+  });
+  const duplicateCount = sumBy(weeks, (week) => Math.max(0, week.invoiceCount - 1));
+  const uncoveredWeeks = weeks.filter((week) => week.invoiceCount === 0);
+  return uncoveredWeeks.slice(duplicateCount).map((week) => week.days);
+}
+
 /** Lists the completed weeks of extra hire that none of `invoices` covers, including gaps between invoices. */
 export function listUninvoicedHire(job: JobHire, invoices: readonly InvoicedHire[], today: CalendarDate): HirePeriod[] {
   if (!job.hireStart) return [];
@@ -63,9 +75,7 @@ export function listUninvoicedHire(job: JobHire, invoices: readonly InvoicedHire
   const weekCount = countWholeWeeks(start, job.offHireDate && job.offHireDate < today ? job.offHireDate : today);
   const invoicedRanges = invoices.flatMap((invoice) => getCoveredDays(invoice, start) ?? []);
   const uninvoicedRanges: DayRange[] = [];
-  for (let weekIndex = 0; weekIndex < weekCount; weekIndex += 1) {
-    const week = { first: weekIndex * DAYS_PER_WEEK, last: (weekIndex + 1) * DAYS_PER_WEEK - 1 };
-    if (invoicedRanges.some((range) => sharesWeek(range, week))) continue;
+  for (const week of listUninvoicedWeeks(weekCount, invoicedRanges)) {
     const previousRange = uninvoicedRanges.at(-1);
     if (previousRange?.last === week.first - 1) previousRange.last = week.last;
     else uninvoicedRanges.push(week);

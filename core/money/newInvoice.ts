@@ -1,4 +1,5 @@
 import { sumBy } from 'lodash-es';
+import { getHireCharges } from '../quotes/agreedHire';
 import { getDefaultVatRate } from '../records/company/company';
 import type { InputOf, RecordOf } from '../records/registry';
 import { addDays, type CalendarDate } from '../rules/calendar';
@@ -53,13 +54,14 @@ export function buildBlankInvoice({
 }
 
 function buildHireInvoice(context: InvoiceContext, { from, to, weekCount }: HirePeriod): InputOf<'invoices'> {
+  const { weeklyHireRate, vatRate } = getHireCharges(context.job, context.company, context.quotes);
   const line = {
     desc: `Extra scaffold hire, ${formatDateRange(from, to)}`,
     qty: weekCount,
     unit: weekCount === 1 ? 'week' : 'weeks',
-    unitPence: context.job.weeklyHireRate,
+    unitPence: weeklyHireRate,
   };
-  return { ...buildBlankInvoice(context), lines: [line], hireWeeksFrom: from, hireWeeksTo: to };
+  return { ...buildBlankInvoice(context), lines: [line], vatRate, hireWeeksFrom: from, hireWeeksTo: to };
 }
 
 /** Returns null if the job has no weekly rate or no whole week left to invoice. */

@@ -17,6 +17,8 @@ export interface OfferContext {
   today: CalendarDate;
 }
 
+type TaxContext = Pick<OfferContext, 'company' | 'client'>;
+
 /** A job that already has a hire rate keeps its terms, so that a quote for further work does not change them. */
 function getDefaultHire({ company, job }: OfferContext): Partial<Offer> {
   if (job.weeklyHireRate > 0) return pick(job, 'includedWeeks', 'weeklyHireRate');
@@ -41,12 +43,9 @@ export function createBlankOffer(context: OfferContext): Offer {
 }
 
 /** A copy for another job keeps the lines and the hire, and drops what belongs to the first site and client. */
-export function copyOffer(original: Offer, context: OfferContext): Offer {
+export function copyOffer(original: RecordOf<'quotes'>, context: OfferContext): Offer {
   const blank = createBlankOffer(context);
-  if (original.jobId === blank.jobId) {
-    const copy = { ...pickOffer(original), validUntil: blank.validUntil };
-    return context.company.vatRegistered ? copy : removeVat(copy);
-  }
+  if (original.jobId === blank.jobId) return { ...applyCurrentTax(original, context), validUntil: blank.validUntil };
   return {
     ...blank,
     ...pick(original, 'summary', 'includedWeeks', 'weeklyHireRate', 'extraHirePercent'),
@@ -58,18 +57,34 @@ export function pickOffer(quote: Offer): Offer {
   return pick(quote, offerSchema.keyof().options);
 }
 
-export function removeVat(offer: Offer): Offer {
-  return { ...offer, vatRate: 0, reverseCharge: false, lines: offer.lines.map((line) => omit(line, 'vatRate')) };
+/** Sets every line to the company's default VAT rate, which is 0 if it is unregistered. */
+export function resetVat(offer: Offer, company: OfferContext['company']): Offer {
+  const lines = offer.lines.map((line) => omit(line, 'vatRate'));
+  return { ...offer, vatRate: getDefaultVatRate(company), reverseCharge: false, lines };
+}
+
+/** Removes VAT if the company is unregistered, and the reverse charge and CIS if the client is private. */
+export function removeInapplicableTax(offer: Offer, { company, client }: TaxContext): Offer {
+  const taxed = company.vatRegistered ? offer : resetVat(offer, company);
+  return client.isPrivate ? { ...taxed, reverseCharge: false, cisRate: null } : taxed;
+}
+
+/** Returns the offer of `quote` with the tax that follows from the current VAT registration and kind of client. */
+export function applyCurrentTax(quote: RecordOf<'quotes'>, context: TaxContext): Offer {
+  const wasUnregistered = quote.parties?.company.vatRegistered === false;
+  const offer = pickOffer(quote);
+  return removeInapplicableTax(wasUnregistered ? resetVat(offer, context.company) : offer, context);
+}
+
+/** True if `applyCurrentTax` would change what the client pays. */
+export function isTaxOutdated(quote: RecordOf<'quotes'>, context: TaxContext): boolean {
+  return calculateTotals(applyCurrentTax(quote, context)).cashPence !== calculateTotals(quote).cashPence;
 }
 
 export function calculateWeeklyHireRate(offer: Pick<Offer, 'lines' | 'weeklyHireRate' | 'extraHirePercent'>): number {
   if (offer.extraHirePercent === null) return offer.weeklyHireRate;
   const { subtotalPence } = calculateTotals({ lines: offer.lines, vatRate: 0 });
   return Math.min(limits.pence, calculatePercentage(Math.max(0, subtotalPence), offer.extraHirePercent));
-}
-
-export function hasHireTerms({ includedWeeks, weeklyHireRate }: Offer): boolean {
-  return includedWeeks > 0 || weeklyHireRate > 0;
 }
 
 /** VAT that is charged is always shown, even if the company has since deregistered. */

@@ -141,6 +141,14 @@ describe('offers', () => {
     expect(calculateWeeklyHireRate({ lines, extraHirePercent: 5 })).toBe(6000);
   });
 
+  it.each([
+    [false, 20],
+    [true, 0],
+  ])('copies a 0%% quote that was sent with vatRegistered %s at %i%%', (vatRegistered, expectedRate) => {
+    const offer = offerSchema.parse({ jobId: context.job.id, vatRate: 0 });
+    expect(copyOffer({ ...offer, parties: { company: { vatRegistered } } }, context).vatRate).toBe(expectedRate);
+  });
+
   it('leaves a builder’s tax and drawings out of a copy for a private client’s job', () => {
     const lines = [{ desc: 'Erect', qty: 1, unitPence: 100, vatRate: 0, drawingId: drawing.id }];
     const original = offerSchema.parse({

@@ -38,11 +38,11 @@ export function describeHire({ includedWeeks, weeklyHireRate }: Offer): string {
   return joinHireTerms(includedWeeks, weeklyHireRate, '');
 }
 
-/** A private client must be told the weekly charge with VAT. */
+/** A private client must be told the weekly charge with VAT. A zero rate does not extend to hire: see `getHireCharges`. */
 export function describeHireForClient({ offer, parties }: QuoteContent): string {
   const { includedWeeks, weeklyHireRate, vatRate } = offer;
-  if (vatRate === 0) return describeHire(offer);
-  return parties.client?.isPrivate && !offer.reverseCharge
+  if (vatRate === 0 && !parties.company.vatRegistered) return describeHire(offer);
+  return vatRate > 0 && parties.client?.isPrivate && !offer.reverseCharge
     ? joinHireTerms(includedWeeks, weeklyHireRate + calculatePercentage(weeklyHireRate, vatRate), ' with VAT')
     : joinHireTerms(includedWeeks, weeklyHireRate, ' before VAT');
 }

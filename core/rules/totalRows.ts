@@ -1,10 +1,15 @@
 import { formatPence } from './money';
-import { calculateTotals, type PricedDocument } from './totals';
+import { calculateTotals, type PricedDocument, type VatBand } from './totals';
 
 export interface TotalRow {
   label: string;
   pence: number;
   isEmphasised: boolean;
+}
+
+/** With several rates, each states its own net amount, which a VAT return needs. */
+function formatVatLabel({ rate, netPence }: VatBand, bandCount: number): string {
+  return bandCount > 1 ? `VAT at ${rate}% on ${formatPence(netPence)}` : `VAT at ${rate}%`;
 }
 
 /** The rows under a document's lines. Screens, client pages and PDFs all print this list. */
@@ -17,7 +22,7 @@ export function listTotalRows(document: PricedDocument, showsVat: boolean): Tota
   if (showsVat) {
     addRow('Subtotal', totals.subtotalPence);
     if (document.reverseCharge) addRow('VAT (reverse charge)', 0);
-    else for (const band of totals.vatBands) addRow(`VAT at ${band.rate}%`, band.vatPence);
+    else for (const band of totals.vatBands) addRow(formatVatLabel(band, totals.vatBands.length), band.vatPence);
   }
   addRow('Total', totals.totalPence, true);
   if (totals.cisPence > 0) {

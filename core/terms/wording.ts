@@ -1,7 +1,6 @@
 import type { HireCharges } from '../records/terms/hireTerms';
-import { formatPence } from '../rules/money';
+import { calculatePercentage, formatPence } from '../rules/money';
 import { formatCount } from '../rules/text';
-import { calculateTotals } from '../rules/totals';
 
 export interface Clause {
   heading: string | null;
@@ -21,15 +20,17 @@ export function splitClauses(termsText: string): Clause[] {
     });
 }
 
-/** Returns the labelled hire charges. The weekly rate is given with VAT, as a private client must see it. */
-export function listChargeFacts(charges: HireCharges | null): [label: string, value: string][] {
+/** A private client must see the rate with VAT. A business sees it before VAT, which may be reverse charged. */
+function formatWeeklyCharge({ weeklyHireRate, vatRate }: HireCharges, isPrivate: boolean): string {
+  if (vatRate === 0) return `${formatPence(weeklyHireRate)} a week`;
+  if (!isPrivate) return `${formatPence(weeklyHireRate)} a week before VAT`;
+  return `${formatPence(weeklyHireRate + calculatePercentage(weeklyHireRate, vatRate))} a week with VAT`;
+}
+
+export function listChargeFacts(charges: HireCharges | null, isPrivate: boolean): [label: string, value: string][] {
   if (!charges) return [];
-  const { includedWeeks, weeklyHireRate, vatRate } = charges;
   const facts: [string, string][] = [];
-  if (includedWeeks > 0) facts.push(['Hire included', formatCount(includedWeeks, 'week')]);
-  if (weeklyHireRate > 0) {
-    const { totalPence } = calculateTotals({ lines: [{ qty: 1, unitPence: weeklyHireRate }], vatRate });
-    facts.push(['Extra hire', `${formatPence(totalPence)} a week${vatRate > 0 ? ' with VAT' : ''}`]);
-  }
+  if (charges.includedWeeks > 0) facts.push(['Hire included', formatCount(charges.includedWeeks, 'week')]);
+  if (charges.weeklyHireRate > 0) facts.push(['Extra hire', formatWeeklyCharge(charges, isPrivate)]);
   return facts;
 }

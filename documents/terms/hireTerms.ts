@@ -74,7 +74,7 @@ function buildScanPages(scanKeys: readonly string[]): Content[] {
 export function buildHireTermsDocument(document: HireTermsDocument): TDocumentDefinitions {
   const { parties, termsText, charges, evidence, scanKeys, hasScanPdf } = document;
   const isPrivate = Boolean(parties.client?.isPrivate);
-  const details = listChargeFacts(charges);
+  const details = listChargeFacts(charges, isPrivate);
   if (evidence) details.unshift(['Signed', formatInstant(evidence.signedAt, 'D MMM YYYY')]);
 
   const content: Content[] = [buildPartiesBlock(parties, details)];

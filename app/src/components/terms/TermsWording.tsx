@@ -42,7 +42,7 @@ export function TermsWording({
   const clauses = [...splitClauses(termsText), ...(isPrivate ? listCancellationClauses(company) : [])];
   return (
     <Card>
-      {listChargeFacts(charges).map(([label, value]) => (
+      {listChargeFacts(charges, isPrivate).map(([label, value]) => (
         <FactRow key={label} label={label} value={value} />
       ))}
       {(isPreview ? clauses.slice(0, PREVIEW_CLAUSE_COUNT) : clauses).map(({ heading, text }, index) => (

@@ -6,11 +6,11 @@ import { MessageLog } from '@/components/records/MessageLog';
 import { buildDeleteItem } from '@/components/records/recordMenu';
 import { useCompany } from '@/hooks/useAccount';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { useRecord, useRecords } from '@/hooks/useRecords';
+import { useRecord, useRecords, useRecordsWhere } from '@/hooks/useRecords';
 import { useAppNavigation, useGoBack } from '@/navigation/hooks';
 import { findRecord, queueAction, saveRecord, waitForDelivery } from '@/services/recordService';
 import type { QueueItem } from '@/stores/queueStore';
-import { getDefaultVatRate } from '@soleboard/core/records/company/company';
+import { getHireCharges } from '@soleboard/core/quotes/agreedHire';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { TERMS_DECLARATION, TERMS_METHODS, type TermsMethod } from '@soleboard/core/records/terms/hireTerms';
 import { formatInstant } from '@soleboard/core/rules/calendar';
@@ -88,11 +88,7 @@ export function UnsignedTermsScreen({ termsId, job, client }: UnsignedTermsProps
   });
   const { values, bindField } = form;
   const { method, templateName, termsText } = values;
-  const jobCharges = {
-    includedWeeks: job.includedWeeks,
-    weeklyHireRate: job.weeklyHireRate,
-    vatRate: getDefaultVatRate(company),
-  };
+  const jobCharges = getHireCharges(job, company, useRecordsWhere('quotes', 'jobId', job.id));
   // A paper is signed as it was printed, even if the job's rates have changed since.
   const charges = method === 'paper' && terms?.method === 'paper' ? terms.charges : jobCharges;
   const content: TermsContent = { jobId: job.id, method, templateName, termsText, charges };

@@ -1,10 +1,9 @@
 import { acceptanceRequestSchema, FUTURE_AGREEMENT_MESSAGE, getAcceptedAt } from '@soleboard/core/quotes/acceptance';
-import { getQuoteContent, hasHireTerms } from '@soleboard/core/quotes/offer';
+import { getQuoteContent } from '@soleboard/core/quotes/offer';
 import { ACCEPT_LABEL } from '@soleboard/core/quotes/wording';
 import type { Evidence } from '@soleboard/core/records/evidence';
 import type { QuoteContent } from '@soleboard/core/records/quotes/quote';
 import { getCancelUntil } from '@soleboard/core/signing/cancellation';
-import { pick } from 'lodash-es';
 import * as z from 'zod';
 import { createRuleError, parseOrRefuse } from '../../http/errors';
 import { createEvidence } from '../../links/evidence';
@@ -12,6 +11,7 @@ import { assertPictures } from '../../media/assertPictures';
 import type { Patch, SigningRequest } from '../../records/behaviour';
 import type { RecordTransaction } from '../../records/RecordTransaction';
 import { advanceJobStatus } from '../jobs/jobStatus';
+import { applyQuotedHire } from './jobHire';
 import { appendEvent, assertHasLines, getQuoteParties, quoteLinks, type Quote } from './quoteRecord';
 
 export interface Acceptance {
@@ -29,9 +29,7 @@ export async function applyAcceptance(
   const { signedAt, signerName } = evidence;
   const cancelUntil = content.parties.client?.isPrivate ? getCancelUntil(signedAt) : null;
   await quoteLinks.close(transaction, quote.id, 'spent');
-  if (hasHireTerms(quote)) {
-    await transaction.update('jobs', quote.jobId, pick(quote, 'includedWeeks', 'weeklyHireRate'));
-  }
+  await applyQuotedHire(transaction, quote);
   await advanceJobStatus(transaction, quote.jobId, 'quoted');
 
   return {

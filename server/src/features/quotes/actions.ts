@@ -1,4 +1,4 @@
-import { getQuoteContent } from '@soleboard/core/quotes/offer';
+import { getQuoteContent, isTaxOutdated } from '@soleboard/core/quotes/offer';
 import { isExpired } from '@soleboard/core/quotes/quoteState';
 import * as fields from '@soleboard/core/records/fields';
 import { OFFICE_ROLES } from '@soleboard/core/records/roles';
@@ -10,7 +10,7 @@ import type { RecordTransaction } from '../../records/RecordTransaction';
 import { advanceJobStatus } from '../jobs/jobStatus';
 import { createInvoiceFromQuote } from '../money/convertQuote';
 import { queueLinkMail } from './mail';
-import { appendEvent, assertHasLines, getQuoteParties, quoteLinks, type Quote } from './quoteRecord';
+import { appendEvent, assertHasLines, getOfferContext, getQuoteParties, quoteLinks, type Quote } from './quoteRecord';
 
 const sendSchema = z.object({
   /** Also e-mails the link to this address. */
@@ -28,6 +28,9 @@ async function issueQuote(transaction: RecordTransaction, quote: Quote): Promise
     throw createRuleError('expired', 'This quote is past its “valid until” date. Change the date, then send it.');
   }
   if (quote.status === 'sent' && quote.acceptUrl) return { issued: quote, url: quote.acceptUrl };
+  if (isTaxOutdated(quote, await getOfferContext(transaction, quote.jobId))) {
+    throw createRuleError('taxOutdated', 'The tax on this quote is out of date. Update it, then send the quote.');
+  }
 
   const { token, url } = await quoteLinks.create(transaction, quote.id);
   await advanceJobStatus(transaction, quote.jobId, 'quoted');

@@ -4,12 +4,12 @@ import {
   getQuoteContent,
   NEGATIVE_TOTAL_MESSAGE,
   pickOffer,
-  removeVat,
+  removeInapplicableTax,
+  resetVat,
 } from '@soleboard/core/quotes/offer';
 import { describeScaffold } from '@soleboard/core/quotes/priceDrawing';
 import { getRevisionFields } from '@soleboard/core/quotes/quoteState';
 import { getQuoteFilename } from '@soleboard/core/quotes/wording';
-import { getDefaultVatRate } from '@soleboard/core/records/company/company';
 import type { Offer, QuoteEvent } from '@soleboard/core/records/quotes/quote';
 import { formatInvoiceReference } from '@soleboard/core/rules/text';
 import { calculateTotals } from '@soleboard/core/rules/totals';
@@ -20,17 +20,16 @@ import { assertPictures } from '../../media/assertPictures';
 import type { RecordBehaviour, Write } from '../../records/behaviour';
 import type { RecordTransaction } from '../../records/RecordTransaction';
 import { prepareStaffAcceptance } from './acceptance';
+import { revertQuotedHire } from './jobHire';
 import { getLateSignatureDocument, keepLateSignature } from './lateSignature';
 import { queueSignedCopies } from './mail';
-import { appendEvent, getQuoteParties, quoteLinks } from './quoteRecord';
+import { appendEvent, getOfferContext, getQuoteParties, quoteLinks } from './quoteRecord';
 
 /** Fills the fields that a new quote's body omits from the settings, and derives the VAT and the weekly rate. */
 async function completeOffer(transaction: RecordTransaction, write: Write<'quotes'>): Promise<Offer> {
   const { input, previous, body, isSigning } = write;
-  const company = await transaction.getCompany();
-  const job = await transaction.get('jobs', input.jobId);
-  const client = await transaction.get('clients', job.clientId);
-  const defaults = previous ? {} : createBlankOffer({ company, client, job, today: transaction.today });
+  const context = await getOfferContext(transaction, input.jobId);
+  const defaults = previous ? {} : createBlankOffer(context);
   const merged = { ...input, ...omit(defaults, Object.keys(body)) };
   // A weekly rate sent without a percentage is a fixed sum, unless it is the value that the percentage gives.
   if (
@@ -40,7 +39,7 @@ async function completeOffer(transaction: RecordTransaction, write: Write<'quote
   ) {
     merged.extraHirePercent = null;
   }
-  const offer = company.vatRegistered || isSigning ? merged : removeVat(merged);
+  const offer = isSigning ? merged : removeInapplicableTax(merged, context);
   return { ...offer, weeklyHireRate: calculateWeeklyHireRate(offer) };
 }
 
@@ -51,7 +50,7 @@ export const quoteBehaviour: RecordBehaviour<'quotes'> = {
     const offer = isUnchanged(input) ? input : await completeOffer(transaction, write);
     if (isUnchanged(offer)) return offer;
     const { subtotalPence, totalPence } = calculateTotals(offer);
-    if (subtotalPence < 0) throw createRuleError('negativeTotal', NEGATIVE_TOTAL_MESSAGE);
+    if (subtotalPence < 0 || totalPence < 0) throw createRuleError('negativeTotal', NEGATIVE_TOTAL_MESSAGE);
 
     await assertPictures(transaction, 'photoKeys', difference(offer.photoKeys, previous?.photoKeys ?? []));
 
@@ -86,6 +85,7 @@ export const quoteBehaviour: RecordBehaviour<'quotes'> = {
       // Queued only now, so that the mail tasks do not each render the PDF.
       await queueSignedCopies(transaction, current, current.acceptance);
     }
+    if (current.voidedAt && !previous.voidedAt) await revertQuotedHire(transaction, current);
     if (current.invoiceId === previous.invoiceId) return;
     const invoice = current.invoiceId && (await transaction.get('invoices', current.invoiceId));
     const history = invoice
@@ -112,7 +112,7 @@ export const draftVatBehaviour: RecordBehaviour<'companies'> = {
   async handleChange(transaction, { previous, current }) {
     if (!previous || !current || previous.vatRegistered === current.vatRegistered) return;
     for (const draft of await transaction.list('quotes', { status: 'draft' })) {
-      const offer = { ...removeVat(pickOffer(draft)), vatRate: getDefaultVatRate(current) };
+      const offer = resetVat(pickOffer(draft), current);
       await transaction.update('quotes', draft.id, { ...offer, totalPence: calculateTotals(offer).totalPence });
     }
   },

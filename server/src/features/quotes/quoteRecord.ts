@@ -1,3 +1,4 @@
+import type { OfferContext } from '@soleboard/core/quotes/offer';
 import type { Parties } from '@soleboard/core/records/parties';
 import type { QuoteEvent } from '@soleboard/core/records/quotes/quote';
 import type { RecordOf } from '@soleboard/core/records/registry';
@@ -16,6 +17,12 @@ export function appendEvent(quote: Quote, kind: QuoteEvent['kind'], at: string, 
 /** Returns the names frozen when the quote was sent or signed, or the current ones for a draft. */
 export async function getQuoteParties(records: CompanyRecords, quote: Quote): Promise<Parties> {
   return quote.parties ?? records.getParties(quote.jobId);
+}
+
+export async function getOfferContext(records: CompanyRecords, jobId: string): Promise<OfferContext> {
+  const job = await records.get('jobs', jobId);
+  const client = await records.get('clients', job.clientId);
+  return { company: await records.getCompany(), client, job, today: records.today };
 }
 
 export async function findClientEmail(records: CompanyRecords, quote: Quote): Promise<string | null> {

@@ -36,7 +36,7 @@ export function TermsPage({ terms, parties, brand, signPath, cancelUntil, refuse
   const facts: [string, string][] = [
     ['Client', client?.name ?? ''],
     ['Site', job ? formatSiteAddress(job) : ''],
-    ...listChargeFacts(terms.charges),
+    ...listChargeFacts(terms.charges, Boolean(client?.isPrivate)),
   ];
   return (
     <PageLayout

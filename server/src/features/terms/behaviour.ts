@@ -1,4 +1,4 @@
-import { getDefaultVatRate } from '@soleboard/core/records/company/company';
+import { getHireCharges } from '@soleboard/core/quotes/agreedHire';
 import { collectMediaKeys } from '@soleboard/core/records/mediaKeys';
 import type { InputOf } from '@soleboard/core/records/registry';
 import { hireTermsDefinition } from '@soleboard/core/records/terms/hireTerms';
@@ -19,10 +19,7 @@ type Content = Pick<InputOf<'hireTerms'>, 'jobId' | 'templateName' | 'termsText'
 async function completeContent(transaction: RecordTransaction, input: Content): Promise<Content> {
   const company = await transaction.getCompany();
   const job = await transaction.get('jobs', input.jobId);
-  const charges = input.charges ?? {
-    ...pick(job, 'includedWeeks', 'weeklyHireRate'),
-    vatRate: getDefaultVatRate(company),
-  };
+  const charges = input.charges ?? getHireCharges(job, company, await transaction.list('quotes', { jobId: job.id }));
   if (input.termsText.trim() !== '') return { ...pick(input, 'jobId', 'templateName', 'termsText'), charges };
   const client = await transaction.get('clients', job.clientId);
   const [template] = listTemplatesFor(client, await transaction.list('termsTemplates'), company.termsText);

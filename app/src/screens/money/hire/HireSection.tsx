@@ -1,6 +1,8 @@
 import { AppText, Card, Columns, Notice, Section } from '@/components/common';
 import { useRecordsWhere } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
+import { isSameHire, listHireQuotes } from '@soleboard/core/quotes/agreedHire';
+import { describeHire, formatQuoteNumber } from '@soleboard/core/quotes/wording';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { formatDate, type CalendarDate } from '@soleboard/core/rules/calendar';
 import { coversUnchargeableWeek, getNextHireDueDate } from '@soleboard/core/money/hireWeeks';
@@ -15,6 +17,20 @@ function describeNextWeek(job: RecordOf<'jobs'>, today: CalendarDate): string {
   if (job.weeklyHireRate === 0) return 'Set a weekly rate to invoice the weeks after those included.';
   const nextDate = getNextHireDueDate(job, today);
   return nextDate ? `The next extra week can be invoiced on ${formatDate(nextDate)}.` : 'No more weeks will be added.';
+}
+
+/** A job has one weekly rate, so the office decides whether it covers every accepted quote. */
+function DifferingQuotesNotice({ jobId }: { jobId: string }): ReactElement | null {
+  const quotes = listHireQuotes(useRecordsWhere('quotes', 'jobId', jobId));
+  if (quotes.every((quote) => isSameHire(quote, quotes[0]))) return null;
+  const quoteLines = quotes.map((quote) => `${formatQuoteNumber(quote)}: ${describeHire(quote)}.`);
+  return (
+    <Notice
+      tone="info"
+      title="The accepted quotes have different hire"
+      message={[...quoteLines, 'Only the rate above is invoiced. Edit it to charge for more than one.'].join('\n')}
+    />
+  );
 }
 
 export function HireSection({ job }: { job: RecordOf<'jobs'> }): ReactElement {
@@ -41,6 +57,7 @@ export function HireSection({ job }: { job: RecordOf<'jobs'> }): ReactElement {
           ))}
         </Columns>
         <AppText variant="small">{describeNextWeek(job, today)}</AppText>
+        <DifferingQuotesNotice jobId={job.id} />
         {overbilledInvoice && (
           <Notice
             tone="warning"

@@ -1,10 +1,12 @@
 import { Button, Notice } from '@/components/common';
 import { useUser } from '@/hooks/useAccount';
+import { useRecord } from '@/hooks/useRecords';
 import { useAppNavigation } from '@/navigation/hooks';
 import { queueAction } from '@/services/recordService';
 import { canWrite } from '@soleboard/core/records/registry';
 import { listBankDetails, listMissingParticulars } from '@soleboard/core/money/particulars';
 import { joinParts } from '@soleboard/core/rules/text';
+import { calculateTotals } from '@soleboard/core/rules/totals';
 import { isEqual } from 'lodash-es';
 import type { ReactElement } from 'react';
 import type { InvoiceView } from './useInvoiceView';
@@ -67,6 +69,21 @@ function ChangedDetailsNotice({ view }: { view: InvoiceView }): ReactElement | n
   );
 }
 
+/** Conversion keeps the accepted total, so it adds no VAT to a quote that was made before registering. */
+function MissingVatNotice({ view }: { view: InvoiceView }): ReactElement | null {
+  const { invoice } = view.entry;
+  const quote = useRecord('quotes', invoice.quoteId);
+  const hasRegisteredSince = view.parties.company.vatRegistered && quote?.parties?.company.vatRegistered === false;
+  if (!hasRegisteredSince || calculateTotals(invoice).vatBands.some((band) => band.rate > 0)) return null;
+  return (
+    <Notice
+      tone="warning"
+      title="This invoice charges no VAT"
+      message="Its quote was made before you registered. If VAT is due on the work, edit the invoice before you send it."
+    />
+  );
+}
+
 export function InvoiceNotices({ view }: { view: InvoiceView }): ReactElement {
   return (
     <>
@@ -78,6 +95,7 @@ export function InvoiceNotices({ view }: { view: InvoiceView }): ReactElement {
           message="It is saved on this device. It gets its number and its PDF as soon as you have signal."
         />
       )}
+      <MissingVatNotice view={view} />
       <MissingDetailsNotice view={view} />
       <ChangedDetailsNotice view={view} />
     </>

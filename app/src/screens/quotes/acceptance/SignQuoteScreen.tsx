@@ -58,7 +58,7 @@ function SigningForm({ quote, context: { company, client, job } }: QuoteProps): 
             <ScaffoldPicture key={drawing.id} drawing={drawing} style={styles.picture} />
           ))}
           <View>
-            <AppText tone="neutral">{`Your quote for ${job.siteAddress}`}</AppText>
+            <AppText tone="neutral">{`Your quote for ${content.parties.job?.siteAddress}`}</AppText>
             <AppText variant="hero" isNumeric>
               {formatPence(calculateTotals(quote).totalPence)} <AppText variant="small">{getVatNote(quote)}</AppText>
             </AppText>
@@ -73,7 +73,7 @@ function SigningForm({ quote, context: { company, client, job } }: QuoteProps): 
           <Section title="Accept this quote">
             <Card>
               <TextField label="Your name" kind="name" {...bindField('signerName')} />
-              {client.isPrivate ? (
+              {content.parties.client?.isPrivate ? (
                 <CheckboxField label={EARLY_START_WORDING} {...bindField('earlyStart')} />
               ) : (
                 <TextField label="Order number" kind="code" placeholder="Optional" {...bindField('orderNumber')} />

@@ -3,13 +3,31 @@ import { VoidNotice } from '@/components/records/VoidNotice';
 import { useRecordMap } from '@/hooks/useRecords';
 import { useAppNavigation } from '@/navigation/hooks';
 import { saveQuote } from '@/services/quoteService';
-import { createBlankOffer } from '@soleboard/core/quotes/offer';
+import { applyCurrentTax, copyOffer, isTaxOutdated } from '@soleboard/core/quotes/offer';
 import { hasDrawingChanged } from '@soleboard/core/quotes/priceDrawing';
 import { isExpired } from '@soleboard/core/quotes/quoteState';
+import { describeTotal } from '@soleboard/core/quotes/wording';
 import { formatCount } from '@soleboard/core/rules/text';
 import { findLast } from 'lodash-es';
 import type { ReactElement } from 'react';
+import { confirmRevision } from '../editor/confirmRevision';
 import type { QuoteProps } from '../quoteProps';
+
+function OutdatedTaxNotice({ quote, context }: QuoteProps): ReactElement {
+  const offer = applyCurrentTax(quote, context);
+  const updateTax = async (): Promise<void> => {
+    if (await confirmRevision(quote)) await saveQuote(quote.id, offer);
+  };
+  return (
+    <Notice
+      tone="warning"
+      title="The tax on this quote is out of date"
+      message={`Your VAT registration or the kind of client has changed. It would now come to ${describeTotal(offer)}.`}
+    >
+      <Button variant="secondary" label="Update the tax" onPress={updateTax} />
+    </Notice>
+  );
+}
 
 /** Whatever about the quote needs the user's attention. */
 export function QuoteNotices({ quote, context }: QuoteProps): ReactElement {
@@ -20,8 +38,7 @@ export function QuoteNotices({ quote, context }: QuoteProps): ReactElement {
   const isSigned = quote.signedAt !== null;
   const decline = findLast(quote.history, { kind: 'declined' });
   const hasStaleDrawing = quote.drawings.some((quoted) => hasDrawingChanged(quoted, drawings.get(quoted.id) ?? quoted));
-  const renewQuote = (): Promise<unknown> =>
-    saveQuote(quote.id, { ...quote, validUntil: createBlankOffer(context).validUntil });
+  const renewQuote = (): Promise<unknown> => saveQuote(quote.id, copyOffer(quote, context));
 
   return (
     <>
@@ -44,6 +61,7 @@ export function QuoteNotices({ quote, context }: QuoteProps): ReactElement {
           />
         </Notice>
       )}
+      {!isSigned && isTaxOutdated(quote, context) && <OutdatedTaxNotice quote={quote} context={context} />}
       {hasStaleDrawing && (
         <Notice
           tone="warning"

@@ -55,6 +55,12 @@ export function SendQuoteSheet({ quote, context, onClose }: QuoteProps & { onClo
         <AppText variant="small">{joinParts([client.name, describeHire(quote)], '\n')}</AppText>
       </Stack>
       {warnings.length > 0 && <Notice tone="warning" message={warnings.join('\n')} />}
+      {isDraft && client.isPrivate && company.address === '' && (
+        <Notice
+          tone="warning"
+          message="By law a private client’s quote must show your address. The owner can add it in Settings."
+        />
+      )}
       {isDraft && quote.termsText.trim() === '' && (
         <Notice tone="info" title="This quote has no terms">
           <Button

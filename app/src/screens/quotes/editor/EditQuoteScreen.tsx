@@ -1,7 +1,7 @@
 import { MissingRecordScreen } from '@/components/frame';
 import { useRecord } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/navigation/types';
-import { pickOffer } from '@soleboard/core/quotes/offer';
+import { applyCurrentTax } from '@soleboard/core/quotes/offer';
 import type { ReactElement } from 'react';
 import { useOfferContext } from '../useOfferContext';
 import { QuoteEditor } from './QuoteEditor';
@@ -11,6 +11,11 @@ export function EditQuoteScreen({ route }: ScreenProps<'EditQuote'>): ReactEleme
   const context = useOfferContext(quote?.jobId);
   if (!quote || !context) return <MissingRecordScreen label="quote" />;
   return (
-    <QuoteEditor context={context} quote={quote} initialValues={pickOffer(quote)} draftKey={`quote/${quote.id}`} />
+    <QuoteEditor
+      context={context}
+      quote={quote}
+      initialValues={applyCurrentTax(quote, context)}
+      draftKey={`quote/${quote.id}`}
+    />
   );
 }

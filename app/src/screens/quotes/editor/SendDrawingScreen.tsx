@@ -5,7 +5,7 @@ import { useRecordsWhere } from '@/hooks/useRecords';
 import { useAppNavigation, useGoBack } from '@/navigation/hooks';
 import { createId } from '@/services/ids';
 import { saveQuote } from '@/services/quoteService';
-import { createBlankOffer, type OfferContext } from '@soleboard/core/quotes/offer';
+import { applyCurrentTax, createBlankOffer, type OfferContext } from '@soleboard/core/quotes/offer';
 import { applyDrawingPrice, hasDrawingChanged } from '@soleboard/core/quotes/priceDrawing';
 import { getQuoteState } from '@soleboard/core/quotes/quoteState';
 import type { RecordOf } from '@soleboard/core/records/registry';
@@ -39,7 +39,7 @@ export function SendDrawingScreen({
     }
     const lines = (await confirmRevision(existing)) && (await requestLines(drawing));
     if (!lines) return null;
-    const offer = existing ?? createBlankOffer(context);
+    const offer = existing ? applyCurrentTax(existing, context) : createBlankOffer(context);
     const quoteId = existing?.id ?? createId();
     await saveQuote(quoteId, { ...offer, ...applyDrawingPrice(offer, drawing, lines) });
     return quoteId;
