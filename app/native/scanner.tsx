@@ -2,10 +2,7 @@ import type { ScannerService, ScannerViewProps } from '@/device/types';
 import { useEffect, useEffectEvent, useSyncExternalStore, type ReactElement } from 'react';
 import { AppState, Linking, Platform, StyleSheet } from 'react-native';
 import { Camera, useCameraPermission } from 'react-native-vision-camera';
-import { useBarcodeScannerOutput, type TargetBarcodeFormat } from 'react-native-vision-camera-barcode-scanner';
-
-/** A constant, because a new array makes the library rebuild the camera session. */
-const BARCODE_FORMATS: TargetBarcodeFormat[] = ['qr-code'];
+import { useQrOutput } from './useQrOutput';
 
 function subscribeToAppState(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', listener);
@@ -14,18 +11,13 @@ function subscribeToAppState(listener: () => void): () => void {
 
 function QrCamera({ onScan, onFailure }: ScannerViewProps): ReactElement {
   const isForeground = useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'active');
-  const reportError = (): void => onFailure('unavailable');
-  const output = useBarcodeScannerOutput({
-    barcodeFormats: BARCODE_FORMATS,
-    onBarcodeScanned: (barcodes) => barcodes.forEach(({ rawValue }) => rawValue && onScan(rawValue)),
-    onError: reportError,
-  });
+  const output = useQrOutput({ onScan, onFailure });
   return (
     <Camera
       device="back"
       isActive={isForeground}
       outputs={[output]}
-      onError={reportError}
+      onError={() => onFailure('unavailable')}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -3,14 +3,17 @@ import { useRecordStore } from '@/stores/recordStore';
 import { getLondonTime } from '@soleboard/core/rules/calendar';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
-import { useCameraPermission } from 'react-native-vision-camera';
-import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
+import { useCameraPermission, useObjectOutput } from 'react-native-vision-camera';
 import { scanner } from '../../app/native/scanner';
 import { inspectorLogin } from '../../dev/sample/logins';
 import { createFakeDevice, mountApp, pressButton, signInApp, unmountApp } from './support';
 
-jest.mock('react-native-vision-camera', () => ({ Camera: () => null, useCameraPermission: jest.fn() }));
-jest.mock('react-native-vision-camera-barcode-scanner', () => ({ useBarcodeScannerOutput: jest.fn() }));
+jest.mock('react-native-vision-camera', () => ({
+  Camera: () => null,
+  isScannedCode: (object) => 'value' in object,
+  useCameraPermission: jest.fn(),
+  useObjectOutput: jest.fn(),
+}));
 
 const ONE_PIXEL_PNG =
   'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
@@ -49,8 +52,8 @@ it('opens the scaffold whose tag the camera reads', async () => {
   await signInInspector();
   await pressButton('Scan tag');
   await screen.findByLabelText('Tag code');
-  const [{ onBarcodeScanned }] = useBarcodeScannerOutput.mock.lastCall;
-  await act(async () => onBarcodeScanned([{ rawValue: `https://example.com/t/${findScaffold('Garage').tagCode}` }]));
+  const [{ onObjectsScanned }] = useObjectOutput.mock.lastCall;
+  await act(async () => onObjectsScanned([{ value: `https://example.com/t/${findScaffold('Garage').tagCode}` }]));
   expect(await screen.findByText('DO NOT USE')).toBeOnTheScreen();
 });
 

@@ -10,6 +10,8 @@ import appManifest from '../../app/package.json';
 
 const CLI_PATH = resolve('node_modules/react-native/cli.js');
 const HERMESC_DIRECTORIES = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' };
+/** Linked without being imported: the icon font, and a native dependency of the camera. */
+const NATIVE_ONLY_DEPENDENCIES = ['@react-native-vector-icons/material-design-icons', 'react-native-nitro-image'];
 const outputDirectory = await mkdtemp(join(tmpdir(), 'soleboard-bundles-'));
 afterAll(() => rm(outputDirectory, { recursive: true }));
 
@@ -65,10 +67,14 @@ describe.each(['android', 'ios'])('%s', (platform) => {
     ]);
   });
 
-  it('autolinks every native dependency', async () => {
+  it('autolinks exactly the native dependencies that its bundle imports', async () => {
     const { dependencies } = JSON.parse((await runCommand(process.execPath, [CLI_PATH, 'config'])).stdout);
     const linkedNames = Object.keys(dependencies).filter((name) => dependencies[name].platforms[platform]);
-    expect(linkedNames.sort()).toEqual(await listNativeDependencies());
+    const isImported = (name) => projectSources.some((source) => source.includes(`node_modules/${name}/`));
+    const expectedNames = (await listNativeDependencies()).filter(
+      (name) => isImported(name) || NATIVE_ONLY_DEPENDENCIES.includes(name),
+    );
+    expect(linkedNames.sort()).toEqual(expectedNames);
   });
 
   it('generates the native module bindings', async () => {
