@@ -2,7 +2,6 @@ import type { PickedFile, PickerService } from '@/device/types';
 import { UserError } from '@/services/errors';
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick, types } from '@react-native-documents/picker';
 import { limits } from '@soleboard/core/rules/limits';
-import { PermissionsAndroid, Platform } from 'react-native';
 import {
   launchCamera,
   launchImageLibrary,
@@ -10,6 +9,7 @@ import {
   type ErrorCode,
   type ImagePickerResponse,
 } from 'react-native-image-picker';
+import { VisionCamera } from 'react-native-vision-camera';
 
 const photoOptions: CameraOptions = {
   mediaType: 'photo',
@@ -26,13 +26,11 @@ const errorMessages: Record<ErrorCode, string> = {
   others: 'That photo could not be added. Try again.',
 };
 
-/** The manifest declares CAMERA for the scanner, so Android requires it for the system camera too. */
+/** `launchCamera` does not request the permission. Without it, Android fails and iOS shows a black viewfinder. */
 async function takePhoto(): Promise<ImagePickerResponse> {
-  if (Platform.OS === 'android') {
-    const result = await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.CAMERA);
-    if (result !== PermissionsAndroid.RESULTS.GRANTED) return { errorCode: 'permission' };
-  }
-  return launchCamera(photoOptions);
+  const isGranted =
+    VisionCamera.cameraPermissionStatus === 'authorized' || (await VisionCamera.requestCameraPermission());
+  return isGranted ? launchCamera(photoOptions) : { errorCode: 'permission' };
 }
 
 /** Resolves with null where the document picker rejects because the user cancelled. */
@@ -47,8 +45,11 @@ export const picker: PickerService = {
       source === 'camera' ? await takePhoto() : await launchImageLibrary({ ...photoOptions, selectionLimit: maxCount });
     if (errorCode) throw new UserError(errorMessages[errorCode]);
     return assets.map(({ uri, type = 'image/jpeg', fileName = 'Photo', fileSize }): PickedFile => {
-      if (!uri) throw new UserError(errorMessages.others);
-      return { uri, contentType: type, name: fileName, byteCount: fileSize ?? null };
+      // A cloud photo that could not be downloaded still has a `uri`, but its file is missing or empty.
+      if (!uri || !fileSize) {
+        throw new UserError('That photo could not be opened. If it is stored online, it needs signal.');
+      }
+      return { uri, contentType: type, name: fileName, byteCount: fileSize };
     });
   },
 
