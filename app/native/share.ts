@@ -25,17 +25,20 @@ export const share: ShareService = {
       type: file.contentType,
       failOnCancel: false,
     });
+    // On Android the library also reports a dismissal after a successful share, unless the receiving app sets a result.
+    if (Platform.OS === 'android') return dismissedAction ? 'unknown' : 'shared';
     // The library resolves as it starts to dismiss. Closing the caller's sheet before that ends leaves a blocking modal.
-    if (Platform.OS === 'ios') await new Promise<void>((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
+    await new Promise<void>((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
     return dismissedAction ? 'cancelled' : 'shared';
   },
 
   async saveFile(file) {
-    await saveDocuments({
+    const results = await saveDocuments({
       sourceUris: [await writeToCache(file)],
       fileName: file.filename,
       mimeType: file.contentType,
     }).catch(ignoreCancellation);
+    if (results?.[0].error) throw new UserError('The file could not be saved there. Try another folder.');
   },
 
   copyText: async (text) => Clipboard.setString(text),

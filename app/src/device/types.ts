@@ -50,8 +50,11 @@ export interface SharedFile {
 }
 
 export interface ShareService {
-  /** Opens the share sheet with the file alone, because iOS drops a file that is sent with text. */
-  shareFile(file: SharedFile): Promise<'shared' | 'downloaded' | 'cancelled'>;
+  /**
+   * Opens the share sheet with the file alone, because iOS drops a file that is sent with text.
+   * Resolves with `unknown` where the platform cannot distinguish sharing from cancelling.
+   */
+  shareFile(file: SharedFile): Promise<'shared' | 'downloaded' | 'cancelled' | 'unknown'>;
   saveFile(file: SharedFile): Promise<void>;
   copyText(text: string): Promise<void>;
   /** Opens a web, `tel:`, `mailto:` or WhatsApp link outside the app. */

@@ -4,7 +4,7 @@ import { useDraftForm } from '@/hooks/useDraftForm';
 import { useRecord } from '@/hooks/useRecords';
 import { emailDocument, fetchDocument, type DocumentAddress } from '@/services/documentService';
 import { waitForDelivery } from '@/services/recordService';
-import { showToast } from '@/stores/overlayStore';
+import { askToConfirm, showToast } from '@/stores/overlayStore';
 import { emailDocumentSchema } from '@soleboard/core/records/company/message';
 import { getJobId } from '@soleboard/core/records/definition';
 import { getDefinition } from '@soleboard/core/records/registry';
@@ -22,6 +22,14 @@ interface ShareDocumentSheetProps {
   /** Called once the PDF has been handed to the share sheet or downloaded. Not called for e-mail. */
   onFileShared?(): unknown;
   onClose(): void;
+}
+
+function confirmSent(): Promise<boolean> {
+  return askToConfirm({
+    title: 'Did you send it?',
+    message: 'Your phone does not tell Soleboard whether the PDF went.',
+    confirmLabel: 'Mark as sent',
+  });
 }
 
 /** Sends a record's PDF by WhatsApp or by e-mail, addressed to the job's client by default. */
@@ -51,9 +59,10 @@ export function ShareDocumentSheet({
     const { share } = getDevice();
     const outcome = await share.shareFile(file ?? (await fetchDocument(address)));
     if (outcome === 'cancelled') return;
+    if (outcome === 'unknown' && onFileShared && !(await confirmSent())) return;
     onClose();
     await onFileShared?.();
-    if (outcome === 'shared') return;
+    if (outcome !== 'downloaded') return;
     showToast('PDF downloaded. Attach it in the WhatsApp chat.');
     await share.openUrl(buildWhatsAppUrl(client?.phone ?? null));
   };
