@@ -1,12 +1,11 @@
-import { useAction } from '@/hooks/useAction';
 import { colors, sizes, space, textStyles } from '@/theme';
-import { useContext, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { formatWithMask, type Mask } from 'react-native-mask-input';
 import { AppText } from '../common';
-import { SubmitContext } from '../frame/ActionButtons';
 import { FieldFrame, fieldStyles, type FieldFrameProps } from './FieldFrame';
 import { postcodeMask, sortCodeMask, vatNumberMask } from './masks';
+import { useSubmitOnEnter } from './useSubmitOnEnter';
 
 const kinds = {
   text: {},
@@ -53,7 +52,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
-  const submitAction = useAction(useContext(SubmitContext));
+  const submitOnEnter = useSubmitOnEnter();
   const { mask, ...kindProps }: TextInputProps & { mask?: Mask } = kinds[kind];
   const changeText = (text: string): void =>
     onChange(mask ? formatWithMask({ text: text.toUpperCase(), mask }).masked : text);
@@ -85,8 +84,10 @@ export function TextField({
             setIsFocused(false);
             onBlur?.();
           }}
-          onSubmitEditing={lineCount ? undefined : submitAction.run}
+          onSubmitEditing={lineCount ? undefined : submitOnEnter}
           multiline={lineCount !== undefined}
+          // The field grows with its text. iOS only scrolls it clear of the keyboard if it cannot scroll itself.
+          scrollEnabled={lineCount === undefined}
           placeholderTextColor={colors.secondary}
           style={[
             fieldStyles.input,

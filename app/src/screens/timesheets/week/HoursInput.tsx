@@ -1,8 +1,7 @@
 import { fieldStyles } from '@/components/fields/FieldFrame';
-import { SubmitContext } from '@/components/frame/ActionButtons';
-import { useAction } from '@/hooks/useAction';
+import { useSubmitOnEnter } from '@/components/fields/useSubmitOnEnter';
 import { fonts, tones } from '@/theme';
-import { useContext, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 interface HoursInputProps {
@@ -16,7 +15,7 @@ interface HoursInputProps {
 /** One cell of the hours grid. */
 export function HoursInput({ label, value, onChange, isBooked, isInvalid }: HoursInputProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
-  const submitAction = useAction(useContext(SubmitContext));
+  const submitOnEnter = useSubmitOnEnter();
   return (
     <View
       style={[
@@ -36,7 +35,7 @@ export function HoursInput({ label, value, onChange, isBooked, isInvalid }: Hour
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        onSubmitEditing={submitAction.run}
+        onSubmitEditing={submitOnEnter}
         style={[fieldStyles.input, styles.input]}
       />
     </View>
