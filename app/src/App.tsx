@@ -4,9 +4,10 @@ import { getDevice } from '@/device/current';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { followOtherTabs, restoreSession } from '@/services/sessionService';
 import { findEngine } from '@/services/sync/activeEngine';
+import { colors } from '@/theme';
 import { paperTheme } from '@/theme/libraryThemes';
 import { useEffect, type ReactElement } from 'react';
-import { StatusBar } from 'react-native';
+import { StatusBar, StyleSheet } from 'react-native';
 // `PaperProvider` would also bundle the full icon glyph map, which no Paper component here needs.
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -20,7 +21,7 @@ export function App(): ReactElement {
   useEffect(followOtherTabs, []);
 
   return (
-    <SafeAreaProvider>
+    <SafeAreaProvider style={styles.root}>
       <ThemeProvider theme={paperTheme}>
         <StatusBar barStyle="dark-content" />
         <OverlayProvider>
@@ -32,3 +33,8 @@ export function App(): ReactElement {
     </SafeAreaProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  // Covers Android's window background, which is the launch screen.
+  root: { backgroundColor: colors.page },
+});
