@@ -48,6 +48,8 @@ export const sizes = {
   form: 720,
   content: 1240,
   statusColumn: 112,
+  /** Two fit across a 320-point phone. */
+  figureTile: 136,
   fieldColumn: 140,
   labelColumn: 200,
   valueColumn: 260,
@@ -58,8 +60,8 @@ export const sizes = {
   narrowSearchField: 280,
 } as const;
 
-export const breakpoints = { wide: 768, desk: 1100 } as const;
+export const breakpoints = { narrow: 375, wide: 768, desk: 1100 } as const;
 export const opacities = { pressed: 0.7, disabled: 0.45 } as const;
 /** Backgrounds under a pointer, by the control's usual background. */
-export const hoverColors = { plain: colors.page, ink: '#34344E', danger: colors.brand } as const;
+export const hoverColors = { plain: '#F8FAFC', ink: '#34344E', danger: colors.brand } as const;
 export const shadows = { floating: '0 4px 14px rgba(26, 26, 46, 0.14)' } as const;

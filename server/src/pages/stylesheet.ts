@@ -34,7 +34,7 @@ main{flex:1}
 .button{display:inline-flex;align-items:center;justify-content:center;gap:${space.sm}px;min-height:50px;padding:0 ${space.xl}px;border:1px solid ${colors.fieldBorder};border-radius:${radii.capsule}px;background:${colors.card};color:${colors.ink};font:inherit;font-weight:600;text-decoration:none;cursor:pointer;overflow-wrap:normal}
 .button.primary{border-color:${colors.ink};background:${colors.ink};color:${colors.card}}.button:active{opacity:.8}
 .bottom{position:sticky;bottom:0;padding:${space.md}px 0 max(${space.md}px,env(safe-area-inset-bottom));background:${colors.card};border-top:1px solid ${colors.border}}
-.bottom .column{display:flex;gap:${space.sm}px}.bottom .button{flex:1 1 auto}
+.bottom .column{display:flex;gap:${space.sm}px}.bottom .button{flex:1 1 auto}.bottom .primary{padding-inline:${space.xs}px}
 .field{display:flex;flex-direction:column;gap:${space.xs}px;color:${colors.secondary};font-size:${fontSizes.small}px;font-weight:500}
 .field input,.field textarea,.field select{min-height:48px;padding:${space.md}px;border:1px solid ${colors.fieldBorder};border-radius:${radii.field}px;background:${colors.card};color:${colors.ink};font:400 ${fontSizes.heading}px Inter,system-ui,sans-serif}
 .field textarea{resize:vertical}

@@ -31,6 +31,8 @@ export interface ButtonProps {
   icon?: IconName;
   variant?: keyof typeof variants;
   isDisabled?: boolean;
+  /** Has less padding below the desk breakpoint, so that several fit in a row. */
+  isCompact?: boolean;
   /** Replaces `label` as the accessible name, where several buttons share one label. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -42,6 +44,7 @@ export function Button({
   icon,
   variant = 'primary',
   isDisabled,
+  isCompact,
   accessibilityLabel,
   style,
 }: ButtonProps): ReactElement {
@@ -55,7 +58,7 @@ export function Button({
       aria-label={accessibilityLabel ?? label}
       aria-busy={isRunning}
       hoverColor={hoverColor}
-      style={[styles.button, isDesk && styles.deskButton, surface, style]}
+      style={[styles.button, isDesk ? styles.deskButton : isCompact && styles.compact, surface, style]}
     >
       {isRunning ? (
         <ActivityIndicator size={sizes.iconSmall} color={color} aria-hidden />
@@ -113,6 +116,7 @@ const styles = StyleSheet.create({
     borderWidth: sizes.border,
     maxWidth: '100%',
   },
+  compact: { paddingHorizontal: space.md, gap: space.xs },
   deskButton: { minHeight: sizes.pointer },
   iconButton: {
     width: sizes.touch,

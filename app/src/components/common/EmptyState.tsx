@@ -60,5 +60,5 @@ export function LoadingState({ message = 'Loading' }: { message?: string }): Rea
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.xxl },
-  message: { maxWidth: sizes.panelColumn },
+  message: { maxWidth: sizes.panelColumn, marginTop: -space.xs, marginBottom: space.xs },
 });

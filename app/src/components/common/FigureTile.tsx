@@ -9,8 +9,8 @@ import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Inline } from './Layout';
 
-/** A longer `figure` needs the icon's space on a small phone. */
-const MAX_LENGTH_BESIDE_ICON = 9;
+/** A longer `figure` needs the icon's space. */
+const MAX_LENGTH_BESIDE_ICON = { narrow: 6, phone: 9 };
 
 interface FigureTileProps {
   figure: string;
@@ -24,7 +24,8 @@ interface FigureTileProps {
 /** Sizes itself to share a wrapping row with other tiles. */
 export function FigureTile({ figure, label, detail, icon, tone, onPress }: FigureTileProps): ReactElement {
   const gradientId = useId();
-  const { isDesk } = useLayout();
+  const { isNarrow, isDesk } = useLayout();
+  const hasIcon = isDesk || figure.length <= MAX_LENGTH_BESIDE_ICON[isNarrow ? 'narrow' : 'phone'];
   return (
     <Card onPress={onPress} style={styles.tile}>
       <View style={StyleSheet.absoluteFill} aria-hidden>
@@ -47,9 +48,7 @@ export function FigureTile({ figure, label, detail, icon, tone, onPress }: Figur
         >
           {figure}
         </AppText>
-        {(isDesk || figure.length <= MAX_LENGTH_BESIDE_ICON) && (
-          <Icon name={icon} size={sizes.iconLarge} color={tones[tone].color} />
-        )}
+        {hasIcon && <Icon name={icon} size={sizes.iconLarge} color={tones[tone].color} />}
       </Inline>
       <AppText variant="strong">{label}</AppText>
       <AppText variant="small">{detail}</AppText>
@@ -59,5 +58,5 @@ export function FigureTile({ figure, label, detail, icon, tone, onPress }: Figur
 
 const styles = StyleSheet.create({
   figure: { lineHeight: textStyles.display.lineHeight },
-  tile: { flexGrow: 1, flexBasis: sizes.fieldColumn, padding: space.md, gap: 0 },
+  tile: { flexGrow: 1, flexBasis: sizes.figureTile, padding: space.md, gap: 0 },
 });

@@ -13,15 +13,15 @@ export function PanelColumns({ children }: { children: ReactNode }): ReactElemen
   );
 }
 
-/** `summary` is above the children on a phone, and in a narrow column beside them from the wide breakpoint. */
+/** `summary` is above the children on a phone, beside them on a tablet, and in a narrower column at a desk. */
 export function SummaryColumns({ summary, children }: { summary: ReactNode; children: ReactNode }): ReactElement {
-  const { isWide } = useLayout();
+  const { isWide, isDesk } = useLayout();
   return (
     <Stack gap={isWide ? 'xl' : 'lg'} style={isWide && styles.columns}>
-      <Stack gap="lg" style={isWide && styles.summaryColumn}>
+      <Stack gap="lg" style={isDesk ? styles.narrowColumn : isWide && styles.column}>
         {summary}
       </Stack>
-      <Stack gap="lg" style={isWide && styles.mainColumn}>
+      <Stack gap="lg" style={isWide && styles.column}>
         {children}
       </Stack>
     </Stack>
@@ -30,6 +30,6 @@ export function SummaryColumns({ summary, children }: { summary: ReactNode; chil
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'flex-start' },
-  summaryColumn: { width: '36%', minWidth: sizes.minPanel },
-  mainColumn: { flex: 1, minWidth: 0 },
+  narrowColumn: { width: '36%', minWidth: sizes.panelColumn },
+  column: { flex: 1, minWidth: 0 },
 });

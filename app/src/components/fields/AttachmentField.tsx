@@ -56,7 +56,7 @@ export function AttachmentField({ keyField, typeField, ...frameProps }: Attachme
       />
       {!fileKey && (
         <Inline>
-          <Button variant="secondary" icon="file-pdf-box" label="Choose a PDF" onPress={choosePdf} />
+          <Button isCompact variant="secondary" icon="file-pdf-box" label="Choose a PDF" onPress={choosePdf} />
         </Inline>
       )}
     </Stack>

@@ -59,8 +59,15 @@ export function PhotoStrip({
       )}
       {onChange && value.length < maxCount && (
         <Inline wraps>
-          <Button variant="secondary" icon="camera-outline" label="Take photo" onPress={() => addPhotos('camera')} />
           <Button
+            isCompact
+            variant="secondary"
+            icon="camera-outline"
+            label="Take photo"
+            onPress={() => addPhotos('camera')}
+          />
+          <Button
+            isCompact
             variant="secondary"
             icon="image-multiple-outline"
             label="Choose photos"

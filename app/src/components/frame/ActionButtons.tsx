@@ -1,4 +1,5 @@
 import type { Action } from '@/hooks/useAction';
+import { useLayout } from '@/hooks/useLayout';
 import { space } from '@/theme';
 import { compact } from 'lodash-es';
 import { createContext, type ReactElement } from 'react';
@@ -23,6 +24,8 @@ export function ActionButtons({
   actions: readonly ButtonProps[];
   isStretched: boolean;
 }): ReactElement {
+  const { isNarrow } = useLayout();
+  const hasIcons = !isNarrow || actions.length === 1;
   return (
     <View style={styles.row}>
       {actions.map((action, index) => (
@@ -31,6 +34,7 @@ export function ActionButtons({
           variant={index === actions.length - 1 ? 'primary' : 'secondary'}
           style={isStretched && styles.stretched}
           {...action}
+          icon={hasIcons ? action.icon : undefined}
         />
       ))}
     </View>
@@ -39,5 +43,5 @@ export function ActionButtons({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.sm },
-  stretched: { flexGrow: 1, flexShrink: 1 },
+  stretched: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
 });

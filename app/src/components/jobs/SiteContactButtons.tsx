@@ -1,6 +1,6 @@
 import { getDevice } from '@/device/current';
+import { useLayout } from '@/hooks/useLayout';
 import { useRecord } from '@/hooks/useRecords';
-import { space } from '@/theme';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { buildDirectionsUrl, buildPhoneUrl, buildWhatsAppUrl } from '@soleboard/core/rules/links';
 import { formatSiteAddress } from '@soleboard/core/rules/text';
@@ -10,19 +10,21 @@ import { Button, Inline, type IconName } from '../common';
 
 /** Call and WhatsApp reach the site contact, or else the client. */
 export function SiteContactButtons({ job }: { job: RecordOf<'jobs'> }): ReactElement {
+  const { isNarrow, isWide, isDesk } = useLayout();
   const client = useRecord('clients', job.clientId);
   const phone = job.siteContactPhone ?? client?.phone;
   const renderButton = (label: string, icon: IconName, url: string): ReactElement => (
     <Button
       variant="secondary"
       label={label}
-      icon={icon}
+      icon={isNarrow ? undefined : icon}
+      isCompact
       onPress={() => getDevice().share.openUrl(url)}
       style={styles.button}
     />
   );
   return (
-    <Inline wraps>
+    <Inline wraps gap={isWide && !isDesk ? 'xs' : 'sm'}>
       {phone ? renderButton('Call', 'phone-outline', buildPhoneUrl(phone)) : null}
       {phone ? renderButton('WhatsApp', 'whatsapp', buildWhatsAppUrl(phone)) : null}
       {renderButton('Directions', 'navigation-variant-outline', buildDirectionsUrl(formatSiteAddress(job)))}
@@ -31,5 +33,5 @@ export function SiteContactButtons({ job }: { job: RecordOf<'jobs'> }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, gap: space.xs, paddingHorizontal: space.md },
+  button: { flexGrow: 1 },
 });

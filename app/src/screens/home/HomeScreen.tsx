@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
   pendingTile: {
     flexGrow: 1,
-    flexBasis: sizes.fieldColumn,
+    flexBasis: sizes.figureTile,
     minHeight: sizes.textArea,
     borderRadius: radii.card,
     backgroundColor: colors.card,

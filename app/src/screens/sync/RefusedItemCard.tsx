@@ -1,4 +1,4 @@
-import { AppText, Button, Card, Inline, Notice } from '@/components/common';
+import { AppText, Button, Card, Inline, LabelledText, Notice } from '@/components/common';
 import { PhotoStrip } from '@/components/fields';
 import { Sheet } from '@/components/frame';
 import { getEngine } from '@/services/sync/activeEngine';
@@ -38,10 +38,7 @@ export function RefusedItemCard({ item }: { item: QueueItem }): ReactElement {
       {isShowingContent && (
         <Sheet title={item.label} onClose={() => setIsShowingContent(false)}>
           {content.map(({ label, text }) => (
-            <View key={label}>
-              <AppText variant="label">{label}</AppText>
-              <AppText selectable>{text}</AppText>
-            </View>
+            <LabelledText key={label} label={label} text={text} />
           ))}
           {mediaKeys.length > 0 && <PhotoStrip label="Photos and signatures" value={mediaKeys} />}
         </Sheet>

@@ -9,6 +9,11 @@ import type { LoadLine } from '@soleboard/core/scaffold/model';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+/** Puts no-break spaces in a size such as `2.57 × 2.00 m`, so that it wraps as a whole. */
+function bindDimensions(name: string): string {
+  return name.replace(/(\d) (× |m\b)/g, (match) => match.replace(/ /g, '\u00a0'));
+}
+
 interface LoadLineRowProps {
   line: LoadLine;
   loadedQuantity: number;
@@ -39,7 +44,7 @@ export function LoadLineRow({ line, loadedQuantity, onTick, onEdit }: LoadLineRo
       </AppText>
       <Fill>
         <AppText variant="strong" color={textColor}>
-          {line.name}
+          {bindDimensions(line.name)}
         </AppText>
         {details ? <AppText variant="small">{details}</AppText> : null}
         {!isLoaded && loadedQuantity > 0 && (

@@ -1,6 +1,7 @@
 import { AppText, Button, Fill, Inline, RowCard, StatusTag, Touchable } from '@/components/common';
 import { useRecordsWhere } from '@/hooks/useRecords';
 import { space } from '@/theme';
+import { moneySizes } from '@/theme/money';
 import { formatPence } from '@soleboard/core/rules/money';
 import { joinParts } from '@soleboard/core/rules/text';
 import type { ReactElement } from 'react';
@@ -75,10 +76,10 @@ export function MoneyItemCard({
           </Fill>
           <ItemAmount item={item} />
         </Touchable>
-        <Inline style={styles.footer}>
-          <Fill>
+        <Inline wraps style={styles.footer}>
+          <View style={styles.statuses}>
             <ItemStatuses item={item} />
-          </Fill>
+          </View>
           <ItemButton item={item} actions={actions} />
         </Inline>
       </View>
@@ -88,5 +89,6 @@ export function MoneyItemCard({
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', gap: space.md, padding: space.md, paddingBottom: space.sm },
-  footer: { padding: space.md, paddingTop: 0 },
+  statuses: { flexGrow: 1, flexBasis: moneySizes.cardStatuses },
+  footer: { justifyContent: 'flex-end', padding: space.md, paddingTop: 0 },
 });

@@ -92,7 +92,8 @@ const styles = StyleSheet.create({
   booking: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
   buttons: { flexDirection: 'row', gap: space.sm },
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: sizes.touch,
     padding: space.sm,
     borderRadius: radii.field,
