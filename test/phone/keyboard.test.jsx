@@ -26,3 +26,17 @@ it('does not submit a form on the on-screen keyboard’s Done key', () => {
   fireEvent(screen.getByLabelText('Amount'), 'submitEditing');
   expect(onSave).not.toHaveBeenCalled();
 });
+
+it('closes a sheet on a press outside it', () => {
+  const { onClose } = renderSheet({ isKeyboardVisible: false });
+  fireEvent(screen.getByTestId('scrim'), 'responderRelease');
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('closes only the on-screen keyboard on a press outside a sheet', () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  const { onClose } = renderSheet({ isKeyboardVisible: true });
+  fireEvent(screen.getByTestId('scrim'), 'responderRelease');
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  expect(onClose).not.toHaveBeenCalled();
+});

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 interface ModalLayerProps {
   label: string;
@@ -11,6 +11,8 @@ interface ModalLayerProps {
 
 /** Covers the whole window and keeps its children clear of the keyboard. */
 export function ModalLayer({ label, onClose, style, children }: ModalLayerProps): ReactElement {
+  // iOS's number pad has no Done key, so it is closed by pressing outside it. That must not discard the typed text.
+  const handleScrimPress = (): void => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
   return (
     // Without animation, iOS can present the next modal as soon as this one closes.
     <Modal
@@ -23,7 +25,12 @@ export function ModalLayer({ label, onClose, style, children }: ModalLayerProps)
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={[styles.layer, style]}>
-        <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+        <View
+          testID="scrim"
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={handleScrimPress}
+        />
         {children}
       </KeyboardAvoidingView>
     </Modal>
