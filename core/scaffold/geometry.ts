@@ -3,10 +3,6 @@ import { listIntegers } from './sequences';
 
 export type Axis = 'x' | 'y';
 
-export function clamp(value: number, min: number, max: number): number {
-  return Math.max(min, Math.min(max, value));
-}
-
 export function createPoint({ x, y }: Point2, z: number): Point3 {
   return { x, y, z };
 }
@@ -30,6 +26,11 @@ export function getDistance(start: Point3, end: Point3): number {
 export function getDirection(start: Point3, end: Point3): Point3 {
   const length = getDistance(start, end);
   return { x: (end.x - start.x) / length, y: (end.y - start.y) / length, z: (end.z - start.z) / length };
+}
+
+/** Subtracting from 0 avoids -0. */
+export function reverseInPlan({ x, y }: Point2): Point2 {
+  return { x: 0 - x, y: 0 - y };
 }
 
 export function reverseDirection({ x, y, z }: Point3): Point3 {

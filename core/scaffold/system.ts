@@ -81,6 +81,10 @@ export function createAssembly(): Assembly {
   };
 }
 
+export function recordLift<Key>(liftsByKey: Map<Key, Set<number>>, key: Key, lift: number): void {
+  liftsByKey.set(key, (liftsByKey.get(key) ?? new Set<number>()).add(lift));
+}
+
 export interface BuiltScaffold<SystemAssembly extends Assembly = Assembly> {
   type: ScaffoldType;
   params: ScaffoldParams;

@@ -5,6 +5,8 @@ import type { BuiltScaffold } from '../system';
 import { estimateLegLoads } from './legLoadEstimate';
 import { findEnteredLimit, findMembers, type Fault, type Finding, type Limit } from './result';
 
+const DEFAULT_ADVICE = 'Confirm the full figure from your compliance sheet or design.';
+
 export interface LegLoads {
   byLeg: Map<LatticeLeg, number>;
   /** In kN, rounded up to one decimal place. */
@@ -31,7 +33,7 @@ export function getOverloadFault(scaffold: BuiltScaffold, { byLeg }: LegLoads, m
 }
 
 /** The estimate is a lower bound, so it can fail but never pass. `advice` follows it in the message to confirm. */
-export function checkLegLoad(scaffold: BuiltScaffold, builtInLimit: Limit, advice: string): Finding {
+export function checkLegLoad(scaffold: BuiltScaffold, builtInLimit: Limit, advice: string = DEFAULT_ADVICE): Finding {
   const entered = findEnteredLimit(scaffold.params, 'legLoad');
   const limit = entered ?? builtInLimit;
   const loads = measureLegLoads(scaffold);

@@ -8,6 +8,16 @@ import type { Remedy } from './result';
 
 export const REMOVE_CLADDING: Remedy = { label: 'Remove the cladding', changes: { cladding: 'none' } };
 
+export const TIE_TOP_LIFT: Remedy = { label: 'Tie the top lift', changes: { tieTopLift: true } };
+
+export function proposeNoGableStep({ params: { elevations } }: BuiltScaffold): Remedy | false {
+  if (elevations.every(({ gableLifts }) => gableLifts === 0)) return false;
+  return {
+    label: 'Remove the gable step',
+    changes: { tieTopLift: true, elevations: elevations.map((elevation) => ({ ...elevation, gableLifts: 0 })) },
+  };
+}
+
 /** Returns the changes that replace bays entered one by one with even bays over the same size. */
 export function getEvenBayChanges({ type, params, layout }: BuiltScaffold): Partial<ScaffoldParams> {
   const { faces } = layout;

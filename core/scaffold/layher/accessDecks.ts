@@ -1,4 +1,5 @@
-import { clamp, createBox } from '../geometry';
+import { clamp } from 'lodash-es';
+import { createBox } from '../geometry';
 import { toWorld } from '../layout/lattice';
 import type { BoxShape, LadderShape, Point3 } from '../model';
 import {

@@ -1,7 +1,8 @@
 import { createPoint, getDistance } from '../geometry';
-import { hasLift, listStraightCells, type Edge } from '../layout/lattice';
+import { isPanelClear, listStraightCells, type Edge } from '../layout/lattice';
 import { findRuns, getMax, listIntegers } from '../sequences';
-import { selectBracedFrames } from '../tube/bracing';
+import { recordLift } from '../system';
+import { selectBracedGridFrames } from '../tube/bracing';
 import { findStock, TUBES } from '../tube/catalogue';
 import { MIN_TUBE_OVERHANG } from '../tube/dimensions';
 import { BRACES, ITEMS } from './catalogue';
@@ -31,7 +32,7 @@ export function addBrace(
   const upperEnd = lowerEnd === span.start ? span.end : span.start;
   assembler.addTube(item, 'facadeBrace', createPoint(lowerEnd, lowerZ), createPoint(upperEnd, level.z), level);
   assembler.addLedger(span, level);
-  if (edge) bracedLifts.set(edge, (bracedLifts.get(edge) ?? new Set<number>()).add(level.lift));
+  if (edge) recordLift(bracedLifts, edge, level.lift);
 }
 
 function stiffenJack(assembler: LayherAssembler, jack: Upright, neighbour: Upright, faceIndex: number): void {
@@ -77,7 +78,7 @@ function braceFrame(assembler: LayherAssembler, edges: readonly Edge[], faceInde
   const { levels } = assembler.lattice;
   for (const lift of listIntegers(1, getMax(edges.map((edge) => edge.lastLift)))) {
     const level = { z: levels[lift], lift, faceIndex };
-    const isClear = (edge: Edge): boolean => hasLift(edge, lift) && !(edge.isOverPlant && lift === edge.firstLift);
+    const isClear = (edge: Edge): boolean => isPanelClear(edge, lift);
     for (const edge of findRuns(edges, isClear).flatMap(({ items }) =>
       selectBracedEdges(assembler, items, bayInterval),
     )) {
@@ -98,10 +99,7 @@ export function addBracing(assembler: LayherAssembler): void {
     }
     return;
   }
-  for (const axis of ['x', 'y']) {
-    const frames = lattice.frames.filter((frame) => frame.edges[0].axis === axis);
-    for (const { edges, faceIndex } of selectBracedFrames(frames, params.frameBracing)) {
-      braceFrame(assembler, edges, faceIndex, LIMITS.baysPerBrace.value);
-    }
+  for (const { edges, faceIndex } of selectBracedGridFrames(lattice.frames, params.frameBracing)) {
+    braceFrame(assembler, edges, faceIndex, LIMITS.baysPerBrace.value);
   }
 }

@@ -1,6 +1,7 @@
 import { formatCount } from '../../rules/text';
 import { applyDesignCover, findMembers, getOutcome, type Finding } from '../checks/result';
 import { listSides, type LatticeLeg } from '../layout/lattice';
+import { recordLift } from '../system';
 import { LAYHER_SOURCES, LIMITS } from './limits';
 import { listCellGroups, listUndeckedLifts } from './planBracing';
 import { BRACKET_WIDTHS, FULL_LIFT_HEIGHT } from './sizes';
@@ -47,7 +48,7 @@ function mapTiedLifts({ assembly }: LayherScaffold): Map<LatticeLeg, Set<number>
   for (const { block, line, lift } of assembly.ties) {
     const pair = line === 0 ? block.cells[0][0].left : block.cells[line - 1][0].right;
     const heldLegs = pair.cells.find((cell) => cell.isCorner)?.legs ?? block.legs[line];
-    for (const leg of heldLegs) tiedLifts.set(leg, (tiedLifts.get(leg) ?? new Set<number>()).add(lift));
+    for (const leg of heldLegs) recordLift(tiedLifts, leg, lift);
   }
   return tiedLifts;
 }

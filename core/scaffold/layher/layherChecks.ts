@@ -65,7 +65,7 @@ export function runLayherChecks(scaffold: LayherScaffold): Finding[] {
     checkLoadedLifts(scaffold, LIMITS.loadedLifts),
     checkCladding(scaffold, 'fail'),
     ...checkExposure(scaffold, true),
-    checkLegLoad(scaffold, LIMITS.legLoad, 'Confirm the full figure from your compliance sheet or design.'),
+    checkLegLoad(scaffold, LIMITS.legLoad),
     ...(bayLimit ? [checkBayLength(scaffold, bayLimit, 'as entered')] : []),
     ...checkEnteredWidths(scaffold),
     ...checkEnteredTies(scaffold),

@@ -2,7 +2,7 @@
 import { createPoint } from '../geometry';
 import { hasLift, type Block, type Cell } from '../layout/lattice';
 import { accumulateOffsets, divideEvenly, getMax, listIntegers } from '../sequences';
-import type { CatalogueItem } from '../system';
+import { recordLift, type CatalogueItem } from '../system';
 import { PLAN_BRACES } from './catalogue';
 import type { LayherAssembler } from './LayherAssembler';
 import { LIMITS } from './limits';
@@ -40,7 +40,7 @@ export function addPlanBraces(assembler: LayherAssembler): void {
       if (!cell || !item) continue;
       const [start, end] = [cell.legs[0], cell.legs[2]].map((leg) => createPoint(leg, lattice.levels[lift]));
       assembler.addTube(item, 'planBrace', start, end, { faceIndex: cell.block.faceIndex, lift });
-      assembly.planBracedCells.set(cell, (assembly.planBracedCells.get(cell) ?? new Set<number>()).add(lift));
+      recordLift(assembly.planBracedCells, cell, lift);
     }
   }
 }

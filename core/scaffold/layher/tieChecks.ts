@@ -1,6 +1,6 @@
 /** Measures the ties of an independent or tied tower against Layher's patterns. */
 import { formatCount } from '../../rules/text';
-import { getEvenBayChanges } from '../checks/remedies';
+import { getEvenBayChanges, proposeNoGableStep, TIE_TOP_LIFT } from '../checks/remedies';
 import {
   compareToMax,
   findEnteredLimit,
@@ -162,7 +162,6 @@ function checkTopTies(scaffold: LayherScaffold, lines: readonly Line[]): Finding
   const isGableStepEnd = (line: Line): boolean =>
     line.topLift > (line.block.wall?.liftCount ?? Infinity) && isTiedAt(line, line.topLift - 1);
   const isToConfirm = params.tieTopLift && params.cladding === 'none' && untiedLines.every(isGableStepEnd);
-  const elevations = params.elevations.map((elevation) => ({ ...elevation, gableLifts: 0 }));
   const untiedOutcome = isToConfirm ? 'confirm' : 'fail';
   return {
     rule: 'topTie',
@@ -177,13 +176,7 @@ function checkTopTies(scaffold: LayherScaffold, lines: readonly Line[]): Finding
       : `Every line of standards is tied at its top deck. It is missing from ${untiedLines.length} of ${lines.length}.`,
     getFault: () => ({
       partIndexes: findLineParts(scaffold, untiedLines),
-      remedies: [
-        { label: 'Tie the top lift', changes: { tieTopLift: true } },
-        params.elevations.some(({ gableLifts }) => gableLifts > 0) && {
-          label: 'Remove the gable step',
-          changes: { tieTopLift: true, elevations },
-        },
-      ],
+      remedies: [TIE_TOP_LIFT, proposeNoGableStep(scaffold)],
     }),
   };
 }

@@ -1,5 +1,6 @@
 /** The parts of one tie to a wall. */
-import { clamp, createPoint, getDirection, getDistance, movePoint } from '../geometry';
+import { clamp } from 'lodash-es';
+import { createPoint, getDirection, getDistance, movePoint } from '../geometry';
 import { getWallExtent } from '../layout/independent';
 import { toWorld, type Wall } from '../layout/lattice';
 import { TUBE_DIAMETER, type Point3 } from '../model';

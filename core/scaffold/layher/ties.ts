@@ -1,8 +1,8 @@
 /** Chooses where ties go: to a wall, to the sides of a shaft, or to plant. */
-import { sortBy, uniqBy } from 'lodash-es';
-import { castRay, clamp, createPoint, getDirection, getDistance, movePoint } from '../geometry';
+import { clamp, sortBy, uniqBy } from 'lodash-es';
+import { castRay, createPoint, getDirection, getDistance, movePoint } from '../geometry';
 import { getOutwardNormal, type Block, type Wall } from '../layout/lattice';
-import { crossesPlant } from '../layout/platform';
+import { crossesPlant, MAX_PLANT_TIE_REACH } from '../layout/platform';
 import { TUBE_DIAMETER, type Bounds, type Point2, type Point3 } from '../model';
 import { countAtMost, getLast, getMin, listIntegers } from '../sequences';
 import { ITEMS as TUBE_ITEMS, TUBES } from '../tube/catalogue';
@@ -14,7 +14,6 @@ import { BRACKET_WIDTHS } from './sizes';
 import { addTie, addWallTie, planHook, TIE_DROP } from './tieKits';
 import { getLineTopLift, getRequiredPattern, listTieRows, TIE_PATTERNS } from './tiePattern';
 
-const MAX_PLANT_TIE_REACH = 1000;
 /** Fewer tied legs would leave the platform free to swing about them. */
 const MIN_PLANT_TIE_LEG_COUNT = 3;
 

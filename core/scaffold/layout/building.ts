@@ -1,5 +1,6 @@
 /** Infers a building from the walls that are scaffolded: one box behind each wall, merged where they nest. */
-import { clamp, createBox, overlapsInPlan, type Axis } from '../geometry';
+import { clamp } from 'lodash-es';
+import { createBox, overlapsInPlan, type Axis } from '../geometry';
 import type { Bounds, Solid } from '../model';
 import type { ScaffoldParams } from '../params';
 import { getMin } from '../sequences';

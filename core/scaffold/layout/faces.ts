@@ -1,3 +1,4 @@
+import { reverseInPlan } from '../geometry';
 import type { Face, Solid } from '../model';
 import { getLast, getMax, listIntegers } from '../sequences';
 import { getGroundZ, traceGround, type GroundProfile } from './ground';
@@ -30,7 +31,7 @@ export function createFace(plan: FacePlan, levels: readonly number[]): Face {
     name: plan.name,
     origin: { x, y },
     direction: plan.direction,
-    normal: { x: 0 - plan.inward.x, y: 0 - plan.inward.y },
+    normal: reverseInPlan(plan.inward),
     length: last - first,
     depth: plan.depth,
     wall: plan.wall,

@@ -1,5 +1,5 @@
+import { clamp } from 'lodash-es';
 import { formatMetres } from '../format';
-import { clamp } from '../geometry';
 import type { Face } from '../model';
 import { ScaffoldError } from '../ScaffoldError';
 import { getSum, sortUnique } from '../sequences';

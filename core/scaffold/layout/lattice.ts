@@ -158,6 +158,11 @@ export function hasLift(item: Edge | Cell, lift: number): boolean {
   return lift >= item.firstLift && lift <= item.lastLift;
 }
 
+/** False for a panel that plant fills. */
+export function isPanelClear(edge: Edge, lift: number): boolean {
+  return hasLift(edge, lift) && !(edge.isOverPlant && lift === edge.firstLift);
+}
+
 /** Returns the level of the highest ground under `edge`, which a step can put between its legs. */
 export function getHighestGroundZ({ start, end, stepPoints }: Edge): number {
   return Math.max(start.baseZ, end.baseZ, ...stepPoints.map((point) => point.z));
@@ -181,8 +186,9 @@ export function isInternalLeg(leg: LatticeLeg): boolean {
   return leg.edges.length === 4 && leg.edges.every((edge) => edge.cells.length === 2);
 }
 
-/** Returns the unit vector across `edge` that points away from its first cell. */
-export function getOutwardNormal({ axis, start, cells: [{ legs }] }: Edge): Point2 {
+/** Returns the unit vector across `edge` that points away from `cell`. */
+export function getOutwardNormal(edge: Edge, { legs }: Cell = edge.cells[0]): Point2 {
+  const { axis, start } = edge;
   const crossAxis = axis === 'x' ? 'y' : 'x';
   return { x: 0, y: 0, [crossAxis]: Math.sign(2 * start[crossAxis] - legs[0][crossAxis] - legs[2][crossAxis]) };
 }

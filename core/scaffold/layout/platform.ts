@@ -14,6 +14,8 @@ import { BASE_CLEARANCE, findLiftAbove } from './levels';
 export const PLANT_SIDE_CLEARANCE = 200;
 /** From the top of the plant to the lowest lift that crosses it. */
 export const PLANT_TOP_CLEARANCE = 300;
+/** From the plant to the farthest standard or ledger that is clamped to it. */
+export const MAX_PLANT_TIE_REACH = 1000;
 /** Half a base plate: a leg nearer than this to the plant's outline is neither beside it nor on it. */
 const LEG_CLEARANCE = 75;
 

@@ -1,7 +1,7 @@
 /** Traces an independent's walls in plan and divides the scaffold along each into bays. */
 import { SHARED_LIMITS } from '../checks/limits';
 import { formatMetres } from '../format';
-import { createBox, overlapsInPlan } from '../geometry';
+import { createBox, overlapsInPlan, reverseInPlan } from '../geometry';
 import type { Bounds, Point2 } from '../model';
 import { RANGES } from '../options';
 import type { ElevationParams, ScaffoldParams } from '../params';
@@ -41,7 +41,7 @@ export function getWallDistance(params: ScaffoldParams, dimensions: SystemDimens
 
 /** Subtracting from 0 avoids -0. */
 function turnDirection({ x, y }: Point2, join: ElevationParams['join']): Point2 {
-  if (join === 'opposite') return { x: 0 - x, y: 0 - y };
+  if (join === 'opposite') return reverseInPlan({ x, y });
   return join === 'outside' ? { x: 0 - y, y: x } : { x: y, y: 0 - x };
 }
 

@@ -1,16 +1,18 @@
 import { createPoint, getDistance } from '../geometry';
 import {
   getHighestGroundZ,
-  hasLift,
+  isPanelClear,
   listPairs,
   listSides,
   listStraightCells,
   type Edge,
+  type Frame,
   type LatticeLeg,
 } from '../layout/lattice';
 import { crossesPlant } from '../layout/platform';
 import type { Option } from '../options';
 import { findRuns, getLast, getMax, listIntegers, selectEveryNth, sortUnique } from '../sequences';
+import { recordLift } from '../system';
 import { findStock, TUBES } from './catalogue';
 import { MIN_TUBE_OVERHANG, TUBE_RADIUS } from './dimensions';
 import { LIMITS } from './limits';
@@ -88,7 +90,7 @@ function bracePanel(
     'swivel',
     [standards[lowerLeg.index], standards[upperLeg.index]],
   );
-  assembly.bracedLifts.set(edge, (assembly.bracedLifts.get(edge) ?? new Set<number>()).add(lift));
+  recordLift(assembly.bracedLifts, edge, lift);
 }
 
 /** Adds a set of braces to each `bayInterval` of the ascending `edges`. A set zigzags across two bays. */
@@ -111,14 +113,22 @@ function braceFrame(assembler: TubeAssembler, edges: readonly Edge[], faceIndex:
     braceLevel(0, z, (edge) => needsFootBrace(edge, z));
   }
   for (const lift of listIntegers(1, getMax(edges.map((edge) => edge.lastLift)))) {
-    const isClear = (edge: Edge): boolean => hasLift(edge, lift) && !(edge.isOverPlant && lift === edge.firstLift);
+    const isClear = (edge: Edge): boolean => isPanelClear(edge, lift);
     braceLevel(lift, assembler.lattice.levels[lift], isClear);
   }
 }
 
-export function selectBracedFrames<Item>(frames: readonly Item[], pattern: Option<'frameBracing'>): Item[] {
+function selectBracedFrames<Item>(frames: readonly Item[], pattern: Option<'frameBracing'>): Item[] {
   if (pattern === 'none') return [];
   return selectEveryNth(frames, { every: 1, alternate: 2, ends: frames.length }[pattern]);
+}
+
+/** Applies `pattern` to the frames of a grid in each direction. */
+export function selectBracedGridFrames(frames: readonly Frame[], pattern: Option<'frameBracing'>): Frame[] {
+  return ['x', 'y'].flatMap((axis) => {
+    const parallelFrames = frames.filter((frame) => frame.edges[0].axis === axis);
+    return selectBracedFrames(parallelFrames, pattern);
+  });
 }
 
 function braceIndependent(assembler: TubeAssembler): void {
@@ -170,11 +180,8 @@ function addPlanBraces(assembler: TubeAssembler): void {
 export function addBracing(assembler: TubeAssembler): void {
   const { type, params, lattice } = assembler;
   if (type === 'independent') return braceIndependent(assembler);
-  for (const axis of ['x', 'y']) {
-    const frames = lattice.frames.filter((frame) => frame.edges[0].axis === axis);
-    for (const frame of selectBracedFrames(frames, params.frameBracing)) {
-      braceFrame(assembler, frame.edges, frame.faceIndex, LIMITS.baysPerBrace.value);
-    }
+  for (const { edges, faceIndex } of selectBracedGridFrames(lattice.frames, params.frameBracing)) {
+    braceFrame(assembler, edges, faceIndex, LIMITS.baysPerBrace.value);
   }
   if (params.planBracing && (type === 'tower' || type === 'platformOnPlant')) addPlanBraces(assembler);
 }

@@ -1,8 +1,8 @@
+import { clamp } from 'lodash-es';
 import { formatCount } from '../../rules/text';
 import { compareToMax, findEnteredLimit, getLowerLimit, getOutcome, type Finding } from '../checks/result';
 import { measureShorterSide, proposeWiderBase } from '../checks/size';
 import { formatMetres } from '../format';
-import { clamp } from '../geometry';
 import { TUBE_DIAMETER } from '../model';
 import { getMax } from '../sequences';
 import type { BuiltScaffold } from '../system';

@@ -1,6 +1,6 @@
-import { createPoint, getDirection } from '../geometry';
+import { createPoint, getDirection, reverseInPlan } from '../geometry';
 import { getProtection, type Protection } from '../layout/edgeProtection';
-import { toWorld, type Edge, type Flight, type Frame, type LatticeLeg } from '../layout/lattice';
+import { getOutwardNormal, toWorld, type Edge, type Flight, type Frame, type LatticeLeg } from '../layout/lattice';
 import type { Point2 } from '../model';
 import { findRuns, getLast, getMax, type Run } from '../sequences';
 import { getInsideReach, MID_RAIL_HEIGHT, MIN_TUBE_OVERHANG, TOP_RAIL_HEIGHT } from './dimensions';
@@ -105,10 +105,8 @@ function getOverhang(
 
 /** Returns the horizontal unit vector from `edge` towards its deck at `lift`. */
 function getDeckSide(edge: Edge, lift: number): Point2 {
-  const [{ legs }] = edge.cells.filter((cell) => cell.deckedLifts.has(lift));
-  const crossAxis = edge.axis === 'x' ? 'y' : 'x';
-  const sign = Math.sign(legs[0][crossAxis] + legs[2][crossAxis] - 2 * edge.start[crossAxis]);
-  return crossAxis === 'x' ? { x: sign, y: 0 } : { x: 0, y: sign };
+  const deckedCell = edge.cells.find((cell) => cell.deckedLifts.has(lift));
+  return reverseInPlan(getOutwardNormal(edge, deckedCell));
 }
 
 function protectLift(assembler: TubeAssembler, frame: Frame, lift: number, gateFlights: readonly Flight[]): void {

@@ -1,4 +1,4 @@
-import { getDirection } from '../geometry';
+import { getDirection, reverseInPlan } from '../geometry';
 import { getProtection } from '../layout/edgeProtection';
 import { toWorld } from '../layout/lattice';
 import { getLast } from '../sequences';
@@ -40,7 +40,7 @@ function addStopEnd(
   const wallTransom = otherTransoms.find(({ u }) => u >= 0 && u <= (block.wall?.length ?? 0)) ?? getLast(otherTransoms);
   const endOffset = Math.round((block.lineOffsets[line] + endTransom.u) / 2);
   const cornerPost = getPost(endOffset, endTransom);
-  addBarrier([cornerPost, getPost(wallTransom.u, wallTransom)], { x: 0 - inward.x, y: 0 - inward.y });
+  addBarrier([cornerPost, getPost(wallTransom.u, wallTransom)], reverseInPlan(inward));
 
   // The other elevation's inside guardrails already cross the end, if it has them at this lift.
   const leg = getLast(block.legs[line]);

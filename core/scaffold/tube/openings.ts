@@ -1,5 +1,5 @@
 /** Positions the trapdoor of each inside ladder, and lays the boards around it. */
-import { clamp } from '../geometry';
+import { clamp } from 'lodash-es';
 import type { Cell, Flight, Lattice } from '../layout/lattice';
 import { getLast, getMin, listIntegers } from '../sequences';
 import { BOARD_MODULE, layBoardsBeside, type BoardSpan } from './boardLengths';

@@ -1,6 +1,7 @@
 /** Chooses how a scaffold is restrained, and builds the restraints other than wall ties. */
 import { createPoint, getDirection, movePoint, reverseDirection } from '../geometry';
 import { hasLift, listLegs, toWorld, type Block, type Wall } from '../layout/lattice';
+import { MAX_PLANT_TIE_REACH } from '../layout/platform';
 import { TUBE_DIAMETER, type Bounds, type Point3 } from '../model';
 import { countAtMost, getLast, getMin, listIntegers, selectEveryNth } from '../sequences';
 import { ITEMS } from './catalogue';
@@ -13,7 +14,6 @@ const RAKER = { lift: 2, lineInterval: 2, slope: 2, headDrop: 250, footTieHeight
 const BUTT_END_TRAVEL = 150;
 /** Shaft ties pass under the lift, one direction below the other. */
 const SHAFT_TIE_DROPS = { x: 230, y: 230 + TUBE_DIAMETER };
-const MAX_PLANT_TIE_REACH = 1000;
 
 function addRakers(assembler: TubeAssembler, block: Block, wall: Wall): void {
   const { faceIndex } = block;

@@ -1,6 +1,6 @@
 import { formatCount } from '../../rules/text';
 import { SOURCES } from '../checks/limits';
-import { proposeShorterBays, REMOVE_CLADDING } from '../checks/remedies';
+import { proposeNoGableStep, proposeShorterBays, REMOVE_CLADDING, TIE_TOP_LIFT } from '../checks/remedies';
 import {
   applyDesignCover,
   capSheetLimit,
@@ -131,8 +131,7 @@ function checkAreaPerTie(scaffold: BuiltScaffold, { spacingUp, spacingAlong }: T
 }
 
 function checkTopTie(scaffold: BuiltScaffold, { lines }: TieSurvey): Finding {
-  const { cladding, elevations } = scaffold.params;
-  const isClad = cladding !== 'none';
+  const isClad = scaffold.params.cladding !== 'none';
   const limit =
     isClad || scaffold.type === 'liftShaft' ? { ...LIMITS.liftsAboveTopTie, value: 0 } : LIMITS.liftsAboveTopTie;
   const formatLifts = (liftCount: number): string => formatCount(liftCount, 'lift');
@@ -149,14 +148,7 @@ function checkTopTie(scaffold: BuiltScaffold, { lines }: TieSurvey): Finding {
         scaffold,
         lines.filter((line) => line.liftsAboveTopTie > limit.value),
       ),
-      remedies: [
-        { label: 'Tie the top lift', changes: { tieTopLift: true } },
-        isClad && REMOVE_CLADDING,
-        elevations.some((elevation) => elevation.gableLifts > 0) && {
-          label: 'Remove the gable step',
-          changes: { tieTopLift: true, elevations: elevations.map((elevation) => ({ ...elevation, gableLifts: 0 })) },
-        },
-      ],
+      remedies: [TIE_TOP_LIFT, isClad && REMOVE_CLADDING, proposeNoGableStep(scaffold)],
     }),
   };
 }

@@ -1,5 +1,5 @@
 /** Ties to a wall, for independents and tied towers. */
-import { clamp } from '../geometry';
+import { clamp } from 'lodash-es';
 import { getWallExtent } from '../layout/independent';
 import { toWorld, type Block, type Cell, type Wall } from '../layout/lattice';
 import { TUBE_DIAMETER, type Point3 } from '../model';

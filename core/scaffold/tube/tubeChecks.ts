@@ -18,7 +18,6 @@ import { checkLedgerBracing, checkRailClearance, checkTopCouplers, checkTowerBay
 import { BIRDCAGE_SOURCE, CLASS_LIMITS, CLASS_SOURCE, LIMITS } from './limits';
 import { checkRestraint } from './tieChecks';
 
-const LEG_LOAD_ADVICE = 'Confirm the full figure from your compliance sheet or design.';
 const FRAME_BRACING_LIMIT = { ...LIMITS.baysPerBrace, source: SOURCES.practice };
 
 type UntiedLimits = Record<'passRatio' | 'ratio' | 'height', Limit>;
@@ -73,7 +72,7 @@ function checkTied(scaffold: BuiltScaffold): Finding[] {
     checkLoadedLifts(scaffold, LIMITS.loadedLifts),
     ...checkRestraint(scaffold, survey),
     ...checkExposure(scaffold, false),
-    checkLegLoad(scaffold, isCloselyTied ? LIMITS.closelyTiedLegLoad : LIMITS.legLoad, LEG_LOAD_ADVICE),
+    checkLegLoad(scaffold, isCloselyTied ? LIMITS.closelyTiedLegLoad : LIMITS.legLoad),
   ];
 }
 
@@ -94,7 +93,7 @@ function checkFreeStanding(scaffold: BuiltScaffold): Finding[] {
     checkLoadedLifts(scaffold, LIMITS.towerLoadedLifts),
     checkCladding(scaffold, 'fail'),
     ...checkExposure(scaffold, true),
-    checkLegLoad(scaffold, LIMITS.legLoad, LEG_LOAD_ADVICE),
+    checkLegLoad(scaffold, LIMITS.legLoad),
   ];
 }
 

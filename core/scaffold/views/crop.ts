@@ -1,3 +1,4 @@
+import { clamp } from 'lodash-es';
 import { encloseShapes } from './shapes';
 import type { AnnotationRow, Point, Shape, View } from './view';
 
@@ -6,8 +7,8 @@ export function cropSegment([x1, y1, x2, y2]: readonly number[], left: number, r
   if (Math.max(x1, x2) < left || Math.min(x1, x2) > right) return [];
   if (x1 === x2) return [x1, y1, x2, y2];
   const slope = (y2 - y1) / (x2 - x1);
-  const startX = Math.min(Math.max(x1, left), right);
-  const endX = Math.min(Math.max(x2, left), right);
+  const startX = clamp(x1, left, right);
+  const endX = clamp(x2, left, right);
   return [startX, y1 + (startX - x1) * slope, endX, y1 + (endX - x1) * slope];
 }
 

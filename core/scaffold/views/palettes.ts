@@ -1,4 +1,5 @@
 import { canvasColors, colors, tones } from '../../brand/tokens';
+import { TUBE_DIAMETER } from '../model';
 import type { LabelStyle, ShapeStyle } from './view';
 
 export interface Paint {
@@ -18,7 +19,6 @@ export interface Palette {
   labels: Record<LabelStyle, string>;
 }
 
-const TUBE_DIAMETER = 48;
 /** At small scales a line is at most this many times its true thickness, so that dense scaffolds do not fill in. */
 const MAX_EXAGGERATION = 3.5;
 
