@@ -281,6 +281,13 @@ describe('ground', () => {
     expect(findPartsUnderStep(model, distance)).toEqual([]);
   });
 
+  it('stops a foot ledger short of a step beyond its last standard', () => {
+    const elevations = [{ length: 8000, groundSteps: [{ distance: 3900, drop: 1000 }] }];
+    const model = buildModel('independent', { elevations, liftHeight: 1100, boardedLifts: 'top' });
+    const lowLedgers = listParts(model, 'ledger').filter(({ shape }) => shape.start.z < 0);
+    expect(lowLedgers.map(({ shape }) => shape.start.x)).toEqual([3924, 3924]);
+  });
+
   it('keeps a foot lift above a bank between two standards', () => {
     const groundSteps = [
       { distance: 500, drop: -400 },
@@ -323,7 +330,7 @@ describe('measures', () => {
 describe('load list', () => {
   const quantities = { BP: 12, SLV: 10, T05: 30, T21: 20, B13: 25, DBL: 100, SGL: 60 };
   const parts = Object.entries(quantities).flatMap(([code, quantity]) => Array(quantity).fill({ code }));
-  const loadList = createLoadList(parts, TUBE_CATALOGUE);
+  const loadList = createLoadList(parts, TUBE_CATALOGUE, []);
   const ginWheel = { code: '', name: 'Gin wheel', qty: 2, unitWeightKg: 5.5 };
 
   it('lists in loading order, longest first', () => {
@@ -332,7 +339,25 @@ describe('load list', () => {
 
   it('says on the sheet that the beams under a shaft scaffold are not listed', () => {
     const { notes } = buildModel('liftShaft', { shaftBase: 'beams' }).titleBlock;
-    expect(notes).toContain('The beams or brackets are not drawn or on the load list.');
+    expect(notes).toContain('Not drawn or on the load list: shaft beams or brackets.');
+  });
+
+  it.each([
+    [[], 'independent', 'tube', {}],
+    [['netting ties'], 'independent', 'tube', { cladding: 'netting' }],
+    [['sheeting ties'], 'tower', 'layher', { cladding: 'sheeting' }],
+    [['shaft beams or brackets'], 'liftShaft', 'layher', { shaftBase: 'beams' }],
+    [['anything else in the design'], 'tower', 'layher', { compliance: { kind: 'design', reference: 'D-1' } }],
+    [['entry steps'], 'independent', 'layher', { elevations: [{ length: 10_280, groundFall: 400, ladderBay: 4 }] }],
+  ])('names %j as not included for a %s in %s', (expectedNames, type, system, params) => {
+    const { exclusions } = buildModel(type, params, system).loadList;
+    expect(exclusions.map(({ name }) => name)).toEqual(expectedNames);
+  });
+
+  it('exports what is not included as a CSV row without a quantity', () => {
+    expect(formatLoadListCsv(buildModel('independent', { cladding: 'netting' }).loadList)).toContain(
+      '"Needed, but not included",,"Netting ties. Load enough for 74 m², at the spacing its maker gives.",,,,',
+    );
   });
 
   it('totals the weight', () => {

@@ -1,5 +1,6 @@
 import type * as z from 'zod';
 import { createResult } from './checks/result';
+import { listSharedExclusions } from './exclusions';
 import { layherSystem } from './layher/layherSystem';
 import { createLayout } from './layout/createLayout';
 import { createLoadList } from './loadList';
@@ -19,6 +20,9 @@ import { ScaffoldError } from './ScaffoldError';
 import type { SystemDefinition } from './system';
 import { createTitleBlock } from './titleBlock';
 import { tubeSystem } from './tube/tubeSystem';
+
+/** Increase this when a change alters the parts or results of existing drawings. The server then rechecks them. */
+export const RULES_VERSION = 2;
 
 const SYSTEMS: Record<ScaffoldSystem, SystemDefinition> = { tube: tubeSystem, layher: layherSystem };
 const OUTCOME_ORDER: CheckOutcome[] = ['fail', 'confirm', 'asEntered', 'toDesign', 'pass'];
@@ -79,7 +83,8 @@ function createModel(type: ScaffoldType, system: ScaffoldSystem, params: Scaffol
 
   const results = definition.runChecks(scaffold).map((finding) => createResult(params, finding));
   const countOutcome = (outcome: CheckOutcome): number => results.filter((check) => check.outcome === outcome).length;
-  const loadList = createLoadList(assembly.parts, catalogue);
+  const measures = calculateMeasures(scaffold);
+  const exclusions = [...listSharedExclusions(params, measures), ...(definition.listExclusions?.(scaffold) ?? [])];
   return {
     type,
     system,
@@ -95,9 +100,9 @@ function createModel(type: ScaffoldType, system: ScaffoldSystem, params: Scaffol
       confirmCount: countOutcome('confirm'),
       enteredCount: countOutcome('asEntered') + countOutcome('toDesign'),
     },
-    loadList,
-    measures: calculateMeasures(scaffold),
-    titleBlock: createTitleBlock(scaffold, system, definition),
+    loadList: createLoadList(assembly.parts, catalogue, exclusions),
+    measures,
+    titleBlock: createTitleBlock(scaffold, system, definition, exclusions),
   };
 }
 

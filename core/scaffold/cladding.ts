@@ -1,11 +1,31 @@
-import { createBox } from './geometry';
-import type { Edge, Lattice } from './layout/lattice';
-import type { BoxShape } from './model';
+import { createBox, createPoint, movePoint } from './geometry';
+import { getOutwardNormal, type Edge, type Lattice } from './layout/lattice';
+import type { BoxShape, Point2 } from './model';
 import type { ScaffoldParams } from './params';
 import { getMin } from './sequences';
 
-/** Distances outside the centre line of the standards. */
-const CLADDING_OFFSETS = { inner: 60, outer: 62 };
+/** The distance outside the centre line of the standards. */
+const CLADDING_OFFSET = 60;
+export const CLADDING_THICKNESS = 2;
+
+export interface HeightRange {
+  bottomZ: number;
+  topZ: number;
+}
+
+/** A vertical rectangle of netting or sheeting between two uprights. */
+export interface CladdingPanel extends HeightRange {
+  start: Point2;
+  end: Point2;
+  outward: Point2;
+}
+
+/** The panel outside one edge of the lattice. */
+export interface EdgeCladding extends CladdingPanel {
+  edge: Edge;
+  faceIndex: number;
+  lift: number;
+}
 
 function getBottomZ(edge: Edge, { levels }: Lattice, params: ScaffoldParams): number | null {
   const coveredLift = edge.cells.length === 2 ? getMin(edge.cells.map((cell) => cell.lastLift)) : edge.wall?.lastLift;
@@ -14,24 +34,23 @@ function getBottomZ(edge: Edge, { levels }: Lattice, params: ScaffoldParams): nu
 }
 
 /** Returns a panel outside each exposed edge, up to `railHeight` above its top lift. A pavement lift stays open. */
-export function listCladdingPanels(
-  lattice: Lattice,
-  params: ScaffoldParams,
-  railHeight: number,
-): { shape: BoxShape; faceIndex: number; lift: number }[] {
+export function listEdgeCladding(lattice: Lattice, params: ScaffoldParams, railHeight: number): EdgeCladding[] {
   return lattice.frames.flatMap(({ edges, faceIndex }) =>
     edges.flatMap((edge) => {
       const bottomZ = getBottomZ(edge, lattice, params);
       if (bottomZ === null) return [];
-      const { start, end, lastLift } = edge;
-      const [{ legs }] = edge.cells.filter((cell) => cell.lastLift === lastLift);
-      const crossAxis = edge.axis === 'x' ? 'y' : 'x';
-      const outward = Math.sign(2 * start[crossAxis] - legs[0][crossAxis] - legs[2][crossAxis]);
-      const bottom = { x: start.x, y: start.y, z: bottomZ };
-      const top = { x: end.x, y: end.y, z: lattice.levels[lastLift] + railHeight };
-      bottom[crossAxis] += outward * CLADDING_OFFSETS.inner;
-      top[crossAxis] += outward * CLADDING_OFFSETS.outer;
-      return [{ shape: createBox(bottom, top), faceIndex, lift: lastLift }];
+      const { start, end, lastLift: lift } = edge;
+      const tallerCell = edge.cells.find((cell) => cell.lastLift === lift);
+      const outward = getOutwardNormal(edge, tallerCell);
+      return [{ edge, start, end, outward, bottomZ, topZ: lattice.levels[lift] + railHeight, faceIndex, lift }];
     }),
+  );
+}
+
+export function createCladdingShape({ start, end, outward, bottomZ, topZ }: CladdingPanel): BoxShape {
+  const direction = createPoint(outward, 0);
+  return createBox(
+    movePoint(createPoint(start, bottomZ), direction, CLADDING_OFFSET),
+    movePoint(createPoint(end, topZ), direction, CLADDING_OFFSET + CLADDING_THICKNESS),
   );
 }

@@ -1,4 +1,5 @@
 /** Formats engineering quantities for users. */
+import { formatCount } from '../rules/text';
 
 function formatDecimal(value: number, maxDecimalCount: number): string {
   const rounded = Number(value.toFixed(maxDecimalCount));
@@ -27,4 +28,8 @@ export function formatAreaLoad(kilonewtonsPerSquareMetre: number): string {
 /** Rounds up to 0.1 t, because the figure is compared with a lorry's payload. */
 export function formatTonnes(kilograms: number): string {
   return `${(Math.ceil(kilograms / 100) / 10).toFixed(1)} t`;
+}
+
+export function formatFailureCount(failCount: number): string {
+  return formatCount(failCount, 'check fails', 'checks fail');
 }

@@ -1,6 +1,6 @@
 import type { PartOverride } from '../records/company/partOverride';
 import { getPanelArea } from './measures';
-import { LOAD_GROUP_LABELS, type LoadLine, type LoadList, type Part } from './model';
+import { LOAD_GROUP_LABELS, type LoadExclusion, type LoadLine, type LoadList, type Part } from './model';
 import type { ExtraLine } from './params';
 import { getSum } from './sequences';
 import type { Catalogue } from './system';
@@ -11,12 +11,12 @@ function roundWeight(kilograms: number): number {
   return Math.round(kilograms * 100) / 100;
 }
 
-function totalLines(unweighedLines: readonly Omit<LoadLine, 'weightKg'>[]): LoadList {
+function totalLines(unweighedLines: readonly Omit<LoadLine, 'weightKg'>[], exclusions: LoadExclusion[]): LoadList {
   const lines = GROUP_ORDER.flatMap((group) => unweighedLines.filter((line) => line.group === group)).map((line) => ({
     ...line,
     weightKg: roundWeight(line.qty * line.unitWeightKg),
   }));
-  return { lines, totalWeightKg: roundWeight(getSum(lines.map((line) => line.weightKg))) };
+  return { lines, totalWeightKg: roundWeight(getSum(lines.map((line) => line.weightKg))), exclusions };
 }
 
 /** A line's `key` stays the catalogue's code, so a tick outlives a change of number. */
@@ -26,7 +26,7 @@ function applyPartOverride(line: LoadLine, overrides: readonly PartOverride[]): 
 }
 
 /** Counts `parts` by code. Material on a roll is counted in whole rolls from the area of its panels. */
-export function createLoadList(parts: readonly Part[], catalogue: Catalogue): LoadList {
+export function createLoadList(parts: readonly Part[], catalogue: Catalogue, exclusions: LoadExclusion[]): LoadList {
   const counts = new Map<string, number>();
   parts.forEach(({ code, isDetail }) => {
     if (!isDetail) counts.set(code, (counts.get(code) ?? 0) + 1);
@@ -41,7 +41,7 @@ export function createLoadList(parts: readonly Part[], catalogue: Catalogue): Lo
       return { key: code, code, name, group, qty, spareQty: 0, unitWeightKg: weightKg };
     });
   if (lines.length !== counts.size) throw new Error('A part has a code that is not in the catalogue.');
-  return totalLines(lines);
+  return totalLines(lines, exclusions);
 }
 
 /** Applies the company's `overrides` and adds spares, rounded up, to each drawn line. Appends `extraLines` as they are. */
@@ -59,5 +59,5 @@ export function extendLoadList(
     const occurrence = extraLines.slice(0, index).filter((other) => other.name === name).length;
     return { key: `extra:${occurrence}:${name}`, code, name, group: 'extras' as const, qty, spareQty: 0, unitWeightKg };
   });
-  return totalLines([...drawnLines, ...addedLines]);
+  return totalLines([...drawnLines, ...addedLines], loadList.exclusions);
 }

@@ -1,4 +1,5 @@
 import { buildCsv } from '../rules/csv';
+import { describeExclusion, EXCLUSIONS_HEADING } from './exclusions';
 import { LOAD_GROUP_LABELS, type LoadLine, type LoadList } from './model';
 
 const HEADER = ['Group', 'Code', 'Item', 'Quantity', 'Of which spares', 'Each (kg)', 'Weight (kg)'];
@@ -8,7 +9,7 @@ function describeItem({ code, name }: LoadLine): string {
   return /^[\d.]+$/.test(code) ? `${name} (${code})` : name;
 }
 
-export function formatLoadListCsv({ lines, totalWeightKg }: LoadList): string {
+export function formatLoadListCsv({ lines, totalWeightKg, exclusions }: LoadList): string {
   const rows = lines.map((line) => [
     LOAD_GROUP_LABELS[line.group],
     line.code,
@@ -18,5 +19,14 @@ export function formatLoadListCsv({ lines, totalWeightKg }: LoadList): string {
     line.unitWeightKg,
     line.weightKg,
   ]);
-  return buildCsv(HEADER, [...rows, ['Total', null, null, null, null, null, totalWeightKg]]);
+  const exclusionRows = exclusions.map((exclusion) => [
+    EXCLUSIONS_HEADING,
+    null,
+    describeExclusion(exclusion),
+    null,
+    null,
+    null,
+    null,
+  ]);
+  return buildCsv(HEADER, [...rows, ...exclusionRows, ['Total', null, null, null, null, null, totalWeightKg]]);
 }

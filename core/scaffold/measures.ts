@@ -10,10 +10,11 @@ function getPanelLength({ shape }: Part): number {
   return Math.max(max.x - min.x, max.y - min.y) / 1000;
 }
 
-/** Returns the area in m² of a thin vertical panel. */
-export function getPanelArea(part: Part): number {
-  const { min, max } = getShapeBounds(part.shape);
-  return (getPanelLength(part) * (max.z - min.z)) / 1000;
+/** Returns the area in m² of a thin panel, vertical or horizontal. */
+export function getPanelArea({ shape }: Part): number {
+  const { min, max } = getShapeBounds(shape);
+  const [x, y, z] = [max.x - min.x, max.y - min.y, max.z - min.z];
+  return Math.max(x * z, y * z, x * y) / 1e6;
 }
 
 /** Returns the area in m² between the centres of the cell's standards. */

@@ -21,6 +21,7 @@ export interface Bounds {
 }
 
 export const TUBE_DIAMETER = 48;
+export const BASE_PLATE = { halfWidth: 75, thickness: 5 };
 
 /** The centre line of a tube of `TUBE_DIAMETER`. */
 export interface TubeShape {
@@ -249,10 +250,18 @@ export interface LoadLine {
   weightKg: number;
 }
 
+/** Something that the scaffold needs but the list cannot count. */
+export interface LoadExclusion {
+  /** In lower case, to be joined into a sentence. */
+  name: string;
+  advice: string;
+}
+
 export interface LoadList {
   /** Sorted by group. */
   lines: LoadLine[];
   totalWeightKg: number;
+  exclusions: LoadExclusion[];
 }
 
 /** Quantities that prices multiply: metres, m² and m³ to one decimal place, and counts. */

@@ -1,4 +1,5 @@
 /** The choices and numeric ranges of a drawing's parameters. Labels are shown to users. */
+import { compact } from 'lodash-es';
 
 export const SCAFFOLD_TYPE_LABELS = {
   independent: 'Independent',
@@ -74,10 +75,16 @@ export function listAccessTypes(type: ScaffoldType, system: ScaffoldSystem): Opt
   return ['insideLadder', system === 'tube' ? 'outsideLadder' : 'stair', 'none'];
 }
 
-export const DESIGN_COVERS: Record<ScaffoldSystem, readonly Option<'designCovers'>[]> = {
-  tube: ['bracing', 'rakers', 'shaftBase'],
-  layher: ['bracing', 'shaftBase', 'stairtower', 'roofCatch'],
-};
+/** Returns the subjects that a design can cover and that this kind of scaffold can have. */
+export function listDesignCovers(type: ScaffoldType, system: ScaffoldSystem): Option<'designCovers'>[] {
+  return compact([
+    'bracing',
+    listTieTypes(type, system).includes('raker') && 'rakers',
+    type === 'liftShaft' && 'shaftBase',
+    listAccessTypes(type, system).includes('stair') && 'stairtower',
+    type === 'independent' && system === 'layher' && 'roofCatch',
+  ]);
+}
 
 export interface Range {
   min: number;

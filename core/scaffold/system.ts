@@ -1,7 +1,7 @@
 /** What a scaffold system supplies. The layout before it and everything after the parts are shared. */
 import type { Finding } from './checks/result';
 import type { Block, Edge, Flight, Lattice, LatticeLeg, SystemDimensions } from './layout/lattice';
-import type { Fact, Layout, Leg, LoadGroup, Part } from './model';
+import type { Fact, Layout, Leg, LoadExclusion, LoadGroup, Part } from './model';
 import type { ScaffoldType } from './options';
 import type { ScaffoldParams, ScaffoldParamsInput } from './params';
 
@@ -109,6 +109,8 @@ export interface SystemDefinition<SystemAssembly extends Assembly = Assembly> {
   describeWidth(scaffold: BuiltScaffold<SystemAssembly>): Fact;
   /** Returns the system's own notes for the sheet. */
   listNotes(scaffold: BuiltScaffold<SystemAssembly>): string[];
+  /** Returns what only this system leaves off the load list. */
+  listExclusions?(scaffold: BuiltScaffold<SystemAssembly>): LoadExclusion[];
 }
 
 export function getCatalogueItem(catalogue: Catalogue, code: string): CatalogueItem {

@@ -1,7 +1,8 @@
+import { countBy } from 'lodash-es';
 import { formatCount } from '../rules/text';
 import { countLoadedLifts, formatDutyClass } from './checks/loading';
 import { formatForce, formatMetres } from './format';
-import type { Fact, ScaffoldModel } from './model';
+import type { Fact, LoadExclusion, ScaffoldModel } from './model';
 import { OPTION_LABELS, SCAFFOLD_TYPE_LABELS, SYSTEM_LABELS, type ScaffoldSystem } from './options';
 import { findRuns, getLast, getMax, getSum, listIntegers, getIntervals } from './sequences';
 import type { BuiltScaffold, SystemDefinition } from './system';
@@ -74,15 +75,19 @@ function listComplianceFacts({ params: { compliance, location }, assembly }: Bui
   ];
 }
 
-function listSharedNotes({ params, lattice, assembly }: BuiltScaffold): string[] {
-  const cutCount = assembly.parts.filter((part) => part.isCut).length;
+function listSharedNotes({ params, lattice, assembly }: BuiltScaffold, exclusions: readonly LoadExclusion[]): string[] {
+  const cutCounts = countBy(
+    assembly.parts.filter((part) => part.isCut),
+    ({ shape }) => (shape.kind === 'tube' ? 'tube' : 'board'),
+  );
+  const cutParts = Object.entries(cutCounts).map(([noun, count]) => formatCount(count, noun));
   const isSloping = lattice.plant === null && lattice.legs.some((leg) => leg.baseZ !== 0);
   const notes = [
     'Dimensions in millimetres, to tube centres.',
     `Base plates${params.soleBoards ? ' and sole boards' : ''} under every standard${isSloping ? ', on level steps cut into the slope' : ''}.`,
     assembly.decks.some((deck) => deck.insideBoardCount > 0) && 'Inside boards carry 0.75 kN/m² at most.',
-    params.shaftBase === 'beams' && 'The beams or brackets are not drawn or on the load list.',
-    cutCount > 0 && `No stock length fits ${formatCount(cutCount, 'part')}: cut to suit.`,
+    exclusions.length > 0 && `Not drawn or on the load list: ${exclusions.map(({ name }) => name).join(', ')}.`,
+    cutParts.length > 0 && `No stock length fits ${cutParts.join(' and ')}: cut to suit.`,
     `Client to confirm the ${lattice.plant ? 'plant and floor' : 'ground and building'} take the loads.`,
   ];
   return notes.filter((note) => note !== false);
@@ -92,10 +97,11 @@ export function createTitleBlock(
   scaffold: BuiltScaffold,
   system: ScaffoldSystem,
   definition: SystemDefinition,
+  exclusions: readonly LoadExclusion[],
 ): ScaffoldModel['titleBlock'] {
   return {
     scaffold: listScaffoldFacts(scaffold, system, definition.describeWidth(scaffold)),
     compliance: listComplianceFacts(scaffold),
-    notes: [...listSharedNotes(scaffold), ...definition.listNotes(scaffold)],
+    notes: [...listSharedNotes(scaffold, exclusions), ...definition.listNotes(scaffold)],
   };
 }

@@ -1,5 +1,6 @@
 import { colors, tones, type Tone } from '@soleboard/core/brand/tokens';
 import { formatCount } from '@soleboard/core/rules/text';
+import { formatFailureCount } from '@soleboard/core/scaffold/format';
 import { OUTCOME_LABELS, type CheckOutcome, type CheckResult, type CheckSummary } from '@soleboard/core/scaffold/model';
 import { uniq } from 'lodash-es';
 import type { Content, TableCell } from 'pdfmake/interfaces';
@@ -12,10 +13,6 @@ const OUTCOME_TONES: Record<CheckOutcome, Tone> = {
   asEntered: 'info',
   toDesign: 'info',
 };
-
-export function formatFailureCount(failCount: number): string {
-  return formatCount(failCount, 'check fails', 'checks fail');
-}
 
 /** One line with the count of each outcome in its colour. */
 export function buildCheckSummary({ failCount, passCount, confirmCount, enteredCount }: CheckSummary): Content {

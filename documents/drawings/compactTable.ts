@@ -1,6 +1,6 @@
 import { colors } from '@soleboard/core/brand/tokens';
 import { sumBy } from 'lodash-es';
-import type { Content, CustomTableLayout, TableCell } from 'pdfmake/interfaces';
+import type { ContentTable, CustomTableLayout, TableCell } from 'pdfmake/interfaces';
 import { ruledLayout, type TableColumn } from '../parts/tables';
 
 export interface CompactColumn extends TableColumn {
@@ -24,7 +24,7 @@ export function buildCompactTable(
   columns: readonly CompactColumn[],
   rows: readonly TableCell[][],
   tableWidth: number,
-): Content {
+): ContentTable {
   const header = columns.map(({ title, alignment }) => ({
     text: title,
     alignment,
@@ -35,4 +35,21 @@ export function buildCompactTable(
   const remainingWidth = tableWidth - sumBy(columns, ({ width }) => (width === '*' ? 0 : width) + 2 * CELL_PADDING);
   const widths = columns.map(({ width }) => (width === '*' ? remainingWidth : width));
   return { table: { headerRows: 1, dontBreakRows: true, widths, body: [header, ...rows] }, layout: compactLayout };
+}
+
+/** A compact table of groups of two or more rows, in which a group's first row never ends a page. */
+export function buildGroupedTable(
+  columns: readonly CompactColumn[],
+  groups: readonly TableCell[][][],
+  tableWidth: number,
+): ContentTable {
+  // pdfmake keeps the rows under one spanning cell together, so an empty last column ties a heading to the next row.
+  const rows = groups.flatMap((group) =>
+    group.map((row, index) => [...row, { text: '', rowSpan: index === 0 ? 2 : 1 }]),
+  );
+  const getPadding = (columnIndex: number): number => (columnIndex < columns.length ? CELL_PADDING : 0);
+  return {
+    table: buildCompactTable([...columns, { title: '', width: 0 }], rows, tableWidth + 2 * CELL_PADDING).table,
+    layout: { ...compactLayout, paddingLeft: getPadding, paddingRight: getPadding },
+  };
 }

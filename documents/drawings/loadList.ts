@@ -1,12 +1,12 @@
 import { colors } from '@soleboard/core/brand/tokens';
 import { formatDate } from '@soleboard/core/rules/calendar';
 import { joinParts } from '@soleboard/core/rules/text';
-import { formatTonnes } from '@soleboard/core/scaffold/format';
+import { formatFailureCount, formatTonnes } from '@soleboard/core/scaffold/format';
 import { SCAFFOLD_TYPE_LABELS, SYSTEM_LABELS } from '@soleboard/core/scaffold/options';
+import { uniq } from 'lodash-es';
 import type { Content, TableCell, TDocumentDefinitions } from 'pdfmake/interfaces';
 import { buildNotice, buildPartiesBlock } from '../parts/blocks';
 import { buildA4Document, CONTENT_WIDTH, pointSizes } from '../parts/page';
-import { formatFailureCount } from './checkTable';
 import { buildDrawing, type DrawingDocumentData } from './data';
 import { buildLoadTable, describeLoadList } from './loadTable';
 
@@ -40,7 +40,7 @@ function buildFailureNotice(failCount: number): Content {
 /** The A4 list that the yard ticks off while loading. */
 export function buildLoadListDocument(data: DrawingDocumentData): TDocumentDefinitions {
   const drawing = buildDrawing(data);
-  const description = joinParts([data.name, SCAFFOLD_TYPE_LABELS[data.type], SYSTEM_LABELS[data.system]]);
+  const description = joinParts(uniq([data.name, SCAFFOLD_TYPE_LABELS[data.type], SYSTEM_LABELS[data.system]]));
   const isShort = drawing.loadList.lines.length <= MAX_LARGE_TYPE_LINE_COUNT;
   return buildA4Document({
     company: data.parties.company,

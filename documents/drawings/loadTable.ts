@@ -1,11 +1,12 @@
-import { colors } from '@soleboard/core/brand/tokens';
+import { colors, tones } from '@soleboard/core/brand/tokens';
 import { isLineLoaded } from '@soleboard/core/records/drawings/loadTicks';
 import { joinParts } from '@soleboard/core/rules/text';
+import { describeExclusion, EXCLUSIONS_HEADING } from '@soleboard/core/scaffold/exclusions';
 import { formatTonnes } from '@soleboard/core/scaffold/format';
-import { LOAD_GROUP_LABELS, type LoadLine } from '@soleboard/core/scaffold/model';
-import { groupBy, sumBy } from 'lodash-es';
+import { LOAD_GROUP_LABELS, type LoadExclusion, type LoadLine } from '@soleboard/core/scaffold/model';
+import { groupBy, last, sumBy, times } from 'lodash-es';
 import type { CanvasElement, Content, TableCell } from 'pdfmake/interfaces';
-import { buildCompactTable, type CompactColumn } from './compactTable';
+import { buildGroupedTable, type CompactColumn } from './compactTable';
 import type { BuiltDrawing } from './data';
 
 interface LoadColumn extends CompactColumn {
@@ -71,19 +72,36 @@ export function describeLoadList({ data, loadList }: BuiltDrawing): string {
   );
 }
 
+function buildExclusionRows(
+  exclusions: readonly LoadExclusion[],
+  columnCount: number,
+  fontSize: number,
+): TableCell[][] {
+  const { color, tint } = tones.warning;
+  const padRow = (...cells: TableCell[]): TableCell[] => times(columnCount, (index) => cells[index] ?? '');
+  return [
+    padRow({ text: EXCLUSIONS_HEADING, colSpan: columnCount, bold: true, color, fillColor: tint }),
+    ...exclusions.map((exclusion) =>
+      padRow(buildTickBox(fontSize, false), { text: describeExclusion(exclusion), colSpan: columnCount - 1 }),
+    ),
+  ];
+}
+
 /** The load list in loading order, with a weight for each group and a tick box for each line. */
 export function buildLoadTable(drawing: BuiltDrawing, width: number, fontSize: number): Content {
-  const { lines, totalWeightKg } = drawing.loadList;
+  const { lines, totalWeightKg, exclusions } = drawing.loadList;
   const columns = listColumns(drawing, fontSize);
   const buildTotalRow = (label: string, kilograms: number, color: string, fillColor: string): TableCell[] => [
     { text: label, colSpan: columns.length - 1, bold: true, color, fillColor },
     ...columns.slice(2).map(() => ''),
     { text: formatKilograms(kilograms), alignment: 'right', bold: true, color, fillColor },
   ];
-  const rows = Object.values(groupBy(lines, 'group')).flatMap((groupLines) => [
+  const groups = Object.values(groupBy(lines, 'group')).map((groupLines) => [
     buildTotalRow(LOAD_GROUP_LABELS[groupLines[0].group], sumBy(groupLines, 'weightKg'), colors.ink, colors.page),
     ...groupLines.map((line) => columns.map((column) => column.buildCell(line))),
   ]);
-  rows.push(buildTotalRow(`Total to load: ${formatTonnes(totalWeightKg)}`, totalWeightKg, colors.card, colors.ink));
-  return { stack: [buildCompactTable(columns, rows, width)], fontSize, lineHeight: 1 };
+  const totalLabel = `Total to load: ${formatTonnes(totalWeightKg)}`;
+  last(groups)?.push(buildTotalRow(totalLabel, totalWeightKg, colors.card, colors.ink));
+  if (exclusions.length > 0) groups.push(buildExclusionRows(exclusions, columns.length, fontSize));
+  return { stack: [buildGroupedTable(columns, groups, width)], fontSize, lineHeight: 1 };
 }

@@ -1,7 +1,7 @@
 /** Maps a drawing record to its documents' input, for the server and for a device without signal. */
 import type { PartOverride } from '@soleboard/core/records/company/partOverride';
 import { formatDrawingReference, getDrawingTitle } from '@soleboard/core/records/drawings/labels';
-import { getDrawingContent } from '@soleboard/core/records/drawings/revisions';
+import { findIssuableRevision, getDrawingContent } from '@soleboard/core/records/drawings/revisions';
 import type { Parties } from '@soleboard/core/records/parties';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import type { CalendarDate } from '@soleboard/core/rules/calendar';
@@ -46,7 +46,7 @@ export function createDrawingRequest(source: DrawingSource & { isFinal: boolean 
 }
 
 export function createLoadListRequest(source: DrawingSource): DocumentRequest {
-  const { pdfKey, loadTicks } = source.drawing;
-  const data = { ...createDocumentData(source, pdfKey !== null), loadTicks };
+  const isAsIssued = findIssuableRevision(source.drawing) === null;
+  const data = { ...createDocumentData(source, isAsIssued), loadTicks: source.drawing.loadTicks };
   return { kind: 'loadList', data, filename: `Load-list-${data.reference}.pdf` };
 }

@@ -74,6 +74,7 @@ test('no view or label leaves the drawing area on the sheets of random scaffolds
 test.each([
   ['tower', 50],
   ['frontAndGable', 100],
+  ['semi', 125],
 ])('fits %s on one sheet at 1:%i', (startingPointId, expectedDenominator) => {
   const { type, params } = STARTING_POINTS.find(({ id }) => id === startingPointId);
   expect(layoutDrawing(type, params).map(([firstView]) => firstView.denominator)).toEqual([expectedDenominator]);
@@ -85,4 +86,10 @@ test('splits a 100 m elevation at a grid line to keep it at 1:200', () => {
     ['Front elevation, grid 1 to 26', 200],
     ['Front elevation, grid 26 to 51', 200],
   ]);
+});
+
+test('draws a section of each elevation that differs', () => {
+  const views = layoutDrawing('independent', { elevations: [{}, { lifts: 2 }, {}] }).flat();
+  const titles = views.map(({ view }) => view.title);
+  expect(titles.filter((title) => title.startsWith('Section'))).toEqual(['Section A–A', 'Section B–B']);
 });

@@ -6,7 +6,7 @@ import { drawElevation } from '@soleboard/core/scaffold/views/elevation';
 import { drawIsometric } from '@soleboard/core/scaffold/views/isometric';
 import { estimateTextWidth } from '@soleboard/core/scaffold/views/labels';
 import { drawPlan } from '@soleboard/core/scaffold/views/plan';
-import { drawSection } from '@soleboard/core/scaffold/views/section';
+import { drawSection, listSections } from '@soleboard/core/scaffold/views/section';
 import type { Box, View } from '@soleboard/core/scaffold/views/view';
 import { fitView, type Viewport } from '@soleboard/core/scaffold/views/viewport';
 import { minBy, range } from 'lodash-es';
@@ -120,18 +120,20 @@ export function layoutSheets(model: ScaffoldModel): SheetView[][] {
   const { faces } = model.layout;
   const options = { isForSheet: true };
   const elevations = faces.map((_face, faceIndex) => drawElevation(model, faceIndex, options));
-  const section = drawSection(model, 0, options);
+  const sections = listSections(model).map(({ letter, faceIndex }) =>
+    drawSection(model, faceIndex, { ...options, letter }),
+  );
   const plan = drawPlan(model, options);
   const picture = drawIsometric(model);
 
-  const heightLimit = findFittingDenominator([...elevations, section], 'height');
+  const heightLimit = findFittingDenominator([...elevations, ...sections], 'height');
   const widthLimit = Math.min(findFittingDenominator(elevations, 'width'), MAX_WHOLE_ELEVATION_DENOMINATOR);
-  const sectionLimit = findFittingDenominator([section], 'width');
+  const sectionLimit = findFittingDenominator(sections, 'width');
   const planLimit = Math.max(findFittingDenominator([plan], 'width'), findFittingDenominator([plan], 'height'));
   const maxDenominator = Math.max(MAX_SHARED_SHEET_DENOMINATOR, heightLimit, widthLimit, sectionLimit);
   const uprightViews = [
     ...elevations.flatMap((view, faceIndex) => splitElevationToFit(view, faces[faceIndex], maxDenominator)),
-    section,
+    ...sections,
   ];
   const minDenominator = Math.max(
     heightLimit,

@@ -232,3 +232,26 @@ export function findNonIntegerParts({ parts }) {
     return !AXES.every((axis) => Number.isInteger(min[axis]) && Number.isInteger(max[axis]));
   });
 }
+
+/** Returns the level of the ground line of `face` under `point`. It is level beyond the ends, and lower at a step. */
+function getGroundZ({ origin, direction, ground }, point) {
+  const offset = (point.x - origin.x) * direction.x + (point.y - origin.y) * direction.y;
+  const levelsAtOffset = ground.filter((vertex) => vertex.offset === offset).map((vertex) => vertex.z);
+  if (levelsAtOffset.length > 0) return Math.min(...levelsAtOffset);
+  const before = ground.findLast((vertex) => vertex.offset < offset);
+  const after = ground.find((vertex) => vertex.offset > offset);
+  if (!before || !after) return (before ?? after).z;
+  return before.z + ((after.z - before.z) * (offset - before.offset)) / (after.offset - before.offset);
+}
+
+/** Returns the ledgers, transoms and braces that end below ground, unless a check reports a step in the way. */
+export function findBuriedTubeEnds(model) {
+  if (model.type === 'platformOnPlant' || model.checks.some((check) => check.rule === 'groundSteps')) return [];
+  const { faces } = model.layout;
+  const getCrossFall = (point) =>
+    model.type === 'independent' ? 0 : getGroundZ(faces[1], point) - faces[1].ground[0].z;
+  return listParts(model, 'ledger', 'transom', 'ledgerBrace', 'facadeBrace', 'planBrace').filter(
+    ({ shape, faceIndex }) =>
+      [shape.start, shape.end].some((point) => point.z < getGroundZ(faces[faceIndex], point) + getCrossFall(point)),
+  );
+}

@@ -28,8 +28,19 @@ const issuedFinalSchema = z.object({
   issuedAt: fields.instant,
   issuedByName: z.string(),
   content: drawingContentSchema,
+  /** Set if the current rules may give other parts or results for `content` than the PDF shows. */
+  isOutdated: z.boolean().optional(),
 });
 export type IssuedFinal = z.output<typeof issuedFinalSchema>;
+
+const checkResultSchema = z.object({
+  rule: z.string(),
+  pass: z.boolean(),
+  message: z.string(),
+  outcome: z.custom<CheckOutcome>(),
+  /** The `RULES_VERSION` that gave the result. Version 1 did not store it. */
+  rulesVersion: z.int().optional(),
+});
 
 /** A tick holds the quantity loaded, so a line whose quantity later grows no longer counts as loaded. 0 removes the tick. */
 const loadTickSchema = z.object({ key: z.string(), qty: z.int().min(0) });
@@ -52,9 +63,7 @@ export const drawingDefinition = {
     /** Counts from 1 within the job. */
     number: fields.allowBlank(z.int()),
     revision: z.string().default('A'),
-    checkResults: z
-      .array(z.object({ rule: z.string(), pass: z.boolean(), message: z.string(), outcome: z.custom<CheckOutcome>() }))
-      .default([]),
+    checkResults: z.array(checkResultSchema).default([]),
     /** The parts drawn, without spares or extra lines. */
     loadList: z.array(z.object({ code: z.string(), name: z.string(), qty: z.int() })).default([]),
     loadTicks: z.array(loadTickSchema).default([]),

@@ -25,3 +25,18 @@ export function deriveRevision(
     ? { revision: latest.revision, pdfKey: latest.pdfKey }
     : { revision: formatRevision(finals.length), pdfKey: null };
 }
+
+interface IssueState {
+  pdfKey: string | null;
+  finals: readonly IssuedFinal[];
+}
+
+/** True if the drawing is unchanged since its latest final, but the rules now give it other parts or results. */
+export function isIssueOutdated({ pdfKey, finals }: IssueState): boolean {
+  return pdfKey !== null && last(finals)?.isOutdated === true;
+}
+
+/** Returns the revision that issuing a final would create, or null if the latest final is still current. */
+export function findIssuableRevision(drawing: IssueState): string | null {
+  return drawing.pdfKey === null || isIssueOutdated(drawing) ? formatRevision(drawing.finals.length) : null;
+}

@@ -1,11 +1,11 @@
 import { formatCount } from '../../rules/text';
 import { hasLift, listStraightCells, type Edge } from '../layout/lattice';
-import { findRuns, getMax, listIntegers } from '../sequences';
+import { findRuns, getMax, getSum, listIntegers } from '../sequences';
 import type { BuiltScaffold } from '../system';
 import { applyDesignCover, findMembers, getOutcome, type Finding, type Limit } from './result';
 
 interface BraceSpacing {
-  /** The fewest consecutive bays that always include a brace. Infinity if some lift has none. */
+  /** The most bays that rely on one brace, by count or by distance. Infinity if some lift has none. */
   bayCount: number;
   faultyEdges: Edge[];
 }
@@ -21,8 +21,10 @@ function measureBraceSpacing(scaffold: BuiltScaffold, frames: readonly Edge[][],
   for (const edges of frames) {
     for (const lift of listIntegers(1, getMax(edges.map((edge) => edge.lastLift)))) {
       for (const { items } of findRuns(edges, (edge) => hasLift(edge, lift))) {
-        for (const unbraced of findRuns(items, (edge) => !isBraced(scaffold, edge, lift))) {
-          const spacing = unbraced.items.length === items.length ? Infinity : unbraced.items.length + 1;
+        const unbracedRuns = findRuns(items, (edge) => !isBraced(scaffold, edge, lift));
+        const braceCount = items.length - getSum(unbracedRuns.map((run) => run.items.length));
+        for (const unbraced of unbracedRuns) {
+          const spacing = Math.max(unbraced.items.length + 1, Math.ceil(items.length / braceCount));
           bayCount = Math.max(bayCount, spacing);
           if (spacing > maxBayCount) unbraced.items.forEach((edge) => faultyEdges.add(edge));
         }

@@ -1,8 +1,10 @@
 /** Edge protection, access and ground: the rules that every type and system shares. */
 import { formatMetres } from '../format';
+import { castRay, getDirection, getDistance } from '../geometry';
 import { getProtection } from '../layout/edgeProtection';
 import type { Edge } from '../layout/lattice';
 import { crossesPlant } from '../layout/platform';
+import type { Part, Solid } from '../model';
 import { OPTION_LABELS } from '../options';
 import { getMax, getMin } from '../sequences';
 import type { BuiltScaffold } from '../system';
@@ -48,14 +50,26 @@ export function checkEdgeProtection(scaffold: BuiltScaffold): Finding[] {
   return [finding];
 }
 
+function runsIntoSolid({ shape }: Part, solids: readonly Solid[]): boolean {
+  if (shape.kind !== 'ladder') return false;
+  const obstacles = solids.filter((solid) => solid.kind !== 'roof');
+  return castRay(shape.start, getDirection(shape.start, shape.end), obstacles) < getDistance(shape.start, shape.end);
+}
+
 /** Returns what is to confirm about ladders that are within their height limit, if anything. */
-function describeLadderProblem({ lattice: { plant }, assembly: { ladders } }: BuiltScaffold): string | null {
+function describeLadderProblem({
+  lattice: { plant, solids },
+  assembly: { ladders, parts },
+}: BuiltScaffold): string | null {
   const footCells = ladders.filter(({ flight }) => flight.fromLift === 0).map(({ flight }) => flight.cell);
   if (plant && footCells.some(({ legs }) => crossesPlant(plant, legs[0], legs[2]))) {
     return 'The plant is in the way of the lowest ladder. Confirm from the design how the platform is reached.';
   }
   if (ladders.some((ladder) => ladder.slope > SHARED_LIMITS.ladderSlope.value)) {
     return 'The ladder bay is too short for a slope of 4 up to 1 out. Add landings, or use a longer bay.';
+  }
+  if (ladders.some((ladder) => runsIntoSolid(parts[ladder.partIndex], solids))) {
+    return `A ladder runs into the ${plant ? 'plant' : 'wall'}. Confirm that one fits, with its handhold above the landing.`;
   }
   return null;
 }

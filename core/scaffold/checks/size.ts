@@ -1,7 +1,10 @@
+import { formatCount } from '../../rules/text';
 import { formatMetres } from '../format';
 import type { LatticeLeg } from '../layout/lattice';
+import { TUBE_DIAMETER } from '../model';
 import { getIntervals, getMax, getMin, getSum, sortUnique } from '../sequences';
 import type { BuiltScaffold } from '../system';
+import { BOARD_WIDTH } from '../tube/dimensions';
 import { SHARED_LIMITS } from './limits';
 import { getEvenBayChanges, proposeFewerLifts, proposeShorterBays } from './remedies';
 import {
@@ -53,7 +56,13 @@ function measureFirstLift(leg: LatticeLeg, levels: readonly number[]): number {
   return getMax(lengths);
 }
 
-export function checkLiftHeight(scaffold: BuiltScaffold, firstLimit: Limit, upperLimit: Limit): Finding {
+/** A fix proposes lifts that are multiples of `heightStep`. */
+export function checkLiftHeight(
+  scaffold: BuiltScaffold,
+  firstLimit: Limit,
+  upperLimit: Limit,
+  heightStep: number = 1,
+): Finding {
   const { params, lattice } = scaffold;
   const { legs, levels } = lattice;
   const legLengths = legs.map((leg) => measureFirstLift(leg, levels));
@@ -61,14 +70,18 @@ export function checkLiftHeight(scaffold: BuiltScaffold, firstLimit: Limit, uppe
   const first = { name: 'The first lift', height: getMax([heights[0], ...legLengths]), limit: firstLimit };
   const upper = { name: 'A lift', height: getMax(heights.slice(1)), limit: upperLimit };
   const worst = first.height - firstLimit.value > upper.height - upperLimit.value ? first : upper;
-  const isStretchedByGround = worst === first && first.height > heights[0];
+  const isStretched = worst === first && first.height > heights[0];
+  const cause = lattice.plant ? ' where the plant or a leg’s level keeps a ledger out' : ' where the ground drops';
   const getLimit = (index: number): number => (index === 0 ? firstLimit : upperLimit).value;
 
   const getFault = (): Fault => {
-    const liftHeight = Math.min(params.liftHeight, upperLimit.value);
-    const liftHeights = params.liftHeights.map((height, index) => height && Math.min(height, getLimit(index)));
+    const roundDown = (height: number): number => height - (height % heightStep);
+    const liftHeight = Math.min(params.liftHeight, roundDown(upperLimit.value));
+    const liftHeights = params.liftHeights.map(
+      (height, index) => height && Math.min(height, roundDown(getLimit(index))),
+    );
     const groundFall = params.pavementLift ? first.height - heights[0] : 0;
-    const firstHeight = Math.min(heights[0], firstLimit.value - groundFall);
+    const firstHeight = Math.min(heights[0], roundDown(firstLimit.value) - groundFall);
     if (firstHeight !== liftHeight || params.pavementLift) liftHeights[0] = firstHeight;
     return {
       partIndexes: [
@@ -82,14 +95,16 @@ export function checkLiftHeight(scaffold: BuiltScaffold, firstLimit: Limit, uppe
             (role === 'ledger' || role === 'transom') && lift > 0 && heights[lift - 1] > getLimit(lift - 1),
         ),
       ],
-      remedies: [{ label: `Lower to ${formatMetres(worst.limit.value)}`, changes: { liftHeight, liftHeights } }],
+      remedies: [
+        { label: `Lower to ${formatMetres(roundDown(worst.limit.value))}`, changes: { liftHeight, liftHeights } },
+      ],
     };
   };
   return {
     rule: 'liftHeight',
     title: 'Lift height',
     ...compareToMax(worst.height, worst.limit, formatMetres),
-    problem: `${worst.name} is ${formatMetres(worst.height)} high${isStretchedByGround ? ' where the ground drops' : ''}. The limit is ${formatMetres(worst.limit.value)}.`,
+    problem: `${worst.name} is ${formatMetres(worst.height)} high${isStretched ? cause : ''}. The limit is ${formatMetres(worst.limit.value)}.`,
     needsCompliance: true,
     getFault,
   };
@@ -157,6 +172,35 @@ export function checkBaseRatio(scaffold: BuiltScaffold, passLimit: Limit, failLi
     getFault: () =>
       getHeightFault(scaffold, Math.floor(side * maxRatio), [proposeWiderBase(scaffold, layout.height / maxRatio)]),
   };
+}
+
+/** No built-in ratio limits a tied scaffold, but one on its sheet or design does. */
+export function checkEnteredBaseRatio(scaffold: BuiltScaffold): Finding[] {
+  const limit = findEnteredLimit(scaffold.params, 'maxBaseRatio');
+  return limit ? [checkBaseRatio(scaffold, limit, limit)] : [];
+}
+
+/** Returns how many whole boards fit between standards whose centres are `width` apart. */
+export function countBoardsAcross(width: number): number {
+  return Math.floor((width - TUBE_DIAMETER) / BOARD_WIDTH);
+}
+
+/** Compares an entered board count with the shorter side of a grid. A birdcage's sheet counts the boards in one bay. */
+export function checkEnteredGridWidth(scaffold: BuiltScaffold): Finding[] {
+  const limit = findEnteredLimit(scaffold.params, 'maxMainBoards');
+  if (!limit) return [];
+  const isBirdcage = scaffold.type === 'birdcage';
+  const width = isBirdcage ? getMax(getIntervals(scaffold.lattice.blocks[0].rowOffsets)) : measureShorterSide(scaffold);
+  const comparison = compareToMax(countBoardsAcross(width), limit, (count) => formatCount(count, 'board'));
+  const finding: Finding = {
+    rule: 'platformWidth',
+    title: 'Platform width',
+    ...comparison,
+    problem: `${isBirdcage ? 'A bay' : 'The platform'} is as wide as ${comparison.drawn}. The limit is ${limit.value}.`,
+    needsCompliance: true,
+    getFault: () => ({ partIndexes: findParts(scaffold, (part) => part.role === 'board') }),
+  };
+  return [finding];
 }
 
 export function checkBaseSize(scaffold: BuiltScaffold, limit: Limit): Finding {

@@ -5,11 +5,8 @@ import { applyDesignCover, findMembers, findParts, type Finding, type Remedy } f
 import { formatMetres } from '../format';
 import { getMax } from '../sequences';
 import { LAYHER_SOURCES } from './limits';
-import { FULL_LIFT_HEIGHT, MIN_STAIR_BAY_LENGTH } from './sizes';
+import { FULL_LIFT_HEIGHT, MAX_ENTRY_HEIGHT, MIN_STAIR_BAY_LENGTH } from './sizes';
 import type { LayherScaffold } from './structure';
-
-/** A higher entrance needs steps, which are not drawn. */
-const MAX_ENTRY_HEIGHT = 400;
 
 function listRemedies(scaffold: LayherScaffold): (Remedy | false)[] {
   const { access, elevations } = scaffold.params;

@@ -1,5 +1,5 @@
 import { castRay, createBox, createPoint, getDirection, movePoint, reverseDirection } from '../geometry';
-import type { Point3 } from '../model';
+import { BASE_PLATE, type Point3 } from '../model';
 import { getFamilyItem, ITEMS, SOLE_BOARDS } from './catalogue';
 import { getCollarZ } from './dimensions';
 import type { LayherAssembler } from './LayherAssembler';
@@ -7,7 +7,6 @@ import { LIMITS } from './limits';
 import { ROSETTE_MARGIN, ROSETTE_SPACING } from './sizes';
 import type { Bay, Span, Upright } from './structure';
 
-const JACK_PLATE = { halfWidth: 75, thickness: 5 };
 const SOLE_BOARD = { halfWidth: 120, thickness: 45, minProjection: 50 };
 const SOLE_BOARD_LENGTHS = [...SOLE_BOARDS.keys()];
 const COLLAR_ROSETTE = { offset: ROSETTE_MARGIN, spacing: ROSETTE_SPACING };
@@ -26,7 +25,7 @@ function addJackAndCollar(assembler: LayherAssembler, upright: Upright): void {
     nut,
     owner,
   );
-  const { halfWidth, thickness } = JACK_PLATE;
+  const { halfWidth, thickness } = BASE_PLATE;
   const plate = createBox(
     { x: x - halfWidth, y: y - halfWidth, z: baseZ },
     { x: x + halfWidth, y: y + halfWidth, z: baseZ + thickness },
@@ -52,7 +51,7 @@ function addSoleBoard(
   const obstacles = assembler.lattice.solids.filter((solid) => solid.max.z > centre.z);
   const rays = [direction, reverseDirection(direction)].map((ray) => ({
     ray,
-    reach: Math.min(length / 2, Math.max(JACK_PLATE.halfWidth, castRay(centre, ray, obstacles))),
+    reach: Math.min(length / 2, Math.max(BASE_PLATE.halfWidth, castRay(centre, ray, obstacles))),
   }));
   const [top, bottom] = rays.map(({ ray, reach }) =>
     movePoint(movePoint(centre, ray, reach), { x: ray.y, y: ray.x, z: 0 }, SOLE_BOARD.halfWidth),

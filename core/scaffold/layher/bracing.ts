@@ -1,5 +1,5 @@
 import { createPoint, getDistance } from '../geometry';
-import { isPanelClear, listStraightCells, type Edge } from '../layout/lattice';
+import { hasLift, isPanelClear, listStraightCells, type Edge } from '../layout/lattice';
 import { findRuns, getMax, listIntegers } from '../sequences';
 import { recordLift } from '../system';
 import { selectBracedGridFrames } from '../tube/bracing';
@@ -55,13 +55,16 @@ export function braceToFoot(assembler: LayherAssembler, span: Span, upperZ: numb
   stiffenJack(assembler, end, start, faceIndex);
 }
 
-/** Selects the fewest edges that leave none of `bayInterval` in a row unbraced. It prefers long bays without a doorway or ground step. */
+/**
+ * Selects one edge for every `bayInterval` bays or part of that, and leaves no `bayInterval` in a row unbraced.
+ * It prefers long bays without a doorway or ground step.
+ */
 function selectBracedEdges({ assembly }: LayherAssembler, edges: readonly Edge[], bayInterval: number): Edge[] {
   const isDoorway = (index: number): boolean => assembly.stairtowerCells.some((cell) => cell.front === edges[index]);
-  const countBracesAfter = (index: number): number => Math.floor((edges.length - 1 - index) / bayInterval);
+  const getGroupIndex = (index: number): number => Math.floor(index / bayInterval);
   const compareIndexes = (first: number, second: number): number =>
     Number(isDoorway(first)) - Number(isDoorway(second)) ||
-    countBracesAfter(first) - countBracesAfter(second) ||
+    getGroupIndex(second) - getGroupIndex(first) ||
     edges[first].stepPoints.length - edges[second].stepPoints.length ||
     edges[second].length - edges[first].length ||
     first - second;
@@ -70,18 +73,30 @@ function selectBracedEdges({ assembly }: LayherAssembler, edges: readonly Edge[]
   do {
     [index] = listIntegers(index + 1, Math.min(index + bayInterval, edges.length - 1)).sort(compareIndexes);
     selected.push(edges[index]);
-  } while (countBracesAfter(index) > 0);
+  } while (selected.length * bayInterval < edges.length || index + bayInterval < edges.length);
   return selected;
+}
+
+/** Where plant fills some panels, the others are braced more closely, so that the frame has as many braces. */
+function selectClearEdges(
+  assembler: LayherAssembler,
+  edges: readonly Edge[],
+  lift: number,
+  bayInterval: number,
+): Edge[] {
+  const isClear = (edge: Edge): boolean => isPanelClear(edge, lift);
+  if (edges.every(isClear)) return selectBracedEdges(assembler, edges, bayInterval);
+  const braceCount = Math.ceil(edges.length / bayInterval);
+  const clearInterval = Math.max(1, Math.floor(edges.filter(isClear).length / braceCount));
+  return findRuns(edges, isClear).flatMap(({ items }) => selectBracedEdges(assembler, items, clearInterval));
 }
 
 function braceFrame(assembler: LayherAssembler, edges: readonly Edge[], faceIndex: number, bayInterval: number): void {
   const { levels } = assembler.lattice;
   for (const lift of listIntegers(1, getMax(edges.map((edge) => edge.lastLift)))) {
     const level = { z: levels[lift], lift, faceIndex };
-    const isClear = (edge: Edge): boolean => isPanelClear(edge, lift);
-    for (const edge of findRuns(edges, isClear).flatMap(({ items }) =>
-      selectBracedEdges(assembler, items, bayInterval),
-    )) {
+    const runs = findRuns(edges, (edge) => hasLift(edge, lift));
+    for (const edge of runs.flatMap(({ items }) => selectClearEdges(assembler, items, lift, bayInterval))) {
       const span = assembler.getEdgeSpan(edge);
       const lowerZ = Math.max(levels[lift - 1], getCollarZ(Math.max(edge.start.baseZ, edge.end.baseZ)));
       addBrace(assembler, span, lowerZ, level);

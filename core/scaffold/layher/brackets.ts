@@ -5,11 +5,8 @@ import { BRACKETS, ITEMS } from './catalogue';
 import type { LayherAssembler } from './LayherAssembler';
 import { reliesOnWall } from './panels';
 import { hasCatchWall } from './roofCatch';
-import { BRACKET_WIDTHS, CATCH_WALL_HEIGHT, FULL_LIFT_HEIGHT } from './sizes';
+import { BRACKET_STRUT_DROP, BRACKET_WIDTHS, CATCH_WALL_HEIGHT, FULL_LIFT_HEIGHT } from './sizes';
 import type { Level, Panel, Span } from './structure';
-
-/** How far below its rosette a bracket's strut bears on the standard. */
-const STRUT_DROP = 300;
 
 interface BracketPlan extends Level {
   edge: Edge;
@@ -27,7 +24,11 @@ function addBracket(assembler: LayherAssembler, leg: LatticeLeg, plan: BracketPl
   const tip = movePoint(createPoint(leg, z), createPoint(getOutwardNormal(edge), 0), width);
   const span = assembler.getSpan(assembler.getUpright(leg), assembler.addUpright(tip, faceIndex, z, lift));
   const partIndex = assembler.addMember(BRACKETS, 'bracket', span, plan);
-  assembler.addDetail(partIndex, 'bracket', { kind: 'tube', start: createPoint(leg, z - STRUT_DROP), end: tip });
+  assembler.addDetail(partIndex, 'bracket', {
+    kind: 'tube',
+    start: createPoint(leg, z - BRACKET_STRUT_DROP),
+    end: tip,
+  });
 
   const lowerZ = assembler.lattice.levels[lift - 1];
   const isBraced = width === BRACKET_WIDTHS.wide && z - lowerZ === FULL_LIFT_HEIGHT;

@@ -85,9 +85,9 @@ export function checkLiftOffPreventers({ assembly: { deckBearers } }: LayherScaf
   };
 }
 
-/** A sheet states widths in 225 mm boards, so decks are compared by width. */
+/** A sheet states widths in 225 mm boards, so an independent's decks are compared by width. */
 export function checkEnteredWidths(scaffold: LayherScaffold): Finding[] {
-  const { type, params } = scaffold;
+  const { params } = scaffold;
   const subjects = [
     {
       rule: 'platformWidth',
@@ -105,7 +105,7 @@ export function checkEnteredWidths(scaffold: LayherScaffold): Finding[] {
     },
   ] as const;
   return subjects.flatMap(({ rule, title, boardLimit, bearerLengths, remedy }): Finding[] => {
-    if (type !== 'independent' || !boardLimit) return [];
+    if (!boardLimit) return [];
     const width = DECK_WIDTH * getSum(bearerLengths.map((length) => DECK_COUNTS[length]?.wide ?? 0));
     const comparison = compareToMax(width, { ...boardLimit, value: boardLimit.value * BOARD_WIDTH }, formatMetres);
     return [

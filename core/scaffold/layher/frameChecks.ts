@@ -1,4 +1,5 @@
-import { formatCount } from '../../rules/text';
+import { formatCount, joinParts } from '../../rules/text';
+import { SOURCES } from '../checks/limits';
 import { applyDesignCover, findMembers, getOutcome, type Finding } from '../checks/result';
 import { listSides, type LatticeLeg } from '../layout/lattice';
 import { recordLift } from '../system';
@@ -51,6 +52,28 @@ function mapTiedLifts({ assembly }: LayherScaffold): Map<LatticeLeg, Set<number>
     for (const leg of heldLegs) recordLift(tiedLifts, leg, lift);
   }
   return tiedLifts;
+}
+
+/** Applies only if brackets were chosen for a side on which none could be built. */
+export function checkBracketsDrawn({ params, assembly: { bracketDecks } }: LayherScaffold): Finding[] {
+  const missingSides = joinParts(
+    [
+      params.insideBrackets !== 'none' && !bracketDecks.some(({ edge }) => edge.wall) && 'inside',
+      params.outsideBrackets !== 'none' && !bracketDecks.some(({ edge }) => !edge.wall) && 'outside',
+    ],
+    ' or ',
+  );
+  if (!missingSides) return [];
+  const finding: Finding = {
+    rule: 'bracketsDrawn',
+    title: 'Brackets left out',
+    outcome: 'confirm',
+    drawn: `No ${missingSides} brackets`,
+    limit: 'A decked lift, clear of stairtowers and inside corners',
+    source: SOURCES.own,
+    problem: `No ${missingSides} brackets are drawn or on the load list. They need a decked lift, and a bay that is not beside a stairtower or an inside corner.`,
+  };
+  return [finding];
 }
 
 export function checkBrackets(scaffold: LayherScaffold): Finding[] {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildModel, getCheck, listFailedRules } from '../../../test/support/scaffold.js';
+import { buildModel, getCheck, listFailedRules, listParts } from '../../../test/support/scaffold.js';
 import { findFixes } from '../fixes';
 
 const createFacade = (params = {}, elevation = {}) => [
@@ -56,6 +56,12 @@ const CASES = {
     ['fail', 'over a sheet’s limit', createFacade(createSheet({ maxBayLength: 2569 }))],
   ],
   platformWidth: [
+    ['pass', 'a 1.40 m tower on a six-board sheet', createTower({ width: 1400, ...createSheet({ maxMainBoards: 6 }) })],
+    [
+      'fail',
+      'a 1.40 m tower on a five-board sheet',
+      createTower({ width: 1400, ...createSheet({ maxMainBoards: 5 }) }),
+    ],
     ['pass', 'three decks on a five-board sheet', createFacade(createSheet({ maxMainBoards: 5 }))],
     ['fail', 'three decks on a four-board sheet', createFacade(createSheet({ maxMainBoards: 4 }))],
   ],
@@ -123,6 +129,7 @@ const CASES = {
     ['fail', 'an untied shaft', ['liftShaft', { tieType: 'none' }]],
   ],
   tieSpacingAlong: [
+    ['fail', 'a shaft wider than a sheet’s limit', ['liftShaft', createSheet({ maxTieSpacingAlong: 1000 })]],
     ['pass', 'a sheet’s limit', createFacade(createSheet({ maxTieSpacingAlong: 5140 }))],
     ['fail', 'over a sheet’s limit', createFacade(createSheet({ maxTieSpacingAlong: 5139 }))],
   ],
@@ -138,11 +145,24 @@ const CASES = {
     ['fail', 'the netted ends of a gable step', createFacade({ cladding: 'netting' }, { gableLifts: 1 })],
   ],
   facadeBracing: [
+    [
+      'fail',
+      'one brace in the middle of seven bays',
+      createFacade(
+        { facadeBraceEveryBays: 7 },
+        { length: 15_000, bayLengths: [2070, 2070, 2070, 2570, 2070, 2070, 2070] },
+      ),
+    ],
     ['pass', 'one bay in five', createFacade({ facadeBraceEveryBays: 5 }, { length: 25_700 })],
     ['fail', 'one bay in six', createFacade({ facadeBraceEveryBays: 6 }, { length: 25_700 })],
     ['pass', 'a stairtower at a braced bay', createFacade({ access: 'stair' }, { length: 25_700, ladderBay: 6 })],
   ],
   frameBracing: [
+    [
+      'pass',
+      'six bays, some filled by plant',
+      createPlatform({ bayLength: 1400, width: 6000, plantHeight: 1600, plantWidth: 3400, plantOffsetY: -1800 }),
+    ],
     ['pass', 'every line of a birdcage', ['birdcage', {}]],
     ['fail', 'alternate lines', ['birdcage', { frameBracing: 'alternate' }]],
     ['fail', 'an unbraced tower', createTower({ frameBracing: 'none' })],
@@ -180,6 +200,18 @@ const CASES = {
     ['fail', 'a 1.5 m lift', createFacade({ outsideBrackets: 'wide', liftHeight: 1500 })],
     ['fail', 'no ties', createFacade({ outsideBrackets: 'wide', tieType: 'none' })],
   ],
+  bracketsDrawn: [
+    [
+      'confirm',
+      'no bay clear of the stairtower',
+      createFacade({ access: 'stair', outsideBrackets: 'narrow' }, { length: 5140 }),
+    ],
+    [
+      'confirm',
+      'only an undecked lift chosen',
+      createFacade({ boardedLifts: 'top', insideBrackets: 'narrow', insideBracketLifts: [1] }),
+    ],
+  ],
   jackTravel: [
     ['pass', '410 mm on a short jack', createFacade({ longJacks: false }, createStep(260))],
     ['fail', '411 mm on a short jack', createFacade({ longJacks: false }, createStep(261))],
@@ -198,6 +230,11 @@ const CASES = {
   ],
   roofCatchDepth: [
     [
+      'confirm',
+      'a deck a lift below the next wall’s',
+      ['independent', { elevations: [{ roofCatch: true, lifts: 2 }, {}] }],
+    ],
+    [
       'pass',
       '1.20 m with the net 0.70 m out',
       createRoofCatch({ eavesOverhang: NET_DISTANCE - 700, eavesHeight: 1200 }),
@@ -212,6 +249,11 @@ const CASES = {
   ],
   roofCatchClass: [['confirm', 'any roof catch', createRoofCatch()]],
   baseRatio: [
+    [
+      'fail',
+      'a tied tower over a sheet’s ratio',
+      createTower({ tieType: 'anchor', ...createSheet({ maxBaseRatio: 1.5 }) }),
+    ],
     ['pass', '3 × the shorter side', createIndoorTower({ width: 1570, groundFall: 460 })],
     ['fail', 'a millimetre more', createIndoorTower({ width: 1570, groundFall: 461 })],
     [
@@ -285,6 +327,17 @@ it.each([
   expect(getCheck(buildCase(birdcage), 'height').outcome).toBe(outcome);
 });
 
+it.each([
+  [5, 1],
+  [6, 2],
+  [9, 2],
+  [10, 2],
+  [11, 3],
+])('braces each lift of %i bays in %i of them', (bayCount, expectedCount) => {
+  const model = buildCase(createFacade({ lifts: 1 }, { length: bayCount * 2570 }));
+  expect(listParts(model, 'facadeBrace')).toHaveLength(expectedCount);
+});
+
 it('braces a bay that has no ground step, if there is one', () => {
   const { checks } = buildCase(createFacade({}, { groundSteps: [{ distance: 2000, drop: 1000 }] }));
   expect(checks.map((check) => check.rule)).not.toContain('groundSteps');
@@ -306,6 +359,8 @@ it.each([
   ['Add outside brackets at the top', 'roofCatchDistance', createRoofCatch({ frameWidth: 730 })],
   ['Move it to a bay that fits', 'access', createFacade({}, { bayLengths: [1400, 2570], ladderBay: 1 })],
   ['Refit with 2.57 m bays', 'access', createFacade({ access: 'stair', bayLength: 2070 })],
+  ['Lower to 1.5 m', 'liftHeight', createFacade(createSheet({ maxLiftHeight: 1800 }))],
+  ['Remove 2 lifts', 'topTie', createPlatform({ tieType: 'clamp', lifts: 4, plantLegCapacity: 20 })],
   ['Lower to 2.0 m', 'liftHeight', createFacade({ liftHeight: 2500 })],
 ])('“%s” is the first fix for %s, and leaves no failure', (label, rule, drawing) => {
   const model = buildCase(drawing);

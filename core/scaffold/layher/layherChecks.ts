@@ -1,22 +1,23 @@
 /** Selects the rules and limits of the Layher check for each type of scaffold. */
 import { checkFacadeBracing, checkFrameBracing } from '../checks/bracing';
 import { checkEnteredTies, checkExposure } from '../checks/exposure';
+import { checkGroundSteps } from '../checks/groundSteps';
 import { checkLegLoad } from '../checks/legLoad';
 import { SHARED_LIMITS, SOURCES } from '../checks/limits';
 import { checkBoardedLifts, checkCladding, checkDutyClass, checkLoadedLifts, checkLocation } from '../checks/loading';
 import { findEnteredLimit, getLowerLimit, type Finding } from '../checks/result';
 import { checkEdgeProtection, checkGroundSlope, checkSoleBoards } from '../checks/site';
-import { checkBayLength, checkLiftHeight } from '../checks/size';
+import { checkBayLength, checkEnteredBaseRatio, checkEnteredGridWidth, checkLiftHeight } from '../checks/size';
 import { checkPlant, checkShaftBase } from '../checks/support';
 import { surveyTies } from '../checks/tieSurvey';
 import type { ScaffoldType } from '../options';
 import { checkRestraint } from '../tube/tieChecks';
 import { checkAccess, checkStairtower } from './accessChecks';
 import { checkDeckClasses, checkEnteredWidths, checkLiftOffPreventers } from './deckChecks';
-import { checkBrackets, checkJacks, checkPlanStiffness } from './frameChecks';
-import { checkGroundSteps } from './groundChecks';
+import { checkBrackets, checkBracketsDrawn, checkJacks, checkPlanStiffness } from './frameChecks';
 import { LAYHER_SOURCES, LIMITS } from './limits';
 import { checkRoofCatch } from './roofCatchChecks';
+import { ROSETTE_SPACING } from './sizes';
 import { checkFreeStanding, checkTiedHeight } from './stabilityChecks';
 import type { LayherScaffold } from './structure';
 import { checkWallTies } from './tieChecks';
@@ -33,18 +34,23 @@ function checkLifts(scaffold: LayherScaffold): Finding {
   const upperLimit = getLowerLimit(LIMITS.liftHeight, findEnteredLimit(scaffold.params, 'maxLiftHeight'));
   const enteredFirstLimit = findEnteredLimit(scaffold.params, 'maxFirstLiftHeight');
   const firstLimit = enteredFirstLimit ? getLowerLimit(LIMITS.liftHeight, enteredFirstLimit) : upperLimit;
-  return { ...checkLiftHeight(scaffold, firstLimit, upperLimit), needsCompliance: false };
+  return { ...checkLiftHeight(scaffold, firstLimit, upperLimit, ROSETTE_SPACING), needsCompliance: false };
 }
 
 function checkStability(scaffold: LayherScaffold): Finding[] {
   const { type, params, lattice } = scaffold;
   if (params.tieType === 'none' && type !== 'independent' && type !== 'liftShaft') return checkFreeStanding(scaffold);
   const ties = lattice.blocks[0].wall ? checkWallTies(scaffold) : checkRestraint(scaffold, surveyTies(scaffold));
-  return [checkTiedHeight(scaffold), ...ties];
+  return [checkTiedHeight(scaffold), ...checkEnteredBaseRatio(scaffold), ...ties];
 }
 
 const TYPE_CHECKS: Record<ScaffoldType, (scaffold: LayherScaffold) => Finding[]> = {
-  independent: (scaffold) => [...checkBrackets(scaffold), ...checkRoofCatch(scaffold), checkGroundSlope(scaffold)],
+  independent: (scaffold) => [
+    ...checkBracketsDrawn(scaffold),
+    ...checkBrackets(scaffold),
+    ...checkRoofCatch(scaffold),
+    checkGroundSlope(scaffold),
+  ],
   birdcage: (scaffold) => [checkGroundSlope(scaffold)],
   tower: (scaffold) => [checkGroundSlope(scaffold)],
   liftShaft: (scaffold) => [checkShaftBase(scaffold), checkGroundSlope(scaffold)],
@@ -67,7 +73,7 @@ export function runLayherChecks(scaffold: LayherScaffold): Finding[] {
     ...checkExposure(scaffold, true),
     checkLegLoad(scaffold, LIMITS.legLoad),
     ...(bayLimit ? [checkBayLength(scaffold, bayLimit, 'as entered')] : []),
-    ...checkEnteredWidths(scaffold),
+    ...(scaffold.type === 'independent' ? checkEnteredWidths(scaffold) : checkEnteredGridWidth(scaffold)),
     ...checkEnteredTies(scaffold),
     ...checkLocation(scaffold, null),
     ...checkDutyClass(scaffold, null),

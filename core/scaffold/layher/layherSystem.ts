@@ -1,13 +1,12 @@
-import { listCladdingPanels } from '../cladding';
 import type { Lattice } from '../layout/lattice';
 import type { ScaffoldType } from '../options';
 import type { ScaffoldParams } from '../params';
 import type { SystemDefinition } from '../system';
-import { ITEMS as TUBE_ITEMS } from '../tube/catalogue';
 import { addBases } from './bases';
 import { addBracing } from './bracing';
 import { addBrackets } from './brackets';
 import { LAYHER_CATALOGUE } from './catalogue';
+import { addCladding } from './cladding';
 import { addDecks } from './decks';
 import { getLayherDimensions } from './dimensions';
 import { addEdgeProtection, findExposedSides } from './guardrails';
@@ -15,11 +14,10 @@ import { LayherAssembler } from './LayherAssembler';
 import { runLayherChecks } from './layherChecks';
 import { assertOnGrid, LAYHER_DEFAULTS } from './layherParams';
 import { addLedgers } from './ledgers';
-import { describeWidth, listNotes } from './notes';
+import { describeWidth, listExclusions, listNotes } from './notes';
 import { planMainPanels } from './panels';
 import { addPlanBraces } from './planBracing';
 import { addRoofCatch } from './roofCatch';
-import { TOP_RAIL_HEIGHT } from './sizes';
 import { addStairs } from './stairs';
 import { addStairtowerFrame, listStairtowerPanels, planStairtowers } from './stairtower';
 import { addStandards } from './standards';
@@ -60,11 +58,7 @@ function assembleParts(type: ScaffoldType, params: ScaffoldParams, lattice: Latt
   );
   for (const upright of assembler.uprights) addStandards(assembler, upright);
   addTies(assembler);
-  if (params.cladding !== 'none') {
-    for (const panel of listCladdingPanels(lattice, params, TOP_RAIL_HEIGHT)) {
-      assembler.addPart(TUBE_ITEMS[params.cladding], params.cladding, panel.shape, panel);
-    }
-  }
+  addCladding(assembler, panels);
   recordEdgeMembers(assembler);
   return assembler.assembly;
 }
@@ -79,4 +73,5 @@ export const layherSystem: SystemDefinition<LayherAssembly> = {
   runChecks: runLayherChecks,
   describeWidth,
   listNotes,
+  listExclusions,
 };

@@ -8,8 +8,6 @@ import { TOP_RAIL_HEIGHT } from './sizes';
  */
 export function addLedgers(assembler: LayherAssembler): void {
   const { type, params, lattice } = assembler;
-  // With inside brackets the standards stand too far from the wall for it to guard an undecked lift.
-  const railParams = { ...params, insideGuardrails: params.insideGuardrails || params.insideBrackets !== 'none' };
   for (const { edges, faceIndex } of lattice.frames) {
     for (const edge of edges) {
       const span = assembler.getEdgeSpan(edge);
@@ -18,7 +16,7 @@ export function addLedgers(assembler: LayherAssembler): void {
       for (let lift = edge.lastLift; lift >= edge.firstLift; lift -= 1) {
         const level = { z: lattice.levels[lift], lift, faceIndex };
         if (type !== 'independent' || span.panelCounts.get(level.z) !== 1) assembler.addLedger(span, level);
-        if (getProtection(edge, lift, railParams) === 'rail') assembler.addRail(span, level, TOP_RAIL_HEIGHT);
+        if (getProtection(edge, lift, params) === 'rail') assembler.addRail(span, level, TOP_RAIL_HEIGHT);
       }
     }
   }

@@ -1,9 +1,9 @@
 import { maxBy } from 'lodash-es';
 import { joinParts } from '../../rules/text';
 import { describeOverrun, formatMetres } from '../format';
-import type { Fact } from '../model';
+import type { Fact, LoadExclusion } from '../model';
 import { getMax } from '../sequences';
-import { BRACKET_WIDTHS } from './sizes';
+import { BRACKET_WIDTHS, MAX_ENTRY_HEIGHT } from './sizes';
 import type { LayherScaffold } from './structure';
 
 export function describeWidth({ params }: LayherScaffold): Fact {
@@ -22,4 +22,10 @@ export function listNotes({ layout, assembly }: LayherScaffold): string[] {
     'Layout pre-check only; not a TG30 compliance sheet or a design. A competent person must hold one or the other before erection.',
   ];
   return notes.filter((note) => note !== false);
+}
+
+export function listExclusions({ assembly }: LayherScaffold): LoadExclusion[] {
+  const entryHeight = getMax(assembly.entryHeights);
+  if (entryHeight <= MAX_ENTRY_HEIGHT) return [];
+  return [{ name: 'entry steps', advice: `The way in is ${formatMetres(entryHeight)} above the ground.` }];
 }

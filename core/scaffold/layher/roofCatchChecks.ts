@@ -1,6 +1,8 @@
 import { applyDesignCover, compareToMax, getOutcome, type Finding, type Remedy } from '../checks/result';
 import { formatMetres } from '../format';
-import { getMin } from '../sequences';
+import { containsInPlan } from '../geometry';
+import { toWorld } from '../layout/lattice';
+import { getMax, getMin } from '../sequences';
 import { LIMITS } from './limits';
 import { CATCH_WALL_HEIGHT, FRAME_WIDTHS } from './sizes';
 import type { LayherScaffold } from './structure';
@@ -62,6 +64,17 @@ function checkNetDistance(scaffold: LayherScaffold, distance: number): Finding {
   };
 }
 
+/** Returns the greatest height of the drawn building's eaves above a deck that has a roof catch. */
+function measureDrawnEavesHeight({ params, lattice: { blocks, levels, solids } }: LayherScaffold): number {
+  const heights = blocks.flatMap(({ wall, faceIndex, ...placement }) => {
+    if (!wall || !params.elevations[faceIndex].roofCatch) return [];
+    const insideWall = toWorld(placement, wall.length / 2, wall.offset + 1, 0);
+    const buildings = solids.filter((solid) => solid.kind === 'building' && containsInPlan(solid, insideWall));
+    return buildings.map((building) => building.max.z - levels[wall.liftCount]);
+  });
+  return getMax(heights);
+}
+
 /** The nearer the net is to the eaves, the farther it must rise above them. */
 function checkDeckDepth(scaffold: LayherScaffold, distance: number): Finding {
   const { eavesHeight } = scaffold.params;
@@ -69,12 +82,21 @@ function checkDeckDepth(scaffold: LayherScaffold, distance: number): Finding {
     LIMITS.deckBelowEaves.value,
     CATCH_WALL_HEIGHT - LIMITS.minCatchReach.value + Math.max(distance, 0),
   );
-  return {
+  const finding: Finding = {
     rule: 'roofCatchDepth',
     title: 'Deck below the eaves',
     ...compareToMax(eavesHeight, { ...LIMITS.deckBelowEaves, value }, formatMetres),
     problem: `The top deck is ${formatMetres(eavesHeight)} below the eaves. With this net the limit is ${formatMetres(value)}, so raise the deck.`,
     getFault: () => ({ partIndexes: findNetsWithin(scaffold, Infinity), remedies: listWideningRemedies(scaffold) }),
+  };
+  // The building is drawn up to its tallest elevation, which can leave a lower one's deck farther below the eaves.
+  const drawnHeight = measureDrawnEavesHeight(scaffold);
+  if (finding.outcome === 'fail' || drawnHeight <= value) return finding;
+  return {
+    ...finding,
+    outcome: 'confirm',
+    drawn: formatMetres(drawnHeight),
+    problem: `A wall with a roof catch is scaffolded lower than another, so its deck is drawn ${formatMetres(drawnHeight)} below the eaves. Confirm that it is within ${formatMetres(value)} of its own eaves.`,
   };
 }
 

@@ -170,7 +170,7 @@ function checkTopTies(scaffold: LayherScaffold, lines: readonly Line[]): Finding
     drawn: `${lines.length - untiedLines.length} of ${lines.length} lines`,
     limit: 'Every line',
     source: LAYHER_SOURCES.manual,
-    passMessage: `All ${lines.length} lines of standards`,
+    passMessage: 'Every line of standards',
     problem: isToConfirm
       ? 'The ends of the gable step rise one lift above their top tie, with no wall to tie to. Have a designer confirm it.'
       : `Every line of standards is tied at its top deck. It is missing from ${untiedLines.length} of ${lines.length}.`,

@@ -55,6 +55,7 @@ export function assignStepPoints(block: Block, profile: GroundProfile, maxZ: num
     const bay = block.lineOffsets.findIndex((lineOffset) => lineOffset >= offset) - 1;
     const bayStartZ = getGroundZ(profile, block.lineOffsets[bay]);
     const rises = [offset - 1, offset].map((side) => getGroundZ(profile, side) - bayStartZ);
+    if (block.direction.x + block.direction.y < 0) rises.reverse();
     const cells = block.cells[bay];
     [cells[0].front, ...cells.map((cell) => cell.back)].forEach((edge, row) => {
       const { baseZ } = block.legs[bay][row];

@@ -28,7 +28,7 @@ export interface Edge {
   lastLift: number;
   /** Ascending levels of the foot lifts below `firstLift`. */
   footLevels: number[];
-  /** The top and bottom of each ground step under the edge. */
+  /** The two levels of each ground step under the edge, the one towards `start` first. */
   stepPoints: Point3[];
   /** The wall that the edge faces up to `lastLift`, and the gap between it and the deck. */
   wall: { gap: number; lastLift: number } | null;

@@ -7,7 +7,7 @@ import {
   projectPoint,
   reverseDirection,
 } from '../geometry';
-import type { Edge, Lattice } from '../layout/lattice';
+import type { Edge, Lattice, LatticeLeg } from '../layout/lattice';
 import type { Bounds, Part, PartRole, Point3 } from '../model';
 import type { ScaffoldType } from '../options';
 import type { ScaffoldParams } from '../params';
@@ -16,6 +16,7 @@ import { countAtMost, getLast, sortUnique } from '../sequences';
 import { createAssembly, type Assembly } from '../system';
 import { findStock, ITEMS, TUBES, type StockLength } from './catalogue';
 import { MIN_TUBE_OVERHANG, TUBE_RADIUS } from './dimensions';
+import { measureGroundClearance } from './groundClearance';
 import { chooseTubes, MAX_FREE_EXCESS, shareExcess, type JointProblem } from './tubeLengths';
 
 /** A straight line of one or more tubes, sleeved end to end. */
@@ -42,6 +43,8 @@ export interface MemberPlan {
   nodes: Point3[];
   startOverhang?: Overhang;
   endOverhang?: Overhang;
+  /** The legs at the first and last node. With them, the ends of a low member are kept out of the ground. */
+  endLegs?: LatticeLeg[];
   /** Members whose joints this one's are staggered from. */
   neighbours?: Member[];
 }
@@ -113,8 +116,14 @@ export class TubeAssembler {
     const backward = reverseDirection(forward);
     const startOverhang = plan.startOverhang?.min ?? MIN_TUBE_OVERHANG;
     const endOverhang = plan.endOverhang?.min ?? MIN_TUBE_OVERHANG;
-    const startSlack = Math.max(0, this.getClearance(first, backward, plan.startOverhang?.max) - startOverhang);
-    const endSlack = Math.max(0, this.getClearance(last, forward, plan.endOverhang?.max) - endOverhang);
+    let startClearance = this.getClearance(first, backward, plan.startOverhang?.max);
+    let endClearance = this.getClearance(last, forward, plan.endOverhang?.max);
+    if (plan.endLegs && plan.lift <= 1 && !this.lattice.plant) {
+      startClearance = Math.min(startClearance, measureGroundClearance(plan.endLegs[0], first.z, backward));
+      endClearance = Math.min(endClearance, measureGroundClearance(plan.endLegs[1], last.z, forward));
+    }
+    const startSlack = Math.max(0, startClearance - startOverhang);
+    const endSlack = Math.max(0, endClearance - endOverhang);
     const length = Math.round(getDistance(first, last)) + startOverhang + endOverhang;
 
     const tube = findStock(TUBES, length);

@@ -5,6 +5,7 @@ import {
   listPairs,
   listSides,
   listStraightCells,
+  type Block,
   type Edge,
   type Frame,
   type LatticeLeg,
@@ -86,7 +87,14 @@ function bracePanel(
   const top = createPoint(upperLeg, Math.max(topZ, bottom.z + 1));
   const lengthToGround = ((bottom.z - lowerLeg.baseZ - TUBE_RADIUS) * getDistance(bottom, top)) / (top.z - bottom.z);
   assembler.addCoupledMember(
-    { role, faceIndex, lift, nodes: [bottom, top], startOverhang: { max: lengthToGround } },
+    {
+      role,
+      faceIndex,
+      lift,
+      nodes: [bottom, top],
+      endLegs: [lowerLeg, upperLeg],
+      startOverhang: { max: lengthToGround },
+    },
     'swivel',
     [standards[lowerLeg.index], standards[upperLeg.index]],
   );
@@ -131,23 +139,35 @@ export function selectBracedGridFrames(frames: readonly Frame[], pattern: Option
   });
 }
 
-function braceIndependent(assembler: TubeAssembler): void {
-  const { frameBracing, facadeBraceEveryBays, pavementLift } = assembler.params;
-  const { blocks, levels } = assembler.lattice;
-  for (const block of blocks) {
-    const { faceIndex } = block;
-    for (const { edge, lastLift } of selectBracedFrames(listPairs(block), frameBracing)) {
-      for (const lift of listIntegers(pavementLift ? 2 : 1, lastLift)) {
-        bracePanel(assembler, { edge, lift, z: levels[lift], role: 'ledgerBrace', faceIndex }, lift % 2 === 1);
-      }
-      for (const z of edge.footLevels.filter((footZ) => needsFootBrace(edge, footZ))) {
-        bracePanel(assembler, { edge, lift: 0, z, role: 'ledgerBrace', faceIndex }, false);
-      }
+/** Braces the pairs that `frameBracing` selects in every lift, and the pairs at the ends of a gable step in that lift. */
+function addLedgerBraces(assembler: TubeAssembler, block: Block): void {
+  const { frameBracing, pavementLift } = assembler.params;
+  if (frameBracing === 'none') return;
+  const { levels } = assembler.lattice;
+  const addBrace = (edge: Edge, lift: number, z: number): void =>
+    bracePanel(assembler, { edge, lift, z, role: 'ledgerBrace', faceIndex: block.faceIndex }, lift % 2 === 1);
+  const pairs = listPairs(block);
+  const selectedPairs = new Set(selectBracedFrames(pairs, frameBracing));
+  pairs.forEach((pair, index) => {
+    const { edge, lastLift } = pair;
+    if (!selectedPairs.has(pair)) {
+      const sharedLift = Math.min(pairs[index - 1].lastLift, pairs[index + 1].lastLift);
+      for (const lift of listIntegers(sharedLift + 1, lastLift)) addBrace(edge, lift, levels[lift]);
+      return;
     }
+    for (const lift of listIntegers(pavementLift ? 2 : 1, lastLift)) addBrace(edge, lift, levels[lift]);
+    for (const z of edge.footLevels.filter((footZ) => needsFootBrace(edge, footZ))) addBrace(edge, 0, z);
+  });
+}
+
+function braceIndependent(assembler: TubeAssembler): void {
+  const { facadeBraceEveryBays } = assembler.params;
+  for (const block of assembler.lattice.blocks) {
+    addLedgerBraces(assembler, block);
     if (facadeBraceEveryBays === 0) continue;
     const edges = listStraightCells(block).map((cell) => cell.front);
     const isAscending = block.direction.x + block.direction.y > 0;
-    braceFrame(assembler, isAscending ? edges : edges.reverse(), faceIndex, facadeBraceEveryBays);
+    braceFrame(assembler, isAscending ? edges : edges.reverse(), block.faceIndex, facadeBraceEveryBays);
   }
 }
 
@@ -171,7 +191,7 @@ function addPlanBraces(assembler: TubeAssembler): void {
       const legs = arrivesAtLeft ? [cell.legs[1], cell.legs[3]] : [cell.legs[0], cell.legs[2]];
       const standards = legs.map((leg) => assembler.standards[leg.index]);
       const nodes = legs.map((leg) => createPoint(leg, z));
-      assembler.addCoupledMember({ role: 'planBrace', faceIndex: 0, lift, nodes }, 'swivel', standards);
+      assembler.addCoupledMember({ role: 'planBrace', faceIndex: 0, lift, nodes, endLegs: legs }, 'swivel', standards);
       assembler.assembly.planBracedLifts.add(lift);
     }
   }

@@ -66,12 +66,12 @@ export const ITEMS = {
   brickGuard: { code: 'BG', name: 'Brick guard', group: 'protection', weightKg: 5 },
   netting: {
     code: 'NET',
-    name: 'Debris netting, 2 × 50 m roll and ties',
+    name: 'Debris netting, 2 × 50 m roll',
     group: 'protection',
     weightKg: 8,
     coverage: 90,
   },
-  sheeting: { code: 'SHT', name: 'Sheeting, 2 × 45 m roll and ties', group: 'protection', weightKg: 20, coverage: 81 },
+  sheeting: { code: 'SHT', name: 'Sheeting, 2 × 45 m roll', group: 'protection', weightKg: 20, coverage: 81 },
 } satisfies Record<string, CatalogueItem>;
 
 const stockItems: CatalogueItem[] = [

@@ -1,12 +1,11 @@
 import { clamp } from 'lodash-es';
 import { formatCount } from '../../rules/text';
 import { compareToMax, findEnteredLimit, getLowerLimit, getOutcome, type Finding } from '../checks/result';
-import { measureShorterSide, proposeWiderBase } from '../checks/size';
+import { countBoardsAcross, measureShorterSide, proposeWiderBase } from '../checks/size';
 import { formatMetres } from '../format';
-import { TUBE_DIAMETER } from '../model';
 import { getMax } from '../sequences';
 import type { BuiltScaffold } from '../system';
-import { BOARD_WIDTH, getFrameWidth } from './dimensions';
+import { getFrameWidth } from './dimensions';
 import { CLASS_LIMITS, CLASS_SOURCE, LIMITS } from './limits';
 
 export function checkBoardSupports({ type, params, assembly: { decks } }: BuiltScaffold): Finding {
@@ -65,7 +64,7 @@ export function checkDeckWidth(scaffold: BuiltScaffold): Finding {
   const minCount = CLASS_LIMITS[params.dutyClass].minMainBoards;
   const entered = findEnteredLimit(params, 'maxMainBoards');
   const maxCount = entered?.value ?? Infinity;
-  const boardCount = Math.floor((measureShorterSide(scaffold) - TUBE_DIAMETER) / BOARD_WIDTH);
+  const boardCount = countBoardsAcross(measureShorterSide(scaffold));
   const isNarrow = boardCount < minCount;
   const drawn = formatCount(boardCount, 'board');
   const limit = `At least ${minCount}${entered ? ` and at most ${maxCount}` : ''}`;

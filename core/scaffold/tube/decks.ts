@@ -83,7 +83,7 @@ export function addDeck(assembler: TubeAssembler, deck: DeckPlan): void {
   const transoms = addTransoms(assembler, deck);
   const boardedWidth = getSum(mainStrips.map((strip) => strip.back - strip.front));
   assembler.assembly.decks.push({
-    mainBoardCount: Math.round((10 * boardedWidth) / BOARD_WIDTH) / 10,
+    mainBoardCount: Math.floor((10 * boardedWidth) / BOARD_WIDTH) / 10,
     insideBoardCount: insideStrips.length,
     supportSpan: getMax(getIntervals(supports)),
     partIndexes: [...mainStrips, ...insideStrips].flatMap((strip) => addStrip(assembler, deck, strip, transoms)),

@@ -4,24 +4,23 @@ import { applyDesignCover, compareToMax, findMembers, findParts, getOutcome, typ
 import { formatMetres } from '../format';
 import { isInternalLeg, listPairs, type Block, type LatticeLeg } from '../layout/lattice';
 import { DUTY_CLASSES, OPTION_LABELS } from '../options';
-import { findRuns, getSum, listIntegers } from '../sequences';
+import { findRuns, getMax, getSum, listIntegers } from '../sequences';
 import type { BuiltScaffold } from '../system';
 import { BIRDCAGE_SOURCE, LIMITS } from './limits';
 
-/** Returns the legs of each unbraced pair that is at an end, or beside another unbraced pair. */
+/** Returns the legs of each pair that is unbraced at the end of a lift, or beside another unbraced pair. */
 function findUnbracedLegs(scaffold: BuiltScaffold, block: Block): LatticeLeg[] {
   const firstLift = scaffold.params.pavementLift ? 2 : 1;
-  const pairs = listPairs(block);
-  return findRuns(pairs, ({ edge, lastLift }) =>
-    listIntegers(firstLift, lastLift).some((lift) => !isBraced(scaffold, edge, lift)),
-  )
-    .filter(
-      (run) =>
-        run.items.length >= LIMITS.pairsPerLedgerBrace.value ||
-        run.firstIndex === 0 ||
-        run.lastIndex === pairs.length - 1,
-    )
-    .flatMap((run) => run.items.flatMap(({ edge }) => [edge.start, edge.end]));
+  const allPairs = listPairs(block);
+  return listIntegers(firstLift, getMax(allPairs.map((pair) => pair.lastLift))).flatMap((lift) => {
+    const pairs = allPairs.filter((pair) => pair.lastLift >= lift);
+    return findRuns(pairs, ({ edge }) => !isBraced(scaffold, edge, lift))
+      .filter(
+        ({ items, firstIndex, lastIndex }) =>
+          items.length >= LIMITS.pairsPerLedgerBrace.value || firstIndex === 0 || lastIndex === pairs.length - 1,
+      )
+      .flatMap((run) => run.items.flatMap(({ edge }) => [edge.start, edge.end]));
+  });
 }
 
 export function checkLedgerBracing(scaffold: BuiltScaffold): Finding {

@@ -83,6 +83,7 @@ function addLevel(
         nodes: legs.map((leg) => createPoint(leg, kind === 'ledger' ? z : z - TUBE_DIAMETER)),
         startOverhang: { min: getMinOverhang(edges[0], legs[0]), max: getHalfGap(runs[index - 1], run) },
         endOverhang: { min: getMinOverhang(getLast(edges), getLast(legs)), max: getHalfGap(run, runs[index + 1]) },
+        endLegs: [legs[0], getLast(legs)],
         neighbours: listNeighbourMembers(assembler, edges[edges.length >> 1], lift, z),
       },
       'double',

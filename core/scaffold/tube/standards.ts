@@ -1,12 +1,11 @@
 import { createBox, createPoint } from '../geometry';
 import { isInternalLeg, type LatticeLeg } from '../layout/lattice';
-import { TUBE_DIAMETER, type BoxShape, type Point3 } from '../model';
+import { BASE_PLATE, TUBE_DIAMETER, type BoxShape, type Point3 } from '../model';
 import { countAtMost, getMin, sortUnique } from '../sequences';
 import { ITEMS } from './catalogue';
 import { BOARD_THICKNESS, TOP_RAIL_HEIGHT } from './dimensions';
 import type { Member, TubeAssembler } from './TubeAssembler';
 
-const BASE_PLATE = { halfWidth: 75, thickness: 5 };
 const SOLE_BOARD = { halfLength: 225, halfWidth: 112 };
 /** The least height of a standard above its top lift. */
 const TOP_HEIGHTS = { internal: 200, perimeter: TOP_RAIL_HEIGHT + 60 };

@@ -1,6 +1,12 @@
 import { formatCount } from '../../rules/text';
 import { SOURCES } from '../checks/limits';
-import { proposeNoGableStep, proposeShorterBays, REMOVE_CLADDING, TIE_TOP_LIFT } from '../checks/remedies';
+import {
+  proposeFewerLifts,
+  proposeNoGableStep,
+  proposeShorterBays,
+  REMOVE_CLADDING,
+  TIE_TOP_LIFT,
+} from '../checks/remedies';
 import {
   applyDesignCover,
   capSheetLimit,
@@ -105,6 +111,25 @@ function checkSpacingAlong(scaffold: BuiltScaffold, { spans, spacingAlong }: Tie
   };
 }
 
+/** A shaft is tied at its corners. No published limit gives their spacing, so only an entered one can fail. */
+function checkShaftSpacingAlong(scaffold: BuiltScaffold): Finding[] {
+  const entered = findEnteredLimit(scaffold.params, 'maxTieSpacingAlong');
+  const spacing = getMax(scaffold.layout.faces.map((face) => face.length));
+  const comparison = compareToMax(spacing, entered ?? LIMITS.tieSpacingAlong, formatMetres);
+  const problem = `Ties are at the corners, ${comparison.drawn} apart.`;
+  const finding: Finding = {
+    rule: 'tieSpacingAlong',
+    title: 'Tie spacing along',
+    ...comparison,
+    problem: `${problem} The limit is ${comparison.limit}.`,
+    needsCompliance: true,
+    getFault: () => ({ partIndexes: scaffold.assembly.ties.map((tie) => tie.partIndex) }),
+  };
+  if (entered) return [finding];
+  if (comparison.outcome === 'pass') return [];
+  return [{ ...finding, outcome: 'confirm', problem: `${problem} Confirm whether it needs more between them.` }];
+}
+
 /** The built-in area stands unless both spacings are entered. */
 function getAreaLimit({ params }: BuiltScaffold): Limit {
   const up = findEnteredLimit(params, 'maxTieSpacingUp');
@@ -130,6 +155,11 @@ function checkAreaPerTie(scaffold: BuiltScaffold, { spacingUp, spacingAlong }: T
   };
 }
 
+function proposeLowerTop(scaffold: BuiltScaffold, removedLiftCount: number): Remedy | false {
+  const { levels } = scaffold.lattice;
+  return proposeFewerLifts(scaffold, levels[levels.length - 1 - removedLiftCount] - scaffold.layout.lowestZ);
+}
+
 function checkTopTie(scaffold: BuiltScaffold, { lines }: TieSurvey): Finding {
   const isClad = scaffold.params.cladding !== 'none';
   const limit =
@@ -148,7 +178,12 @@ function checkTopTie(scaffold: BuiltScaffold, { lines }: TieSurvey): Finding {
         scaffold,
         lines.filter((line) => line.liftsAboveTopTie > limit.value),
       ),
-      remedies: [TIE_TOP_LIFT, isClad && REMOVE_CLADDING, proposeNoGableStep(scaffold)],
+      remedies: [
+        TIE_TOP_LIFT,
+        isClad && REMOVE_CLADDING,
+        proposeNoGableStep(scaffold),
+        scaffold.lattice.plant !== null && proposeLowerTop(scaffold, liftCount - limit.value),
+      ],
     }),
   };
 }
@@ -218,6 +253,7 @@ export function checkRestraint(scaffold: BuiltScaffold, survey: TieSurvey): Find
   if (params.pavementLift) findings.push(checkPavementTies(scaffold, survey));
   if (assembly.ties.length === 0) return findings;
   findings.push(checkSpacingUp(scaffold, survey), checkTopTie(scaffold, survey));
+  if (scaffold.type === 'liftShaft') findings.push(...checkShaftSpacingAlong(scaffold));
   if (lattice.blocks[0].wall === null) return findings;
   return [
     ...findings,

@@ -329,6 +329,8 @@ const CASES = {
       },
     ],
     ['enteredTies', 'rakers on a sheet for ties', { fail: { tieType: 'raker', ...withSheet({ tieDuty: 2.7 }) } }],
+    ['baseRatio', 'on a sheet', { pass: withSheet({ maxBaseRatio: 5 }), fail: withSheet({ maxBaseRatio: 4.9 }) }],
+    ['groundSteps', 'under a base plate', { confirm: withWall({ groundSteps: [{ distance: 4074, drop: 150 }] }) }],
     ['railClearance', 'a short lift over a deck', { fail: { liftHeights: [null, null, 1299] } }],
     ['wind', 'entered', { confirm: withSheet({}), asEntered: withSheet({ windExposure: 'Moderate' }) }],
     ['safeHeight', 'left blank', { confirm: withSheet({ windExposure: 'Moderate' }) }],
@@ -386,6 +388,8 @@ const CASES = {
       'free-standing on a sheet',
       { pass: withSheet({ maxMainBoards: 7 }), fail: withSheet({ maxMainBoards: 6 }) },
     ],
+    ['platformWidth', 'tied and narrow', { pass: { ...TIED_TOWER, width: 948 }, fail: { ...TIED_TOWER, width: 947 } }],
+    ['baseRatio', 'tied, on a sheet', { fail: { ...TIED_TOWER, ...withSheet({ maxBaseRatio: 3 }) } }],
     ['platformWidth', 'tied', { pass: TIED_TOWER, fail: { ...TIED_TOWER, width: 1300 } }],
   ],
   birdcage: [
@@ -402,6 +406,12 @@ const CASES = {
       { pass: { width: 1700, ...withHeight(5100) }, confirm: { width: 1700, ...withHeight(5101) } },
     ],
     ['liftHeight', 'first lift', { pass: { liftHeights: [2500] }, fail: { liftHeights: [2501] } }],
+    ['liftHeight', 'first lift outdoors', { pass: OUTDOOR_SHEET, fail: { ...OUTDOOR_SHEET, liftHeights: [2001] } }],
+    [
+      'platformWidth',
+      'a bay on a sheet',
+      { pass: withSheet({ maxMainBoards: 7 }), fail: withSheet({ maxMainBoards: 6 }) },
+    ],
     ['boardedLifts', 'built in', { pass: {}, fail: { boardedLifts: 'topTwo' } }],
     ['checkCouplers', 'omitted', { pass: CLASS_B, fail: { checkCouplers: false } }],
     ['checkCouplers', 'class B under class 4', { fail: { ...CLASS_B, dutyClass: 4 } }],
@@ -436,6 +446,13 @@ const CASES = {
   liftShaft: [
     ['edgeProtection', 'wall gap', { pass: { wallGap: 225 }, fail: { wallGap: 226 } }],
     ['platformWidth', 'class 3', { pass: { shaftWidth: 1300 }, fail: { shaftWidth: 1299 } }],
+    ['tieSpacingAlong', 'built in', { confirm: { shaftLength: 4353 } }],
+    [
+      'tieSpacingAlong',
+      'on a sheet',
+      { pass: withSheet({ maxTieSpacingAlong: 1748 }), fail: withSheet({ maxTieSpacingAlong: 1747 }) },
+    ],
+    ['access', 'a handhold that meets the wall', { pass: {}, confirm: { shaftLength: 1400 } }],
     ['ties', 'omitted', { pass: { tieType: 'anchor' }, fail: { tieType: 'none' } }],
     ['tieSpacingUp', 'built in', { pass: {}, fail: { liftHeights: [null, 2001] } }],
     ['topTie', 'built in', { pass: { lifts: 4, tieTopLift: false }, fail: { lifts: 5, tieTopLift: false } }],
@@ -538,7 +555,7 @@ describe('the TG20:13 interior birdcage sheet', () => {
     ['a second loaded lift', { boardedLifts: 'topTwo', loadedLifts: 2 }, ['loadedLifts', 'boardedLifts']],
     ['board transoms 1.2 m apart', { boardSupportSpacing: 1200 }, ['boardSupports']],
     ['alternate frames braced', { frameBracing: 'alternate' }, ['frameBracing']],
-    ['an open-sided building', { location: 'outdoors' }, ['height', 'location']],
+    ['an open-sided building', { location: 'outdoors' }, ['liftHeight', 'height', 'location']],
     ['class A couplers without check couplers', { checkCouplers: false }, ['checkCouplers']],
   ])('%s', (_description, changes, expectedRules) => {
     expect(listFailedRules(buildModel('birdcage', { ...baseCase, ...changes }))).toEqual(expectedRules);

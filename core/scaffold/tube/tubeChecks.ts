@@ -1,12 +1,21 @@
 /** Selects the rules and limits for each type of tube-and-fitting scaffold. */
 import { checkFacadeBracing, checkFrameBracing, checkPlanBracing } from '../checks/bracing';
 import { checkEnteredTies, checkExposure } from '../checks/exposure';
+import { checkGroundSteps } from '../checks/groundSteps';
 import { checkLegLoad } from '../checks/legLoad';
 import { SHARED_LIMITS, SOURCES } from '../checks/limits';
 import { checkBoardedLifts, checkCladding, checkDutyClass, checkLoadedLifts, checkLocation } from '../checks/loading';
 import { findCappedLimit, getLowerLimit, type Finding, type Limit } from '../checks/result';
 import { checkAccess, checkEdgeProtection, checkGroundSlope, checkSoleBoards } from '../checks/site';
-import { checkBaseRatio, checkBaseSize, checkBayLength, checkHeight, checkLiftHeight } from '../checks/size';
+import {
+  checkBaseRatio,
+  checkBaseSize,
+  checkBayLength,
+  checkEnteredBaseRatio,
+  checkEnteredGridWidth,
+  checkHeight,
+  checkLiftHeight,
+} from '../checks/size';
 import { checkPlant, checkShaftBase } from '../checks/support';
 import { surveyTies } from '../checks/tieSurvey';
 import { formatForce } from '../format';
@@ -53,7 +62,9 @@ function checkLifts(scaffold: BuiltScaffold): Finding {
   const upperLimit = findCappedLimit(params, 'maxLiftHeight', SHARED_LIMITS.sheetLiftHeight) ?? LIMITS.liftHeight;
   const entered = findCappedLimit(params, 'maxFirstLiftHeight', SHARED_LIMITS.sheetLiftHeight);
   if (type === 'birdcage') {
-    return checkLiftHeight(scaffold, getLowerLimit(LIMITS.birdcageFirstLift, entered), upperLimit);
+    // The taller first lift comes from a sheet that allows for no wind.
+    const siteLimit = entered ?? (params.location === 'outdoors' ? upperLimit : null);
+    return checkLiftHeight(scaffold, getLowerLimit(LIMITS.birdcageFirstLift, siteLimit), upperLimit);
   }
   return checkLiftHeight(
     scaffold,
@@ -69,6 +80,7 @@ function checkTied(scaffold: BuiltScaffold): Finding[] {
   );
   return [
     checkHeight(scaffold, LIMITS.height),
+    ...checkEnteredBaseRatio(scaffold),
     checkLoadedLifts(scaffold, LIMITS.loadedLifts),
     ...checkRestraint(scaffold, survey),
     ...checkExposure(scaffold, false),
@@ -125,6 +137,7 @@ function checkBirdcage(scaffold: BuiltScaffold): Finding[] {
     checkLoadedLifts(scaffold, LIMITS.birdcageWorkingLifts),
     checkFrameBracing(scaffold, { ...LIMITS.baysPerBrace, source: BIRDCAGE_SOURCE }),
     ...checkTopCouplers(scaffold),
+    ...checkEnteredGridWidth(scaffold),
     checkCladding(scaffold, 'fail'),
     ...checkExposure(scaffold, true),
     checkLegLoad(
@@ -169,5 +182,6 @@ export function runTubeChecks(scaffold: BuiltScaffold): Finding[] {
     checkAccess(scaffold),
     checkSoleBoards(scaffold),
     ...(scaffold.type === 'platformOnPlant' ? [] : [checkGroundSlope(scaffold)]),
+    ...checkGroundSteps(scaffold),
   ];
 }

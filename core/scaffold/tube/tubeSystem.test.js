@@ -1,7 +1,9 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { buildModel, getCheck, getQuantities, listParts, sumQuantities } from '../../../test/support/scaffold.js';
 import * as invariants from '../../../test/support/scaffoldInvariants.js';
 import { defineSharedProperties } from '../../../test/support/scaffoldProperties.js';
+import { buildScaffold } from '../build';
 import { SCAFFOLD_TYPE_LABELS } from '../options';
 import { BOARDS, TUBES } from './catalogue';
 
@@ -95,6 +97,31 @@ describe('setting out', () => {
     expect(new Set(rails.map((rail) => rail.lift))).toEqual(new Set([2]));
   });
 
+  it('rails the wall side of an unboarded lift that inside boards hold back from the wall', () => {
+    const rails = listParts(buildModel('independent', { insideBoards: 1 }), 'guardrail');
+    const innerRails = rails.filter(({ shape }) => shape.start.y === 1200 && shape.end.y === 1200);
+    expect(new Set(innerRails.map((rail) => rail.lift))).toEqual(new Set([1]));
+  });
+
+  it('ledger-braces both ends of a gable step', () => {
+    const braces = listParts(buildModel('independent', { elevations: [{ gableLifts: 1 }] }), 'ledgerBrace');
+    expect(braces.filter(({ lift }) => lift === 4).map(({ shape }) => shape.start.x)).toEqual([2000, 4000, 6000]);
+  });
+
+  it('ends no tube in random stepped ground', () => {
+    const createInteger = (min, max) => fc.noBias(fc.integer({ min, max }));
+    const step = fc.record({ distance: createInteger(100, 6000), drop: createInteger(-2800, 2800) });
+    const wall = fc.record({
+      length: createInteger(6000, 9000),
+      groundFall: createInteger(-3000, 3000),
+      groundSteps: fc.tuple(step, step),
+    });
+    for (const elevations of fc.sample(fc.tuple(wall, wall, wall), { seed: 4, numRuns: 60 })) {
+      const { model } = buildScaffold({ type: 'independent', system: 'tube', params: { elevations, lifts: 1 } });
+      if (model) expect(invariants.findBuriedTubeEnds(model), JSON.stringify(elevations)).toEqual([]);
+    }
+  });
+
   it('anchors at least half the ties of each elevation', () => {
     const model = buildModel('independent', {
       lifts: 2,
@@ -138,6 +165,7 @@ describe.each(Object.keys(SCAFFOLD_TYPE_LABELS))('random drawings of type %s', (
     curableRules: CURABLE_RULES,
     systemInvariants: [
       ['every tube is held by at least two fittings', invariants.findLooseParts],
+      ['no tube ends in the ground', invariants.findBuriedTubeEnds],
       ['every open edge is guarded', invariants.findUnguardedEdges],
       ['every tube and board is drawn at its stock length, or marked as cut', findNonStockParts],
     ],

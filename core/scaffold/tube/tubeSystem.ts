@@ -1,4 +1,4 @@
-import { listCladdingPanels } from '../cladding';
+import { createCladdingShape, listEdgeCladding } from '../cladding';
 import type { Lattice } from '../layout/lattice';
 import type { Fact } from '../model';
 import type { ScaffoldType } from '../options';
@@ -36,8 +36,10 @@ function assembleParts(type: ScaffoldType, params: ScaffoldParams, lattice: Latt
   addRestraints(assembler);
   for (const flight of lattice.flights.filter(({ isOutside }) => isOutside)) addOutsideLadder(assembler, flight);
   if (params.cladding !== 'none') {
-    for (const panel of listCladdingPanels(lattice, params, TOP_RAIL_HEIGHT)) {
-      assembler.addPart({ code: ITEMS[params.cladding].code, role: params.cladding, ...panel });
+    for (const panel of listEdgeCladding(lattice, params, TOP_RAIL_HEIGHT)) {
+      const { faceIndex, lift } = panel;
+      const shape = createCladdingShape(panel);
+      assembler.addPart({ code: ITEMS[params.cladding].code, role: params.cladding, shape, faceIndex, lift });
     }
   }
   return assembler.assembly;

@@ -3,7 +3,7 @@ import { layoutRow, type LayoutContext } from './annotationRows';
 import { expandBox, getCentre, getHeight, getWidth, mergeBoxes, scaleBox } from './boxes';
 import { estimateTextWidth, getLabelBox, LabelSet } from './labels';
 import { encloseShapes, ShapeBatch } from './shapes';
-import type { Annotations, Box, Label, Point, Shape, Side, View } from './view';
+import type { Annotations, Box, Label, Point, SectionLine, Shape, Side, View } from './view';
 
 /** Coordinates are output units: a view's millimetres multiplied by the scale. */
 export interface AnnotationLayout {
@@ -19,7 +19,7 @@ const MIN_DETAIL_SIZE_EMS = 27;
 const MAX_HATCH_COUNT = 400;
 
 export function createAnnotations(annotations: Partial<Annotations> = {}): Annotations {
-  return { rows: [], ties: [], standards: [], ground: [], captions: [], ...annotations };
+  return { rows: [], ties: [], standards: [], ground: [], captions: [], sectionLines: [], ...annotations };
 }
 
 function layoutGround({ scale, fontSize, batch }: LayoutContext, ground: readonly Point[]): void {
@@ -45,7 +45,7 @@ function layoutSymbols({ scale, fontSize, batch }: LayoutContext, { ties, standa
   for (const { x, y } of standards) batch.addCircle('marker', x * scale, y * scale, standardRadius);
 }
 
-function layoutSectionLine(context: LayoutContext, line: NonNullable<Annotations['sectionLine']>): void {
+function layoutSectionLine(context: LayoutContext, line: SectionLine): void {
   const { scale, fontSize, batch, labelSet } = context;
   const { start, end, direction, text } = line;
   const length = Math.hypot(end.x - start.x, end.y - start.y);
@@ -97,7 +97,7 @@ export function layoutAnnotations(view: View, scale: number, fontSize: number): 
 
   layoutGround(context, annotations.ground);
   layoutSymbols(context, annotations);
-  if (annotations.sectionLine) layoutSectionLine(context, annotations.sectionLine);
+  for (const line of annotations.sectionLines) layoutSectionLine(context, line);
 
   // Rows start outside the section's arrows, which may project from the view's bounds.
   const rowContext = { ...context, bounds: mergeBoxes([bounds, ...labelSet.boxes]) };

@@ -1,4 +1,5 @@
 import { groupBy, maxBy } from 'lodash-es';
+import { BRACKET_WIDTHS } from '../layher/sizes';
 import type { Face, Part, PartRole, ScaffoldModel, Solid } from '../model';
 import { createAnnotations } from './annotations';
 import { createBox, enclosePoints, expandBox, getHeight, getWidth, intersectBoxes, mergeBoxes } from './boxes';
@@ -6,16 +7,14 @@ import { formatLevel, listRaisedLegs } from './levels';
 import { projectParts } from './orthographic';
 import { collectFaults, listFaceParts, type ViewOptions } from './partStyles';
 import { getFacePoint, planProjection, projectBounds } from './projection';
-import { chooseSectionCut, SECTION_LETTER } from './section';
+import { chooseSectionCut, listSections, type Section } from './section';
 import { encloseShapes, ShapeBatch } from './shapes';
 import { createDimensionRows } from './uprightView';
-import type { AnnotationRow, Annotations, Box, Point, Side, View } from './view';
+import type { AnnotationRow, Annotations, Box, Point, SectionLine, Side, View } from './view';
 
 export interface PlanOptions extends ViewOptions {
-  /** The face to highlight. */
+  /** The elevation to highlight, if there are several. */
   selectedFaceIndex?: number | null;
-  /** The face that the section line crosses. Defaults to the first. */
-  sectionFaceIndex?: number;
 }
 
 const HIT_MARGIN = 250;
@@ -86,14 +85,14 @@ function selectPlanParts(model: ScaffoldModel, faultyParts: ReadonlySet<Part>): 
   );
 }
 
-function createSectionLine(model: ScaffoldModel, faceIndex: number): Annotations['sectionLine'] {
+function createSectionLine(model: ScaffoldModel, { letter, faceIndex }: Section): SectionLine {
   const face = model.layout.faces[faceIndex];
   const { offset } = chooseSectionCut(face, listFaceParts(model, faceIndex));
   return {
-    start: getPlanPoint(face, offset, SECTION_OVERRUN),
+    start: getPlanPoint(face, offset, BRACKET_WIDTHS[model.params.outsideBrackets] + SECTION_OVERRUN),
     end: getPlanPoint(face, offset, -(face.wall?.distance ?? face.depth) - SECTION_OVERRUN),
     direction: { x: face.direction.x, y: -face.direction.y },
-    text: SECTION_LETTER,
+    text: letter,
   };
 }
 
@@ -133,7 +132,7 @@ export function drawPlan(model: ScaffoldModel, options: PlanOptions = {}): View 
     if (solid.kind === 'plant') overlay.addBox('hiddenOutline', box);
   }
   const selectedArea = hitAreas.find((area) => area.faceIndex === options.selectedFaceIndex);
-  if (selectedArea) underlay.addBox('selection', selectedArea.box);
+  if (selectedArea && model.params.elevations.length > 1) underlay.addBox('selection', selectedArea.box);
 
   const { shapes: partShapes, ties } = projectParts(selectPlanParts(model, faults.parts), planProjection, faults.parts);
   const shapes = [...underlay.listShapes(), ...partShapes, ...overlay.listShapes()];
@@ -146,7 +145,7 @@ export function drawPlan(model: ScaffoldModel, options: PlanOptions = {}): View 
       ties,
       standards: legs.map(({ x, y }) => ({ x, y: -y })),
       captions: createCaptions(model),
-      sectionLine: createSectionLine(model, options.sectionFaceIndex ?? 0),
+      sectionLines: listSections(model).map((section) => createSectionLine(model, section)),
     }),
     hitAreas,
   };

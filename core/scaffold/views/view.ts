@@ -98,6 +98,14 @@ export type AnnotationRow = { isDetail?: boolean } & (
   | { kind: 'callouts'; side: 'right'; callouts: Callout[] }
 );
 
+export interface SectionLine {
+  start: Point;
+  end: Point;
+  /** The unit vector in which the section looks. */
+  direction: Point;
+  text: string;
+}
+
 /** Text and symbols, which keep their size at any scale. `layoutAnnotations` positions them. */
 export interface Annotations {
   /** The rows of one side stack outwards in this order. */
@@ -110,8 +118,7 @@ export interface Annotations {
   /** Each is centred in its box, and omitted when it does not fit. `hasMask` blanks the lines behind the text. */
   captions: { text: string; box: Box; hasMask?: boolean }[];
   limit?: { y: number; text: string };
-  /** `direction` is the unit vector in which the section looks. */
-  sectionLine?: { start: Point; end: Point; direction: Point; text: string };
+  sectionLines: SectionLine[];
 }
 
 export type LabelStyle = 'dimension' | 'marker' | 'limit';

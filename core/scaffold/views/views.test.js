@@ -6,7 +6,7 @@ import { createBox, getCentre } from './boxes';
 import { drawElevation } from './elevation';
 import { renderPictureSvg } from './picture';
 import { drawPlan } from './plan';
-import { drawSection } from './section';
+import { drawSection, listSections } from './section';
 import { findTappedFace, fitView, SCREEN_FONT_SIZE } from './viewport';
 
 const PHONE_FRAME = createBox(8, 56, 374, 260);
@@ -64,6 +64,33 @@ describe('elevation', () => {
 
 test('the section passes through a tied frame', () => {
   expect(drawSection(semi, 0).annotations.ties).not.toHaveLength(0);
+});
+
+describe('sections', () => {
+  const listCutFaces = (model) => listSections(model).map(({ faceIndex }) => faceIndex);
+
+  test.each([
+    ['equal elevations', [0], 'tube', [{}, {}]],
+    ['a lower elevation', [0, 2], 'tube', [{}, {}, { lifts: 2 }]],
+    ['a gable step', [1], 'tube', [{}, { gableLifts: 1 }, {}]],
+    ['a roof catch on one wall', [0, 1], 'layher', [{}, { roofCatch: true }]],
+  ])('%s: cuts faces %j', (_description, expectedIndexes, system, elevations) => {
+    expect(listCutFaces(buildModel('independent', { elevations }, system))).toEqual(expectedIndexes);
+  });
+
+  test('a tied tower has one', () => {
+    expect(listCutFaces(buildModel('tower', { tieType: 'anchor' }))).toEqual([0]);
+  });
+
+  test('the plan marks each', () => {
+    const model = buildModel('independent', { elevations: [{}, { lifts: 2 }] });
+    expect(drawPlan(model).annotations.sectionLines.map((line) => line.text)).toEqual(['A', 'B']);
+  });
+
+  test('a lower elevation is not cut at the corner of a taller one', () => {
+    const model = buildModel('independent', { elevations: [{ lifts: 5 }, { lifts: 1 }] });
+    expect(drawSection(model, 1).bounds.top).toBeGreaterThan(-4500);
+  });
 });
 
 test('the plan states the level of a leg that stands on plant', () => {

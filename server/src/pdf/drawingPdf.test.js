@@ -107,6 +107,7 @@ describe('A3 drawing', async () => {
         lifts: 24,
         boardedLifts: Array.from({ length: 12 }, (_, index) => 2 * index + 2),
         compliance: {
+          kind: 'design',
           reference: 'W'.repeat(60),
           windExposure: 'W'.repeat(60),
           cladding: 'netting',
@@ -136,8 +137,28 @@ describe('A4 load list', () => {
     expect(await readPdfText(await renderDocument('loadList', { extraLines }))).toContain('GW Gin wheel 2 4.50 9.0');
   });
 
+  test('never ends a page with the heading of a group', async () => {
+    const params = {
+      lifts: 4,
+      access: 'stair',
+      insideBrackets: 'narrow',
+      outsideBrackets: 'wide',
+      elevations: [
+        { length: 16_000, groundFall: 700, ladderBay: 2 },
+        { length: 8200, roofCatch: true },
+      ],
+    };
+    const [, secondPage] = await readPdfPages(await renderDocument('loadList', { system: 'layher', params }));
+    expect(secondPage).toMatch(/kg each kg\nTube [\d.]+\nT10/);
+  });
+
   test('warns on its first page when the drawing fails a check', async () => {
     const [firstPage] = await readPdfPages(await renderDocument('loadList', { type: 'tower', params: { lifts: 4 } }));
     expect(firstPage).toContain('1 check fails');
   });
+});
+
+test.each(['drawing', 'loadList'])('the %s names what the load list does not include', async (kind) => {
+  const text = await readPdfText(await renderDocument(kind, { params: { cladding: 'netting' } }));
+  expect(text).toContain('Needed, but not included Netting ties. Load enough for 74 m²');
 });

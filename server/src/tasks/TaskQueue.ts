@@ -10,6 +10,8 @@ export interface Task<Data extends object = object> {
   retryLimit: number;
   /** A cron expression in London time. A scheduled task receives empty data. */
   schedule?: string;
+  /** Queues one run with empty data whenever a server starts. */
+  runsAtStartup?: boolean;
   run(services: Services, data: Data): Promise<void>;
   /** Called once, after the last retry has failed. */
   handleFailure?(services: Services, data: Data): Promise<void>;
@@ -37,6 +39,7 @@ export class TaskQueue {
       if (task.schedule) {
         await this.boss.schedule(task.name, task.schedule, {}, { ...this.getOptions(task), tz: 'Europe/London' });
       }
+      if (task.runsAtStartup) await this.enqueue(task, {});
       this.workers.set(task.name, new TaskWorker(this.boss, task, services));
     }
   }

@@ -1,13 +1,15 @@
 import { Card, EmptyState, ListRow, RowCard, Section } from '@/components/common';
 import { ScaffoldPicture } from '@/components/scaffold/ScaffoldPicture';
 import { useIsOffice } from '@/hooks/useAccount';
+import { useFailedCheckCount } from '@/hooks/useFailedCheckCount';
 import { useRecordsWhere } from '@/hooks/useRecords';
 import { useAppNavigation } from '@/navigation/hooks';
 import { colors, space } from '@/theme';
 import { scheduleSizes } from '@/theme/schedule';
 import { getDrawingTitle } from '@soleboard/core/records/drawings/labels';
 import type { RecordOf } from '@soleboard/core/records/registry';
-import { formatCount, joinParts } from '@soleboard/core/rules/text';
+import { joinParts } from '@soleboard/core/rules/text';
+import { formatFailureCount } from '@soleboard/core/scaffold/format';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLoadWeight } from './useLoadWeight';
@@ -15,7 +17,7 @@ import { useLoadWeight } from './useLoadWeight';
 function DrawingCard({ drawing }: { drawing: RecordOf<'drawings'> }): ReactElement {
   const navigation = useAppNavigation();
   const weight = useLoadWeight([drawing]);
-  const failCount = drawing.checkResults.filter(({ outcome }) => outcome === 'fail').length;
+  const failCount = useFailedCheckCount(drawing);
   const revisionText = `Rev ${drawing.revision} ${drawing.pdfKey ? 'issued' : 'draft'}`;
   return (
     <RowCard>
@@ -24,7 +26,7 @@ function DrawingCard({ drawing }: { drawing: RecordOf<'drawings'> }): ReactEleme
       </View>
       <ListRow
         title={getDrawingTitle(drawing)}
-        subtitle={joinParts([revisionText, failCount > 0 && formatCount(failCount, 'check fails', 'checks fail')])}
+        subtitle={joinParts([revisionText, failCount > 0 && formatFailureCount(failCount)])}
         icon={failCount > 0 ? 'alert-circle' : 'pencil-ruler'}
         tone={failCount > 0 ? 'danger' : 'info'}
         onPress={() => navigation.navigate('Drawing', { drawingId: drawing.id })}

@@ -27,7 +27,10 @@ function buildRegisterRequest(job: RecordOf<'jobs'>): DocumentRequest | null {
   return createRegisterRequest(inspections, getParties(job.id));
 }
 
-/** Only the server issues a final. The device can reprint one that has been issued, from the content stored with it. */
+/**
+ * Only the server issues a final. The device can reprint one from the content stored with it. An outdated one would
+ * come out differently, so it is reprinted as a draft.
+ */
 function buildDrawingRequest(drawing: RecordOf<'drawings'>, query: Query): DocumentRequest | null {
   const drawnBy = findRecord('users', drawing.createdBy)?.name ?? '';
   const partOverrides = findRecord('companies', drawing.companyId)?.partOverrides ?? [];
@@ -39,12 +42,17 @@ function buildDrawingRequest(drawing: RecordOf<'drawings'>, query: Query): Docum
     date: getLondonDate(new Date()),
   };
   if (query.document === 'load-list') return createLoadListRequest(source);
-  const revision = query.final === 'true' ? drawing.revision : query.revision;
+  const revision = query.revision ?? (query.final === 'true' ? drawing.revision : null);
   if (!revision) return createDrawingRequest({ ...source, isFinal: false });
   const final = drawing.finals.find((candidate) => candidate.revision === revision);
   if (!final) return null;
   const issued = { ...drawing, ...final.content, revision };
-  return createDrawingRequest({ ...source, drawing: issued, date: getLondonDate(final.issuedAt), isFinal: true });
+  return createDrawingRequest({
+    ...source,
+    drawing: issued,
+    date: getLondonDate(final.issuedAt),
+    isFinal: !final.isOutdated,
+  });
 }
 
 const requestBuilders: { [Name in Collection]?: RequestBuilder<Name> } = {

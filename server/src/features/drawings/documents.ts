@@ -1,5 +1,5 @@
 import { formatDrawingReference } from '@soleboard/core/records/drawings/labels';
-import { deriveRevision, getDrawingContent } from '@soleboard/core/records/drawings/revisions';
+import { deriveRevision, findIssuableRevision, getDrawingContent } from '@soleboard/core/records/drawings/revisions';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { isOfficeRole } from '@soleboard/core/records/roles';
 import {
@@ -26,11 +26,14 @@ const querySchema = z
   .object({
     /** The current revision's final, which an office user's first request issues. */
     final: z.stringbool({ error: 'Set final to true or false.' }).default(false),
-    /** An issued final, by its letter. */
+    /** An issued final, by its letter. With `final`, the next letter issues an outdated final again. */
     revision: z.string().toUpperCase().optional(),
     document: z.literal('load-list', 'Set document to load-list, or leave it out.').optional(),
   })
-  .refine((query) => Object.values(query).filter(Boolean).length <= 1, 'Ask for one of final, revision and document.');
+  .refine(
+    ({ final, revision, document }) => !(document && (final || revision)),
+    'Ask for the load list or a final, not both.',
+  );
 
 async function loadDrawingSource(records: CompanyRecords, drawing: Drawing): Promise<DrawingSource> {
   const author = drawing.createdBy ? await records.find('users', drawing.createdBy) : null;
@@ -52,7 +55,7 @@ function assertChecksPass(drawing: Drawing): void {
   });
 }
 
-/** Renders and stores the current revision. Of simultaneous requests, the first to commit is kept. */
+/** Renders and stores `drawing.revision`. Of simultaneous requests, the first to commit is kept. */
 async function issueFinal(records: CompanyRecords, drawing: Drawing, user: User): Promise<void> {
   const request = createDrawingRequest({ ...(await loadDrawingSource(records, drawing)), isFinal: true });
   const { bytes } = await loadDocument(records, request);
@@ -60,14 +63,17 @@ async function issueFinal(records: CompanyRecords, drawing: Drawing, user: User)
   const content = getDrawingContent(drawing);
   await runRecordTransaction(records.services, { companyId: records.companyId, user }, async (transaction) => {
     const latest = await transaction.get('drawings', drawing.id);
-    if (latest.revision !== drawing.revision || !isEqual(getDrawingContent(latest), content)) {
+    if (
+      ![latest.revision, findIssuableRevision(latest)].includes(drawing.revision) ||
+      !isEqual(getDrawingContent(latest), content)
+    ) {
       throw new ApiError(
         409,
         'changed',
         'The drawing was changed while its PDF was being made. Check it and try again.',
       );
     }
-    if (latest.pdfKey) return;
+    if (latest.finals.some((final) => final.revision === drawing.revision)) return;
     const finals = [
       ...latest.finals,
       { revision: drawing.revision, pdfKey, issuedAt: records.now, issuedByName: user.name, content },
@@ -85,18 +91,19 @@ async function getIssuedSource(records: CompanyRecords, drawing: Drawing, revisi
 
 export const drawingDocumentHooks: RecordBehaviour<'drawings'> = {
   async prepareDocument(records, drawing, { viewer: { user }, query }) {
-    if (!parseOrRefuse(querySchema, query).final || drawing.pdfKey) return;
+    const { final, revision = drawing.revision } = parseOrRefuse(querySchema, query);
+    if (!final || revision !== findIssuableRevision(drawing)) return;
     assertChecksPass(drawing);
     if (!isOfficeRole(user.role)) throw createForbiddenError('The office has not issued this revision yet.');
-    await issueFinal(records, drawing, user);
+    await issueFinal(records, { ...drawing, revision }, user);
   },
 
   async buildDocument(records, drawing, query) {
     const { final, revision, document } = parseOrRefuse(querySchema, query);
     if (document) return createLoadListRequest(await loadDrawingSource(records, drawing));
+    if (final) assertChecksPass(drawing);
     if (revision) return getIssuedSource(records, drawing, revision);
     if (final) {
-      assertChecksPass(drawing);
       if (!drawing.pdfKey) {
         throw createRuleError('notIssued', 'This revision has not been issued. Issue its final PDF first.');
       }

@@ -68,6 +68,24 @@ describe('saving', () => {
     expect([status, Object.keys(body.fields)]).toEqual([400, [path]]);
   });
 
+  test.each(['birdcage', 'liftShaft', 'tower', 'platformOnPlant'])(
+    'a Layher %s refuses brackets and a roof catch',
+    async (type) => {
+      const params = { insideBrackets: 'narrow', outsideBrackets: 'wide', elevations: [{ roofCatch: true }] };
+      const { body } = await owner.request('PUT', `/drawings/${randomUUID()}`, {
+        jobId: job.id,
+        type,
+        system: 'layher',
+        params,
+      });
+      expect(Object.keys(body.fields)).toEqual([
+        'params.elevations',
+        'params.insideBrackets',
+        'params.outsideBrackets',
+      ]);
+    },
+  );
+
   test('the type of a stored drawing can be changed alone', async () => {
     const { id } = await createTower({ params: { length: 2100 } });
     expect(await owner.updateRecord('drawings', id, { type: 'liftShaft' })).toMatchObject({ type: 'liftShaft' });
@@ -137,6 +155,19 @@ describe('revisions', () => {
     const drawing = await createIssuedTower();
     await owner.updateRecord('drawings', drawing.id, { params: TOO_TALL });
     expect((await requestPdf(lead, drawing, '?revision=A')).body.equals(drawing.issuedBytes)).toBe(true);
+  });
+
+  test.each(['', '&revision=A', '&revision=B'])(
+    '?final=true%s is refused once an issued drawing is edited to fail',
+    async (query) => {
+      const drawing = await createIssuedTower();
+      await owner.updateRecord('drawings', drawing.id, { params: TOO_TALL });
+      expect((await requestPdf(owner, drawing, `?final=true${query}`)).status).toBe(422);
+    },
+  );
+
+  test('a current final cannot be issued again as the next revision', async () => {
+    expect((await requestPdf(owner, await createIssuedTower(), '?final=true&revision=B')).status).toBe(404);
   });
 
   test('undoing every edit returns to the issued revision', async () => {

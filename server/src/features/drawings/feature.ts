@@ -11,7 +11,9 @@ import type { ServerFeature } from '../feature';
 import { drawingDocumentHooks } from './documents';
 import { assertParamsDrawn, buildModelOrRefuse } from './drawingModel';
 import './tables';
-import { listStoredLines, partOverrideBehaviour } from './partOverrides';
+import { partOverrideBehaviour } from './partOverrides';
+import { recheckDrawingsTask } from './recheckTask';
+import { deriveStoredResults } from './storedResults';
 import { registerViewerScript } from './viewerScript';
 
 function dropUnlistedTicks(ticks: readonly LoadTick[], drawing: InputOf<'drawings'>, model: ScaffoldModel): LoadTick[] {
@@ -24,20 +26,19 @@ const drawingBehaviour: RecordBehaviour<'drawings'> = {
 
   async prepareWrite(transaction, { input, previous }) {
     const isNewToJob = previous?.jobId !== input.jobId;
-    const finals = previous?.finals ?? [];
-    if (isNewToJob && finals.length > 0) {
+    if (isNewToJob && previous?.finals.length) {
       throw createRuleError('issued', 'This drawing has been issued for its job, so it cannot move to another.');
     }
     const model = buildModelOrRefuse(input);
     assertParamsDrawn(model, input.params, previous?.params);
     // Stored with every default filled in, so that a later change to a default cannot alter the drawing.
     const { params } = model;
+    const results = deriveStoredResults(model, (await transaction.getCompany()).partOverrides, previous);
     return {
       params,
-      checkResults: model.checks.map(({ rule, pass, message, outcome }) => ({ rule, pass, message, outcome })),
-      loadList: listStoredLines(model, (await transaction.getCompany()).partOverrides),
+      ...results,
       loadTicks: dropUnlistedTicks(previous?.loadTicks ?? [], input, model),
-      ...deriveRevision({ ...input, params }, finals),
+      ...deriveRevision({ ...input, params }, results.finals),
       ...(isNewToJob && { number: await transaction.takeNumber(`drawings/${input.jobId}`) }),
     };
   },
@@ -45,6 +46,7 @@ const drawingBehaviour: RecordBehaviour<'drawings'> = {
 
 export const drawingsFeature: ServerFeature = {
   behaviours: { drawings: drawingBehaviour, companies: partOverrideBehaviour },
+  tasks: [recheckDrawingsTask],
 
   registerRoutes(api) {
     registerViewerScript(api);

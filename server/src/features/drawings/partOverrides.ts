@@ -1,18 +1,6 @@
-import type { PartOverride } from '@soleboard/core/records/company/partOverride';
-import type { RecordOf } from '@soleboard/core/records/registry';
 import { LAYHER_PARTS } from '@soleboard/core/scaffold/layher/catalogue';
-import { extendLoadList } from '@soleboard/core/scaffold/loadList';
-import type { ScaffoldModel } from '@soleboard/core/scaffold/model';
 import { isEqual } from 'lodash-es';
 import type { RecordBehaviour } from '../../records/behaviour';
-
-export function listStoredLines(
-  model: ScaffoldModel,
-  overrides: readonly PartOverride[],
-): RecordOf<'drawings'>['loadList'] {
-  const { lines } = extendLoadList(model.loadList, { sparesPercent: 0, extraLines: [] }, overrides);
-  return lines.map(({ code, name, qty }) => ({ code, name, qty }));
-}
 
 /** Renumbers stored load lists when the overrides change. Lines are matched by name, which saves rebuilding each drawing. */
 export const partOverrideBehaviour: RecordBehaviour<'companies'> = {

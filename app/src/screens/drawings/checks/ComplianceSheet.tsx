@@ -4,8 +4,15 @@ import { AttachmentField } from '@/components/fields/AttachmentField';
 import { Sheet } from '@/components/frame';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useLayout } from '@/hooks/useLayout';
-import { DESIGN_COVERS, OPTION_LABELS, RANGES, type ScaffoldSystem } from '@soleboard/core/scaffold/options';
+import {
+  listDesignCovers,
+  OPTION_LABELS,
+  RANGES,
+  type ScaffoldSystem,
+  type ScaffoldType,
+} from '@soleboard/core/scaffold/options';
 import { complianceSchema, type Compliance } from '@soleboard/core/scaffold/params';
+import { pick } from 'lodash-es';
 import type { ReactElement } from 'react';
 import { listOptions } from '../params/paramFields';
 import { OptionalRangeField } from '../params/RangeFields';
@@ -30,6 +37,7 @@ const LIMIT_FIELDS = [
 
 interface ComplianceSheetProps {
   drawingId: string;
+  type: ScaffoldType;
   system: ScaffoldSystem;
   compliance: Compliance | null;
   onChange(compliance: Compliance | null): void;
@@ -39,6 +47,7 @@ interface ComplianceSheetProps {
 /** Enters the limits of a compliance sheet or an engineer's design, which the drawing is then checked against. */
 export function ComplianceSheet({
   drawingId,
+  type,
   system,
   compliance,
   onChange,
@@ -120,7 +129,7 @@ export function ComplianceSheet({
       {form.values.kind === 'design' && (
         <MultiChoiceField
           label="The design also covers"
-          options={listOptions(OPTION_LABELS.designCovers).filter(({ value }) => DESIGN_COVERS[system].includes(value))}
+          options={listOptions(pick(OPTION_LABELS.designCovers, listDesignCovers(type, system)))}
           {...form.bindField('designCovers')}
         />
       )}

@@ -1,5 +1,6 @@
 import type { Status } from '@/components/common';
 import { formatCount } from '@soleboard/core/rules/text';
+import { formatFailureCount } from '@soleboard/core/scaffold/format';
 import { OUTCOME_LABELS, type CheckOutcome, type CheckSummary } from '@soleboard/core/scaffold/model';
 
 export const outcomeStatuses: Record<CheckOutcome, Status> = {
@@ -12,7 +13,7 @@ export const outcomeStatuses: Record<CheckOutcome, Status> = {
 
 export function getSummaryStatus({ failCount, passCount }: CheckSummary): Status {
   return failCount > 0
-    ? { ...outcomeStatuses.fail, label: formatCount(failCount, 'check fails', 'checks fail') }
+    ? { ...outcomeStatuses.fail, label: formatFailureCount(failCount) }
     : { ...outcomeStatuses.pass, label: formatCount(passCount, 'check passes', 'checks pass') };
 }
 

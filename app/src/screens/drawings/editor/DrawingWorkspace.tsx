@@ -123,6 +123,7 @@ export function DrawingWorkspace({ drawing, initialModel }: DrawingWorkspaceProp
       {isEditingCompliance && (
         <ComplianceSheet
           drawingId={drawing.id}
+          type={form.type}
           system={form.system}
           compliance={form.params.compliance}
           onChange={(compliance) => form.changeParams({ compliance })}

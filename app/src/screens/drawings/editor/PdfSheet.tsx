@@ -2,10 +2,12 @@ import { ListRow, Notice, RowCard, Section } from '@/components/common';
 import { Sheet } from '@/components/frame';
 import { useIsOffice } from '@/hooks/useAccount';
 import { useAppNavigation } from '@/navigation/hooks';
+import { findIssuableRevision, isIssueOutdated } from '@soleboard/core/records/drawings/revisions';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { formatInstant } from '@soleboard/core/rules/calendar';
 import { joinParts } from '@soleboard/core/rules/text';
 import type { ReactElement } from 'react';
+import { ChangedSinceIssueNotice } from '../ChangedSinceIssueNotice';
 
 interface PdfSheetProps {
   drawing: RecordOf<'drawings'>;
@@ -17,6 +19,9 @@ interface PdfSheetProps {
 export function PdfSheet({ drawing, hasFailure, onClose }: PdfSheetProps): ReactElement {
   const navigation = useAppNavigation();
   const isOffice = useIsOffice();
+  const issuableRevision = findIssuableRevision(drawing);
+  const isOutdated = isIssueOutdated(drawing);
+  const currentPdfKey = isOutdated ? null : drawing.pdfKey;
   const openPdf = (query?: Record<string, string>): void => {
     onClose();
     navigation.navigate('Document', { ...query, collection: 'drawings', id: drawing.id });
@@ -25,15 +30,16 @@ export function PdfSheet({ drawing, hasFailure, onClose }: PdfSheetProps): React
   return (
     <Sheet title="A3 drawing" onClose={onClose}>
       {hasFailure && <Notice tone="danger" message="Only a draft can be made while a check fails." />}
-      {drawing.pdfKey === null && (
+      {isOutdated && <ChangedSinceIssueNotice drawing={drawing} />}
+      {issuableRevision !== null && (
         <RowCard>
           {isOffice && !hasFailure && (
             <ListRow
               icon="file-check-outline"
               tone="good"
               title="Issue final PDF"
-              subtitle={`Kept as Rev ${drawing.revision}. A later change starts the next revision.`}
-              onPress={() => openPdf({ final: 'true' })}
+              subtitle={`Kept as Rev ${issuableRevision}. A later change starts the next revision.`}
+              onPress={() => openPdf({ final: 'true', ...(isOutdated && { revision: issuableRevision }) })}
             />
           )}
           <ListRow
@@ -50,9 +56,9 @@ export function PdfSheet({ drawing, hasFailure, onClose }: PdfSheetProps): React
             {[...drawing.finals].reverse().map(({ revision, pdfKey, issuedAt, issuedByName }) => (
               <ListRow
                 key={revision}
-                icon={pdfKey === drawing.pdfKey ? 'file-check-outline' : 'history'}
-                tone={pdfKey === drawing.pdfKey ? 'good' : 'neutral'}
-                title={joinParts([`Rev ${revision}`, pdfKey === drawing.pdfKey ? 'Current' : 'Changed since'])}
+                icon={pdfKey === currentPdfKey ? 'file-check-outline' : 'history'}
+                tone={pdfKey === currentPdfKey ? 'good' : 'neutral'}
+                title={joinParts([`Rev ${revision}`, pdfKey === currentPdfKey ? 'Current' : 'Changed since'])}
                 subtitle={joinParts([formatInstant(issuedAt), issuedByName])}
                 onPress={() => openPdf({ revision })}
               />

@@ -13,6 +13,7 @@ import { getLoadedQuantity } from '@soleboard/core/records/drawings/loadTicks';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { createCsvFile } from '@soleboard/core/rules/csv';
 import { joinParts } from '@soleboard/core/rules/text';
+import { describeExclusion, EXCLUSIONS_HEADING } from '@soleboard/core/scaffold/exclusions';
 import { extendLoadList } from '@soleboard/core/scaffold/loadList';
 import { formatLoadListCsv } from '@soleboard/core/scaffold/loadListCsv';
 import { LOAD_GROUP_LABELS, type LoadGroup } from '@soleboard/core/scaffold/model';
@@ -79,6 +80,13 @@ function LoadedListScreen({ drawing }: { drawing: RecordOf<'drawings'> }): React
         <Notice tone="danger" title="The drawing fails a check" message="Putting it right may change this list." />
       )}
       <SummaryColumns summary={<LoadSummary drawing={drawing} loadList={loadList} />}>
+        {loadList.exclusions.length > 0 && (
+          <Notice
+            tone="warning"
+            title={EXCLUSIONS_HEADING}
+            message={loadList.exclusions.map(describeExclusion).join('\n\n')}
+          />
+        )}
         {Object.entries(groupBy(loadList.lines, 'group')).map(([group, lines]) => (
           <Section key={group} title={LOAD_GROUP_LABELS[group as LoadGroup]}>
             <RowCard>

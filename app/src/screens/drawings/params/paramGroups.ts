@@ -128,7 +128,7 @@ export const PARAM_GROUPS: readonly ParamGroup[] = [
         listOptions(pick(OPTION_LABELS.tieType, listTieTypes(type, system))),
       ),
       defineSelect('tiePattern', 'Layher tie pattern', () => listOptions(OPTION_LABELS.tiePattern), {
-        hint: 'Automatic suits the cladding and brackets',
+        hint: 'Automatic suits what is drawn',
         isShown: isTied,
       }),
       defineStepper('tieEveryLifts', 'Lifts between ties', RANGES.tieEveryLifts, { isShown: hasWallTies }),

@@ -3,6 +3,7 @@ import { DraftNotice } from '@/components/fields';
 import { MissingRecordScreen, Screen } from '@/components/frame';
 import { useUser } from '@/hooks/useAccount';
 import { useDraftForm } from '@/hooks/useDraftForm';
+import { useFailedCheckCount } from '@/hooks/useFailedCheckCount';
 import { useRecord } from '@/hooks/useRecords';
 import { useScaffoldRow, type ScaffoldRow } from '@/hooks/useScaffoldRows';
 import { useAppNavigation } from '@/navigation/hooks';
@@ -35,7 +36,7 @@ function HandoverEditor({ row }: { row: ScaffoldRow }): ReactElement {
   const { scaffold, job, tag } = row;
   const navigation = useAppNavigation();
   const user = useUser();
-  const drawing = useRecord('drawings', scaffold.drawingId);
+  const failCount = useFailedCheckCount(useRecord('drawings', scaffold.drawingId));
   const form = useDraftForm({
     schema: handoverFormSchema,
     draftKey: `handover/${scaffold.id}`,
@@ -59,7 +60,7 @@ function HandoverEditor({ row }: { row: ScaffoldRow }): ReactElement {
           message="This scaffold still needs an inspection. A handover certificate does not change its tag."
         />
       )}
-      {drawing?.checkResults.some(({ outcome }) => outcome === 'fail') && (
+      {failCount > 0 && (
         <Notice
           tone="warning"
           message="Its drawing fails a check. Make sure that what is built is right before you sign."
