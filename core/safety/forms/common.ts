@@ -50,6 +50,20 @@ export const workTypeQuestion: Question = {
   requiredMessage: 'Choose the type of work.',
 };
 
+/** The Safe Start and the POWRA each add their own wording to these three. */
+export const taskQuestionBase = { key: 'task', type: 'text', lineCount: 2 } as const;
+export const hazardsQuestionBase = { key: 'siteHazards', type: 'ticks', options: SITE_HAZARDS } as const;
+export const yesNoChecklistBase = {
+  key: 'checks',
+  type: 'checklist',
+  label: 'Checks',
+  verdicts: ['Yes', 'No'],
+} as const;
+
 export function formatCheckLabels(items: readonly CheckItem[]): string {
   return items.map((item) => item.label).join('; ');
+}
+
+export function formatNoAnswers(items: readonly CheckItem[]): string {
+  return `Answered no: ${formatCheckLabels(items)}.`;
 }

@@ -6,20 +6,19 @@ import { listFailedChecks } from '../validation';
 import {
   CONSTANT_HAZARDS,
   dateQuestion,
-  formatCheckLabels,
+  formatNoAnswers,
   gangQuestion,
+  hazardsQuestionBase,
   photosQuestion,
-  SITE_HAZARDS,
+  taskQuestionBase,
   timeQuestion,
+  yesNoChecklistBase,
 } from './common';
 
 const HIGH_RISK = 'High';
 
 const stopQuestion: QuestionOf<'checklist'> = {
-  key: 'checks',
-  type: 'checklist',
-  label: 'Checks',
-  verdicts: ['Yes', 'No'],
+  ...yesNoChecklistBase,
   notePrompt: 'What is wrong?',
   items: [
     { key: 'place', label: 'We are at the right place', hint: 'Right address, right elevation' },
@@ -46,7 +45,7 @@ export const powraForm: SafetyForm = {
       questions: [
         dateQuestion,
         timeQuestion,
-        { key: 'task', type: 'text', label: 'The task', lineCount: 2, requiredMessage: 'Say what the task is.' },
+        { ...taskQuestionBase, label: 'The task', requiredMessage: 'Say what the task is.' },
         stopQuestion,
       ],
     },
@@ -55,13 +54,7 @@ export const powraForm: SafetyForm = {
       heading: 'Think: what could hurt someone?',
       hint: 'Walk the job. Look up, down and behind you.',
       questions: [
-        {
-          key: 'siteHazards',
-          type: 'ticks',
-          label: 'Hazards present',
-          options: SITE_HAZARDS,
-          requiredMessage: 'Tick the hazards that are present.',
-        },
+        { ...hazardsQuestionBase, label: 'Hazards present', requiredMessage: 'Tick the hazards that are present.' },
         {
           key: 'otherHazards',
           type: 'text',
@@ -130,7 +123,7 @@ export const powraForm: SafetyForm = {
     const failures = listFailedChecks(stopQuestion, answers);
     const reasons = joinParts(
       [
-        failures.length > 0 && `Answered no: ${formatCheckLabels(failures)}.`,
+        failures.length > 0 && formatNoAnswers(failures),
         answers.remainingRisk === HIGH_RISK && 'The remaining risk is high.',
       ],
       ' ',

@@ -4,19 +4,18 @@ import type { QuestionOf, SafetyForm } from '../questions';
 import { listFailedChecks } from '../validation';
 import {
   dateQuestion,
-  formatCheckLabels,
+  formatNoAnswers,
   gangQuestion,
+  hazardsQuestionBase,
   photosQuestion,
-  SITE_HAZARDS,
+  taskQuestionBase,
   timeQuestion,
   workTypeQuestion,
+  yesNoChecklistBase,
 } from './common';
 
 const checksQuestion: QuestionOf<'checklist'> = {
-  key: 'checks',
-  type: 'checklist',
-  label: 'Checks',
-  verdicts: ['Yes', 'No'],
+  ...yesNoChecklistBase,
   notePrompt: 'What will be done about it?',
   items: [
     { key: 'fitness', label: 'Everyone is fit for work', hint: 'Rested, sober, no injuries' },
@@ -54,13 +53,7 @@ export const safeStartForm: SafetyForm = {
           options: ['Dry', 'Wet', 'Windy', 'Icy', 'Hot'],
           requiredMessage: 'Choose the weather.',
         },
-        {
-          key: 'task',
-          type: 'text',
-          label: 'Today’s tasks',
-          lineCount: 2,
-          requiredMessage: 'Say what the gang is doing today.',
-        },
+        { ...taskQuestionBase, label: 'Today’s tasks', requiredMessage: 'Say what the gang is doing today.' },
         gangQuestion,
       ],
     },
@@ -68,13 +61,7 @@ export const safeStartForm: SafetyForm = {
       name: 'Risks',
       heading: 'Risks and controls',
       questions: [
-        {
-          key: 'siteHazards',
-          type: 'ticks',
-          label: 'Today’s main risks',
-          options: SITE_HAZARDS,
-          requiredMessage: 'Tick today’s main risks.',
-        },
+        { ...hazardsQuestionBase, label: 'Today’s main risks', requiredMessage: 'Tick today’s main risks.' },
         {
           key: 'controls',
           type: 'text',
@@ -102,7 +89,7 @@ export const safeStartForm: SafetyForm = {
       tone: 'warning',
       label: 'Action needed',
       title: `${formatCount(failures.length, 'thing')} to put right before starting`,
-      detail: `Answered no: ${formatCheckLabels(failures)}.`,
+      detail: formatNoAnswers(failures),
     };
   },
 };
