@@ -12,3 +12,9 @@ export async function advanceJobStatus(
     await transaction.update('jobs', jobId, { status });
   }
 }
+
+/** Moves a job that was closed before any hire began back to quoted. A finished job stays closed. */
+export async function reopenUnstartedJob(transaction: RecordTransaction, jobId: string): Promise<void> {
+  const { status, hireStart } = await transaction.get('jobs', jobId);
+  if (status === 'closed' && !hireStart) await transaction.update('jobs', jobId, { status: 'quoted' });
+}

@@ -11,6 +11,7 @@ import { createOnlineEvidence, signerFormSchema } from '../../links/evidence';
 import type { CompanyRecords } from '../../records/CompanyRecords';
 import type { RecordTransaction } from '../../records/RecordTransaction';
 import { lockRecord } from '../../records/signRecord';
+import { reopenUnstartedJob } from '../jobs/jobStatus';
 import { applyAcceptance } from './acceptance';
 import { queueDeclineNotice } from './mail';
 import { appendEvent, findClientEmail, getQuoteParties, quoteLinks, type Quote } from './quoteRecord';
@@ -60,6 +61,7 @@ export async function acceptOnline(
   const evidence = await createOnlineEvidence(transaction, content, signing);
   const sentTo = (await findClientEmail(transaction, quote)) ?? form.email;
   const acceptance = { evidence, content, orderNumber: form.orderNumber };
+  await reopenUnstartedJob(transaction, quote.jobId);
   const patch = await applyAcceptance(transaction, { ...quote, sentTo }, acceptance);
   return lockRecord(transaction, 'quotes', quote, { ...patch, sentTo });
 }
