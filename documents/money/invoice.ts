@@ -12,6 +12,7 @@ import { formatCisNote } from '@soleboard/core/rules/totalRows';
 import { sortBy } from 'lodash-es';
 import type { Content, TDocumentDefinitions } from 'pdfmake/interfaces';
 import { buildHeading, buildNotice, buildPartiesBlock, buildTypedText } from '../parts/blocks';
+import { breakLongWords } from '../parts/longWords';
 import { buildA4Document, pointSizes } from '../parts/page';
 import { buildPricedLines, buildTotalRows } from '../parts/pricedLines';
 import { buildTable, type TableColumn } from '../parts/tables';
@@ -71,7 +72,7 @@ function buildPaymentRequest({ number, content }: InvoiceData, balance: InvoiceB
   const bankRows = listBankDetails(content.payee, content.parties, number).map(([label, value]): Content => ({
     columns: [
       { text: label, color: colors.secondary, width: 90 },
-      { text: value, bold: true },
+      { text: breakLongWords(value), bold: true },
     ],
   }));
   const instructions: Content[] = [

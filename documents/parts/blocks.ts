@@ -4,14 +4,22 @@ import { formatInstant } from '@soleboard/core/rules/calendar';
 import { joinParts } from '@soleboard/core/rules/text';
 import { chunk, compact } from 'lodash-es';
 import type { Column, Content } from 'pdfmake/interfaces';
-import { CONTENT_WIDTH, pointSizes } from './page';
+import { breakLongWords } from './longWords';
+import { CONTENT_WIDTH, headlineLevels, pointSizes } from './page';
 
 const COLUMN_GAP = 12;
 const PARTY_GAP = 20;
 const DETAILS_WIDTH = 180;
+const DETAILS_WORD_LENGTH = 20;
 
 export function buildHeading(text: string): Content {
-  return { text, bold: true, fontSize: pointSizes.heading, headlineLevel: 1, margin: [0, 16, 0, 6] };
+  return {
+    text,
+    bold: true,
+    fontSize: pointSizes.heading,
+    headlineLevel: headlineLevels.section,
+    margin: [0, 16, 0, 6],
+  };
 }
 
 /** Keeps `heading` on the same page as the first row. Returns nothing without rows. */
@@ -31,7 +39,10 @@ export function buildNotice(tone: Tone, title: string, detail?: string): Content
     ...(detail ? [detail] : []),
   ];
   return {
-    table: { widths: ['*'], body: [[{ stack, fillColor: tones[tone].tint, margin: [10, 7, 10, 6] }]] },
+    table: {
+      widths: ['*'],
+      body: [[{ stack: [breakLongWords(stack)], fillColor: tones[tone].tint, margin: [10, 7, 10, 6] }]],
+    },
     layout: 'noBorders',
     margin: [0, 8, 0, 8],
   };
@@ -58,7 +69,7 @@ export function buildPartiesBlock(
       columnGap: 8,
       columns: [
         { text: label, color: colors.secondary, width: 'auto' },
-        { text: value, bold: true, alignment: 'right' },
+        { text: breakLongWords(value, DETAILS_WORD_LENGTH), bold: true, alignment: 'right' },
       ],
     })),
   });
@@ -97,7 +108,7 @@ export interface PrintedSignature {
 export function buildSignatures(signatures: readonly PrintedSignature[]): Content[] {
   const cells = signatures.map(({ name, capacity, imageKey, signedAt }): Content => [
     {
-      table: { widths: ['*'], heights: 48, body: [[imageKey ? { image: imageKey, fit: [150, 46] } : '']] },
+      table: { widths: ['*'], heights: 42, body: [[imageKey ? { image: imageKey, fit: [150, 42] } : '']] },
       layout: {
         hLineWidth: (index) => (index === 1 ? 0.75 : 0),
         vLineWidth: () => 0,
@@ -106,7 +117,7 @@ export function buildSignatures(signatures: readonly PrintedSignature[]): Conten
       },
     },
     { text: name, bold: true, margin: [0, 4, 0, 0] },
-    { text: joinParts([capacity, signedAt && formatInstant(signedAt)], '\n'), style: 'muted' },
+    { text: joinParts([capacity, signedAt && formatInstant(signedAt)]), style: 'muted' },
   ]);
   return buildGrid(cells, 3);
 }

@@ -3,11 +3,29 @@ import type { Letterhead } from '@soleboard/core/records/parties';
 import { getInitials, joinParts } from '@soleboard/core/rules/text';
 import type { Column, Content, TDocumentDefinitions } from 'pdfmake/interfaces';
 import { FONT_FAMILY } from '../fonts';
+import { breakLongWords } from './longWords';
 
 const PAGE_MARGIN = 44;
 /** A4 width in points, less both margins. */
 export const CONTENT_WIDTH = 595.28 - 2 * PAGE_MARGIN;
 export const pointSizes = { fine: 7.5, small: 8.5, body: 9.5, heading: 11.5, name: 14, title: 20 } as const;
+/** Values of `headlineLevel`, by the height of what must follow the heading on its page. */
+export const headlineLevels = { line: 1, section: 2, figure: 3 } as const;
+/** A heading that starts below this fraction of the page moves to the next one. */
+const MAX_HEADING_RATIOS: Record<number, number> = {
+  [headlineLevels.line]: 0.955,
+  [headlineLevels.section]: 0.9,
+  [headlineLevels.figure]: 0.78,
+};
+
+/** Longer than an ordinary e-mail address, which should wrap whole. */
+const CONTACT_WORD_LENGTH = 45;
+const NAME_WORD_LENGTH = 20;
+const NO_BREAK_SPACE = '\u00a0';
+const FOOTER_PADDING = 40;
+const FOOTER_LINE_HEIGHT = 11;
+/** Estimated characters per line. The margin grows with the footer, because pdfmake drops lines that do not fit it. */
+const FOOTER_LINE_LENGTH = 100;
 
 /** The company's logo, or its initials on an ink square. */
 export function buildLogo(company: Letterhead, size: number): Column {
@@ -38,7 +56,7 @@ export function formatLegalFooter(company: Letterhead): string {
       : company.name,
     company.companyNumber && `Registered in ${company.registeredIn}, no. ${company.companyNumber}`,
     company.registeredOffice && `Registered office: ${company.registeredOffice}`,
-    company.vatRegistered && company.vatNumber && `VAT no. ${company.vatNumber}`,
+    company.vatRegistered && company.vatNumber && `VAT no. ${company.vatNumber}`.replaceAll(' ', NO_BREAK_SPACE),
   ]);
 }
 
@@ -61,8 +79,8 @@ function buildLetterhead({ company, title, reference }: A4Document): Content {
     {
       width: '*',
       stack: [
-        { text: company.name, bold: true, fontSize: pointSizes.name, lineHeight: 1 },
-        { text: joinParts(contactLines, '\n'), style: 'muted' },
+        { text: breakLongWords(company.name, NAME_WORD_LENGTH), bold: true, fontSize: pointSizes.name, lineHeight: 1 },
+        { text: breakLongWords(joinParts(contactLines, '\n'), CONTACT_WORD_LENGTH), style: 'muted' },
       ],
     },
     {
@@ -92,10 +110,12 @@ function buildLetterhead({ company, title, reference }: A4Document): Content {
 /** Wraps `content` in the letterhead, legal footer and page numbers. Defines the `muted` and `label` styles. */
 export function buildA4Document(document: A4Document): TDocumentDefinitions {
   const { company, title, reference, content, isLandscape } = document;
+  const legalFooter = formatLegalFooter(company);
+  const footerLineCount = Math.max(2, Math.ceil(legalFooter.length / FOOTER_LINE_LENGTH));
   return {
     pageSize: 'A4',
     pageOrientation: isLandscape ? 'landscape' : 'portrait',
-    pageMargins: [PAGE_MARGIN, PAGE_MARGIN, PAGE_MARGIN, 62],
+    pageMargins: [PAGE_MARGIN, PAGE_MARGIN, PAGE_MARGIN, FOOTER_PADDING + footerLineCount * FOOTER_LINE_HEIGHT],
     info: { title: joinParts([title, reference], ' '), author: company.name, creator: company.name },
     language: 'en-GB',
     defaultStyle: { font: FONT_FAMILY, fontSize: pointSizes.body, color: colors.ink, lineHeight: 1.15 },
@@ -110,11 +130,11 @@ export function buildA4Document(document: A4Document): TDocumentDefinitions {
       fontSize: pointSizes.fine,
       columnGap: 16,
       columns: [
-        { text: formatLegalFooter(company) },
+        { text: breakLongWords(legalFooter) },
         { width: 'auto', noWrap: true, text: joinParts([reference, `Page ${pageNumber} of ${pageCount}`]) },
       ],
     }),
-    // Moves a heading that starts in the last tenth of a page to the next one.
-    pageBreakBefore: (node) => node.headlineLevel === 1 && node.startPosition.verticalRatio > 0.9,
+    pageBreakBefore: ({ headlineLevel, startPosition }) =>
+      headlineLevel !== undefined && startPosition.verticalRatio > MAX_HEADING_RATIOS[headlineLevel],
   };
 }

@@ -6,7 +6,7 @@ import { listEvidenceFacts } from '@soleboard/core/signing/evidenceFacts';
 import { splitClauses } from '@soleboard/core/terms/wording';
 import type { Content } from 'pdfmake/interfaces';
 import { buildHeading, buildTypedText } from './blocks';
-import { CONTENT_WIDTH, pointSizes } from './page';
+import { CONTENT_WIDTH, headlineLevels, pointSizes } from './page';
 import { buildFactTable } from './tables';
 
 const FORM_PADDING = 14;
@@ -15,7 +15,7 @@ const EVIDENCE_LABEL_WIDTH = 118;
 /** Prints terms word for word, with each numbered heading in bold. */
 export function buildClauses(termsText: string): Content[] {
   return splitClauses(termsText).flatMap(({ heading, text }): Content[] => [
-    ...(heading ? [{ text: heading, bold: true, headlineLevel: 1 }] : []),
+    ...(heading ? [{ text: heading, bold: true, headlineLevel: headlineLevels.line }] : []),
     { stack: [buildTypedText(text)], margin: [0, 0, 0, 7] },
   ]);
 }
@@ -60,7 +60,7 @@ function buildCancellationForm(company: Letterhead): Content {
   return {
     unbreakable: true,
     margin: [0, 12, 0, 0],
-    table: { widths: ['*'], body: [[{ stack, margin: FORM_PADDING }]] },
+    table: { widths: ['100%'], body: [[{ stack, margin: FORM_PADDING }]] },
     layout: {
       hLineColor: () => colors.fieldBorder,
       vLineColor: () => colors.fieldBorder,

@@ -1,5 +1,6 @@
 import { colors } from '@soleboard/core/brand/tokens';
 import type { Content, CustomTableLayout, Size, TableCell } from 'pdfmake/interfaces';
+import { breakLongWords } from './longWords';
 
 export interface TableColumn {
   title: string;
@@ -29,16 +30,8 @@ function canKeepRowsWhole(rows: readonly Content[][]): boolean {
   });
 }
 
-const LONG_WORD_PATTERN = /\S{30}/;
-
-function hasLongWord(node: unknown): boolean {
-  if (typeof node === 'string') return LONG_WORD_PATTERN.test(node);
-  return typeof node === 'object' && node !== null && Object.values(node).some(hasLongWord);
-}
-
-/** A flexible column grows to its longest word, off the page if need be, so a cell with a long word may break anywhere. */
 function buildCell(content: Content, alignment?: TableColumn['alignment']): TableCell {
-  return { stack: [content], alignment, wordBreak: hasLongWord(content) ? 'break-all' : 'normal' };
+  return { stack: [breakLongWords(content)], alignment };
 }
 
 /** A ruled table whose header repeats on each page. */
@@ -50,10 +43,12 @@ export function buildTable(columns: readonly TableColumn[], rows: readonly Conte
     fillColor: colors.page,
   }));
   const body = rows.map((row) => row.map((cell, index) => buildCell(cell, columns[index].alignment)));
+  const dontBreakRows = canKeepRowsWhole(rows);
   return {
     table: {
       headerRows: 1,
-      dontBreakRows: canKeepRowsWhole(rows),
+      keepWithHeaderRows: dontBreakRows && rows.length > 0 ? 1 : 0,
+      dontBreakRows,
       widths: columns.map((column) => column.width),
       body: [header, ...body],
     },

@@ -2,7 +2,7 @@ import { colors, tones, type Tone } from '@soleboard/core/brand/tokens';
 import { sum } from 'lodash-es';
 import type { CanvasElement, Content, TableCell } from 'pdfmake/interfaces';
 import { buildGrid } from '../parts/blocks';
-import { CONTENT_WIDTH, pointSizes } from '../parts/page';
+import { CONTENT_WIDTH, headlineLevels, pointSizes } from '../parts/page';
 
 /** The left and right padding of one `ruledLayout` cell. */
 const CELL_PADDING = 12;
@@ -15,20 +15,20 @@ export function buildFactGrid(facts: readonly [label: string, value: string][]):
 }
 
 /** A section heading on a full-width band. */
-export function buildBand(text: string): Content {
+export function buildBand(text: string, headlineLevel: number = headlineLevels.section): Content {
   return {
     table: {
       widths: ['*'],
       body: [[{ text, bold: true, color: colors.card, fillColor: colors.ink, margin: [6, 1, 6, -1] }]],
     },
     layout: 'noBorders',
-    headlineLevel: 1,
+    headlineLevel,
     margin: [0, 5, 0, 6],
   };
 }
 
 export function buildSubheading(text: string): Content {
-  return { text, style: 'label', headlineLevel: 1, margin: [0, 0, 0, 1] };
+  return { text, style: 'label', headlineLevel: headlineLevels.line, margin: [0, 0, 0, 1] };
 }
 
 export function buildTickBox(label: string, isTicked: boolean): Content {

@@ -17,7 +17,7 @@ import {
 } from '@soleboard/core/safety/rams/schemas';
 import type { Content, TableCell } from 'pdfmake/interfaces';
 import { buildTypedText } from '../parts/blocks';
-import { CONTENT_WIDTH, pointSizes } from '../parts/page';
+import { CONTENT_WIDTH, headlineLevels, pointSizes } from '../parts/page';
 import { buildFactTable, ruledLayout } from '../parts/tables';
 import { buildHeaderRow, buildToneCell, getRemainingWidth } from './blocks';
 
@@ -27,7 +27,13 @@ const UNBREAKABLE_CONTROLS = { length: 1200, lineCount: 15 };
 
 /** The first title stays with its section's band instead of moving to the next page alone. */
 function buildTitle(text: string, index: number): Content {
-  return { text, bold: true, color: colors.brand, headlineLevel: index === 0 ? undefined : 1, margin: [0, 6, 0, 3] };
+  return {
+    text,
+    bold: true,
+    color: colors.brand,
+    headlineLevel: index === 0 ? undefined : headlineLevels.section,
+    margin: [0, 6, 0, 3],
+  };
 }
 
 export function buildScaffolds(scaffolds: readonly RamsScaffold[]): Content {

@@ -13,11 +13,13 @@ import {
 import type { TrainingCard, TrainingMatrix } from '@soleboard/core/safety/training';
 import { chunk, range } from 'lodash-es';
 import type { Content, Size, TableCell, TDocumentDefinitions } from 'pdfmake/interfaces';
+import { breakLongWords } from '../parts/longWords';
 import { buildA4Document, pointSizes } from '../parts/page';
 import { ruledLayout } from '../parts/tables';
 import { buildHeaderRow, buildToneCell } from './blocks';
 
 const MAX_COURSES_PER_TABLE = 8;
+const NAME_COLUMN_PERCENT = 14;
 
 function formatOptionalDate(date: CalendarDate | null): string {
   return date ? formatDate(date) : '';
@@ -67,7 +69,7 @@ export function buildEquipmentRegister({ company, register, rows, today }: Regis
     [80, '*', 76, 110, 50, 62, 62, 70],
     rows.map(({ item, holderName, status, lastCheckDate, nextDueDate }) => [
       { text: item.serialNumber, bold: true },
-      [equipmentTypes[item.type].label, { text: item.model, style: 'muted' }],
+      [equipmentTypes[item.type].label, { text: breakLongWords(item.model), style: 'muted' }],
       isLifting ? formatSafeWorkingLoad(item) : formatOptionalDate(item.manufacturedOn),
       joinParts([holderName, item.location], '\n'),
       `${equipmentTypes[item.type].intervalMonths} months`,
@@ -117,7 +119,7 @@ export function buildTrainingMatrixDocument({
   const tables = chunk(range(courseCount), Math.ceil(courseCount / tableCount)).map((indexes) =>
     buildRegisterTable(
       ['Name', ...indexes.map((index) => matrix.courses[index])],
-      [96, ...indexes.map(() => '*')],
+      [`${NAME_COLUMN_PERCENT}%`, ...indexes.map(() => `${(100 - NAME_COLUMN_PERCENT) / indexes.length}%`)],
       matrix.rows.map(({ name, cards }) => [
         { text: name, bold: true },
         ...indexes.map((index) => buildCardCell(cards[index], today)),

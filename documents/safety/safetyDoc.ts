@@ -15,14 +15,17 @@ import {
 } from '@soleboard/core/safety/safetyDoc';
 import type { Content, TDocumentDefinitions } from 'pdfmake/interfaces';
 import { buildNotice, buildSignatures } from '../parts/blocks';
-import { buildA4Document } from '../parts/page';
+import { breakLongWords } from '../parts/longWords';
+import { buildA4Document, headlineLevels } from '../parts/page';
 import { buildFactTable } from '../parts/tables';
 import { buildAnswers } from './answers';
 import { buildBand } from './blocks';
 import { buildRescuePlan } from './rams';
 
-function buildSection(heading: string, content: Content[]): Content[] {
-  return content.length > 0 ? [buildBand(heading), ...content] : [];
+const DETAILS_WORD_LENGTH = 18;
+
+function buildSection(heading: string, content: Content[], headlineLevel?: number): Content[] {
+  return content.length > 0 ? [buildBand(heading, headlineLevel), ...content] : [];
 }
 
 /** The client's billing address is left out, because these documents are passed round a site. */
@@ -34,7 +37,7 @@ function buildDetails({ kind, signedAt }: SafetyDoc, { job, client }: Parties): 
   if (kind === 'accident') details.push(['Confidential', 'Keep for three years']);
   const columns = details.map(([label, value], index) => ({
     width: index === 0 ? '38%' : '*',
-    stack: [{ text: label, style: 'label' }, value],
+    stack: [{ text: label, style: 'label' }, breakLongWords(value, DETAILS_WORD_LENGTH)],
   }));
   return { columns, columnGap: 12, margin: [0, -6, 0, 2] };
 }
@@ -97,6 +100,7 @@ export function buildSafetyDocument({
             step.questions.filter(({ key }) => key in safetyDoc.data),
             answers,
           ),
+          step.questions.some(({ type }) => type === 'hazards') ? headlineLevels.figure : headlineLevels.section,
         ),
       ),
       ...buildSection('Other details', otherDetails.length > 0 ? [buildFactTable(otherDetails)] : []),

@@ -76,10 +76,10 @@ export function buildRegisterDocument({
     isLandscape: true,
     content: [
       buildPartiesBlock(parties, [['Reports', String(entries.length)]], 'Carried out for'),
+      { text: RETENTION_NOTE, style: 'muted', margin: [0, 0, 0, 6] },
       entries.length > 0
         ? { stack: [buildTable(columns, entries.map(buildRow))], fontSize: pointSizes.small }
         : 'No inspections have been recorded on this job.',
-      { text: RETENTION_NOTE, style: 'muted', margin: [0, 12, 0, 0] },
     ],
   });
 }

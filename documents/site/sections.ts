@@ -5,6 +5,7 @@ import { isOpenDefect } from '@soleboard/core/site/reports';
 import { chunk } from 'lodash-es';
 import type { Column, Content } from 'pdfmake/interfaces';
 import { buildHeading, buildPhotoGrid, buildSection } from '../parts/blocks';
+import { breakLongWords } from '../parts/longWords';
 import { ruledLayout } from '../parts/tables';
 
 /** Prints the items in two columns. Returns nothing for an empty checklist. */
@@ -15,7 +16,7 @@ export function buildChecklistSection(items: readonly ChecklistItem[]): Content[
     table: {
       widths: ['*', 'auto'],
       body: columnItems.map((item) => [
-        item.label,
+        breakLongWords(item.label),
         {
           text: formatItemOutcome(item),
           bold: true,

@@ -6,6 +6,7 @@ import { formatLoadClass, formatMaximumLoad } from '@soleboard/core/site/loadCla
 import { formatJobReference, formatSiteAddress, joinParts } from '@soleboard/core/rules/text';
 import { times, truncate } from 'lodash-es';
 import type { Content, TableCell, TDocumentDefinitions } from 'pdfmake/interfaces';
+import { breakLongWords } from '../parts/longWords';
 import { buildA4Document, pointSizes } from '../parts/page';
 import { buildFactTable } from '../parts/tables';
 
@@ -18,6 +19,7 @@ interface TagData {
 const INSTRUCTION = 'SCAN BEFORE YOU CLIMB';
 const INSERT_ROW_COUNT = 3;
 const INSERT_TEXT_LENGTH = 60;
+const INSERT_WORD_LENGTH = 24;
 
 function buildBanner(): Content {
   const cell: TableCell = {
@@ -46,7 +48,7 @@ function buildInsert({ scaffold, parties, url }: TagData): TableCell {
     { text: joinParts([shorten(parties.company.name), parties.company.phone], '\n'), style: 'muted' },
   ];
   return {
-    columns: [{ width: 'auto', qr: url, eccLevel: 'M', fit: 100 }, { stack }],
+    columns: [{ width: 'auto', qr: url, eccLevel: 'M', fit: 100 }, breakLongWords(stack, INSERT_WORD_LENGTH)],
     columnGap: 12,
     margin: [8, 12, 4, 12],
   };
@@ -81,7 +83,7 @@ export function buildTagDocument(data: TagData): TDocumentDefinitions {
     content: [
       buildBanner(),
       // Level Q still scans with a quarter of the code torn or dirty.
-      { qr: url, eccLevel: 'Q', fit: 300, alignment: 'center', margin: [0, 40, 0, 30] },
+      { qr: url, eccLevel: 'Q', fit: 280, alignment: 'center', margin: [0, 40, 0, 30] },
       { text: scaffold.tagCode, bold: true, fontSize: 34, characterSpacing: 2, lineHeight: 1, alignment: 'center' },
       { text: url, style: 'muted', alignment: 'center', margin: [0, 0, 0, 10] },
       buildFactTable(
