@@ -1,5 +1,8 @@
+import type { Letterhead } from '@soleboard/core/records/parties';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { joinParts } from '@soleboard/core/rules/text';
+import { formatLegalFooter } from '@soleboard/documents/parts/page';
+import { compact } from 'lodash-es';
 import { getRecordPdf, loadDocument, type Pdf } from '../pdf/recordPdf';
 import { CompanyRecords } from '../records/CompanyRecords';
 import { runRecordTransaction, type RecordTransaction } from '../records/RecordTransaction';
@@ -7,6 +10,7 @@ import type { RecordAddress } from '../records/references';
 import type { Services } from '../services';
 import type { Task } from '../tasks/TaskQueue';
 import type { DocumentSource } from '../records/behaviour';
+import { loadMailLogo } from './logo';
 import { renderMail, type MailContent } from './renderMail';
 
 export interface CompanyMail extends MailContent {
@@ -26,6 +30,11 @@ function loadAttachment(records: CompanyRecords, attachment: NonNullable<Company
   return 'collection' in attachment
     ? getRecordPdf(records, attachment, attachment.query)
     : loadDocument(records, attachment);
+}
+
+function formatFooter(company: Letterhead): string {
+  const contactLine = joinParts([joinParts([company.address, company.postcode], ', '), company.phone]);
+  return joinParts([contactLine, formatLegalFooter(company)], '\n');
 }
 
 async function setMessageStatus(
@@ -55,13 +64,13 @@ export const companyMailTask: Task<CompanyMailData> = {
     if ((await records.get('messages', data.messageId)).status === 'sent') return;
     const company = await records.getCompany();
     const pdf = data.attachment && (await loadAttachment(records, data.attachment));
-    const footer = joinParts([company.legalName || company.name, company.address, company.postcode, company.phone]);
+    const logo = await loadMailLogo(records, company.logoKey);
     await services.mailer.send({
-      ...renderMail(company.name, { footer, ...data }),
+      ...renderMail(company.name, { footer: formatFooter(company), ...data }, logo),
       id: data.messageId,
       to: data.to,
       replyTo: await getCompanyEmail(records),
-      attachments: pdf && [{ filename: pdf.filename, content: pdf.bytes }],
+      attachments: compact([pdf && { filename: pdf.filename, content: pdf.bytes }, logo?.attachment]),
     });
     await setMessageStatus(services, data, 'sent');
   },

@@ -1,5 +1,12 @@
 import nodemailer from 'nodemailer';
 
+export interface MailAttachment {
+  filename: string;
+  content: Buffer;
+  /** The Content-ID of an image that the HTML shows inline. */
+  cid?: string;
+}
+
 export interface Mail {
   /** The local part of the Message-ID. A retry repeats it, so that the recipient's server can discard a duplicate. */
   id?: string;
@@ -10,7 +17,7 @@ export interface Mail {
   subject: string;
   text: string;
   html: string;
-  attachments?: { filename: string; content: Buffer }[];
+  attachments?: MailAttachment[];
 }
 
 export interface Mailer {

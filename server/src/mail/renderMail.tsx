@@ -1,7 +1,8 @@
 import { colors, fontSizes, radii, space } from '@soleboard/core/brand/tokens';
 import { joinParts } from '@soleboard/core/rules/text';
-import type { CSSProperties } from 'react';
+import { Fragment, type CSSProperties, type ReactElement } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
+import type { MailLogo } from './logo';
 import type { Mail } from './mailer';
 
 export interface MailContent {
@@ -12,24 +13,53 @@ export interface MailContent {
   footer?: string;
 }
 
-export function renderMail(senderName: string, { subject, paragraphs, action, footer }: MailContent): Omit<Mail, 'to'> {
+/** Uses `br` elements because Outlook ignores `white-space`. */
+function Paragraph({ text, style }: { text: string; style: CSSProperties }): ReactElement {
+  return (
+    <p style={style}>
+      {text.split(/\r\n?|\n/).map((line, index) => (
+        <Fragment key={index}>
+          {index > 0 && <br />}
+          {line}
+        </Fragment>
+      ))}
+    </p>
+  );
+}
+
+export function renderMail(
+  senderName: string,
+  { subject, paragraphs, action, footer }: MailContent,
+  logo?: MailLogo | null,
+): Omit<Mail, 'to'> {
   const html = renderToStaticMarkup(
     <html lang="en-GB">
+      <head>
+        <meta charSet="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+      </head>
       <body style={styles.body}>
         <div style={styles.card}>
+          {logo && (
+            <img
+              src={`cid:${logo.attachment.cid}`}
+              width={logo.width}
+              height={logo.height}
+              alt=""
+              style={styles.logo}
+            />
+          )}
           <p style={styles.sender}>{senderName}</p>
           <h1 style={styles.heading}>{subject}</h1>
           {paragraphs.map((paragraph, index) => (
-            <p key={index} style={styles.paragraph}>
-              {paragraph}
-            </p>
+            <Paragraph key={index} text={paragraph} style={styles.paragraph} />
           ))}
           {action && (
             <a href={action.url} style={styles.button}>
               {action.label}
             </a>
           )}
-          {footer && <p style={styles.footer}>{footer}</p>}
+          {footer && <Paragraph text={footer} style={styles.footer} />}
         </div>
       </body>
     </html>,
@@ -45,6 +75,7 @@ const styles = {
     background: colors.page,
     color: colors.ink,
     fontFamily: 'Inter, Arial, sans-serif',
+    overflowWrap: 'break-word',
   },
   card: {
     maxWidth: 520,
@@ -54,6 +85,7 @@ const styles = {
     border: `1px solid ${colors.border}`,
     borderRadius: radii.card,
   },
+  logo: { display: 'block', marginBottom: space.md },
   sender: {
     margin: 0,
     paddingBottom: space.md,
@@ -62,7 +94,7 @@ const styles = {
     fontWeight: 700,
   },
   heading: { margin: `${space.xl}px 0 ${space.md}px`, fontSize: fontSizes.title },
-  paragraph: { fontSize: fontSizes.body, lineHeight: 1.5, whiteSpace: 'pre-line' },
+  paragraph: { fontSize: fontSizes.body, lineHeight: 1.5 },
   button: {
     display: 'inline-block',
     margin: `${space.sm}px 0`,
@@ -73,5 +105,5 @@ const styles = {
     fontWeight: 600,
     textDecoration: 'none',
   },
-  footer: { marginBottom: 0, color: colors.secondary, fontSize: fontSizes.small },
+  footer: { marginBottom: 0, color: colors.secondary, fontSize: fontSizes.small, lineHeight: 1.5 },
 } satisfies Record<string, CSSProperties>;
