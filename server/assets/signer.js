@@ -1,5 +1,7 @@
 /** Progressive enhancement of `SignerFields`: reveals the signature pad and loads its library on first use. */
 const RESUBMIT_DELAY_MS = 8000;
+/** Posted strokes have no timing, from which the pad derives its line width. */
+const POINT_INTERVAL_MS = 16;
 
 const section = document.querySelector('[data-signature]');
 const canvas = section.querySelector('canvas');
@@ -17,6 +19,13 @@ async function createPad() {
 
   const pad = new globalThis.SignaturePad(canvas, { penColor: getComputedStyle(canvas).color, minDistance: 2 });
   const formatPoint = ({ x, y }) => [x, y].map((value) => Math.round((value * padWidth) / width)).join(',');
+  const parsePoint = (text, index) => {
+    const [x, y] = text.split(',').map((value) => (value * width) / padWidth);
+    return { x, y, time: index * POINT_INTERVAL_MS, pressure: 0 };
+  };
+  if (strokesInput.value) {
+    pad.fromData(strokesInput.value.split(';').map((stroke) => ({ points: stroke.split(' ').map(parsePoint) })));
+  }
   pad.addEventListener('endStroke', () => {
     strokesInput.value = pad
       .toData()
@@ -38,3 +47,7 @@ strokesInput.form.addEventListener('submit', (event) => {
 
 section.hidden = false;
 section.addEventListener('toggle', createPad, { once: true });
+// A refused form or the Back button returns the strokes, and browsers restore form values just before `pageshow`.
+addEventListener('pageshow', () => {
+  if (strokesInput.value) section.open = true;
+});

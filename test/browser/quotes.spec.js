@@ -150,13 +150,21 @@ test('a quote signed and converted with no signal gets its signed copy and invoi
   expect(await readPdfText(await owner.send('GET', `/quotes/${quote.id}/pdf`))).toContain('Signed in person');
 });
 
-test('a signature drawn on the client’s page is kept', async ({ page, owner }) => {
-  const quote = await createSentQuote(owner);
+test('a signature drawn on the client’s page is kept through Back and a refused form', async ({ page, owner }) => {
+  const quote = await createSentQuote(owner, { client: { email: null } });
   await page.goto(quote.acceptUrl);
   await getText(page, 'Draw your signature (optional)').click();
   const pad = page.getByRole('img', { name: 'Signature pad' });
   await expect(pad).toHaveAttribute('style', /width/);
   await pad.dragTo(pad, { sourcePosition: { x: 30, y: 90 }, targetPosition: { x: 220, y: 40 } });
+  await page.getByRole('link', { name: 'Decline' }).click();
+  await page.waitForURL(/decline$/);
+  await page.goBack();
+  await page.getByLabel('E-mail address').fill('grace@example');
+  await getButton(page, ACCEPT_LABEL).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(pad).toBeVisible();
+  await page.getByLabel('E-mail address').fill('grace@example.com');
   await pressAccept(page);
   expect((await owner.getRecord('quotes', quote.id)).acceptance.signatureKey).toMatch(/^media_/);
 });

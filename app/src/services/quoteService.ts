@@ -5,6 +5,7 @@ import { getRevisionFields } from '@soleboard/core/quotes/quoteState';
 import { formatQuoteNumber } from '@soleboard/core/quotes/wording';
 import type { Offer } from '@soleboard/core/records/quotes/quote';
 import type { RecordOf } from '@soleboard/core/records/registry';
+import type { ShownParties } from '@soleboard/core/signing/shownParties';
 import { findRecord, queueAction, saveRecord, signRecord, waitForDelivery } from './recordService';
 
 type Quote = RecordOf<'quotes'>;
@@ -30,8 +31,8 @@ export async function shareQuoteLink(quote: Quote, channel: 'whatsApp' | 'copy')
 }
 
 /** Accepts `shown`, the version that was on screen, whatever has been stored since. */
-export function acceptQuote(shown: Quote, request: AcceptanceRequest): Promise<QueueItem> {
+export function acceptQuote(shown: Quote, request: AcceptanceRequest, shownParties?: ShownParties): Promise<QueueItem> {
   const acceptedAt = getAcceptedAt(request, new Date().toISOString());
-  const values = { ...pickOffer(shown), ...request, revision: shown.revision };
+  const values = { ...pickOffer(shown), ...request, revision: shown.revision, shownParties };
   return signRecord('quotes', shown.id, values, { status: 'accepted', acceptedAt, orderNumber: request.orderNumber });
 }

@@ -10,19 +10,32 @@ interface SignerFieldsProps {
   name: string;
   /** Offers the early-start request, for a private client. */
   offersEarlyStart: boolean;
-  /** Set only when showing a refused form again. */
+  /** `earlyStart`, `strokes` and `error` are set only when showing a refused form again. */
   earlyStart?: boolean;
+  strokes?: string;
   error?: string;
   /** Further fields, shown under the name. */
   children?: ReactNode;
 }
 
 /** The fields that `signerFormSchema` reads. Place them in a `form` on a page that includes `signingStylesheet`. */
-export function SignerFields({ name, offersEarlyStart, earlyStart, error, children }: SignerFieldsProps): ReactElement {
+export function SignerFields({
+  name,
+  offersEarlyStart,
+  earlyStart,
+  strokes,
+  error,
+  children,
+}: SignerFieldsProps): ReactElement {
   return (
     <>
       {/* A disabled default button stops Enter in the name field from submitting the form. */}
       <button type="submit" disabled hidden />
+      {error && (
+        <p className="notice danger" role="alert">
+          {error}
+        </p>
+      )}
       <label className="field">
         Your name
         <input
@@ -42,16 +55,12 @@ export function SignerFields({ name, offersEarlyStart, earlyStart, error, childr
           <PageIcon path={mdiChevronDown} />
         </summary>
         <canvas role="img" aria-label="Signature pad" {...PAD_SIZE} />
-        <input type="hidden" name="strokes" />
+        {/* On Back, browsers restore a text input but not one of type `hidden`. */}
+        <input name="strokes" defaultValue={strokes} hidden />
         <button type="button" className="button">
           Clear
         </button>
       </details>
-      {error && (
-        <p className="notice danger" role="alert">
-          {error}
-        </p>
-      )}
       {offersEarlyStart && (
         <label className="check">
           <input type="checkbox" name="earlyStart" defaultChecked={earlyStart} />

@@ -14,6 +14,7 @@ import { getHireCharges } from '@soleboard/core/quotes/agreedHire';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { TERMS_DECLARATION, TERMS_METHODS, type TermsMethod } from '@soleboard/core/records/terms/hireTerms';
 import { formatInstant } from '@soleboard/core/rules/calendar';
+import { pickShownParties } from '@soleboard/core/signing/shownParties';
 import { STARTER_TERMS_CAUTION } from '@soleboard/core/signing/starterTerms';
 import { listTemplatesFor, starterTemplates, type Template } from '@soleboard/core/terms/templates';
 import { isMatch, omit } from 'lodash-es';
@@ -118,7 +119,9 @@ export function UnsignedTermsScreen({ termsId, job, client }: UnsignedTermsProps
     await saveRecord('hireTerms', termsId, { ...content, charges: jobCharges });
     navigation.navigate('Document', { collection: 'hireTerms', id: termsId });
   };
-  const submitSigning = form.createSubmit((input) => signTerms(termsId, content, input, client));
+  const submitSigning = form.createSubmit((input) =>
+    signTerms(termsId, content, input, pickShownParties({ client, job })),
+  );
   const actions: Record<TermsMethod, ScreenAction[]> = {
     online: [
       {

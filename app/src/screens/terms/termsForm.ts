@@ -1,10 +1,11 @@
 import { getToday } from '@/hooks/useToday';
 import { signRecord } from '@/services/recordService';
 import type { Evidence } from '@soleboard/core/records/evidence';
-import type { InputOf, RecordOf } from '@soleboard/core/records/registry';
+import type { InputOf } from '@soleboard/core/records/registry';
 import { hireTermsDefinition, TERMS_DECLARATION, termsSignerSchema } from '@soleboard/core/records/terms/hireTerms';
 import { getLondonInstant } from '@soleboard/core/rules/calendar';
 import { getCancelUntil } from '@soleboard/core/signing/cancellation';
+import type { ShownParties } from '@soleboard/core/signing/shownParties';
 import type * as z from 'zod';
 
 export const termsFormSchema = hireTermsDefinition.input
@@ -34,8 +35,9 @@ export async function signTerms(
   termsId: string,
   content: TermsContent,
   values: TermsFormValues,
-  client: RecordOf<'clients'>,
+  shownParties: ShownParties,
 ): Promise<void> {
+  const { client } = shownParties;
   const { signerName, signatureKey, scanKeys, scanPdfKey, signedOn } = values;
   const earlyStart = values.earlyStart && client.isPrivate;
   const proof =
@@ -57,5 +59,5 @@ export async function signTerms(
     note: '',
   };
   const preview = { signedAt, evidence, cancelUntil: client.isPrivate ? getCancelUntil(signedAt) : null };
-  await signRecord('hireTerms', termsId, { ...content, ...proof, signerName, earlyStart }, preview);
+  await signRecord('hireTerms', termsId, { ...content, ...proof, signerName, earlyStart, shownParties }, preview);
 }

@@ -4,6 +4,7 @@ import { ACCEPT_LABEL } from '@soleboard/core/quotes/wording';
 import type { Evidence } from '@soleboard/core/records/evidence';
 import type { QuoteContent } from '@soleboard/core/records/quotes/quote';
 import { getCancelUntil } from '@soleboard/core/signing/cancellation';
+import { applyShownParties } from '@soleboard/core/signing/shownParties';
 import * as z from 'zod';
 import { createRuleError, parseOrRefuse } from '../../http/errors';
 import { createEvidence } from '../../links/evidence';
@@ -51,7 +52,7 @@ export async function readStaffAcceptance(
   quote: Quote,
   { body, signedAt, ipAddress }: SigningRequest,
 ): Promise<Acceptance> {
-  const parties = await getQuoteParties(transaction, quote);
+  const parties = applyShownParties(await getQuoteParties(transaction, quote), body.shownParties);
   const request = parseOrRefuse(acceptanceRequestSchema, {
     method: 'device',
     signerName: parties.client?.name,

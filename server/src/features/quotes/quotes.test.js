@@ -271,7 +271,7 @@ describe('accepting online', () => {
     const quote = await createSentQuote(owner);
     const { status, body } = await postForm(quote, 'accept', { name: 'G. Okafor', strokes: '10,10 11,11' });
     expect(status).toBe(400);
-    expect(body).toMatch(/value="G. Okafor".*A dot is not enough/s);
+    expect(body).toMatch(/A dot is not enough.*value="G. Okafor"/s);
   });
 
   it('gives the download, both e-mails and the office the same bytes', async () => {
@@ -413,6 +413,17 @@ describe('signing on a device', () => {
       totalPence: 120_000,
     });
     expect((await visitor.request('GET', url)).status).toBe(410);
+  });
+
+  it('keeps the client that was shown, with their right to cancel, over a later edit', async () => {
+    const job = await createJob(owner);
+    const client = await owner.getRecord('clients', job.clientId);
+    const quote = await createQuote(owner, { jobId: job.id });
+    await owner.updateRecord('clients', client.id, { name: 'Okafor Lettings Ltd', isPrivate: false });
+    expect(await signQuoteOnDevice(owner, quote, { shownParties: { client, job } })).toMatchObject({
+      parties: { client: { name: 'Grace Okafor' }, job: { number: job.number } },
+      cancelUntil: expect.any(String),
+    });
   });
 
   it('keeps a signature on a quote since declined, with both in the history', async () => {

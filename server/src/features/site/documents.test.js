@@ -173,7 +173,7 @@ describe('countersigning', () => {
   test('a dot is refused and the typed name is kept', async () => {
     const response = await postForm((await sendLink()).url, { name: 'Dean Foster', strokes: '10,10 11,11' });
     expect(response.status).toBe(400);
-    expect(response.body).toMatch(/value="Dean Foster".*A dot is not enough/);
+    expect(response.body).toMatch(/A dot is not enough.*value="Dean Foster"/);
   });
 
   test('a void certificate cannot be signed', async () => {

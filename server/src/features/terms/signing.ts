@@ -4,6 +4,7 @@ import type { RecordOf } from '@soleboard/core/records/registry';
 import { TERMS_DECLARATION, termsSignerSchema } from '@soleboard/core/records/terms/hireTerms';
 import { formatDate, getLondonDate, getLondonInstant, type CalendarDate } from '@soleboard/core/rules/calendar';
 import { getCancelUntil } from '@soleboard/core/signing/cancellation';
+import { applyShownParties } from '@soleboard/core/signing/shownParties';
 import { compact } from 'lodash-es';
 import { createInvalidError, parseOrRefuse } from '../../http/errors';
 import { createEvidence, createOnlineEvidence, type SignerForm } from '../../links/evidence';
@@ -53,7 +54,7 @@ export async function prepareStaffSigning(
   const { signerName, signatureKey, earlyStart, signedOn } = parseOrRefuse(termsSignerSchema, request.body);
   await assertPictures(transaction, 'signatureKey', compact([signatureKey]));
   await assertPictures(transaction, 'scanKeys', terms.scanKeys);
-  const parties = await transaction.getParties(terms.jobId);
+  const parties = applyShownParties(await transaction.getParties(terms.jobId), request.body.shownParties);
   const method = getEvidenceMethod(terms, signatureKey);
   const evidence = createEvidence(transaction, getSignedContent(terms, parties), {
     method,

@@ -70,6 +70,14 @@ describe('signed terms', () => {
     expect(await readTermsPdf(await signHireTerms(owner, job))).not.toContain('Cancellation form');
   });
 
+  it('print the site that was shown over a later edit', async () => {
+    const job = await createJob(owner);
+    const client = await owner.getRecord('clients', job.clientId);
+    await owner.updateRecord('jobs', job.id, { siteAddress: '2 Chapel Row' });
+    const { parties } = await signHireTerms(owner, job, { shownParties: { client, job } });
+    expect(parties.job.siteAddress).toBe('14 Albion Terrace');
+  });
+
   it('serve a scanned PDF beside the signed one', async () => {
     const scannedTerms = await signHireTerms(owner, await createJob(owner), { termsText: 'Scanned wording' });
     const scanPdfKey = await owner.uploadMedia(await owner.send('GET', `/hire-terms/${scannedTerms.id}/pdf`));

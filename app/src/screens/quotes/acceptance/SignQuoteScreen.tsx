@@ -17,6 +17,7 @@ import { formatPence } from '@soleboard/core/rules/money';
 import { calculateTotals } from '@soleboard/core/rules/totals';
 import { EARLY_START_WORDING } from '@soleboard/core/signing/cancellation';
 import { hashContent } from '@soleboard/core/signing/contentHash';
+import { pickShownParties } from '@soleboard/core/signing/shownParties';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { QuoteProps } from '../quoteProps';
@@ -42,7 +43,7 @@ function SigningForm({ quote, context: { company, client, job } }: QuoteProps): 
   });
 
   const signQuote = createSubmit(async (request) => {
-    await acceptQuote(quote, request);
+    await acceptQuote(quote, request, pickShownParties(content.parties));
     navigation.popTo('Quote', { quoteId: quote.id });
   });
 

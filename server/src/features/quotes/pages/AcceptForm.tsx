@@ -25,6 +25,7 @@ export function AcceptForm({ content, path, asksForEmail, refused }: QuotePagePr
         name={getPostedText('name') ?? client?.name ?? ''}
         offersEarlyStart={Boolean(client?.isPrivate)}
         earlyStart={Boolean(getPostedText('earlyStart'))}
+        strokes={refused?.messages.strokes ? undefined : getPostedText('strokes')}
         error={refused && Object.values(refused.messages).join(' ')}
       >
         {asksForEmail && (
