@@ -121,7 +121,7 @@ export const ramsForm: SafetyForm = {
           key: 'welfare',
           type: 'text',
           label: 'Welfare facilities',
-          placeholder: 'Toilets, washing and somewhere to rest',
+          placeholder: 'Toilets, washing and a rest area',
         },
         { key: 'rescuePlan', type: 'rescuePlan', label: 'Rescue plan', requiredMessage: NO_RESCUE_PLAN_MESSAGE },
       ],

@@ -1,7 +1,7 @@
 import type { Action } from '@/hooks/useAction';
 import { space } from '@/theme';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from './AppText';
 import { LinkButton } from './Button';
 import { Inline, Stack } from './Layout';
@@ -10,12 +10,13 @@ interface SectionProps {
   title: string;
   hint?: string;
   link?: { label: string; onPress: Action; accessibilityLabel?: string } | false;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function Section({ title, hint, link, children }: SectionProps): ReactElement {
+export function Section({ title, hint, link, style, children }: SectionProps): ReactElement {
   return (
-    <Stack gap="sm">
+    <Stack gap="sm" style={style}>
       <View>
         <Inline isSpread style={styles.heading}>
           <AppText variant="heading" role="heading" aria-level={2}>

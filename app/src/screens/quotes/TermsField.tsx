@@ -16,7 +16,11 @@ export function TermsField({ clientKind, ...binding }: TermsFieldProps): ReactEl
   const isEmpty = binding.value.trim() === '';
   const [isExpanded, setIsExpanded] = useState(isEmpty);
   const hint = Object.values(starterTerms).includes(binding.value) ? STARTER_TERMS_CAUTION : undefined;
-  if (!isExpanded && !binding.error) {
+  const changeText = (text: string): void => {
+    setIsExpanded(true);
+    binding.onChange(text);
+  };
+  if (!isExpanded && !isEmpty && !binding.error) {
     return (
       <Card>
         <AppText numberOfLines={PREVIEW_LINE_COUNT}>{binding.value}</AppText>
@@ -42,6 +46,7 @@ export function TermsField({ clientKind, ...binding }: TermsFieldProps): ReactEl
         lineCount={isEmpty ? 2 : 10}
         hint={hint}
         {...binding}
+        onChange={changeText}
       />
       {isEmpty && (
         <Inline>

@@ -1,4 +1,4 @@
-import { Fill, RowCard, Section } from '@/components/common';
+import { Card, Fill, RowCard, Section } from '@/components/common';
 import { JobPicture } from '@/components/jobs/JobPicture';
 import { useLayout } from '@/hooks/useLayout';
 import { useToday } from '@/hooks/useToday';
@@ -24,11 +24,13 @@ export function TodayPanel(): ReactElement {
   const showsUpcoming = todayBookings.length === 0 && upcoming.length > 0;
   const bookings = showsUpcoming ? upcoming.slice(0, UPCOMING_ROW_COUNT) : todayBookings.slice(0, MAX_TODAY_ROW_COUNT);
   const pictureWidth = Math.min(scheduleSizes.panelPicture, panelWidth - sizes.panelColumn);
+  const showsPicture = isWide && pictureWidth >= sizes.fieldColumn;
   const pictured = bookings.find((booking) => booking.status === 'planned') ?? bookings.at(-1);
 
   return (
     <Section
       title={showsUpcoming ? 'Coming up' : 'Today'}
+      style={showsPicture && styles.stretched}
       link={{
         label: todayBookings.length > bookings.length ? `All ${todayBookings.length}` : 'Schedule',
         accessibilityLabel: 'Open the schedule',
@@ -36,9 +38,9 @@ export function TodayPanel(): ReactElement {
       }}
     >
       {pictured ? (
-        <RowCard>
+        <Card style={styles.card}>
           <View style={styles.panel} onLayout={({ nativeEvent }) => setPanelWidth(nativeEvent.layout.width)}>
-            {isWide && pictureWidth >= sizes.fieldColumn && (
+            {showsPicture && (
               <View style={[styles.picture, { width: pictureWidth }]}>
                 <JobPicture jobId={pictured.jobId} />
               </View>
@@ -51,7 +53,7 @@ export function TodayPanel(): ReactElement {
               ))}
             </Fill>
           </View>
-        </RowCard>
+        </Card>
       ) : (
         <NoBookingsRow title="Nothing booked today" />
       )}
@@ -77,7 +79,9 @@ export function LaterPanel(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexDirection: 'row' },
+  stretched: { flexGrow: 1 },
+  card: { flexGrow: 1, padding: 0 },
+  panel: { flexGrow: 1, flexDirection: 'row' },
   picture: { minHeight: scheduleSizes.scene, padding: space.sm, backgroundColor: colors.scene },
   row: { flexGrow: 1, justifyContent: 'center' },
   divided: { borderTopWidth: sizes.border, borderTopColor: colors.border },

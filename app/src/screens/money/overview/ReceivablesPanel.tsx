@@ -16,9 +16,10 @@ export function ReceivablesPanel(): ReactElement {
   const { isWide } = useLayout();
   const { todo } = useMoneyLists();
   const [isAdding, setIsAdding] = useState(false);
+  const linkLabel = todo.length > 1 ? `All ${todo.length}` : 'Open list';
   const link = {
-    label: `All ${todo.length}`,
-    accessibilityLabel: `All ${todo.length} to bill or chase`,
+    label: linkLabel,
+    accessibilityLabel: `${linkLabel} to bill or chase`,
     onPress: () => openSection(navigation, 'Money', { view: 'todo' }),
   };
   return (

@@ -55,7 +55,7 @@ export function RiskTag({ prefix, rating }: { prefix: string; rating: Rating }):
     <StatusTag
       tone={tone}
       icon={tone === 'good' ? 'check' : 'alert-outline'}
-      label={`${prefix} ${getRiskScore(rating)} ${label.toLowerCase()}`}
+      label={`${prefix} ${getRiskScore(rating)} (${label.toLowerCase()})`}
     />
   );
 }

@@ -51,7 +51,10 @@ export function InspectionsPanel(): ReactElement {
   const openList = (): void => openSection(navigation, 'Inspections', { view: hasDueRows ? 'due' : 'standing' });
 
   return (
-    <Section title="Inspections due" link={hasDueRows && { label: `All ${dueRows.length}`, onPress: openList }}>
+    <Section
+      title="Inspections due"
+      link={hasDueRows && { label: dueRows.length > 1 ? `All ${dueRows.length}` : 'Open list', onPress: openList }}
+    >
       <RowCard>
         {dueRows.slice(0, PANEL_ROW_COUNT).map(({ scaffold, job, tag }) => {
           const status = getTagStatus(tag);
