@@ -38,5 +38,6 @@ const FILENAME_PART_PATTERN = /J-\d{4,}(-\d{2,})?|[A-Z\d]{4}-[A-Z\d]{4}\b|[^-]+/
 
 /** Replaces the hyphens of a PDF's `filename` with spaces, except those inside a reference. */
 export function formatDocumentTitle(filename: string): string {
-  return joinParts(filename.replace(/\.pdf$/, '').match(FILENAME_PART_PATTERN) ?? [], ' ');
+  const parts = filename.replace(/\.pdf$/, '').match(FILENAME_PART_PATTERN) ?? [];
+  return joinParts(parts, ' ').replace(/ signed$/, ' (signed copy)');
 }

@@ -31,7 +31,7 @@ export const collectionRules = {
     read: OFFICE,
     write: OFFICE,
     hasPdf: true,
-    actions: { send: OFFICE, sign: OFFICE, void: OFFICE, convert: OFFICE },
+    actions: { send: OFFICE, sign: OFFICE, decline: OFFICE, void: OFFICE, convert: OFFICE },
   },
   'terms-templates': { read: OFFICE, write: OWNER },
   'hire-terms': {

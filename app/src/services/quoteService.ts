@@ -1,5 +1,6 @@
 import type { QueueItem } from '@/stores/queueStore';
 import { getAcceptedAt, type AcceptanceRequest } from '@soleboard/core/quotes/acceptance';
+import type { Decline } from '@soleboard/core/quotes/decline';
 import { calculateWeeklyHireRate, pickOffer } from '@soleboard/core/quotes/offer';
 import { getRevisionFields } from '@soleboard/core/quotes/quoteState';
 import { formatQuoteNumber } from '@soleboard/core/quotes/wording';
@@ -35,4 +36,10 @@ export function acceptQuote(shown: Quote, request: AcceptanceRequest, shownParti
   const acceptedAt = getAcceptedAt(request, new Date().toISOString());
   const values = { ...pickOffer(shown), ...request, revision: shown.revision, shownParties };
   return signRecord('quotes', shown.id, values, { status: 'accepted', acceptedAt, orderNumber: request.orderNumber });
+}
+
+export function declineQuote(quote: Quote, decline: Decline): Promise<QueueItem> {
+  const label = `${formatQuoteNumber(quote)} marked as declined`;
+  const body = { ...decline, revision: quote.revision };
+  return queueAction('quotes', quote.id, { action: 'decline', label, body, preview: { status: 'declined' } });
 }

@@ -1,3 +1,4 @@
+import { declineSchema } from '@soleboard/core/quotes/decline';
 import { getQuoteContent, isTaxOutdated } from '@soleboard/core/quotes/offer';
 import { isExpired } from '@soleboard/core/quotes/quoteState';
 import * as fields from '@soleboard/core/records/fields';
@@ -9,6 +10,7 @@ import { registerRecordAction } from '../../records/actions';
 import type { RecordTransaction } from '../../records/RecordTransaction';
 import { advanceJobStatus } from '../jobs/jobStatus';
 import { createInvoiceFromQuote } from '../money/convertQuote';
+import { recordOfficeDecline } from './decline';
 import { queueLinkMail } from './mail';
 import { appendEvent, assertHasLines, getOfferContext, getQuoteParties, quoteLinks, type Quote } from './quoteRecord';
 
@@ -65,6 +67,15 @@ export function registerQuoteActions(api: Api): void {
       });
       return { url };
     },
+  });
+
+  registerRecordAction(api, {
+    collection: 'quotes',
+    action: 'decline',
+    summary: 'Record that the client declined a quote',
+    roles: OFFICE_ROLES,
+    body: declineSchema.extend({ revision: z.int().optional() }),
+    run: recordOfficeDecline,
   });
 
   registerRecordAction(api, {

@@ -4,7 +4,6 @@ import { isExpired } from '@soleboard/core/quotes/quoteState';
 import { ACCEPT_LABEL } from '@soleboard/core/quotes/wording';
 import * as fields from '@soleboard/core/records/fields';
 import type { QuoteContent } from '@soleboard/core/records/quotes/quote';
-import { joinParts } from '@soleboard/core/rules/text';
 import * as z from 'zod';
 import type { ClientLink } from '../../links/ClientLinks';
 import { createOnlineEvidence, signerFormSchema } from '../../links/evidence';
@@ -13,18 +12,12 @@ import type { RecordTransaction } from '../../records/RecordTransaction';
 import { lockRecord } from '../../records/signRecord';
 import { reopenUnstartedJob } from '../jobs/jobStatus';
 import { applyAcceptance } from './acceptance';
-import { queueDeclineNotice } from './mail';
-import { appendEvent, findClientEmail, getQuoteParties, quoteLinks, type Quote } from './quoteRecord';
+import { appendEvent, findClientEmail, getQuoteParties, type Quote } from './quoteRecord';
 
 export const acceptFormSchema = signerFormSchema.extend({
   /** Asked for only when the company holds no address for the client. */
   email: fields.allowBlank(fields.email),
   orderNumber: fields.shortText.default(''),
-});
-
-export const declineFormSchema = z.object({
-  reason: fields.shortText.default(''),
-  comment: fields.shortText.default(''),
 });
 
 export type ClosedReason = 'accepted' | 'declined' | 'expired' | 'replaced' | 'withdrawn';
@@ -64,16 +57,4 @@ export async function acceptOnline(
   await reopenUnstartedJob(transaction, quote.jobId);
   const patch = await applyAcceptance(transaction, { ...quote, sentTo }, acceptance);
   return lockRecord(transaction, 'quotes', quote, { ...patch, sentTo });
-}
-
-export async function declineOnline(
-  transaction: RecordTransaction,
-  { quote, content }: OpenQuote,
-  form: z.output<typeof declineFormSchema>,
-): Promise<Quote> {
-  const reason = joinParts([form.reason, form.comment], '. ');
-  await quoteLinks.close(transaction, quote.id, 'spent');
-  await queueDeclineNotice(transaction, quote, { content, reason });
-  const history = appendEvent(quote, 'declined', transaction.now, reason);
-  return transaction.update('quotes', quote.id, { status: 'declined', history });
 }

@@ -1,3 +1,4 @@
+import { declineSchema } from '@soleboard/core/quotes/decline';
 import { getFieldMessages } from '@soleboard/core/records/protocol';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { ReactElement } from 'react';
@@ -8,15 +9,8 @@ import { createPageBrand } from '../../pages/PageLayout';
 import { sendPage } from '../../pages/sendPage';
 import type { CompanyRecords } from '../../records/CompanyRecords';
 import type { RecordTransaction } from '../../records/RecordTransaction';
-import {
-  acceptFormSchema,
-  acceptOnline,
-  declineFormSchema,
-  declineOnline,
-  readLink,
-  recordOpening,
-  type OpenQuote,
-} from './clientAnswer';
+import { acceptFormSchema, acceptOnline, readLink, recordOpening, type OpenQuote } from './clientAnswer';
+import { declineOnline } from './decline';
 import type { RefusedForm } from './pages/AcceptForm';
 import { DeclinePage } from './pages/DeclinePage';
 import { AcceptedPage, ClosedLinkPage, DeclinedPage } from './pages/OutcomePages';
@@ -115,7 +109,7 @@ export function registerClientRoutes(api: Api): void {
 
   api.post(
     `${path}/decline`,
-    { config, schema: { ...schema, summary: 'Decline a quote', body: declineFormSchema } },
+    { config, schema: { ...schema, summary: 'Decline a quote', body: declineSchema } },
     async (request, reply) => {
       const response = await writePage(request.params.token, async (transaction, open, { brand }) => {
         await declineOnline(transaction, open, request.body);

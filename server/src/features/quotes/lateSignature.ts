@@ -1,6 +1,6 @@
 /** A signature taken on a device that had not heard that the quote was already accepted. */
 import { getQuoteFilename } from '@soleboard/core/quotes/wording';
-import { offerSchema } from '@soleboard/core/records/quotes/quote';
+import { offerSchema, type LateSignature } from '@soleboard/core/records/quotes/quote';
 import type { DocumentRequest } from '@soleboard/documents/registry';
 import { createLockedError, createNotFoundError, createRuleError, parseOrRefuse } from '../../http/errors';
 import { storeMedia } from '../../media/storage';
@@ -14,7 +14,7 @@ import { appendEvent, type Quote } from './quoteRecord';
 
 const FILENAME_SUFFIX = 'signed-in-person';
 
-function buildDocumentRequest({ content, evidence }: Quote['lateSignatures'][number]): DocumentRequest {
+function buildDocumentRequest({ content, evidence }: LateSignature): DocumentRequest {
   return {
     kind: 'quote',
     filename: getQuoteFilename(content, FILENAME_SUFFIX),

@@ -244,6 +244,34 @@ describe('the link', () => {
   });
 });
 
+describe('a decline recorded by the office', () => {
+  const requestDecline = (quote, body = {}) => owner.request('POST', `/quotes/${quote.id}/decline`, body);
+
+  it('keeps the reason and who recorded it', async () => {
+    const { body } = await requestDecline(await createSentQuote(owner), { reason: 'No reply' });
+    expect(body.status).toBe('declined');
+    expect(body.history.at(-1)).toMatchObject({ kind: 'declined', detail: 'No reply · Recorded by Sam Hartley' });
+  });
+
+  it('ends the link without showing the client the note', async () => {
+    const quote = await createSentQuote(owner);
+    await requestDecline(quote, { comment: 'Haggled twice' });
+    const { status, body } = await openLink(quote);
+    expect(status).toBe(410);
+    expect(body).not.toContain('Haggled');
+  });
+
+  it('is refused once the client has accepted', async () => {
+    expect((await requestDecline(await createAcceptedQuote())).status).toBe(423);
+  });
+
+  it('is refused if the quote has since been revised', async () => {
+    const quote = await createSentQuote(owner);
+    await owner.updateRecord('quotes', quote.id, { lines: cheaperLines });
+    expect((await requestDecline(quote, { revision: quote.revision })).body.code).toBe('revised');
+  });
+});
+
 describe('accepting online', () => {
   it('ends the signed PDF with the name, method, time, IP address and hash of the content', async () => {
     server.time = '2027-03-01T19:12:05Z';

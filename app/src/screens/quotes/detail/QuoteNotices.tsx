@@ -50,7 +50,11 @@ export function QuoteNotices({ quote, context }: QuoteProps): ReactElement {
         />
       )}
       {quote.status === 'declined' && (
-        <Notice tone="danger" title="The client declined" message={decline?.detail || 'They gave no reason.'} />
+        <Notice
+          tone="danger"
+          title="The client declined"
+          message={decline && (decline.detail || 'They gave no reason.')}
+        />
       )}
       {!isSigned && isExpired(quote, context.today) && (
         <Notice tone="warning" title="This quote has expired" message="Renew it to send the client a new link.">

@@ -17,6 +17,7 @@ import { RecordAcceptanceSheet } from '../acceptance/RecordAcceptanceSheet';
 import { NewQuoteSheet } from '../NewQuoteSheet';
 import { StreetPictureList } from '../StreetPictureList';
 import { useOfferContext } from '../useOfferContext';
+import { DeclineQuoteSheet } from './DeclineQuoteSheet';
 import { QuoteDocuments } from './QuoteDocuments';
 import { QuoteHistory } from './QuoteHistory';
 import { QuoteNextSteps } from './QuoteNextSteps';
@@ -30,7 +31,7 @@ export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>): ReactE
   const context = useOfferContext(quote?.jobId);
   const { isWide, isDesk } = useLayout();
   const goBack = useGoBack();
-  const [openSheet, setOpenSheet] = useState<'acceptance' | 'duplicate' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'acceptance' | 'decline' | 'duplicate' | null>(null);
   if (!quote || !context) return <MissingRecordScreen label="quote" />;
 
   const { acceptUrl, invoiceId, jobId } = quote;
@@ -68,6 +69,12 @@ export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>): ReactE
       icon: 'phone-check-outline',
       onPress: () => setOpenSheet('acceptance'),
     },
+    isUnsigned &&
+      quote.status !== 'declined' && {
+        label: 'Mark as declined',
+        icon: 'close-circle-outline',
+        onPress: () => setOpenSheet('decline'),
+      },
     quote.status === 'sent' &&
       acceptUrl !== null && {
         label: 'See the client’s page',
@@ -132,6 +139,7 @@ export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>): ReactE
         <SendQuoteSheet quote={quote} context={context} onClose={() => navigation.setParams({ send: undefined })} />
       )}
       {openSheet === 'acceptance' && <RecordAcceptanceSheet quote={quote} context={context} onClose={closeSheet} />}
+      {openSheet === 'decline' && <DeclineQuoteSheet quote={quote} onClose={closeSheet} />}
       {openSheet === 'duplicate' && <NewQuoteSheet original={quote} onClose={closeSheet} />}
     </Screen>
   );
