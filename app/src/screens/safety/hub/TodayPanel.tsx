@@ -92,8 +92,7 @@ const styles = StyleSheet.create({
   booking: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
   buttons: { flexDirection: 'row', gap: space.sm },
   button: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     minHeight: sizes.touch,
     padding: space.sm,
     borderRadius: radii.field,
