@@ -5,7 +5,7 @@ import { formatPence } from '@soleboard/core/rules/money';
 import { listTotalRows } from '@soleboard/core/rules/totalRows';
 import { calculateLinePence, type PricedDocument } from '@soleboard/core/rules/totals';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, FactRow, Fill, Inline, RowCard, Stack } from '../common';
 
 export interface PricedLinesProps {
@@ -50,9 +50,9 @@ export function PricedLinesCard({ document, showsVat }: PricedLinesProps): React
   return (
     <RowCard>
       {document.lines.map((line, index) => (
-        <Stack key={index} style={styles.row}>
+        <View key={index} style={styles.row}>
           <LineSummary line={line} showsVat={showsVat} />
-        </Stack>
+        </View>
       ))}
       <TotalRows document={document} showsVat={showsVat} />
     </RowCard>
