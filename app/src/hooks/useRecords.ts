@@ -2,6 +2,7 @@ import { useRecordStore } from '@/stores/recordStore';
 import type { Collection, RecordOf } from '@soleboard/core/records/registry';
 
 type Table<Name extends Collection> = ReadonlyMap<string, RecordOf<Name>>;
+export type RecordIndex<Name extends Collection> = ReadonlyMap<unknown, readonly RecordOf<Name>[]>;
 
 // Keyed by table identity, so each list and index is computed once per change however many components read it.
 const sortedLists = new WeakMap<object, unknown>();
@@ -20,10 +21,7 @@ function getSortedList<Name extends Collection>(table: Table<Name>): readonly Re
   return sortedLists.get(table) as RecordOf<Name>[];
 }
 
-function getFieldIndex<Name extends Collection>(
-  table: Table<Name>,
-  field: keyof RecordOf<Name>,
-): ReadonlyMap<unknown, readonly RecordOf<Name>[]> {
+function getFieldIndex<Name extends Collection>(table: Table<Name>, field: keyof RecordOf<Name>): RecordIndex<Name> {
   const indexes = fieldIndexes.get(table) ?? new Map<PropertyKey, unknown>();
   fieldIndexes.set(table, indexes);
   if (!indexes.has(field)) {
@@ -58,7 +56,7 @@ export function useRecords<Name extends Collection>(collection: Name): readonly 
 export function useRecordIndex<Name extends Collection>(
   collection: Name,
   field: keyof RecordOf<Name>,
-): ReadonlyMap<unknown, readonly RecordOf<Name>[]> {
+): RecordIndex<Name> {
   return getFieldIndex(useRecordMap(collection), field);
 }
 

@@ -1,8 +1,11 @@
+import type { RecordTables } from '@/stores/recordStore';
 import type { RecordOf } from '@soleboard/core/records/registry';
+import type { CalendarDate } from '@soleboard/core/rules/calendar';
+import { memoizeLast } from '@soleboard/core/rules/memoize';
 import { findJobInspector } from '@soleboard/core/site/inspectors';
 import { deriveTag, sortByUrgency, type Tag } from '@soleboard/core/site/tagState';
-import { useMemo } from 'react';
-import { useRecord, useRecordIndex, useRecordMap, useRecordsWhere } from './useRecords';
+import { useMemo, useState } from 'react';
+import { useRecord, useRecordIndex, useRecordMap, useRecordsWhere, type RecordIndex } from './useRecords';
 import { useToday } from './useToday';
 
 export interface ScaffoldRow {
@@ -12,36 +15,56 @@ export interface ScaffoldRow {
   inspector: RecordOf<'users'> | null;
 }
 
-/** Derives the tag of each of `scaffolds`, most urgent first. `scaffolds` must keep its identity between renders. */
-export function useScaffoldRows(scaffolds: readonly RecordOf<'scaffolds'>[]): ScaffoldRow[] {
-  const today = useToday();
-  const jobs = useRecordMap('jobs');
-  const users = useRecordMap('users');
-  const handovers = useRecordIndex('handovers', 'scaffoldId');
-  const inspections = useRecordIndex('inspections', 'scaffoldId');
-  const alterations = useRecordIndex('alterations', 'scaffoldId');
-  const bookings = useRecordIndex('bookings', 'jobId');
-
-  return useMemo(() => {
-    const rows = scaffolds.flatMap((scaffold): ScaffoldRow[] => {
-      const job = jobs.get(scaffold.jobId);
-      if (!job) return [];
-      const history = {
-        scaffold,
-        handovers: handovers.get(scaffold.id) ?? [],
-        inspections: inspections.get(scaffold.id) ?? [],
-        alterations: alterations.get(scaffold.id) ?? [],
-        bookings: bookings.get(job.id) ?? [],
-      };
-      return [{ scaffold, job, tag: deriveTag(history, today), inspector: findJobInspector(job, users) }];
-    });
-    return sortByUrgency(rows);
-  }, [scaffolds, jobs, users, handovers, inspections, alterations, bookings, today]);
+function buildRows(
+  scaffolds: readonly RecordOf<'scaffolds'>[],
+  jobs: RecordTables['jobs'],
+  users: RecordTables['users'],
+  handovers: RecordIndex<'handovers'>,
+  inspections: RecordIndex<'inspections'>,
+  alterations: RecordIndex<'alterations'>,
+  bookings: RecordIndex<'bookings'>,
+  today: CalendarDate,
+): ScaffoldRow[] {
+  const rows = scaffolds.flatMap((scaffold): ScaffoldRow[] => {
+    const job = jobs.get(scaffold.jobId);
+    if (!job) return [];
+    const history = {
+      scaffold,
+      handovers: handovers.get(scaffold.id) ?? [],
+      inspections: inspections.get(scaffold.id) ?? [],
+      alterations: alterations.get(scaffold.id) ?? [],
+      bookings: bookings.get(job.id) ?? [],
+    };
+    return [{ scaffold, job, tag: deriveTag(history, today), inspector: findJobInspector(job, users) }];
+  });
+  return sortByUrgency(rows);
 }
 
-/** Returns every scaffold that is not struck, most urgent first. */
-export function useStandingScaffolds(): ScaffoldRow[] {
-  return useScaffoldRows(useRecordsWhere('scaffolds', 'struckAt', null));
+/** `getRows` is a memoised `buildRows`. */
+function useRows(scaffolds: readonly RecordOf<'scaffolds'>[], getRows: typeof buildRows): ScaffoldRow[] {
+  return getRows(
+    scaffolds,
+    useRecordMap('jobs'),
+    useRecordMap('users'),
+    useRecordIndex('handovers', 'scaffoldId'),
+    useRecordIndex('inspections', 'scaffoldId'),
+    useRecordIndex('alterations', 'scaffoldId'),
+    useRecordIndex('bookings', 'jobId'),
+    useToday(),
+  );
+}
+
+/** Derives the tag of each of `scaffolds`, most urgent first. `scaffolds` must keep its identity between renders. */
+export function useScaffoldRows(scaffolds: readonly RecordOf<'scaffolds'>[]): ScaffoldRow[] {
+  const [getRows] = useState(() => memoizeLast(buildRows));
+  return useRows(scaffolds, getRows);
+}
+
+const getStandingRows = memoizeLast(buildRows);
+
+/** Returns every scaffold that is not struck, most urgent first. All callers share one list. */
+export function useStandingScaffolds(): readonly ScaffoldRow[] {
+  return useRows(useRecordsWhere('scaffolds', 'struckAt', null), getStandingRows);
 }
 
 export function useScaffoldRow(scaffoldId: string | undefined): ScaffoldRow | undefined {

@@ -4,6 +4,7 @@ import { collections, type Collection } from '@soleboard/core/records/registry';
 import { groupBy, zipObject } from 'lodash-es';
 import { createId } from '../ids';
 import type { AccountStorage } from './AccountStorage';
+import { decodeSegment, encodeSegment, type StoredSegment } from './segmentEncoding';
 import { updateSegments, type Segment } from './segments';
 
 const SEGMENT_NAMESPACE = 'segments/';
@@ -44,7 +45,7 @@ export class RecordStorage {
       for (const [index, segment] of segments.entries()) {
         if (segment === previous.segments[index]) continue;
         versions[index] = createId();
-        entries[getSegmentKey(collection, index)] = segment;
+        entries[getSegmentKey(collection, index)] = encodeSegment(segment);
         entries[getVersionsKey(collection)] = versions;
       }
       // If the write fails, the stored versions differ from these, so the next call reads those segments again.
@@ -72,7 +73,7 @@ export class RecordStorage {
     const readSegment = async (version: string, index: number): Promise<Segment> =>
       known?.versions[index] === version
         ? known.segments[index]
-        : ((await this.storage.read<Segment>(getSegmentKey(collection, index))) ?? []);
+        : decodeSegment((await this.storage.read<StoredSegment>(getSegmentKey(collection, index))) ?? []);
     const stored = { versions, segments: await Promise.all(versions.map(readSegment)) };
     this.knownCollections.set(collection, stored);
     return stored;

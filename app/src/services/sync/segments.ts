@@ -6,7 +6,7 @@ import { minBy } from 'lodash-es';
 /** The records that share one storage value. */
 export type Segment = readonly BaseFields[];
 
-/** In characters of JSON. A longer record has a segment to itself. */
+/** In characters of the records' JSON, before encoding. A longer record has a segment to itself. */
 export const MAX_SEGMENT_LENGTH = 250_000;
 
 function packRecords(records: Iterable<BaseFields>): Segment[] {
