@@ -12,13 +12,14 @@ import {
 } from 'drizzle-orm/pg-core';
 import { snakeCase } from 'lodash-es';
 import * as z from 'zod';
+import { convertTimestampToIso } from './timestamps';
 
 type JsonSchema = z.core.JSONSchema.BaseSchema;
 
 /** A `timestamptz` column read and written as an ISO 8601 string in UTC. */
 export const instant = customType<{ data: string; driverData: string }>({
   dataType: () => 'timestamp with time zone',
-  fromDriver: (value) => new Date(value).toISOString(),
+  fromDriver: convertTimestampToIso,
 });
 
 function createTypedColumn(name: string, type: string | undefined, format: string | undefined): PgColumnBuilderBase {

@@ -1,9 +1,9 @@
 import { copyParties, type Parties } from '@soleboard/core/records/parties';
 import { getDefinition, type Collection, type RecordOf } from '@soleboard/core/records/registry';
 import { getLondonDate, type CalendarDate } from '@soleboard/core/rules/calendar';
-import { and, asc, eq, getTableColumns, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import { and, asc, eq, getTableColumns, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { memoize, omit } from 'lodash-es';
+import { map, memoize, omit } from 'lodash-es';
 import type { Executor } from '../database/connection';
 import { getTable } from '../database/recordTable';
 import { createNotFoundError } from '../http/errors';
@@ -62,8 +62,10 @@ export class CompanyRecords {
     const columns = options.omittedFields
       ? omit(getRecordColumns(collection), options.omittedFields)
       : getRecordColumns(collection);
+    // One raw fragment for the whole list, because Drizzle is slow to render each column for every query.
+    const columnList = sql.raw(map(columns, ({ name }) => `"${name}"`).join());
     const query = this.executor
-      .select(columns)
+      .select({ columnList })
       .from(table)
       .where(and(eq(table.companyId, this.companyId), deletionFilter, options.where))
       .orderBy(...(options.orderBy ?? [asc(table.createdAt), asc(table.id)]));
