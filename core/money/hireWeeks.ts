@@ -71,8 +71,10 @@ function listUninvoicedWeeks(weekCount: number, invoicedRanges: readonly DayRang
 /** Lists the completed weeks of extra hire that none of `invoices` covers, including gaps between invoices. */
 export function listUninvoicedHire(job: JobHire, invoices: readonly InvoicedHire[], today: CalendarDate): HirePeriod[] {
   if (!job.hireStart) return [];
+  const end = job.offHireDate && job.offHireDate < today ? job.offHireDate : today;
+  const weekCount = countWholeWeeks(job.hireStart, end) - job.includedWeeks;
+  if (weekCount <= 0) return [];
   const start = getExtraHireStart(job.hireStart, job.includedWeeks);
-  const weekCount = countWholeWeeks(start, job.offHireDate && job.offHireDate < today ? job.offHireDate : today);
   const invoicedRanges = invoices.flatMap((invoice) => getCoveredDays(invoice, start) ?? []);
   const uninvoicedRanges: DayRange[] = [];
   for (const week of listUninvoicedWeeks(weekCount, invoicedRanges)) {

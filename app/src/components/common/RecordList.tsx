@@ -25,12 +25,14 @@ export function RecordList<Item>({
 }: RecordListProps<Item>): ReactElement {
   const { isWide } = useLayout();
   const pageWidthStyle = usePageWidthStyle();
+  // A table row without controls holds no state, so index keys let a search update it instead of mounting a new one.
+  const reusesRows = isWide && !columns.some((column) => column.isAction);
   return (
     <FlatList
       data={items}
-      keyExtractor={getKey}
+      keyExtractor={(item, index) => (reusesRows ? String(index) : getKey(item))}
       initialNumToRender={12}
-      windowSize={3}
+      windowSize={isWide ? 2 : 3}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[pageWidthStyle, styles.content]}
       ListEmptyComponent={empty}

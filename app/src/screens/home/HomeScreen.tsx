@@ -1,21 +1,18 @@
-import { Inline, PanelColumns, SearchField, Stack } from '@/components/common';
+import { SearchField, Stack } from '@/components/common';
 import { Screen } from '@/components/frame';
 import { ErrorBoundary } from '@/components/frame/ErrorBoundary';
-import { useIsOffice, useUser } from '@/hooks/useAccount';
+import { useIsOffice } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
 import { useToday } from '@/hooks/useToday';
-import type { HomeBlock } from '@/navigation/feature';
 import { useAppNavigation } from '@/navigation/hooks';
 import { createLazyComponent } from '@/navigation/lazyComponent';
-import { useFeatureEntries } from '@/navigation/useFeatureEntries';
-import { colors, radii, sizes, space } from '@/theme';
+import { space } from '@/theme';
 import { formatDate } from '@soleboard/core/rules/calendar';
-import { sortBy } from 'lodash-es';
-import { Suspense, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { HomeBlocks } from './HomeBlocks';
 import { HomeHeader } from './HomeHeader';
 import { HomeScene } from './HomeScene';
-import { ShortcutRow } from './ShortcutRow';
 import { useStandingText } from './useStandingText';
 
 const SearchResults = createLazyComponent<'SearchResults', { query: string }>(
@@ -23,43 +20,15 @@ const SearchResults = createLazyComponent<'SearchResults', { query: string }>(
   'SearchResults',
 );
 
-/** Blocks that follow the others on an inspector's Home, where due inspections matter most. */
-const BOOKING_BLOCK_KEYS = ['bookingsToday', 'today'];
-
 export function HomeScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { isWide, isDesk } = useLayout();
   const today = useToday();
-  const { role } = useUser();
   const standingText = useStandingText();
   const isOffice = useIsOffice();
   const [query, setQuery] = useState('');
   const [isSearchFocused, setIsSearchFocused] = useState(false);
   const hasQuery = query.trim() !== '';
-  const blocks = sortBy(
-    useFeatureEntries((feature) => feature.homeBlocks),
-    ({ key }) => role === 'inspector' && BOOKING_BLOCK_KEYS.includes(key),
-  );
-  const renderSlot = (slot: HomeBlock['slot']): ReactElement[] =>
-    blocks
-      .filter((block) => block.slot === slot)
-      .map((block) => (
-        <Suspense key={block.key} fallback={slot === 'tile' && <View style={styles.pendingTile} />}>
-          <block.component />
-        </Suspense>
-      ));
-
-  const content = (
-    <>
-      {(!isDesk || !isOffice) && <ShortcutRow />}
-      {renderSlot('alert')}
-      <Inline wraps gap="md" style={styles.tiles}>
-        {renderSlot('tile')}
-      </Inline>
-      <PanelColumns>{renderSlot('panel')}</PanelColumns>
-      {renderSlot('wide')}
-    </>
-  );
 
   if (isWide) {
     return (
@@ -78,7 +47,9 @@ export function HomeScreen(): ReactElement {
         }
         actions={[isOffice && { label: 'Add job', icon: 'plus', onPress: () => navigation.navigate('JobForm') }]}
       >
-        {!hasQuery && content}
+        <Stack gap="lg" style={hasQuery && styles.hidden}>
+          <HomeBlocks />
+        </Stack>
         {(hasQuery || isSearchFocused) && (
           <ErrorBoundary>
             <SearchResults query={query} />
@@ -92,7 +63,7 @@ export function HomeScreen(): ReactElement {
       <ScrollView keyboardShouldPersistTaps="handled">
         <HomeScene />
         <Stack gap="lg" style={styles.phoneContent}>
-          {content}
+          <HomeBlocks />
         </Stack>
       </ScrollView>
     </Screen>
@@ -100,13 +71,6 @@ export function HomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tiles: { alignItems: 'stretch' },
-  pendingTile: {
-    flexGrow: 1,
-    flexBasis: sizes.figureTile,
-    minHeight: sizes.textArea,
-    borderRadius: radii.card,
-    backgroundColor: colors.card,
-  },
+  hidden: { display: 'none' },
   phoneContent: { padding: space.lg },
 });

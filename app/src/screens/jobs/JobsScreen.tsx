@@ -51,14 +51,11 @@ export function JobsScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState<JobStatus | 'all'>('all');
 
+  const sortedRows = useMemo(() => partition(rows, (row) => row.job.status !== 'closed').flat(), [rows]);
   const matches = useMemo(() => {
     const matchesQuery = createSearchMatcher(query);
-    const matchingRows = rows.filter(
-      (row) => (status === 'all' || row.job.status === status) && matchesQuery(row.searchText),
-    );
-    const [closedRows, openRows] = partition(matchingRows, (row) => row.job.status === 'closed');
-    return [...openRows, ...closedRows];
-  }, [rows, query, status]);
+    return sortedRows.filter((row) => (status === 'all' || row.job.status === status) && matchesQuery(row.searchText));
+  }, [sortedRows, query, status]);
 
   const openJob = ({ job }: JobRow): void => navigation.navigate('Job', { jobId: job.id });
   const addAction = isOffice && {

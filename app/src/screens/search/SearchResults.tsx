@@ -31,10 +31,11 @@ export function SearchResults({ query }: { query: string }): ReactElement | null
   const navigation = useAppNavigation();
   const hits = useSearchHits(query);
   if (query.trim() === '') return null;
+  // The rows hold no state, so index keys let a keystroke update them instead of mounting new ones.
   const groups = Object.entries({
-    Jobs: hits.jobs.map(({ job, clientName }) => (
+    Jobs: hits.jobs.map(({ job, clientName }, index) => (
       <ListRow
-        key={job.id}
+        key={index}
         icon="briefcase-outline"
         tone="info"
         title={job.siteAddress}
@@ -43,9 +44,9 @@ export function SearchResults({ query }: { query: string }): ReactElement | null
         onPress={() => navigation.navigate('Job', { jobId: job.id })}
       />
     )),
-    Quotes: hits.quotes.map(({ record, row }) => (
+    Quotes: hits.quotes.map(({ record, row }, index) => (
       <ListRow
-        key={record.id}
+        key={index}
         icon="file-sign"
         tone="good"
         title={formatQuoteReference(record.number)}
@@ -54,9 +55,9 @@ export function SearchResults({ query }: { query: string }): ReactElement | null
         onPress={() => navigation.navigate('Quote', { quoteId: record.id })}
       />
     )),
-    Invoices: hits.invoices.map(({ record, row }) => (
+    Invoices: hits.invoices.map(({ record, row }, index) => (
       <ListRow
-        key={record.id}
+        key={index}
         icon="receipt-text-outline"
         tone="warning"
         title={formatInvoiceReference(record.number)}
@@ -65,9 +66,9 @@ export function SearchResults({ query }: { query: string }): ReactElement | null
         onPress={() => navigation.navigate('Invoice', { invoiceId: record.id })}
       />
     )),
-    Tags: hits.scaffolds.map(({ record, row }) => (
+    Tags: hits.scaffolds.map(({ record, row }, index) => (
       <ListRow
-        key={record.id}
+        key={index}
         icon="tag-outline"
         tone="hire"
         title={joinParts([record.description, record.tagCode])}

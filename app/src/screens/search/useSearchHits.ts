@@ -5,7 +5,7 @@ import { formatInvoiceReference, formatQuoteReference } from '@soleboard/core/ru
 import { useMemo } from 'react';
 import { useJobRows, type JobRow } from '../jobs/useJobRows';
 
-export const MAX_HIT_COUNT = 6;
+export const MAX_HIT_COUNT = 5;
 
 export interface SearchHit<Item> {
   record: Item;
