@@ -9,7 +9,7 @@ import { createLazyComponent } from '@/navigation/lazyComponent';
 import { space } from '@/theme';
 import { formatDate } from '@soleboard/core/rules/calendar';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { HomeBlocks } from './HomeBlocks';
 import { HomeHeader } from './HomeHeader';
 import { HomeScene } from './HomeScene';
@@ -50,10 +50,13 @@ export function HomeScreen(): ReactElement {
         <Stack gap="lg" style={hasQuery && styles.hidden}>
           <HomeBlocks />
         </Stack>
+        {/* Mounted hidden on focus, which keeps building the index and the rows off the first keystroke. */}
         {(hasQuery || isSearchFocused) && (
-          <ErrorBoundary>
-            <SearchResults query={query} />
-          </ErrorBoundary>
+          <View style={hasQuery ? styles.results : styles.hidden}>
+            <ErrorBoundary>
+              <SearchResults query={query} />
+            </ErrorBoundary>
+          </View>
         )}
       </Screen>
     );
@@ -71,6 +74,7 @@ export function HomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  results: { flexGrow: 1 },
   hidden: { display: 'none' },
   phoneContent: { padding: space.lg },
 });

@@ -26,11 +26,9 @@ function renderTotal(document: PricedDocument): ReactElement {
   );
 }
 
-/** With a blank `query` it shows nothing but builds the index, which keeps that work off the first keystroke. */
-export function SearchResults({ query }: { query: string }): ReactElement | null {
+export function SearchResults({ query }: { query: string }): ReactElement {
   const navigation = useAppNavigation();
   const hits = useSearchHits(query);
-  if (query.trim() === '') return null;
   // The rows hold no state, so index keys let a keystroke update them instead of mounting new ones.
   const groups = Object.entries({
     Jobs: hits.jobs.map(({ job, clientName }, index) => (
