@@ -49,7 +49,8 @@ for (const device of ['phone', 'desk']) {
 
     test('axe-core finds nothing serious in each kind of overlay', async ({ page, server, owner }) => {
       await visitOverlays({ page, server, owner }, async () => {
-        expect.soft(await listViolations(page)).toEqual([]);
+        // A long sheet becomes focusable only after its asynchronous layout measurement.
+        await expect.poll(() => listViolations(page)).toEqual([]);
         await page.keyboard.press('Escape');
       });
     });
