@@ -1,4 +1,5 @@
 import { TUBE_DIAMETER, type Bounds, type CheckResult, type ScaffoldModel } from '@soleboard/core/scaffold/model';
+import { getPartBounds } from '@soleboard/core/scaffold/partBounds';
 import type { Scene } from './scene';
 import { SceneBuilder } from './SceneBuilder';
 import { addGround } from './sceneGround';
@@ -26,7 +27,7 @@ function mergeBounds(first: Bounds, second: Bounds): Bounds {
 /** Returns geometry only: no names, checks or prices. The parts named by `highlightedChecks` are drawn as at fault. */
 export function buildScene(model: ScaffoldModel, highlightedChecks: readonly CheckResult[] = []): Scene {
   const builder = new SceneBuilder();
-  const site = model.layout.solids.reduce<Bounds>(mergeBounds, model.bounds);
+  const site = model.layout.solids.reduce<Bounds>(mergeBounds, getPartBounds(model));
   const { min, max } = site;
   const longestSide = Math.max(max.x - min.x, max.y - min.y, max.z - min.z);
   const tubeDiameter = Math.max(TUBE_DIAMETER, longestSide * MIN_TUBE_FRACTION);

@@ -1,4 +1,5 @@
 import type { Bounds, Leg, Point2, ScaffoldModel } from '@soleboard/core/scaffold/model';
+import { getPartBounds } from '@soleboard/core/scaffold/partBounds';
 import { range, sortBy, sumBy, uniq } from 'lodash-es';
 import type { SceneBuilder } from './SceneBuilder';
 
@@ -45,10 +46,11 @@ function addSlopingGround(builder: SceneBuilder, site: Bounds, legs: readonly Le
 }
 
 /** On plant, each raised leg stands on a plinth over a level floor. Elsewhere the ground follows the legs. */
-export function addGround(builder: SceneBuilder, { type, layout, bounds }: ScaffoldModel, site: Bounds): void {
+export function addGround(builder: SceneBuilder, model: ScaffoldModel, site: Bounds): void {
+  const { type, layout } = model;
   const floorZ = Math.min(0, layout.lowestZ);
   // Sole boards may lie below the legs' base level.
-  const depth = Math.max(0, layout.lowestZ - bounds.min.z);
+  const depth = Math.max(0, layout.lowestZ - getPartBounds(model).min.z);
   const raisedLegs = layout.legs.filter((leg) => leg.baseZ > floorZ);
   if (raisedLegs.length > 0 && type !== 'platformOnPlant') return addSlopingGround(builder, site, layout.legs, depth);
   addLevelGround(builder, site, floorZ - depth);

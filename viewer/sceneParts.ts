@@ -1,4 +1,4 @@
-import { listNodes } from '@soleboard/core/scaffold/geometry';
+import { createPoint, listNodeLevels } from '@soleboard/core/scaffold/geometry';
 import type { LadderShape, Part, PartRole, Point3 } from '@soleboard/core/scaffold/model';
 import type { Material } from './scene';
 import type { SceneBuilder } from './SceneBuilder';
@@ -73,11 +73,11 @@ export function addPart(
   const material = isAtFault ? faultMaterial : usualMaterial;
   switch (shape.kind) {
     case 'tube':
-      for (const node of listNodes(shape)) {
+      for (const z of listNodeLevels(shape)) {
         builder.addCylinder(
           material,
-          { ...node, z: node.z - NODE_THICKNESS / 2 },
-          { ...node, z: node.z + NODE_THICKNESS / 2 },
+          createPoint(shape.start, z - NODE_THICKNESS / 2),
+          createPoint(shape.start, z + NODE_THICKNESS / 2),
           tubeDiameter * SYMBOL_SCALES.node,
         );
       }

@@ -5,7 +5,7 @@ import { buildScaffold } from './build';
 import { createLoadList, extendLoadList } from './loadList';
 import { formatLoadListCsv } from './loadListCsv';
 import { SCAFFOLD_TYPE_LABELS } from './options';
-import { selectFaceParts } from './selection';
+import { listFaceParts } from './selection';
 import { STARTING_POINTS } from './startingPoints';
 import { countProofTests } from './titleBlock';
 import { TUBE_CATALOGUE } from './tube/catalogue';
@@ -193,8 +193,8 @@ describe('corners', () => {
 
   it('shows the corner standards in both elevations', () => {
     const model = buildModel('independent', { elevations: [{}, {}] });
-    const [front, side] = [0, 1].map((faceIndex) => selectFaceParts(model, faceIndex));
-    expect(front.filter((index) => side.includes(index) && model.parts[index].role === 'basePlate')).toHaveLength(4);
+    const [front, side] = [0, 1].map((faceIndex) => listFaceParts(model, faceIndex));
+    expect(front.filter((part) => side.includes(part) && part.role === 'basePlate')).toHaveLength(4);
   });
 
   it('steps a gable up towards its middle', () => {

@@ -1,3 +1,4 @@
+import { memoize } from 'lodash-es';
 import type * as z from 'zod';
 import { createResult } from './checks/result';
 import { listSharedExclusions } from './exclusions';
@@ -5,7 +6,7 @@ import { layherSystem } from './layher/layherSystem';
 import { createLayout } from './layout/createLayout';
 import { createLoadList } from './loadList';
 import { calculateMeasures } from './measures';
-import type { Bounds, BuildResult, CheckOutcome, DrawingInput, Part, Point3, ScaffoldModel } from './model';
+import type { BuildResult, CheckOutcome, DrawingInput, ScaffoldModel } from './model';
 import {
   listAccessTypes,
   listTieTypes,
@@ -27,35 +28,17 @@ export const RULES_VERSION = 2;
 const SYSTEMS: Record<ScaffoldSystem, SystemDefinition> = { tube: tubeSystem, layher: layherSystem };
 const OUTCOME_ORDER: CheckOutcome[] = ['fail', 'confirm', 'asEntered', 'toDesign', 'pass'];
 
-export function getDefaultParams(type: ScaffoldType, system: ScaffoldSystem): ScaffoldParams {
-  return paramsSchemas[type].parse(SYSTEMS[system].defaults?.[type] ?? {});
-}
+/** Callers share the result and must not mutate it. */
+export const getDefaultParams = memoize(
+  (type: ScaffoldType, system: ScaffoldSystem): ScaffoldParams =>
+    paramsSchemas[type].parse(SYSTEMS[system].defaults?.[type] ?? {}),
+  (type, system) => `${type} ${system}`,
+);
 
 /** A parameter that the type's editor does not show must not affect the drawing. */
 function resetUnusedParams(type: ScaffoldType, system: ScaffoldSystem, params: ScaffoldParams): ScaffoldParams {
   const usedEntries = listParamNames(type, system).map((name) => [name, params[name]]);
   return { ...getDefaultParams(type, system), ...Object.fromEntries(usedEntries) };
-}
-
-function calculateBounds(parts: readonly Part[]): Bounds {
-  const min = { x: Infinity, y: Infinity, z: Infinity };
-  const max = { x: -Infinity, y: -Infinity, z: -Infinity };
-  const includePoint = ({ x, y, z }: Point3): void => {
-    if (x < min.x) min.x = x;
-    if (y < min.y) min.y = y;
-    if (z < min.z) min.z = z;
-    if (x > max.x) max.x = x;
-    if (y > max.y) max.y = y;
-    if (z > max.z) max.z = z;
-  };
-  parts.forEach(({ shape, role }) => {
-    // A fitting lies on the parts that it joins.
-    if (role === 'fitting') return;
-    if (shape.kind === 'point') return includePoint(shape.position);
-    includePoint(shape.kind === 'box' ? shape.min : shape.start);
-    includePoint(shape.kind === 'box' ? shape.max : shape.end);
-  });
-  return { min, max };
 }
 
 function assertChoicesOffered(type: ScaffoldType, system: ScaffoldSystem, { tieType, access }: ScaffoldParams): void {
@@ -91,7 +74,6 @@ function createModel(type: ScaffoldType, system: ScaffoldSystem, params: Scaffol
     params,
     layout: { ...layout, legs: [...layout.legs, ...assembly.addedLegs] },
     parts: assembly.parts,
-    bounds: calculateBounds(assembly.parts),
     checks: OUTCOME_ORDER.flatMap((outcome) => results.filter((check) => check.outcome === outcome)),
     summary: {
       name: definition.checkName,

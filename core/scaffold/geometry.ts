@@ -44,11 +44,9 @@ export function projectPoint(point: Point3, origin: Point3, direction: Point3): 
 
 /** Takes opposite corners in any order. Without a JIT, comparisons are much cheaper than calls to `Math.min`. */
 export function createBox({ x: x1, y: y1, z: z1 }: Point3, { x: x2, y: y2, z: z2 }: Point3): BoxShape {
-  return {
-    kind: 'box',
-    min: { x: x1 < x2 ? x1 : x2, y: y1 < y2 ? y1 : y2, z: z1 < z2 ? z1 : z2 },
-    max: { x: x1 < x2 ? x2 : x1, y: y1 < y2 ? y2 : y1, z: z1 < z2 ? z2 : z1 },
-  };
+  const min = { x: x1 < x2 ? x1 : x2, y: y1 < y2 ? y1 : y2, z: z1 < z2 ? z1 : z2 };
+  const max = { x: x1 < x2 ? x2 : x1, y: y1 < y2 ? y2 : y1, z: z1 < z2 ? z2 : z1 };
+  return { kind: 'box', min, max };
 }
 
 export function getShapeBounds(shape: PartShape): Bounds {
@@ -56,8 +54,9 @@ export function getShapeBounds(shape: PartShape): Bounds {
   return shape.kind === 'point' ? { min: shape.position, max: shape.position } : createBox(shape.start, shape.end);
 }
 
-export function listNodes({ start, end, nodes }: TubeShape): Point3[] {
-  return nodes ? listIntegers(start.z + nodes.offset, end.z, nodes.spacing).map((z) => createPoint(start, z)) : [];
+/** Returns the z of each connection point of a vertical system tube. */
+export function listNodeLevels({ start, end, nodes }: TubeShape): number[] {
+  return nodes ? listIntegers(start.z + nodes.offset, end.z, nodes.spacing) : [];
 }
 
 export function expandBounds({ min, max }: Bounds, margin: number): Bounds {
@@ -82,9 +81,13 @@ const AXES = ['x', 'y', 'z'] as const;
 
 /** Returns the distance from `origin` along the unit vector `direction` to the nearest obstacle, or Infinity. */
 export function castRay(origin: Point3, direction: Point3, obstacles: readonly Bounds[]): number {
+  const { x, y } = origin;
   let nearest = Infinity;
   for (let index = 0; index < obstacles.length; index += 1) {
     const { min, max } = obstacles[index];
+    // Most rays start beside an obstacle in plan and do not approach it.
+    if (x < min.x ? direction.x <= 0 : x > max.x && direction.x >= 0) continue;
+    if (y < min.y ? direction.y <= 0 : y > max.y && direction.y >= 0) continue;
     let entry = 0;
     let exit = nearest;
     for (let axisIndex = 0; axisIndex < AXES.length && entry < exit; axisIndex += 1) {

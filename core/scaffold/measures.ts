@@ -4,6 +4,8 @@ import type { Measures, Part, PartRole } from './model';
 import { getSum } from './sequences';
 import type { BuiltScaffold } from './system';
 
+const MEASURED_ROLES = new Set<PartRole>(['netting', 'sheeting', 'brickGuard', 'catchNet', 'stair']);
+
 /** Returns the length in metres of a thin vertical panel. */
 function getPanelLength({ shape }: Part): number {
   const { min, max } = getShapeBounds(shape);
@@ -35,8 +37,9 @@ export function calculateMeasures({ type, params, lattice, layout, assembly }: B
     (levels[lastLift] - getSum(legs.map((leg) => leg.baseZ)) / legs.length) / 1000;
   const sumAlongFace = (getFactor: (edge: Edge) => number): number =>
     sumRounded(outerEdges, (edge) => (edge.length / 1000) * getFactor(edge));
-  const boxes = assembly.parts.filter((part) => part.shape.kind === 'box');
-  const listPanels = (role: PartRole): Part[] => boxes.filter((part) => part.role === role);
+  const measuredParts = assembly.parts.filter((part) => MEASURED_ROLES.has(part.role));
+  const listPanels = (role: PartRole): Part[] =>
+    measuredParts.filter((part) => part.role === role && part.shape.kind === 'box');
 
   const runLength = sumAlongFace(() => 1);
   return {
@@ -55,7 +58,7 @@ export function calculateMeasures({ type, params, lattice, layout, assembly }: B
     liftCount: levels.length - 1,
     tieCount: assembly.ties.length,
     ladderCount: assembly.ladders.length,
-    stairCount: assembly.parts.filter((part) => part.role === 'stair' && !part.isDetail).length,
+    stairCount: measuredParts.filter((part) => part.role === 'stair' && !part.isDetail).length,
     bracketLength: sumRounded(assembly.bracketDecks, ({ edge }) => edge.length / 1000),
     roofCatchLength: sumRounded(listPanels('catchNet'), getPanelLength),
   };

@@ -94,7 +94,7 @@ export interface Part<Shape extends PartShape = PartShape> {
   code: string;
   role: PartRole;
   shape: Shape;
-  /** The face that built the part. `selectFaceParts` also finds the corner parts that a face shares. */
+  /** The face that built the part. `listFaceParts` also finds the corner parts that a face shares. */
   faceIndex: number;
   /** The 1-based lift; 0 for bases and foot lifts. A standard has the lift in which it starts. */
   lift: number;
@@ -296,8 +296,6 @@ export interface ScaffoldModel {
   params: ScaffoldParams;
   layout: Layout;
   parts: Part[];
-  /** Encloses every part, but not the solids. */
-  bounds: Bounds;
   /** Failures first, then results to confirm, entered results and passes. */
   checks: CheckResult[];
   summary: CheckSummary;

@@ -1,21 +1,31 @@
-import { createBox, expandBounds, getShapeBounds, overlapsInPlan } from './geometry';
-import type { ScaffoldModel } from './model';
+import { containsInPlan, createBox, expandBounds, overlapsInPlan } from './geometry';
+import type { Bounds, Part, PartShape, ScaffoldModel } from './model';
 
 const FACE_MARGIN = 80;
 
-/** Returns the indexes of the parts seen in one face's elevation, including its neighbours' parts in a shared corner. */
-export function selectFaceParts(model: Pick<ScaffoldModel, 'type' | 'layout' | 'parts'>, faceIndex: number): number[] {
-  const { origin, direction, normal, length, depth } = model.layout.faces[faceIndex];
+/** True if the bounds of `shape` overlap `footprint` in plan. */
+function isOverFootprint(shape: PartShape, footprint: Bounds): boolean {
+  if (shape.kind === 'point') return containsInPlan(footprint, shape.position);
+  if (shape.kind === 'box') return overlapsInPlan(footprint, shape);
+  const { start, end } = shape;
+  const { min, max } = footprint;
+  return (
+    (start.y < max.y || end.y < max.y) &&
+    (start.y > min.y || end.y > min.y) &&
+    (start.x < max.x || end.x < max.x) &&
+    (start.x > min.x || end.x > min.x)
+  );
+}
+
+/** Returns the parts seen in one face's elevation, including its neighbours' parts in a shared corner. */
+export function listFaceParts({ type, layout, parts }: ScaffoldModel, faceIndex: number): readonly Part[] {
+  if (type !== 'independent') return parts;
+  const { origin, direction, normal, length, depth } = layout.faces[faceIndex];
   const farCorner = {
     x: origin.x + direction.x * length - normal.x * depth,
     y: origin.y + direction.y * length - normal.y * depth,
     z: 0,
   };
   const footprint = expandBounds(createBox({ ...origin, z: 0 }, farCorner), FACE_MARGIN);
-  const indexes: number[] = [];
-  model.parts.forEach((part, index) => {
-    const isOwn = model.type !== 'independent' || part.faceIndex === faceIndex;
-    if (isOwn || overlapsInPlan(footprint, getShapeBounds(part.shape))) indexes.push(index);
-  });
-  return indexes;
+  return parts.filter((part) => part.faceIndex === faceIndex || isOverFootprint(part.shape, footprint));
 }

@@ -17,6 +17,7 @@ export function getSum(values: readonly number[]): number {
 }
 
 export function sortUnique(values: readonly number[]): number[] {
+  if (values.length < 2) return [...values];
   return [...new Set(values)].sort((first, second) => first - second);
 }
 

@@ -2,6 +2,7 @@
 import { getShapeBounds } from '../geometry';
 import type { Block, LatticeLeg } from '../layout/lattice';
 import { getCellArea, getPanelArea } from '../measures';
+import type { Bounds } from '../model';
 import { DUTY_CLASSES } from '../options';
 import { countAtMost, getMax, sortUnique } from '../sequences';
 import { getCatalogueItem, type BuiltScaffold } from '../system';
@@ -10,10 +11,11 @@ const KILONEWTONS_PER_KILOGRAM = 0.00980665;
 /** 0.75 kN/m² on a 225 mm board, in kN per millimetre of length. */
 const INSIDE_BOARD_LOAD = (0.75 * 0.225) / 1000;
 
-/** The plan of a block, divided midway between its legs. */
+/** The plan of a block, divided into bands midway between its legs. */
 interface Tributaries {
-  xBoundaries: number[];
-  yBoundaries: number[];
+  /** Where each band ends. The last never does. */
+  xLimits: number[];
+  yLimits: number[];
   /** Indexed by x band, then y band. */
   legs: LatticeLeg[][];
   weightsKg: number[][];
@@ -25,22 +27,25 @@ function createTributaries(block: Block): Tributaries {
   const ys = sortUnique(blockLegs.map((leg) => leg.y));
   const legs = xs.map((): LatticeLeg[] => []);
   for (const leg of blockLegs) legs[countAtMost(xs, leg.x) - 1][countAtMost(ys, leg.y) - 1] = leg;
-  const listMidpoints = (values: number[]): number[] =>
-    values.slice(1).map((value, index) => (value + values[index]) / 2);
-  return {
-    xBoundaries: listMidpoints(xs),
-    yBoundaries: listMidpoints(ys),
-    legs,
-    weightsKg: xs.map(() => ys.map(() => 0)),
-  };
+  const listLimits = (values: number[]): number[] =>
+    values.map((value, index) => (value + (values[index + 1] ?? Infinity)) / 2);
+  return { xLimits: listLimits(xs), yLimits: listLimits(ys), legs, weightsKg: xs.map(() => ys.map(() => 0)) };
 }
 
-/** Returns the fraction of the interval from `min` to `max` that lies in `band`. */
-function getShare(boundaries: readonly number[], band: number, min: number, max: number): number {
-  if (min === max) return 1;
-  const start = band === 0 ? min : Math.max(min, boundaries[band - 1]);
-  const end = band === boundaries.length ? max : Math.min(max, boundaries[band]);
-  return (end - start) / (max - min);
+/** Spreads `weightKg` evenly over the plan of `bounds`. */
+function spreadWeight({ xLimits, yLimits, weightsKg }: Tributaries, bounds: Bounds, weightKg: number): void {
+  const { x: minX, y: minY } = bounds.min;
+  const { x: maxX, y: maxY } = bounds.max;
+  const firstYBand = countAtMost(yLimits, minY);
+  for (let xBand = countAtMost(xLimits, minX), x = minX; x <= maxX; xBand += 1) {
+    const xShare = minX === maxX ? 1 : (Math.min(maxX, xLimits[xBand]) - x) / (maxX - minX);
+    for (let yBand = firstYBand, y = minY; y <= maxY; yBand += 1) {
+      const yShare = minY === maxY ? 1 : (Math.min(maxY, yLimits[yBand]) - y) / (maxY - minY);
+      weightsKg[xBand][yBand] += weightKg * xShare * yShare;
+      y = yLimits[yBand];
+    }
+    x = xLimits[xBand];
+  }
 }
 
 function addSelfWeight(
@@ -49,24 +54,15 @@ function addSelfWeight(
 ): void {
   const tributaries = lattice.blocks.map(createTributaries);
   assembly.parts.forEach((part) => {
-    if (part.isDetail) return;
-    const { xBoundaries, yBoundaries, weightsKg } = tributaries[part.faceIndex];
-    const { weightKg, coverage } = getCatalogueItem(catalogue, part.code);
-    if (part.shape.kind === 'point') {
-      const { x, y } = part.shape.position;
-      weightsKg[countAtMost(xBoundaries, x)][countAtMost(yBoundaries, y)] += weightKg;
-      return;
-    }
-    const partWeightKg = coverage === undefined ? weightKg : (weightKg * getPanelArea(part)) / coverage;
-    const { min, max } = getShapeBounds(part.shape);
-    const lastXBand = countAtMost(xBoundaries, max.x);
-    const firstYBand = countAtMost(yBoundaries, min.y);
-    const lastYBand = countAtMost(yBoundaries, max.y);
-    for (let xBand = countAtMost(xBoundaries, min.x); xBand <= lastXBand; xBand += 1) {
-      const bandWeightKg = partWeightKg * getShare(xBoundaries, xBand, min.x, max.x);
-      for (let yBand = firstYBand; yBand <= lastYBand; yBand += 1) {
-        weightsKg[xBand][yBand] += bandWeightKg * getShare(yBoundaries, yBand, min.y, max.y);
-      }
+    const { code, shape, faceIndex, isDetail } = part;
+    if (isDetail) return;
+    const { weightKg, coverage } = getCatalogueItem(catalogue, code);
+    if (shape.kind === 'point') {
+      const { xLimits, yLimits, weightsKg } = tributaries[faceIndex];
+      weightsKg[countAtMost(xLimits, shape.position.x)][countAtMost(yLimits, shape.position.y)] += weightKg;
+    } else {
+      const partWeightKg = coverage === undefined ? weightKg : (weightKg * getPanelArea(part)) / coverage;
+      spreadWeight(tributaries[faceIndex], getShapeBounds(shape), partWeightKg);
     }
   });
   for (const { legs, weightsKg } of tributaries) {

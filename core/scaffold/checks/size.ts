@@ -1,6 +1,7 @@
 import { formatCount } from '../../rules/text';
 import { formatMetres } from '../format';
-import type { LatticeLeg } from '../layout/lattice';
+import type { Axis } from '../geometry';
+import { mergeFootLevels, type LatticeLeg } from '../layout/lattice';
 import { TUBE_DIAMETER } from '../model';
 import { getIntervals, getMax, getMin, getSum, sortUnique } from '../sequences';
 import type { BuiltScaffold } from '../system';
@@ -48,12 +49,12 @@ export function checkHeight(scaffold: BuiltScaffold, builtInLimit: Limit): Findi
 
 /** Returns the longest length of `leg` between restraints in one direction, up to its lowest numbered lift. */
 function measureFirstLift(leg: LatticeLeg, levels: readonly number[]): number {
-  const lengths = ['x', 'y'].flatMap((axis) => {
+  const measureAlong = (axis: Axis): number => {
     const edges = leg.edges.filter((edge) => edge.axis === axis);
     const firstZ = levels[getMin(edges.map((edge) => edge.firstLift))];
-    return getIntervals(sortUnique([leg.baseZ, firstZ, ...edges.flatMap((edge) => edge.footLevels)]));
-  });
-  return getMax(lengths);
+    return getMax(getIntervals(sortUnique([leg.baseZ, ...mergeFootLevels(edges), firstZ])));
+  };
+  return Math.max(measureAlong('x'), measureAlong('y'));
 }
 
 /** A fix proposes lifts that are multiples of `heightStep`. */

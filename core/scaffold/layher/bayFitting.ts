@@ -55,6 +55,7 @@ export function fitBays(span: number, maxBayLength: number, fit: SpanFit): numbe
   const fullLength = findLongestBay(maxBayLength);
   let best = { cost: Infinity, fullCount: 1, lengths: [] as number[] };
   for (const { lengths, total, cost: makeUpCost } of listMakeUps(fullLength)) {
+    if (makeUpCost >= best.cost) continue;
     const minCount = Math.max(total === 0 ? 1 : 0, Math.floor((span - total) / fullLength));
     for (let fullCount = minCount; fullCount <= minCount + 1; fullCount += 1) {
       const hasOnlyShortBays = fullCount === 0 && lengths.length > 1 && lengths[0] < MIN_ACCESS_BAY_LENGTH;

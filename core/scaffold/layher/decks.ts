@@ -1,3 +1,4 @@
+import { memoize } from 'lodash-es';
 import { createBox } from '../geometry';
 import { toWorld } from '../layout/lattice';
 import type { BoxShape } from '../model';
@@ -29,12 +30,12 @@ export const DECK_COUNTS: Record<number, { wide: number; narrow: number }> = {
 };
 
 /** Returns the v coordinates of the sides of the decks. The small gaps between decks are drawn as part of them. */
-function listDeckOffsets(bayWidth: number): number[] {
+const listDeckOffsets = memoize((bayWidth: number): readonly number[] => {
   const { wide, narrow } = DECK_COUNTS[bayWidth];
   const offsets = accumulateOffsets([...Array(wide).fill(DECK_WIDTH), ...Array(narrow).fill(NARROW_DECK_WIDTH)]);
   const scale = (bayWidth - 2 * TUBE_RADIUS) / getLast(offsets);
   return offsets.map((offset) => TUBE_RADIUS + Math.round(offset * scale));
-}
+});
 
 /** A bracket is already in its span, and a bearer shared by two bays takes one lift-off preventer. */
 export function addBearer(assembler: LayherAssembler, panel: Omit<Panel, 'openSides'>, span: Span): void {

@@ -46,14 +46,14 @@ export function createSideShape(
 
 /** Records the panels beside each span, and returns the sides that need edge protection. */
 export function findExposedSides(panels: readonly Panel[]): ExposedSide[] {
-  for (const { bay, z } of panels) {
-    for (const { panelCounts } of listBaySides(bay)) panelCounts.set(z, (panelCounts.get(z) ?? 0) + 1);
+  const sides: ExposedSide[] = [];
+  for (const panel of panels) {
+    listBaySides(panel.bay).forEach((span) => {
+      span.panelCounts.set(panel.z, (span.panelCounts.get(panel.z) ?? 0) + 1);
+      if (!panel.openSides.includes(span)) sides.push({ panel, span });
+    });
   }
-  return panels.flatMap((panel) =>
-    listBaySides(panel.bay)
-      .filter((span) => span.panelCounts.get(panel.z) === 1 && !panel.openSides.includes(span))
-      .map((span) => ({ panel, span })),
-  );
+  return sides.filter(({ panel, span }) => span.panelCounts.get(panel.z) === 1);
 }
 
 export function addEdgeProtection(assembler: LayherAssembler, side: ExposedSide): void {

@@ -28,8 +28,8 @@ import { addTies } from './ties';
 function recordEdgeMembers(assembler: LayherAssembler): void {
   const { memberIndexes } = assembler.assembly;
   for (const edge of assembler.lattice.edges) {
-    const standards = [edge.start, edge.end].flatMap((leg) => memberIndexes.get(leg) ?? []);
-    memberIndexes.set(edge, [...assembler.getEdgeSpan(edge).members.values(), ...standards]);
+    const members = [...assembler.getEdgeSpan(edge).members.values()];
+    memberIndexes.set(edge, members.concat(memberIndexes.get(edge.start) ?? [], memberIndexes.get(edge.end) ?? []));
   }
 }
 

@@ -7,7 +7,7 @@ import { TUBE_DIAMETER, type Point3 } from '../model';
 import { getLast } from '../sequences';
 import type { BuiltTie, CatalogueItem } from '../system';
 import { MIN_TUBE_OVERHANG } from '../tube/dimensions';
-import { ITEMS, TIE_TUBES } from './catalogue';
+import { getFamilyItem, ITEMS, TIE_TUBES } from './catalogue';
 import type { LayherAssembler } from './LayherAssembler';
 
 export type TiePosition = Omit<BuiltTie, 'partIndex' | 'isReveal'>;
@@ -19,6 +19,7 @@ const ANCHOR_EDGE_DISTANCE = 150;
 /** How far a standard may stand past the open end of a wall and still be tied back to it. */
 const MAX_OVERRUN = 500;
 const MAX_LONG_TIE_LENGTH = 1450;
+const TIE_TUBE_LENGTHS = [...TIE_TUBES.keys()];
 const ALLROUND_TIE = { length: 800, maxWallDistance: 500 };
 
 /** A hooked tube from `anchor`, coupled to a standard at each of `couplers`. */
@@ -32,8 +33,8 @@ interface Hook {
 /** Returns the shortest tie tube that reaches the last of `couplers`, or no hook if none does. */
 export function planHook(anchor: Point3, couplers: Point3[], maxLength: number = Infinity): Hook[] {
   const minLength = getDistance(anchor, getLast(couplers)) + MIN_TUBE_OVERHANG;
-  const entry = [...TIE_TUBES].find(([length]) => length >= minLength && length <= maxLength);
-  return entry ? [{ length: entry[0], item: entry[1], anchor, couplers }] : [];
+  const length = TIE_TUBE_LENGTHS.find((candidate) => candidate >= minLength && candidate <= maxLength);
+  return length ? [{ length, item: getFamilyItem(TIE_TUBES, length), anchor, couplers }] : [];
 }
 
 /** Returns the part index of the hook's ring screw. */
@@ -55,7 +56,8 @@ export function addTie(assembler: LayherAssembler, hooks: readonly Hook[], posit
   const [first, last] = [hooks[0].anchor, getLast(hooks).anchor];
   const centre = { x: Math.round((first.x + last.x) / 2), y: Math.round((first.y + last.y) / 2), z: first.z };
   const partIndex = assembler.addDetail(screwIndex, 'tie', { kind: 'point', position: centre });
-  assembler.assembly.ties.push({ ...position, isReveal: false, anchorCount: hooks.length, partIndex });
+  const { block, line, lift, z } = position;
+  assembler.assembly.ties.push({ block, line, lift, z, isReveal: false, anchorCount: hooks.length, partIndex });
 }
 
 function hasTransom(assembler: LayherAssembler, { block, line, z }: TiePosition): boolean {

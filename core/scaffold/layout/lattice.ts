@@ -2,6 +2,7 @@
 import type { Axis } from '../geometry';
 import type { Bounds, Point2, Point3, Solid } from '../model';
 import type { ScaffoldParams } from '../params';
+import { sortUnique } from '../sequences';
 
 export interface LatticeLeg extends Point2 {
   index: number;
@@ -173,7 +174,8 @@ export function listSides(cell: Cell): Edge[] {
 }
 
 export function listNeighbours(cell: Cell): Cell[] {
-  return listSides(cell).flatMap((edge) => edge.cells.filter((other) => other !== cell));
+  const { front, back, left, right } = cell;
+  return [...front.cells, ...back.cells, ...left.cells, ...right.cells].filter((other) => other !== cell);
 }
 
 /** Returns the legs along consecutive `edges` of a frame. */
@@ -188,9 +190,16 @@ export function isInternalLeg(leg: LatticeLeg): boolean {
 
 /** Returns the unit vector across `edge` that points away from `cell`. */
 export function getOutwardNormal(edge: Edge, { legs }: Cell = edge.cells[0]): Point2 {
-  const { axis, start } = edge;
-  const crossAxis = axis === 'x' ? 'y' : 'x';
-  return { x: 0, y: 0, [crossAxis]: Math.sign(2 * start[crossAxis] - legs[0][crossAxis] - legs[2][crossAxis]) };
+  const crossAxis = edge.axis === 'x' ? 'y' : 'x';
+  const sign = Math.sign(2 * edge.start[crossAxis] - legs[0][crossAxis] - legs[2][crossAxis]);
+  return crossAxis === 'x' ? { x: sign, y: 0 } : { x: 0, y: sign };
+}
+
+/** Returns the ascending levels at which any of `edges` has a foot lift. */
+export function mergeFootLevels(edges: readonly Edge[]): number[] {
+  const levels: number[] = [];
+  edges.forEach((edge) => levels.push(...edge.footLevels));
+  return sortUnique(levels);
 }
 
 /** True if the scaffold turns outwards at either end of the boundary edge `edge`. */

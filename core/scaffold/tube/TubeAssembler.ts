@@ -94,7 +94,8 @@ export class TubeAssembler {
   /** The fitting takes the face and lift of the first part in `joins`. */
   addFitting(code: string, position: Point3, joins: number[]): number {
     const { faceIndex, lift } = this.assembly.parts[joins[0]];
-    return this.addPart({ code, role: 'fitting', shape: { kind: 'point', position }, faceIndex, lift, joins });
+    const shape = { kind: 'point', position } as const;
+    return this.addPart({ code, role: 'fitting', shape, faceIndex, lift, joins });
   }
 
   addCoupler(coupler: Coupler, position: Point3, member: Member, support: Member): void {
@@ -197,14 +198,8 @@ export class TubeAssembler {
     tubes.forEach(({ code, length }) => {
       const end = movePoint(start, direction, Math.min(offset + length, maxLength));
       const isCut = offset + length > maxLength;
-      const partIndex = this.addPart({
-        code,
-        role,
-        shape: { kind: 'tube', start: tubeStart, end },
-        faceIndex,
-        lift,
-        isCut,
-      });
+      const shape = { kind: 'tube', start: tubeStart, end } as const;
+      const partIndex = this.addPart({ code, role, shape, faceIndex, lift, isCut });
       if (offset > 0) {
         this.addFitting(ITEMS.sleeve.code, tubeStart, [partIndex, getLast(member.partIndexes)]);
         member.joints.push(tubeStart);

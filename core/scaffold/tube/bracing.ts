@@ -5,6 +5,7 @@ import {
   listPairs,
   listSides,
   listStraightCells,
+  mergeFootLevels,
   type Block,
   type Edge,
   type Frame,
@@ -12,7 +13,7 @@ import {
 } from '../layout/lattice';
 import { crossesPlant } from '../layout/platform';
 import type { Option } from '../options';
-import { findRuns, getLast, getMax, listIntegers, selectEveryNth, sortUnique } from '../sequences';
+import { findRuns, getLast, getMax, listIntegers, selectEveryNth } from '../sequences';
 import { recordLift } from '../system';
 import { findStock, TUBES } from './catalogue';
 import { MIN_TUBE_OVERHANG, TUBE_RADIUS } from './dimensions';
@@ -117,7 +118,7 @@ function braceFrame(assembler: TubeAssembler, edges: readonly Edge[], faceIndex:
       }
     }
   };
-  for (const z of sortUnique(edges.flatMap((edge) => edge.footLevels))) {
+  for (const z of mergeFootLevels(edges)) {
     braceLevel(0, z, (edge) => needsFootBrace(edge, z));
   }
   for (const lift of listIntegers(1, getMax(edges.map((edge) => edge.lastLift)))) {

@@ -1,8 +1,17 @@
 /** Ledgers and main transoms. */
 import { createPoint } from '../geometry';
-import { hasLift, isInternalLeg, listLegs, listSides, type Edge, type Frame, type LatticeLeg } from '../layout/lattice';
+import {
+  hasLift,
+  isInternalLeg,
+  listLegs,
+  listSides,
+  mergeFootLevels,
+  type Edge,
+  type Frame,
+  type LatticeLeg,
+} from '../layout/lattice';
 import { TUBE_DIAMETER } from '../model';
-import { findRuns, getLast, getMax, sortUnique, type Run } from '../sequences';
+import { findRuns, getLast, getMax, type Run } from '../sequences';
 import { ITEMS } from './catalogue';
 import type { DeckPlan } from './deckPlan';
 import { MIN_TUBE_OVERHANG } from './dimensions';
@@ -126,7 +135,7 @@ export function addHorizontals(assembler: TubeAssembler, decks: readonly DeckPla
   const liesOnLedgers = (frame: Frame): boolean => type === 'independent' && frame.edges[0].kind === 'transom';
 
   for (const frame of lattice.frames) {
-    for (const z of sortUnique(frame.edges.flatMap((edge) => edge.footLevels))) {
+    for (const z of mergeFootLevels(frame.edges)) {
       const runs = findRuns(frame.edges, (edge) => edge.footLevels.includes(z));
       addLevel(assembler, frame, runs, { lift: 0, z }, reaches);
     }

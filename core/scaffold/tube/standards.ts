@@ -1,5 +1,5 @@
 import { createBox, createPoint } from '../geometry';
-import { isInternalLeg, type LatticeLeg } from '../layout/lattice';
+import { isInternalLeg, mergeFootLevels, type LatticeLeg } from '../layout/lattice';
 import { BASE_PLATE, TUBE_DIAMETER, type BoxShape, type Point3 } from '../model';
 import { countAtMost, getMin, sortUnique } from '../sequences';
 import { ITEMS } from './catalogue';
@@ -43,11 +43,13 @@ function addStandard(assembler: TubeAssembler, leg: LatticeLeg): void {
   const { levels } = lattice;
   const nodeLevels = sortUnique([
     leg.baseZ,
-    ...leg.edges.flatMap((edge) => edge.footLevels),
+    ...mergeFootLevels(leg.edges),
     ...levels.slice(getMin(leg.edges.map((edge) => edge.firstLift)), leg.lastLift + 1),
     levels[leg.lastLift] + TOP_HEIGHTS[isInternalLeg(leg) ? 'internal' : 'perimeter'],
   ]);
-  const neighbours = leg.edges.flatMap((edge) => standards[(edge.start === leg ? edge.end : edge.start).index] ?? []);
+  const neighbours = leg.edges
+    .map((edge) => standards[(edge.start === leg ? edge.end : edge.start).index])
+    .filter(Boolean);
   const standard = assembler.addMember({
     role: 'standard',
     faceIndex: leg.faceIndex,
@@ -62,12 +64,12 @@ function addStandard(assembler: TubeAssembler, leg: LatticeLeg): void {
 
   // A sleeve takes little tension, so joints are spliced if the scaffold is untied or they could not be staggered.
   const getLift = (joint: Point3): number => countAtMost(levels, joint.z);
-  const neighbourLifts = new Set(neighbours.flatMap((neighbour) => neighbour.joints.map(getLift)));
   const isUntied = params.tieType === 'none' || params.tieType === 'raker';
   standard.joints.forEach((joint, index) => {
     const lift = getLift(joint);
     assembly.parts[standard.partIndexes[index + 1]].lift = lift;
-    if (isUntied || neighbourLifts.has(lift)) addSplice(assembler, leg, standard, joint, lift);
+    const isBesideJoint = neighbours.some((neighbour) => neighbour.joints.some((other) => getLift(other) === lift));
+    if (isUntied || isBesideJoint) addSplice(assembler, leg, standard, joint, lift);
   });
 }
 

@@ -1,7 +1,7 @@
 /** Ties to a wall, for independents and tied towers. */
 import { clamp } from 'lodash-es';
 import { getWallExtent } from '../layout/independent';
-import { toWorld, type Block, type Cell, type Wall } from '../layout/lattice';
+import { mergeFootLevels, toWorld, type Block, type Cell, type Wall } from '../layout/lattice';
 import { TUBE_DIAMETER, type Point3 } from '../model';
 import { getLast, getMax, getMin, listIntegers, selectEveryNth, sortUnique } from '../sequences';
 import type { BuiltScaffold, BuiltTie } from '../system';
@@ -33,17 +33,17 @@ export function addTiePoint(
   code: string,
   position: Point3,
   tube: Member,
-  tie: Omit<BuiltTie, 'partIndex' | 'isReveal'>,
+  { block, line, lift, z }: Omit<BuiltTie, 'partIndex' | 'isReveal'>,
 ): void {
   const partIndex = assembler.addPart({
     code,
     role: 'tie',
     shape: { kind: 'point', position },
-    faceIndex: tie.block.faceIndex,
-    lift: tie.lift,
+    faceIndex: block.faceIndex,
+    lift,
     joins: [findPartIndex(tube, position)],
   });
-  assembler.assembly.ties.push({ ...tie, isReveal: code === ITEMS.revealTie.code, partIndex });
+  assembler.assembly.ties.push({ block, line, lift, z, isReveal: code === ITEMS.revealTie.code, partIndex });
 }
 
 /** `index` counts the ties of one elevation. */
@@ -142,7 +142,7 @@ function listFootTies(
   lowestTieZ: number,
 ): TiePosition[] {
   const leg = getLast(block.legs[line]);
-  const footLevels = sortUnique(leg.edges.flatMap((edge) => edge.footLevels)).reverse();
+  const footLevels = mergeFootLevels(leg.edges).reverse();
   const positions: TiePosition[] = [];
   for (const z of footLevels) {
     if ((getLast(positions)?.z ?? lowestTieZ) - leg.baseZ <= LIMITS.tieSpacingUp.value) break;

@@ -1,5 +1,4 @@
 /** Chooses the stock tubes for a member that is longer than one tube. */
-import { countAtMost } from '../sequences';
 import { TUBES, type StockLength } from './catalogue';
 
 /** A sleeve nearer than this to a node would foul its coupler. */
@@ -53,6 +52,7 @@ function getExcessCost({ kind, maxExcess }: JointProblem, excess: number): numbe
 
 /** Returns the cheapest sequence of tubes, by dynamic programming over the member's length in whole feet. */
 export function chooseTubes(problem: JointProblem): StockLength[] {
+  const { nodeOffsets } = problem;
   const empty: Solution = { cost: 0, length: 0, span: 0, tube: null, previous: null };
   const partials: (Solution | undefined)[] = [empty];
   let best: Solution = { ...empty, cost: Infinity };
@@ -63,7 +63,9 @@ export function chooseTubes(problem: JointProblem): StockLength[] {
     const baseCost =
       previous.cost + COSTS.tube + (feet > 0 ? getJointCost(problem, previous.length, previous.span) : 0);
     if (baseCost >= best.cost) continue;
-    for (const tube of TUBES) {
+    let { span } = previous;
+    for (let index = 0; index < TUBES.length; index += 1) {
+      const tube = TUBES[index];
       const length = previous.length + tube.length;
       const excess = length - problem.length;
       if (excess >= 0) {
@@ -71,7 +73,7 @@ export function chooseTubes(problem: JointProblem): StockLength[] {
         if (cost < best.cost) best = { cost, length, span: 0, tube, previous };
         break;
       }
-      const span = countAtMost(problem.nodeOffsets, length);
+      while (span < nodeOffsets.length && nodeOffsets[span] <= length) span += 1;
       const cost = baseCost + (span === previous.span ? COSTS.unsupportedTube : 0);
       if (cost < (partials[feet + tube.feet]?.cost ?? Infinity)) {
         partials[feet + tube.feet] = { cost, length, span, tube, previous };

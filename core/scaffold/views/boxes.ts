@@ -25,22 +25,26 @@ export function expandBox(box: Box, margin: number): Box {
   return { left: box.left - margin, top: box.top - margin, right: box.right + margin, bottom: box.bottom + margin };
 }
 
-/** Returns the identity of `includePoint`: a box that encloses nothing. */
+/** Returns the identity of `includeVertices`: a box that encloses nothing. */
 export function createEmptyBox(): Box {
   return { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
 }
 
-/** Mutates `box` to enclose `x, y`. */
-export function includePoint(box: Box, x: number, y: number): void {
-  if (x < box.left) box.left = x;
-  if (x > box.right) box.right = x;
-  if (y < box.top) box.top = y;
-  if (y > box.bottom) box.bottom = y;
+/** Mutates `box` to enclose `vertices`, which alternate x and y. */
+export function includeVertices(box: Box, vertices: readonly number[]): void {
+  for (let index = 0; index < vertices.length; index += 2) {
+    const x = vertices[index];
+    const y = vertices[index + 1];
+    if (x < box.left) box.left = x;
+    if (x > box.right) box.right = x;
+    if (y < box.top) box.top = y;
+    if (y > box.bottom) box.bottom = y;
+  }
 }
 
 export function enclosePoints(points: readonly Point[]): Box {
   const box = createEmptyBox();
-  for (const { x, y } of points) includePoint(box, x, y);
+  for (const { x, y } of points) includeVertices(box, [x, y]);
   return box;
 }
 

@@ -1,6 +1,7 @@
 import type { Face, ScaffoldModel } from '../model';
+import { listFaceParts } from '../selection';
 import { formatLevel, listDrawnSolids } from './levels';
-import { collectFaults, listFaceParts, type ViewOptions } from './partStyles';
+import { collectFaults, type ViewOptions } from './partStyles';
 import { createUprightProjection } from './projection';
 import { createDimensionRows, drawUprightView, listLiftLevels } from './uprightView';
 import type { AnnotationRow, View } from './view';

@@ -1,5 +1,6 @@
 import { findLastIndex, sortBy } from 'lodash-es';
 import type { Bounds, Part, PartRole, Point3, ScaffoldModel, Solid } from '../model';
+import { getPartBounds } from '../partBounds';
 import { createAnnotations } from './annotations';
 import { expandBox, hasOverlap, mergeBoxes } from './boxes';
 import { isInFront, IsometricScene, type Occluder } from './IsometricScene';
@@ -64,8 +65,10 @@ function addBox(scene: IsometricScene, style: ShapeStyle, box: Bounds): void {
   scene.addPolygon(style === 'board' && !isFacingFront ? 'shadedBoard' : style, side, max.z);
 }
 
-function getFootprint({ bounds, layout }: ScaffoldModel): Bounds {
-  const box = mergeBoxes([bounds, ...layout.solids].map((item) => projectBounds(planProjection, item)));
+function getFootprint(model: ScaffoldModel): Bounds {
+  const box = mergeBoxes(
+    [getPartBounds(model), ...model.layout.solids].map((item) => projectBounds(planProjection, item)),
+  );
   return { min: { x: box.left, y: -box.bottom, z: 0 }, max: { x: box.right, y: -box.top, z: 0 } };
 }
 

@@ -1,5 +1,5 @@
 import { uniqBy } from 'lodash-es';
-import { listNodes } from '../geometry';
+import { listNodeLevels } from '../geometry';
 import type { LadderShape, Part, Solid, TubeShape } from '../model';
 import { createBox, expandBox, getHeight, getWidth } from './boxes';
 import { getPartStyle } from './partStyles';
@@ -30,7 +30,8 @@ function addTube(batch: ShapeBatch, style: ShapeStyle, tube: TubeShape, { getX, 
   const isEndOn = x1 === x2 && y1 === y2;
   batch.addSegment(isEndOn && (style === 'rail' || style === 'ledger') ? 'tubeEnd' : style, x1, y1, x2, y2);
   if (!tube.nodes || isEndOn) return;
-  for (const y of listNodes(tube).map(getY)) batch.addSegment('rail', x1 - NODE_RADIUS, y, x1 + NODE_RADIUS, y);
+  // A tube with nodes is vertical, so this projection is upright.
+  listNodeLevels(tube).forEach((z) => batch.addSegment('rail', x1 - NODE_RADIUS, -z, x1 + NODE_RADIUS, -z));
 }
 
 function addLadder(batch: ShapeBatch, style: ShapeStyle, ladder: LadderShape, { getX, getY }: Projection): void {
@@ -61,11 +62,11 @@ export function projectParts(
 ): ProjectedParts {
   const batch = new ShapeBatch();
   const ties: Point[] = [];
-  for (const part of parts) {
-    const { role, shape } = part;
+  parts.forEach((part) => {
     const isFaulty = faultyParts.has(part);
     const style = isFaulty ? 'fault' : getPartStyle(part);
-    if (style === null) continue;
+    if (style === null) return;
+    const { role, shape } = part;
     if (shape.kind === 'tube') addTube(batch, style, shape, projection);
     else if (shape.kind === 'ladder') addLadder(batch, isFaulty ? 'faultyLadder' : style, shape, projection);
     else if (shape.kind === 'box') {
@@ -77,7 +78,7 @@ export function projectParts(
       if (role === 'tie') ties.push(point);
       if (isFaulty) batch.addBox('faultArea', expandBox(createBox(point.x, point.y, 0, 0), FAULT_MARK_RADIUS));
     }
-  }
+  });
   return { shapes: batch.listShapes(), ties: uniqBy(ties, ({ x, y }) => `${x} ${y}`) };
 }
 

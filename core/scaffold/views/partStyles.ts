@@ -1,5 +1,4 @@
 import type { CheckResult, Part, PartRole, ScaffoldModel } from '../model';
-import { selectFaceParts } from '../selection';
 import type { ShapeStyle } from './view';
 
 /** Null omits the part unless it is at fault. */
@@ -50,10 +49,6 @@ export interface ViewOptions {
 export interface Faults {
   parts: ReadonlySet<Part>;
   limitLine: CheckResult['limitLine'];
-}
-
-export function listFaceParts(model: ScaffoldModel, faceIndex: number): Part[] {
-  return selectFaceParts(model, faceIndex).map((index) => model.parts[index]);
 }
 
 /** Fittings are marked only when nothing larger is at fault, because they would clutter the lit tubes. */

@@ -1,11 +1,13 @@
 import { groupBy, maxBy } from 'lodash-es';
 import { BRACKET_WIDTHS } from '../layher/sizes';
 import type { Face, Part, PartRole, ScaffoldModel, Solid } from '../model';
+import { getPartBounds } from '../partBounds';
+import { listFaceParts } from '../selection';
 import { createAnnotations } from './annotations';
 import { createBox, enclosePoints, expandBox, getHeight, getWidth, intersectBoxes, mergeBoxes } from './boxes';
 import { formatLevel, listRaisedLegs } from './levels';
 import { projectParts } from './orthographic';
-import { collectFaults, listFaceParts, type ViewOptions } from './partStyles';
+import { collectFaults, type ViewOptions } from './partStyles';
 import { getFacePoint, planProjection, projectBounds } from './projection';
 import { chooseSectionCut, listSections, type Section } from './section';
 import { encloseShapes, ShapeBatch } from './shapes';
@@ -96,8 +98,8 @@ function createSectionLine(model: ScaffoldModel, { letter, faceIndex }: Section)
   };
 }
 
-function projectSolid({ bounds }: ScaffoldModel, solid: Solid): Box {
-  const drawnArea = expandBox(projectBounds(planProjection, bounds), BUILDING_MARGIN);
+function projectSolid(model: ScaffoldModel, solid: Solid): Box {
+  const drawnArea = expandBox(projectBounds(planProjection, getPartBounds(model)), BUILDING_MARGIN);
   return intersectBoxes(projectBounds(planProjection, solid), drawnArea);
 }
 
@@ -106,11 +108,12 @@ function createCaptions(model: ScaffoldModel): Annotations['captions'] {
     .filter(({ kind }) => kind === 'building')
     .map((solid) => projectSolid(model, solid));
   const box = maxBy(boxes, (candidate) => getWidth(candidate) * getHeight(candidate));
+  const { min, max } = getPartBounds(model);
   const legLevels = listRaisedLegs(model.layout).map(({ x, y, baseZ }) => {
     const { width, height } = LEG_LEVEL_BOX;
     // The text goes on the side of the leg that is towards the middle of the platform.
-    const left = 2 * x < model.bounds.min.x + model.bounds.max.x ? x : x - width;
-    const top = 2 * y < model.bounds.min.y + model.bounds.max.y ? -y - height : -y;
+    const left = 2 * x < min.x + max.x ? x : x - width;
+    const top = 2 * y < min.y + max.y ? -y - height : -y;
     return { text: formatLevel(baseZ), box: createBox(left, top, width, height), hasMask: true };
   });
   return box ? [{ text: 'BUILDING', box }, ...legLevels] : legLevels;

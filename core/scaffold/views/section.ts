@@ -2,10 +2,11 @@ import { dropRight, range, sortBy, sortedUniqBy, uniq, uniqBy } from 'lodash-es'
 import { getShapeBounds } from '../geometry';
 import { formatRowLabel } from '../layout/LatticeBuilder';
 import type { Bounds, Face, GridLine, Part, PartRole, ScaffoldModel } from '../model';
+import { listFaceParts } from '../selection';
 import { getLast } from '../sequences';
 import { listCallouts } from './callouts';
 import { listDrawnSolids } from './levels';
-import { collectFaults, listFaceParts, type ViewOptions } from './partStyles';
+import { collectFaults, type ViewOptions } from './partStyles';
 import { createUprightProjection, projectBounds } from './projection';
 import { createDimensionRows, drawUprightView, listLiftLevels } from './uprightView';
 import type { AnnotationRow, View } from './view';

@@ -1,4 +1,5 @@
-import { createEmptyBox, includePoint } from './boxes';
+import { chunk } from 'lodash-es';
+import { createEmptyBox, includeVertices } from './boxes';
 import { SHAPE_STYLES, type Box, type Shape, type ShapeStyle } from './view';
 
 /** Twice the area of a polygon; the sign gives its winding. */
@@ -49,16 +50,11 @@ export class ShapeBatch {
 
 export function encloseShapes(shapes: readonly Shape[]): Box {
   const box = createEmptyBox();
-  const includeVertices = (vertices: readonly number[]): void => {
-    for (let index = 0; index < vertices.length; index += 2) includePoint(box, vertices[index], vertices[index + 1]);
-  };
   for (const { segments, polygons, circles } of shapes) {
-    includeVertices(segments);
-    polygons.forEach(includeVertices);
-    for (let index = 0; index < circles.length; index += 3) {
-      const radius = circles[index + 2];
-      includePoint(box, circles[index] - radius, circles[index + 1] - radius);
-      includePoint(box, circles[index] + radius, circles[index + 1] + radius);
+    includeVertices(box, segments);
+    polygons.forEach((vertices) => includeVertices(box, vertices));
+    for (const [x, y, radius] of chunk(circles, 3)) {
+      includeVertices(box, [x - radius, y - radius, x + radius, y + radius]);
     }
   }
   return box;
@@ -84,8 +80,7 @@ export function formatPathData({ segments, polygons, circles }: Shape, scale: nu
     }
     subpaths.add(`${subpath}Z`);
   }
-  for (let index = 0; index < circles.length; index += 3) {
-    const [x, y, radius] = circles.slice(index, index + 3);
+  for (const [x, y, radius] of chunk(circles, 3)) {
     const start = formatPoint(x - radius, y);
     const arc = `A${formatPoint(radius, radius)} 0 0 1 `;
     subpaths.add(`M${start}${arc}${formatPoint(x + radius, y)}${arc}${start}Z`);

@@ -6,7 +6,7 @@ import { projectParts, projectSolids } from './orthographic';
 import type { Faults } from './partStyles';
 import type { Projection } from './projection';
 import { encloseShapes } from './shapes';
-import type { AnnotationRow, Point, Shape, Side, View } from './view';
+import type { AnnotationRow, Box, Point, Shape, Side, View } from './view';
 
 /** What an elevation or a section shows. */
 export interface UprightContent {
@@ -50,16 +50,16 @@ export function createDimensionRows(
 /** Returns the z of each lift of `face`, including the foot lifts among `parts`. */
 export function listLiftLevels(face: Face, parts: readonly Part[]): number[] {
   const levels = face.levels.map((level) => level.z);
-  for (const { lift, role, shape } of parts) {
-    if (lift !== 0 || role !== 'ledger' || shape.kind !== 'tube') continue;
+  for (const { shape } of parts.filter((part) => part.lift === 0 && part.role === 'ledger')) {
+    if (shape.kind !== 'tube') continue;
     if (levels.every((z) => Math.abs(z - shape.start.z) >= LEVEL_TOLERANCE)) levels.push(shape.start.z);
   }
   return levels;
 }
 
-/** Returns the earth that hides whatever of `shapes` lies more than `depth` below sloping ground. */
-function coverBelowGround(ground: readonly Point[], shapes: readonly Shape[], depth: number): Shape[] {
-  const { left, right, bottom } = expandBox(encloseShapes(shapes), EARTH_OVERLAP);
+/** Returns the earth that hides whatever of `box` lies more than `depth` below sloping ground. */
+function coverBelowGround(ground: readonly Point[], box: Box, depth: number): Shape[] {
+  const { left, right, bottom } = expandBox(box, EARTH_OVERLAP);
   if (ground.every(({ y }) => y + depth + EARTH_OVERLAP >= bottom)) return [];
   const surface = ground.flatMap(({ x, y }) => [x, Math.min(y + depth, bottom)]);
   const outline = [...surface, ground[ground.length - 1].x, bottom, ground[0].x, bottom];
@@ -69,7 +69,8 @@ function coverBelowGround(ground: readonly Point[], shapes: readonly Shape[], de
 export function drawUprightView(content: UprightContent): View {
   const { title, projection, parts, solids, faults, liftLevels, rows } = content;
   const { shapes: partShapes, ties } = projectParts(parts, projection, faults.parts);
-  const scaffoldBox = mergeBoxes([encloseShapes(partShapes), enclosePoints(content.ground)]);
+  const partsBox = encloseShapes(partShapes);
+  const scaffoldBox = mergeBoxes([partsBox, enclosePoints(content.ground)]);
   const [left, right] = [scaffoldBox.left - CONTEXT_MARGIN, scaffoldBox.right + CONTEXT_MARGIN];
   const ground = [
     { x: left, y: content.ground[0].y },
@@ -77,16 +78,17 @@ export function drawUprightView(content: UprightContent): View {
     { x: right, y: content.ground[content.ground.length - 1].y },
   ];
   const context = cropShapes(projectSolids(solids, projection, enclosePoints(ground).bottom), left, right);
-  const top = content.isForSheet ? Math.min(scaffoldBox.top, encloseShapes(context).top) : scaffoldBox.top;
+  const contextBox = encloseShapes(context);
+  const top = content.isForSheet ? Math.min(scaffoldBox.top, contextBox.top) : scaffoldBox.top;
   const liftPositions = liftLevels.map((z) => -z).filter((y) => y < ground[0].y - MIN_DIMENSIONED_LIFT);
   return {
     title,
     bounds: { left, top, right, bottom: scaffoldBox.bottom },
     shapes: [
       ...context,
-      ...coverBelowGround(ground, context, 0),
+      ...coverBelowGround(ground, contextBox, 0),
       ...partShapes,
-      ...coverBelowGround(ground, partShapes, SOLE_BOARD_DEPTH),
+      ...coverBelowGround(ground, partsBox, SOLE_BOARD_DEPTH),
     ],
     annotations: createAnnotations({
       rows: [{ kind: 'dimensions', side: 'left', positions: [ground[0].y, ...liftPositions] }, ...rows],
