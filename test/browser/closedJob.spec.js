@@ -1,5 +1,7 @@
+import { createJob } from '../support/fixtures';
+import { createInvoice, requestPayment } from '../support/money';
 import { createQuote } from '../support/quotes';
-import { expect, getButton, getText, signInBrowser, test } from './support';
+import { disconnectApi, expect, getButton, getText, signInBrowser, test } from './support';
 
 const TERMS_TEXT = 'Keep the drive clear for the wagon.';
 
@@ -24,4 +26,19 @@ test('A closed job’s quote asks for signal, and opens once it returns', async 
   await expect(getText(page, 'This quote needs signal')).toBeVisible();
   await getButton(page, 'Try again').click();
   await expect(getText(page, 'Front scaffold')).toBeVisible();
+});
+
+test('A closed job’s paid invoice shows its e-mails once there is signal', async ({ page, server, owner }) => {
+  const invoice = await createInvoice(owner, await createJob(owner));
+  await owner.runAction('invoices', invoice.id, 'email', { to: 'grace@example.com' });
+  await expect.poll(() => owner.listRecords('messages')).toMatchObject([{ status: 'sent' }]);
+  await requestPayment(owner, invoice, invoice.totalPence);
+  await owner.updateRecord('jobs', invoice.jobId, { status: 'closed' });
+  await signInBrowser(page, server, owner, 'money?view=paid');
+
+  const reconnectApi = await disconnectApi(page);
+  await page.getByText(/^INV-/).click();
+  await expect(page.getByText(/earlier e-mails need signal/)).toBeVisible();
+  await reconnectApi();
+  await expect(getText(page, 'Invoice by e-mail')).toBeVisible();
 });

@@ -144,17 +144,22 @@ export async function waitForEmptyQueue(): Promise<boolean> {
   return isEmpty(await waitForQueue(isEmpty));
 }
 
+/** Downloads and stores every record of `collection` on the job. */
+export async function fetchJobRecords(collection: Collection, jobId: string): Promise<void> {
+  let after: string | null = null;
+  do {
+    const page: ListPage<BaseFields> = (
+      await api.get(getRecordPath(collection), { params: { jobId, limit: 500, after } })
+    ).data;
+    await getEngine().storeFetchedRecords(page.items.map((record) => ({ collection, id: record.id, record })));
+    after = page.next;
+  } while (after);
+}
+
 /** Downloads the records that sync leaves out while a job is closed. */
 export async function fetchJobArchive(jobId: string): Promise<void> {
   const { role } = getWriteContext().user;
   for (const collection of collections.filter((name) => getDefinition(name).archivesWithJob && canRead(name, role))) {
-    let after: string | null = null;
-    do {
-      const page: ListPage<BaseFields> = (
-        await api.get(getRecordPath(collection), { params: { jobId, limit: 500, after } })
-      ).data;
-      await getEngine().storeFetchedRecords(page.items.map((record) => ({ collection, id: record.id, record })));
-      after = page.next;
-    } while (after);
+    await fetchJobRecords(collection, jobId);
   }
 }

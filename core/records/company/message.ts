@@ -12,10 +12,13 @@ export const messageDefinition = {
     subject: z.string().default(''),
     /** The record that the e-mail is about. */
     recordId: fields.allowBlank(fields.id),
+    /** The job of that record, if it has one. It is not a foreign key, because the log outlives a deleted job. */
+    jobId: fields.allowBlank(fields.id),
     status: z.enum(['queued', 'sent', 'failed']).default('queued'),
   }),
   readers: OFFICE_ROLES,
   writers: [],
+  archivesWithJob: true,
 } satisfies RecordDefinition;
 
 /** Body of `POST /<records>/:id/email`. */

@@ -63,7 +63,17 @@ describe('upgrading a database from the initial migration', () => {
     await insertRecord('bookings', { ...booking, date: '2030-06-05' });
     await insertRecord('bookings', { ...booking, date: '2030-06-12', status: 'cancelled' });
     await selectRows('insert into job_access values ($1, $2, $3, false)', [companyId, leadId, jobId]);
+    await insertRecord('messages', { record_id: scaffoldId, subject: 'Inspection register' });
+    await insertRecord('messages', { record_id: leadId, subject: 'Refused work' });
     await migrateDatabase(database);
+  });
+
+  it('gives each e-mail the job of its record, if that has one', async () => {
+    const query = 'select subject, site_address from messages left join jobs on jobs.id = job_id order by subject';
+    expect(await selectRows(query)).toEqual([
+      { subject: 'Inspection register', site_address: '14 Albion Terrace' },
+      { subject: 'Refused work', site_address: null },
+    ]);
   });
 
   it('leaves an alteration standing', async () => {

@@ -17,6 +17,8 @@ export interface CompanyMail extends MailContent {
   to: string;
   /** The record whose screen shows the delivery status. */
   recordId?: string;
+  /** The job of that record, with which the log entry is archived. */
+  jobId?: string | null;
   /** A record's PDF as it stands at send time, or a fixed document. */
   attachment?: (RecordAddress & { query?: Record<string, string> }) | DocumentSource;
 }
@@ -82,7 +84,8 @@ export async function queueCompanyMail(
   transaction: RecordTransaction,
   mail: CompanyMail,
 ): Promise<RecordOf<'messages'>> {
-  const message = await transaction.insert('messages', { to: mail.to, subject: mail.subject, recordId: mail.recordId });
+  const { to, subject, recordId, jobId } = mail;
+  const message = await transaction.insert('messages', { to, subject, recordId, jobId });
   await transaction.enqueueTask(companyMailTask, { ...mail, companyId: transaction.companyId, messageId: message.id });
   return message;
 }

@@ -1,5 +1,5 @@
 import { emailDocumentSchema } from '@soleboard/core/records/company/message';
-import { isSigned } from '@soleboard/core/records/definition';
+import { getJobId, isSigned } from '@soleboard/core/records/definition';
 import { collections, getDefinition, getRecordPath, type Collection } from '@soleboard/core/records/registry';
 import { formatDocumentTitle } from '@soleboard/core/rules/text';
 import type { FastifyReply } from 'fastify';
@@ -59,6 +59,7 @@ function registerCollectionRoutes(api: Api, collection: Collection): void {
       return queueRequestedMail(transaction, {
         to,
         recordId: record.id,
+        jobId: getJobId(record),
         subject: `${title} from ${company.name}`,
         paragraphs: [message || `Please find attached: ${title}.`],
         // An unsigned record is attached as it is now, in case it is edited before the mail goes.

@@ -12,7 +12,7 @@ import { buildVisibilityFilter } from './visibility';
 export interface ListQuery {
   limit: number;
   after?: string;
-  /** Any foreign key of the collection, such as `jobId`. */
+  /** Any foreign key of the collection, and `jobId` if it archives with its job. */
   [referenceField: string]: unknown;
 }
 
@@ -21,8 +21,10 @@ const cursorSchema = z.object({
 });
 
 export function createListQuerySchema(collection: Collection): z.ZodType<ListQuery> {
+  const { references = {}, archivesWithJob } = getDefinition(collection);
   return z.object({
-    ...mapValues(getDefinition(collection).references ?? {}, () => fields.id.optional()),
+    ...mapValues(references, () => fields.id.optional()),
+    ...(archivesWithJob && { jobId: fields.id.optional() }),
     limit: z.coerce.number().int().min(1).max(500).default(50),
     after: z.string().optional(),
   });

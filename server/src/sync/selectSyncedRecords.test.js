@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { createJob, createOwner } from '../../../test/support/fixtures';
+import { createInvoice, requestPayment } from '../../../test/support/money';
 import { createQuote } from '../../../test/support/quotes';
 import { setUpTestServer } from '../../../test/support/testServer';
 
@@ -19,6 +20,14 @@ function setJobStatus(jobId, status) {
 async function createDrawingOnClosedJob() {
   const job = await createJob(owner, { status: 'closed' });
   return owner.createRecord('drawings', { jobId: job.id, type: 'tower' });
+}
+
+async function createEmailedInvoice() {
+  const invoice = await createInvoice(owner, await createJob(owner));
+  await owner.runAction('invoices', invoice.id, 'email', { to: 'grace@example.com' });
+  const readMessage = async () => (await owner.send('GET', `/messages?jobId=${invoice.jobId}`)).items[0];
+  await expect.poll(readMessage, { timeout: 30_000 }).toMatchObject({ recordId: invoice.id, status: 'sent' });
+  return { invoice, message: await readMessage() };
 }
 
 it('abridges a closed job’s quote, keeping its number and lines', async () => {
@@ -51,4 +60,17 @@ it('removes a record that was added after its job closed once the job is next ed
   const drawing = await createDrawingOnClosedJob();
   await owner.updateRecord('jobs', drawing.jobId, { description: 'Rear' });
   expect(await readSyncedRecord(drawing, drawing.syncRevision)).toBeNull();
+});
+
+it('removes the e-mails of a closed job’s paid invoice from devices', async () => {
+  const { invoice, message } = await createEmailedInvoice();
+  await requestPayment(owner, invoice, invoice.totalPence);
+  await setJobStatus(invoice.jobId, 'closed');
+  expect(await readSyncedRecord(message)).toBeNull();
+});
+
+it('keeps the e-mails of a closed job’s unpaid invoice', async () => {
+  const { invoice, message } = await createEmailedInvoice();
+  await setJobStatus(invoice.jobId, 'closed');
+  expect(await readSyncedRecord(message)).toMatchObject({ id: message.id });
 });

@@ -1,8 +1,8 @@
-import { useRecordsWhere } from '@/hooks/useRecords';
+import { useMessages } from '@/hooks/useMessages';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { formatInstant } from '@soleboard/core/rules/calendar';
 import type { ReactElement } from 'react';
-import { ListRow, RowCard, Section, StatusTag, type Status } from '../common';
+import { AppText, ListRow, RowCard, Section, StatusTag, type Status } from '../common';
 
 export const messageStatuses: Record<RecordOf<'messages'>['status'], Status> = {
   queued: { label: 'Sending', tone: 'warning', icon: 'clock-outline' },
@@ -11,11 +11,11 @@ export const messageStatuses: Record<RecordOf<'messages'>['status'], Status> = {
 };
 
 /** The e-mails sent about one record, with their delivery status. It renders nothing if there are none. */
-export function MessageLog({ recordId }: { recordId: string }): ReactElement | null {
-  const messages = useRecordsWhere('messages', 'recordId', recordId);
-  if (messages.length === 0) return null;
+export function MessageLog({ recordId, jobId }: { recordId: string; jobId?: string | null }): ReactElement | null {
+  const { messages, hint } = useMessages(recordId, jobId);
+  if (messages.length === 0) return hint ? <AppText variant="small">{hint}</AppText> : null;
   return (
-    <Section title="E-mails">
+    <Section title="E-mails" hint={hint}>
       <RowCard>
         {messages.map((message) => (
           <ListRow

@@ -27,6 +27,7 @@ async function queueReminderMail(
   return queueRequestedMail(transaction, {
     to,
     recordId: invoice.id,
+    jobId: invoice.jobId,
     subject: `Payment reminder: invoice ${reference} from ${company.name}`,
     paragraphs: [message],
     attachment: await buildInvoiceSource(transaction, invoice),

@@ -21,7 +21,7 @@ async function queueOfficeMail(
 ): Promise<void> {
   const to = await getCompanyEmail(transaction);
   const action = { label: 'Open the quote', url: `${transaction.services.settings.publicUrl}/app/quotes/${quote.id}` };
-  if (to) await queueCompanyMail(transaction, { ...mail, to, action, recordId: quote.id });
+  if (to) await queueCompanyMail(transaction, { ...mail, to, action, recordId: quote.id, jobId: quote.jobId });
 }
 
 export async function queueLinkMail(
@@ -32,6 +32,7 @@ export async function queueLinkMail(
   await queueRequestedMail(transaction, {
     to,
     recordId: quote.id,
+    jobId: quote.jobId,
     subject: `Your ${describeQuote(content)}`,
     paragraphs: compact([
       message || 'Thank you for asking us to quote. You can see the details and accept it online.',
@@ -62,6 +63,7 @@ export async function queueSignedCopies(
   await queueCompanyMail(transaction, {
     to,
     recordId: quote.id,
+    jobId: quote.jobId,
     subject: `Your signed copy of ${describeQuote(content)}`,
     paragraphs: compact([
       `Thank you. ${summary} Your copy is attached; please keep it.`,

@@ -37,6 +37,7 @@ export async function sendCountersignLink(
     await queueRequestedMail(transaction, {
       to,
       recordId: handover.id,
+      jobId: handover.jobId,
       subject: `Please sign for the scaffold at ${handover.parties?.job?.siteAddress}`,
       paragraphs: [message || 'Your scaffold is finished. Please read the handover certificate and sign to accept it.'],
       action: { label: 'Read and sign', url },
@@ -81,6 +82,7 @@ export async function countersignHandover(
   await queueCompanyMail(transaction, {
     to: email,
     recordId: handover.id,
+    jobId: handover.jobId,
     subject: `Your handover certificate for ${job.siteAddress}`,
     paragraphs: ['Thank you. Your signed copy is attached.'],
     attachment: address,

@@ -46,6 +46,7 @@ async function sendTerms(
   await queueRequestedMail(transaction, {
     to,
     recordId: terms.id,
+    jobId: terms.jobId,
     subject: `Hire terms to sign for ${job.siteAddress}`,
     paragraphs: [message || 'Please read and sign our hire terms before we put your scaffold up.'],
     action: { label: 'Read and sign', url },

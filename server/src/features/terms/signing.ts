@@ -102,6 +102,7 @@ export async function mailSignedCopy(transaction: RecordTransaction, terms: Hire
   await queueCompanyMail(transaction, {
     to,
     recordId: terms.id,
+    jobId: terms.jobId,
     subject: `Your signed hire terms for ${job.siteAddress}`,
     paragraphs: compact([
       'Thank you for signing our hire terms. Your copy is attached; please keep it.',

@@ -1,6 +1,6 @@
 import { ListRow, RowCard, Section, StatusTag, type IconName, type Status } from '@/components/common';
 import { messageStatuses } from '@/components/records/MessageLog';
-import { useRecordsWhere } from '@/hooks/useRecords';
+import { useMessages } from '@/hooks/useMessages';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { formatInstant } from '@soleboard/core/rules/calendar';
 import { joinParts } from '@soleboard/core/rules/text';
@@ -48,9 +48,9 @@ export function InvoiceHistory({
   invoice: RecordOf<'invoices'>;
   onRemind?(): void;
 }): ReactElement {
-  const messages = useRecordsWhere('messages', 'recordId', invoice.id);
+  const { messages, hint } = useMessages(invoice.id, invoice.jobId);
   return (
-    <Section title="History" link={onRemind && { label: 'Send reminder', onPress: onRemind }}>
+    <Section title="History" hint={hint} link={onRemind && { label: 'Send reminder', onPress: onRemind }}>
       <RowCard>
         {listEvents(invoice, messages).map(({ at, title, icon, detail, status }, index) => (
           <ListRow

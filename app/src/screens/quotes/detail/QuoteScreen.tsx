@@ -132,7 +132,7 @@ export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>): ReactE
           <QuoteDocuments quote={quote} />
           <QuoteHistory quote={quote} />
           {!isWide && attachments}
-          <MessageLog recordId={quoteId} />
+          <MessageLog recordId={quoteId} jobId={quote.jobId} />
         </Stack>
       </PanelColumns>
       {send === 'true' && canSend && (

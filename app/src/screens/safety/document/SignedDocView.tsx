@@ -73,7 +73,7 @@ export function SignedDocView({ safetyDoc }: { safetyDoc: SafetyDoc }): ReactEle
       <VariantNotice safetyDoc={safetyDoc} />
       <SignatureSection safetyDoc={safetyDoc} />
       <FollowUpSection safetyDoc={safetyDoc} />
-      <MessageLog recordId={id} />
+      <MessageLog recordId={id} jobId={safetyDoc.jobId} />
     </>
   );
 
