@@ -2,7 +2,7 @@ import { noop } from 'lodash-es';
 import { createElement, lazy, useState, type ComponentType, type ReactElement } from 'react';
 
 /** The function that loads each lazy component. */
-const loaders = new Map<object, () => Promise<unknown>>();
+const loaders: (() => Promise<unknown>)[] = [];
 
 /** Loads the named export on first use, which keeps it out of the website's first download. */
 export function createLazyComponent<Name extends string, Props extends object>(
@@ -21,16 +21,11 @@ export function createLazyComponent<Name extends string, Props extends object>(
     const [component] = useState(() => loaded ?? suspending);
     return createElement(component, props);
   }
-  loaders.set(LazyComponent, loadComponent);
+  loaders.push(loadComponent);
   return LazyComponent;
 }
 
-/** Does nothing unless `component` is lazy. A failure is reported when the component is rendered. */
-export async function preloadComponent(component: object): Promise<void> {
-  await loaders.get(component)?.().catch(noop);
-}
-
-/** Loads every lazy component, so that each screen opens at once. Loading them in turn keeps input responsive. */
+/** Loads every lazy component in turn, so that each screen opens at once. A failure is reported when it is rendered. */
 export async function preloadComponents(): Promise<void> {
-  for (const component of loaders.keys()) await preloadComponent(component);
+  for (const loadComponent of loaders) await loadComponent().catch(noop);
 }

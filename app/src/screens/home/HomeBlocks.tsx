@@ -3,9 +3,8 @@ import { useIsOffice, useUser } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
 import type { HomeBlock } from '@/navigation/feature';
 import { useFeatureEntries } from '@/navigation/useFeatureEntries';
-import { colors, radii, sizes } from '@/theme';
 import { sortBy } from 'lodash-es';
-import { memo, Suspense, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ShortcutRow } from './ShortcutRow';
 
@@ -22,13 +21,7 @@ export const HomeBlocks = memo(function HomeBlocks(): ReactElement {
     ({ key }) => role === 'inspector' && BOOKING_BLOCK_KEYS.includes(key),
   );
   const renderSlot = (slot: HomeBlock['slot']): ReactElement[] =>
-    blocks
-      .filter((block) => block.slot === slot)
-      .map((block) => (
-        <Suspense key={block.key} fallback={slot === 'tile' && <View style={styles.pendingTile} />}>
-          <block.component />
-        </Suspense>
-      ));
+    blocks.filter((block) => block.slot === slot).map((block) => <block.component key={block.key} />);
 
   return (
     <>
@@ -45,11 +38,4 @@ export const HomeBlocks = memo(function HomeBlocks(): ReactElement {
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
-  pendingTile: {
-    flexGrow: 1,
-    flexBasis: sizes.figureTile,
-    minHeight: sizes.textArea,
-    borderRadius: radii.card,
-    backgroundColor: colors.card,
-  },
 });

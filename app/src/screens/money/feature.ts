@@ -1,6 +1,8 @@
 import type { AppFeature } from '@/navigation/feature';
 import { createLazyComponent } from '@/navigation/lazyComponent';
 import { OFFICE_ROLES } from '@soleboard/core/records/roles';
+import { HireWeeksTile, UnpaidTile } from './overview/MoneyTiles';
+import { ReceivablesPanel } from './overview/ReceivablesPanel';
 
 export const moneyFeature: AppFeature = {
   parentSection: 'Money',
@@ -34,23 +36,8 @@ export const moneyFeature: AppFeature = {
     },
   ],
   homeBlocks: [
-    {
-      key: 'unpaid',
-      slot: 'tile',
-      roles: OFFICE_ROLES,
-      component: createLazyComponent(() => import('./overview/MoneyTiles'), 'UnpaidTile'),
-    },
-    {
-      key: 'hireWeeks',
-      slot: 'tile',
-      roles: OFFICE_ROLES,
-      component: createLazyComponent(() => import('./overview/MoneyTiles'), 'HireWeeksTile'),
-    },
-    {
-      key: 'moneyToBringIn',
-      slot: 'wide',
-      roles: OFFICE_ROLES,
-      component: createLazyComponent(() => import('./overview/ReceivablesPanel'), 'ReceivablesPanel'),
-    },
+    { key: 'unpaid', slot: 'tile', roles: OFFICE_ROLES, component: UnpaidTile },
+    { key: 'hireWeeks', slot: 'tile', roles: OFFICE_ROLES, component: HireWeeksTile },
+    { key: 'moneyToBringIn', slot: 'wide', roles: OFFICE_ROLES, component: ReceivablesPanel },
   ],
 };

@@ -3,6 +3,7 @@ import { createLazyComponent } from '@/navigation/lazyComponent';
 import { HANDOVER_ROLES } from '@soleboard/core/records/site/handover';
 import { INSPECTING_ROLES } from '@soleboard/core/records/site/inspection';
 import { SiteEffects } from './SiteEffects';
+import { InspectionsPanel, InspectionsTile } from './due/HomeBlocks';
 
 const inspectionsSection: AppSection = {
   name: 'Inspections',
@@ -66,16 +67,8 @@ export const siteFeature: AppFeature = {
     { key: 'photos', label: 'Photos', component: createLazyComponent(() => import('./photos/PhotosTab'), 'PhotosTab') },
   ],
   homeBlocks: [
-    {
-      key: 'inspections-tile',
-      slot: 'tile',
-      component: createLazyComponent(() => import('./due/HomeBlocks'), 'InspectionsTile'),
-    },
-    {
-      key: 'inspections-panel',
-      slot: 'panel',
-      component: createLazyComponent(() => import('./due/HomeBlocks'), 'InspectionsPanel'),
-    },
+    { key: 'inspections-tile', slot: 'tile', component: InspectionsTile },
+    { key: 'inspections-panel', slot: 'panel', component: InspectionsPanel },
   ],
   shortcuts: [
     { label: 'Scan tag', icon: 'qrcode-scan', tone: 'hire', open: (navigation) => navigation.navigate('ScanTag') },

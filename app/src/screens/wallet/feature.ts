@@ -1,6 +1,7 @@
 import type { AppFeature } from '@/navigation/feature';
 import { createLazyComponent } from '@/navigation/lazyComponent';
 import { OFFICE_ROLES } from '@soleboard/core/records/roles';
+import { WalletAlert } from './WalletAlert';
 
 export const walletFeature: AppFeature = {
   parentSection: 'Wallet',
@@ -19,12 +20,5 @@ export const walletFeature: AppFeature = {
       component: createLazyComponent(() => import('./WalletItemScreen'), 'WalletItemScreen'),
     },
   },
-  homeBlocks: [
-    {
-      key: 'walletExpiry',
-      slot: 'alert',
-      roles: OFFICE_ROLES,
-      component: createLazyComponent(() => import('./WalletAlert'), 'WalletAlert'),
-    },
-  ],
+  homeBlocks: [{ key: 'walletExpiry', slot: 'alert', roles: OFFICE_ROLES, component: WalletAlert }],
 };

@@ -22,8 +22,15 @@ export class AccountStorage {
   }
 
   async read<Value>(key: string): Promise<Value | undefined> {
-    const [entry] = await this.readValues<Value>([this.prefix + key]);
-    return entry?.[1];
+    const [value] = await this.readMany<Value>([key]);
+    return value;
+  }
+
+  /** Returns a value for each of `keys`, in their order. */
+  async readMany<Value>(keys: string[]): Promise<(Value | undefined)[]> {
+    const storedKeys = keys.map((key) => this.prefix + key);
+    const values = new Map(await this.readValues<Value>(storedKeys));
+    return storedKeys.map((key) => values.get(key));
   }
 
   /** Returns the entries under `namespace`, keyed by the rest of their key. */

@@ -1,13 +1,15 @@
 import type { RecordTables } from '@/stores/recordStore';
 import type { Change } from '@soleboard/core/records/protocol';
 import { collections, type Collection } from '@soleboard/core/records/registry';
-import { groupBy, zipObject } from 'lodash-es';
+import { chunk, groupBy, zipObject } from 'lodash-es';
 import { createId } from '../ids';
 import type { AccountStorage } from './AccountStorage';
 import { decodeSegment, encodeSegment, type StoredSegment } from './segmentEncoding';
 import { updateSegments, type Segment } from './segments';
 
 const SEGMENT_NAMESPACE = 'segments/';
+/** Each read has a fixed cost, and holds all of its text in memory at once. */
+const SEGMENTS_PER_READ = 20;
 
 interface StoredCollection {
   segments: Segment[];
@@ -70,11 +72,15 @@ export class RecordStorage {
   private async readCollection(collection: Collection): Promise<StoredCollection> {
     const known = this.knownCollections.get(collection);
     const versions = (await this.storage.read<string[]>(getVersionsKey(collection))) ?? [];
-    const readSegment = async (version: string, index: number): Promise<Segment> =>
-      known?.versions[index] === version
-        ? known.segments[index]
-        : decodeSegment((await this.storage.read<StoredSegment>(getSegmentKey(collection, index))) ?? []);
-    const stored = { versions, segments: await Promise.all(versions.map(readSegment)) };
+    const segments = known?.segments.slice(0, versions.length) ?? [];
+    const readSegments = async (indexes: number[]): Promise<void> => {
+      const keys = indexes.map((index) => getSegmentKey(collection, index));
+      const values = await this.storage.readMany<StoredSegment>(keys);
+      indexes.forEach((index, position) => (segments[index] = decodeSegment(values[position] ?? [])));
+    };
+    const staleIndexes = [...versions.keys()].filter((index) => known?.versions[index] !== versions[index]);
+    await Promise.all(chunk(staleIndexes, SEGMENTS_PER_READ).map(readSegments));
+    const stored = { versions, segments };
     this.knownCollections.set(collection, stored);
     return stored;
   }
