@@ -1,5 +1,5 @@
 import { colors, textStyles, tones, type Tone } from '@/theme';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, type TextProps } from 'react-native';
 import { Text } from 'react-native-paper';
 
@@ -12,7 +12,7 @@ interface AppTextProps extends TextProps {
   isNumeric?: boolean;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   tone,
   color = tone && tones[tone].color,
@@ -37,7 +37,7 @@ export function AppText({
       {children}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...textStyles,

@@ -1,6 +1,6 @@
 import { colors, radii, sizes, tones, type Tone } from '@/theme';
 import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import glyphMap from '../../../generated/glyphMap.json';
 
@@ -11,7 +11,7 @@ const codePoints: Partial<Record<IconName, number>> = glyphMap;
 const REPLACEMENT_CODE_POINT = 0xfffd;
 
 /** Decorative: the text or control beside it carries the accessible name. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = sizes.icon,
   color = colors.ink,
@@ -25,9 +25,9 @@ export function Icon({
       {String.fromCodePoint(codePoints[name] ?? REPLACEMENT_CODE_POINT)}
     </Text>
   );
-}
+});
 
-export function IconTile({
+export const IconTile = memo(function IconTile({
   name,
   tone = 'neutral',
   isLarge,
@@ -41,7 +41,7 @@ export function IconTile({
       <Icon name={name} size={isLarge ? sizes.iconHero : sizes.iconLarge} color={tones[tone].color} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   glyph: { fontFamily: 'MaterialDesignIcons', fontStyle: 'normal', fontWeight: 'normal', userSelect: 'none' },

@@ -1,9 +1,12 @@
 import { useLayout } from '@/hooks/useLayout';
 import { usePageWidthStyle } from '@/hooks/usePageWidthStyle';
 import { space } from '@/theme';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { TableHeader, TableRow, type TableProps } from './Table';
+
+/** In screen heights. A search updates every mounted row, so a table mounts few extra ones until it is scrolled. */
+const WINDOW_SIZES = { tableAtTop: 1.3, usual: 3 };
 
 interface RecordListProps<Item> extends TableProps<Item> {
   /** Renders one item on a phone. The card handles its own press. */
@@ -25,6 +28,7 @@ export function RecordList<Item>({
 }: RecordListProps<Item>): ReactElement {
   const { isWide } = useLayout();
   const pageWidthStyle = usePageWidthStyle();
+  const [isScrolled, setIsScrolled] = useState(false);
   // A table row without controls holds no state, so index keys let a search update it instead of mounting a new one.
   const reusesRows = isWide && !columns.some((column) => column.isAction);
   return (
@@ -32,7 +36,8 @@ export function RecordList<Item>({
       data={items}
       keyExtractor={(item, index) => (reusesRows ? String(index) : getKey(item))}
       initialNumToRender={12}
-      windowSize={isWide ? 2 : 3}
+      windowSize={isWide && !isScrolled ? WINDOW_SIZES.tableAtTop : WINDOW_SIZES.usual}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[pageWidthStyle, styles.content]}
       ListEmptyComponent={empty}

@@ -1,5 +1,5 @@
 import { radii, sizes, space, tones, type Tone } from '@/theme';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -11,7 +11,7 @@ export interface Status {
   icon: IconName;
 }
 
-export function StatusTag({ label, tone, icon }: Status): ReactElement {
+export const StatusTag = memo(function StatusTag({ label, tone, icon }: Status): ReactElement {
   return (
     <View style={styles.container}>
       <View style={[styles.tag, { backgroundColor: tones[tone].tint }]}>
@@ -22,7 +22,7 @@ export function StatusTag({ label, tone, icon }: Status): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { flexDirection: 'row', flexShrink: 1 },

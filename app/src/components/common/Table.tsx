@@ -1,7 +1,8 @@
 import { useHover } from '@/hooks/useHover';
 import { colors, hoverColors, radii, sizes, space } from '@/theme';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, memo, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -41,7 +42,7 @@ export function TwoLineCell({ title, detail }: { title: string; detail: string }
   );
 }
 
-export function TableHeader<Item>({ columns }: Pick<TableProps<Item>, 'columns'>): ReactElement {
+export const TableHeader = memo(function TableHeader({ columns }: Pick<TableProps<unknown>, 'columns'>): ReactElement {
   return (
     <View style={[styles.row, styles.header]}>
       {columns.map((column) => (
@@ -55,35 +56,38 @@ export function TableHeader<Item>({ columns }: Pick<TableProps<Item>, 'columns'>
       ))}
     </View>
   );
+});
+
+/** Carries a row's item past `RowFrame`, so that giving the row another item renders only its cells' content. */
+const RowItemContext = createContext<unknown>(null);
+
+function CellContent({ column, isStrong }: { column: TableColumn<unknown>; isStrong?: boolean }): ReactNode {
+  const content = column.render(useContext(RowItemContext));
+  if (typeof content !== 'string') return content;
+  return (
+    <AppText variant={isStrong ? 'strong' : 'body'} isNumeric={column.isRightAligned} numberOfLines={2}>
+      {content}
+    </AppText>
+  );
 }
 
-export function TableRow<Item>({
-  columns,
-  item,
-  isLast,
-  onPress,
-}: Pick<TableProps<Item>, 'columns' | 'onPress'> & { item: Item; isLast: boolean }): ReactElement {
+interface RowFrameProps extends Pick<TableProps<unknown>, 'columns'> {
+  isLast: boolean;
+  onPress?(): void;
+}
+
+const RowFrame = memo(function RowFrame({ columns, isLast, onPress }: RowFrameProps): ReactElement {
   const { isHovered, hoverHandlers } = useHover();
-  const renderCell = (column: TableColumn<Item>): ReactElement => {
-    const content = column.render(item);
-    const isStrong = column === columns[0] || column.isRightAligned;
-    return (
-      <View key={column.title} style={getCellStyle(column)}>
-        {typeof content === 'string' ? (
-          <AppText variant={isStrong ? 'strong' : 'body'} isNumeric={column.isRightAligned} numberOfLines={2}>
-            {content}
-          </AppText>
-        ) : (
-          content
-        )}
-      </View>
-    );
-  };
+  const renderCell = (column: TableColumn<unknown>): ReactElement => (
+    <View key={column.title} style={getCellStyle(column)}>
+      <CellContent column={column} isStrong={column === columns[0] || column.isRightAligned} />
+    </View>
+  );
   const cells = columns.filter((column) => !column.isAction).map(renderCell);
   return (
     <View style={[styles.row, isLast && styles.lastRow, isHovered && styles.hoveredRow]}>
       {onPress ? (
-        <Touchable {...hoverHandlers} onPress={() => onPress(item)} style={styles.cells}>
+        <Touchable {...hoverHandlers} onPress={onPress} style={styles.cells}>
           {cells}
         </Touchable>
       ) : (
@@ -91,6 +95,20 @@ export function TableRow<Item>({
       )}
       {columns.filter((column) => column.isAction).map(renderCell)}
     </View>
+  );
+});
+
+export function TableRow<Item>({
+  columns,
+  item,
+  isLast,
+  onPress,
+}: Pick<TableProps<Item>, 'columns' | 'onPress'> & { item: Item; isLast: boolean }): ReactElement {
+  const handlePress = useLatestCallback(() => onPress?.(item));
+  return (
+    <RowItemContext value={item}>
+      <RowFrame columns={columns} isLast={isLast} onPress={onPress && handlePress} />
+    </RowItemContext>
   );
 }
 

@@ -17,7 +17,7 @@ import { JOB_STATUSES, type JobStatus } from '@soleboard/core/records/jobs/job';
 import { createSearchMatcher } from '@soleboard/core/rules/search';
 import { formatCount, formatJobReference, joinParts } from '@soleboard/core/rules/text';
 import { partition } from 'lodash-es';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { JobActivityLabel, JobValueLabel } from './JobActivityLabels';
 import { JobCard } from './JobCard';
 import { useJobRows, type JobRow } from './useJobRows';
@@ -43,13 +43,29 @@ const pricedColumns: TableColumn<JobRow>[] = [
   { title: 'Quoted', flex: 1.4, isRightAligned: true, render: ({ job }) => <JobValueLabel jobId={job.id} /> },
 ];
 
+type StatusFilter = JobStatus | 'all';
+
+interface StatusTabsProps {
+  jobCount: number;
+  value: StatusFilter;
+  onChange(value: StatusFilter): void;
+}
+
+const StatusTabs = memo(function StatusTabs({ jobCount, value, onChange }: StatusTabsProps): ReactElement {
+  const tabs = [
+    { value: 'all' as const, label: 'All', count: jobCount },
+    ...JOB_STATUSES.map((status) => ({ value: status, label: jobStatuses[status].label })),
+  ];
+  return <TabStrip tabs={tabs} value={value} onChange={onChange} placement="page" />;
+});
+
 export function JobsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { isWide, isDesk } = useLayout();
   const isOffice = useIsOffice();
   const rows = useJobRows();
   const [query, setQuery] = useState('');
-  const [status, setStatus] = useState<JobStatus | 'all'>('all');
+  const [status, setStatus] = useState<StatusFilter>('all');
 
   const sortedRows = useMemo(() => partition(rows, (row) => row.job.status !== 'closed').flat(), [rows]);
   const matches = useMemo(() => {
@@ -68,10 +84,6 @@ export function JobsScreen(): ReactElement {
     icon: 'account-multiple-outline' as const,
     onPress: () => navigation.navigate('Clients'),
   };
-  const tabs = [
-    { value: 'all' as const, label: 'All', count: rows.length },
-    ...JOB_STATUSES.map((value) => ({ value, label: jobStatuses[value].label })),
-  ];
   const emptyMessage = isOffice
     ? 'Add a job to draw its scaffold, price it and book the gang.'
     : 'Jobs appear here when the office books you on them.';
@@ -90,7 +102,7 @@ export function JobsScreen(): ReactElement {
       }}
       headerRight={!isWide && clientsAction && <IconButton {...clientsAction} />}
       actions={isWide ? [clientsAction, addAction] : []}
-      top={<TabStrip tabs={tabs} value={status} onChange={setStatus} placement="page" />}
+      top={<StatusTabs jobCount={rows.length} value={status} onChange={setStatus} />}
     >
       <RecordList
         items={matches}
