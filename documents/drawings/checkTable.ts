@@ -4,8 +4,10 @@ import { formatFailureCount } from '@soleboard/core/scaffold/format';
 import { OUTCOME_LABELS, type CheckOutcome, type CheckResult, type CheckSummary } from '@soleboard/core/scaffold/model';
 import { uniq } from 'lodash-es';
 import type { Content, TableCell } from 'pdfmake/interfaces';
+import { buildCellText } from './cellText';
 import { buildCompactTable, type CompactColumn } from './compactTable';
 
+const LIST_INDENT_EMS = 3;
 const OUTCOME_TONES: Record<CheckOutcome, Tone> = {
   pass: 'good',
   fail: 'danger',
@@ -53,11 +55,11 @@ export function buildCheckTable(checks: readonly CheckResult[], width: number, f
   ];
   const rows = checks.map((check) => buildCheckRow(check, sources.indexOf(check.source) + 1));
   const sourceList: Content = {
-    stack: [{ text: 'Sources', bold: true }, { ol: sources }],
+    stack: [{ text: 'Sources', bold: true }, { ol: sources.map((source) => buildCellText(source, width - LIST_INDENT_EMS * fontSize, fontSize)) }],
     color: colors.secondary,
     lineHeight: 1.2,
     unbreakable: true,
     margin: [4, 10, 0, 0],
   };
-  return { stack: [buildCompactTable(columns, rows, width), sourceList], fontSize };
+  return { stack: [buildCompactTable(columns, rows, width, fontSize), sourceList], fontSize };
 }

@@ -103,5 +103,5 @@ export function buildLoadTable(drawing: BuiltDrawing, width: number, fontSize: n
   const totalLabel = `Total to load: ${formatTonnes(totalWeightKg)}`;
   last(groups)?.push(buildTotalRow(totalLabel, totalWeightKg, colors.card, colors.ink));
   if (exclusions.length > 0) groups.push(buildExclusionRows(exclusions, columns.length, fontSize));
-  return { stack: [buildGroupedTable(columns, groups, width)], fontSize, lineHeight: 1 };
+  return { stack: [buildGroupedTable(columns, groups, width, fontSize)], fontSize, lineHeight: 1 };
 }

@@ -1,3 +1,4 @@
+import { memoizePerRecord } from '@soleboard/core/rules/memoize';
 import type { Face, ScaffoldModel } from '@soleboard/core/scaffold/model';
 import { layoutAnnotations } from '@soleboard/core/scaffold/views/annotations';
 import { getHeight, getWidth, scaleBox } from '@soleboard/core/scaffold/views/boxes';
@@ -9,7 +10,7 @@ import { drawPlan } from '@soleboard/core/scaffold/views/plan';
 import { drawSection, listSections } from '@soleboard/core/scaffold/views/section';
 import type { Box, View } from '@soleboard/core/scaffold/views/view';
 import { fitView, type Viewport } from '@soleboard/core/scaffold/views/viewport';
-import { minBy, range } from 'lodash-es';
+import { memoize, minBy, range } from 'lodash-es';
 import { CONTENT_BOX, getPaperScale, POINTS_PER_MM, sheetFontSizes } from './sheetGeometry';
 import { arrangeRows, packItems, type PackingItem } from './sheetPacking';
 
@@ -45,10 +46,19 @@ export function formatScale(denominator: number | null): string {
   return denominator === null ? 'not to scale' : `1:${denominator}`;
 }
 
-function getExtent(view: View, denominator: number): Box {
+function calculateExtent(view: View, denominator: number): Box {
   const scale = getPaperScale(denominator);
   const { extent } = layoutAnnotations(view, scale, sheetFontSizes.label);
   return { ...extent, bottom: Math.max(extent.bottom, view.bounds.bottom * scale + MIN_BOTTOM_DEPTH) };
+}
+
+const getExtentLookup = memoizePerRecord((view: View) =>
+  memoize((denominator: number) => calculateExtent(view, denominator)),
+);
+
+/** Memoised, because choosing a scale measures each view at the same few scales many times. */
+function getExtent(view: View, denominator: number): Box {
+  return getExtentLookup(view)(denominator);
 }
 
 function estimateCaptionWidth(view: View, denominator: number | null): number {

@@ -4,11 +4,13 @@ import { formatDate } from '@soleboard/core/rules/calendar';
 import { formatSiteAddress, joinParts } from '@soleboard/core/rules/text';
 import { formatTonnes } from '@soleboard/core/scaffold/format';
 import type { Fact } from '@soleboard/core/scaffold/model';
+import { getMax } from '@soleboard/core/scaffold/sequences';
 import { getHeight, getWidth } from '@soleboard/core/scaffold/views/boxes';
 import { estimateTextWidth, truncateToWidth } from '@soleboard/core/scaffold/views/labels';
 import { compact, uniq } from 'lodash-es';
 import type { Content, ContentText, CustomTableLayout } from 'pdfmake/interfaces';
 import { buildLogo } from '../parts/page';
+import { buildCellText } from './cellText';
 import { buildCheckSummary } from './checkTable';
 import type { BuiltDrawing } from './data';
 import { BORDER_BOX, CONTENT_BOX, sheetFontSizes, TITLE_BLOCK_BOX } from './sheetGeometry';
@@ -18,6 +20,7 @@ import { formatScale, type SheetView } from './sheetLayout';
 const PADDING = 10;
 const TEXT_WIDTH = getWidth(TITLE_BLOCK_BOX) - 2 * PADDING;
 const IDENTITY_VALUE_WIDTH = TEXT_WIDTH - 40;
+const FACT_GAP = 6;
 const BORDER_WIDTH = 0.8;
 const LOGO_SIZE = 30;
 const LOGO_GAP = 8;
@@ -32,7 +35,7 @@ const factLayout: CustomTableLayout = {
   hLineWidth: (index, node) => (index === node.table.body.length ? 0 : 0.4),
   vLineWidth: () => 0,
   hLineColor: () => colors.border,
-  paddingLeft: (index) => (index === 0 ? 0 : 6),
+  paddingLeft: (index) => (index === 0 ? 0 : FACT_GAP),
   paddingRight: () => 0,
   paddingTop: () => 2,
   paddingBottom: () => 2,
@@ -45,9 +48,11 @@ function buildWrappingText(text: string): ContentText {
 
 function buildFacts(facts: readonly (Fact & { color?: string })[]): Content {
   if (facts.length === 0) return [];
+  const labelWidth = getMax(facts.map(({ label }) => estimateTextWidth(label, sheetFontSizes.body)));
+  const valueWidth = TEXT_WIDTH - labelWidth - FACT_GAP;
   const body = facts.map(({ label, value, color }): Content[] => [
     { text: label, color: colors.secondary, noWrap: true },
-    { ...buildWrappingText(value), color, bold: true, alignment: 'right' },
+    { ...buildWrappingText(value), ...buildCellText(value, valueWidth, sheetFontSizes.body), color, bold: true, alignment: 'right' },
   ]);
   return { table: { widths: ['auto', '*'], body }, layout: factLayout };
 }

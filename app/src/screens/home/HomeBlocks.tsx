@@ -5,7 +5,7 @@ import type { HomeBlock } from '@/navigation/feature';
 import { useFeatureEntries } from '@/navigation/useFeatureEntries';
 import { sortBy } from 'lodash-es';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ShortcutRow } from './ShortcutRow';
 
 /** Blocks that follow the others on an inspector's Home, where due inspections matter most. */
