@@ -20,10 +20,11 @@ export default defineConfig({
           // Importing the server again for every file would take as long as the tests.
           isolate: false,
           include: ['{core,documents,viewer,server,app/src,dev,test}/**/*.test.{js,ts,tsx}'],
-          exclude: ['**/node_modules/**', 'test/phone/**', 'test/release/**', ...ISOLATED_FILES],
+          exclude: ['**/node_modules/**', 'test/{faults,phone,release}/**', ...ISOLATED_FILES],
         },
       },
       { extends: true, test: { name: 'isolated', include: ISOLATED_FILES } },
+      { extends: true, test: { name: 'faults', isolate: false, include: ['test/faults/*.test.js'] } },
     ],
   },
 });

@@ -1,4 +1,4 @@
-import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { getDocument } from './pdfjs';
 
 async function readPageText(pdf, pageNumber) {
   const { items } = await (await pdf.getPage(pageNumber)).getTextContent();

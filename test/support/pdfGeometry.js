@@ -1,4 +1,4 @@
-import { getDocument, OPS, Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { getDocument, OPS, Util } from './pdfjs';
 
 const MM_PER_POINT = 25.4 / 72;
 const CAP_HEIGHT_EMS = 0.73;
