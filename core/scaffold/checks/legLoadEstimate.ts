@@ -1,8 +1,7 @@
 /** Estimates vertical leg loads by tributary area. Wind, continuity and brace forces all add to the result. */
-import { getShapeBounds } from '../geometry';
 import type { Block, LatticeLeg } from '../layout/lattice';
 import { getCellArea, getPanelArea } from '../measures';
-import type { Bounds } from '../model';
+import type { Point2 } from '../model';
 import { DUTY_CLASSES } from '../options';
 import { countAtMost, getMax, sortUnique } from '../sequences';
 import { getCatalogueItem, type BuiltScaffold } from '../system';
@@ -32,10 +31,13 @@ function createTributaries(block: Block): Tributaries {
   return { xLimits: listLimits(xs), yLimits: listLimits(ys), legs, weightsKg: xs.map(() => ys.map(() => 0)) };
 }
 
-/** Spreads `weightKg` evenly over the plan of `bounds`. */
-function spreadWeight({ xLimits, yLimits, weightsKg }: Tributaries, bounds: Bounds, weightKg: number): void {
-  const { x: minX, y: minY } = bounds.min;
-  const { x: maxX, y: maxY } = bounds.max;
+/** Spreads `weightKg` evenly over the rectangle with opposite corners `first` and `second`. */
+function spreadWeight(tributaries: Tributaries, first: Point2, second: Point2, weightKg: number): void {
+  const { xLimits, yLimits, weightsKg } = tributaries;
+  const minX = Math.min(first.x, second.x);
+  const maxX = Math.max(first.x, second.x);
+  const minY = Math.min(first.y, second.y);
+  const maxY = Math.max(first.y, second.y);
   const firstYBand = countAtMost(yLimits, minY);
   for (let xBand = countAtMost(xLimits, minX), x = minX; x <= maxX; xBand += 1) {
     const xShare = minX === maxX ? 1 : (Math.min(maxX, xLimits[xBand]) - x) / (maxX - minX);
@@ -60,9 +62,11 @@ function addSelfWeight(
     if (shape.kind === 'point') {
       const { xLimits, yLimits, weightsKg } = tributaries[faceIndex];
       weightsKg[countAtMost(xLimits, shape.position.x)][countAtMost(yLimits, shape.position.y)] += weightKg;
-    } else {
+    } else if (shape.kind === 'box') {
       const partWeightKg = coverage === undefined ? weightKg : (weightKg * getPanelArea(part)) / coverage;
-      spreadWeight(tributaries[faceIndex], getShapeBounds(shape), partWeightKg);
+      spreadWeight(tributaries[faceIndex], shape.min, shape.max, partWeightKg);
+    } else {
+      spreadWeight(tributaries[faceIndex], shape.start, shape.end, weightKg);
     }
   });
   for (const { legs, weightsKg } of tributaries) {
