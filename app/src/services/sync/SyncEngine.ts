@@ -2,10 +2,10 @@ import type { FileService, KeyValueStorage, TabService } from '@/device/types';
 import type { QueuedWrite, QueueItem, QueueState } from '@/stores/queueStore';
 import { createEmptyTables, type RecordTables } from '@/stores/recordStore';
 import { collectMediaKeys } from '@soleboard/core/records/mediaKeys';
-import { RESTORED_ERROR_CODE, type Change } from '@soleboard/core/records/protocol';
+import { RESTORED_ERROR_CODE, type Change, type SyncPage } from '@soleboard/core/records/protocol';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import type { AxiosInstance } from 'axios';
-import { compact, maxBy, uniq } from 'lodash-es';
+import { compact, maxBy, noop, uniq } from 'lodash-es';
 import type { StoreApi } from 'zustand';
 import { RequestError, UserError } from '../errors';
 import { createId } from '../ids';
@@ -164,9 +164,9 @@ export class SyncEngine {
     this.sendLoop.wake();
   }
 
-  private async getRequestContext(signal: AbortSignal): Promise<RequestContext> {
+  private async getRequestContext(signal: AbortSignal, unstoredPage?: SyncPage): Promise<RequestContext> {
     const checkpoints = [
-      this.cache.position,
+      unstoredPage ?? this.cache.position,
       await this.cache.readStoredPosition(),
       maxBy(this.queue.items, 'revision'),
     ];
@@ -204,7 +204,7 @@ export class SyncEngine {
 
   private async followFeed(signal: AbortSignal): Promise<boolean> {
     try {
-      await this.readNextPage(signal);
+      await this.readPages(signal);
     } catch (error) {
       if (!isRestoredError(error)) throw error;
       await this.sendMutex.runExclusive(() => this.recoverFromRestore(), signal);
@@ -226,11 +226,28 @@ export class SyncEngine {
     this.sendLoop.wake();
   }
 
-  private async readNextPage(signal: AbortSignal): Promise<void> {
-    const { cursor, role, syncedAt } = this.cache.position;
-    const params = { since: cursor, wait: this.isCaughtUp ? LONG_POLL_SECONDS : 0 };
-    const page = await fetchPage(await this.getRequestContext(signal), params);
-    const hasNewRole = role !== null && role !== page.user.role;
+  /** Reads the feed to its end, or until the user's role changes. Each page downloads while the last is being stored. */
+  private async readPages(signal: AbortSignal): Promise<void> {
+    const params = { since: this.cache.position.cursor, wait: this.isCaughtUp ? LONG_POLL_SECONDS : 0 };
+    let page = await fetchPage(await this.getRequestContext(signal), params);
+    while (page.hasMore && !this.hasNewRole(page)) {
+      const nextPage = fetchPage(await this.getRequestContext(signal, page), { since: page.cursor, wait: 0 });
+      // Nothing awaits the request if storing fails.
+      nextPage.catch(noop);
+      await this.storePage(page, signal);
+      page = await nextPage;
+    }
+    await this.storePage(page, signal);
+  }
+
+  private hasNewRole({ user }: SyncPage): boolean {
+    const { role } = this.cache.position;
+    return role !== null && role !== user.role;
+  }
+
+  private async storePage(page: SyncPage, signal: AbortSignal): Promise<void> {
+    const { syncedAt } = this.cache.position;
+    const hasNewRole = this.hasNewRole(page);
     if (hasNewRole) await this.cache.clear();
     else {
       await this.cache.applyPage(page.changes, {

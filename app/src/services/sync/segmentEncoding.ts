@@ -1,6 +1,6 @@
 /** Stores a segment by column, so that each field name and each repeated value is written and parsed once. */
 import type { BaseFields } from '@soleboard/core/records/definition';
-import { get, times } from 'lodash-es';
+import { get, isObject, times } from 'lodash-es';
 import type { Segment } from './segments';
 
 interface Column {
@@ -23,14 +23,17 @@ const ABSENT_INDEX = -1;
 
 function encodeColumn(values: readonly unknown[]): Column {
   const distinctValues: unknown[] = [];
-  const indexesByJson = new Map<string, number>();
+  // Objects are compared by their JSON. They have their own map, so that none matches a string of the same text.
+  const objectIndexes = new Map<unknown, number>();
+  const primitiveIndexes = new Map<unknown, number>();
   const valueIndexes = values.map((value) => {
     if (value === undefined) return ABSENT_INDEX;
-    const json = JSON.stringify(value);
-    let index = indexesByJson.get(json);
+    const indexes = isObject(value) ? objectIndexes : primitiveIndexes;
+    const key = isObject(value) ? JSON.stringify(value) : value;
+    let index = indexes.get(key);
     if (index === undefined) {
       index = distinctValues.length;
-      indexesByJson.set(json, index);
+      indexes.set(key, index);
       distinctValues.push(value);
     }
     return index;
