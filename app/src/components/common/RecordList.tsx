@@ -1,12 +1,9 @@
 import { useLayout } from '@/hooks/useLayout';
 import { usePageWidthStyle } from '@/hooks/usePageWidthStyle';
-import { space } from '@/theme';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { sizes, space } from '@/theme';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { TableHeader, TableRow, type TableProps } from './Table';
-
-/** In screen heights. A search updates every mounted row, so a table mounts few extra ones until it is scrolled. */
-const WINDOW_SIZES = { tableAtTop: 1.3, usual: 3 };
 
 interface RecordListProps<Item> extends TableProps<Item> {
   /** Renders one item on a phone. The card handles its own press. */
@@ -28,15 +25,21 @@ export function RecordList<Item>({
 }: RecordListProps<Item>): ReactElement {
   const { isWide } = useLayout();
   const pageWidthStyle = usePageWidthStyle();
+  const [height, setHeight] = useState(Infinity);
   const [isScrolled, setIsScrolled] = useState(false);
   // A table row without controls holds no state, so index keys let a search update it instead of mounting a new one.
   const reusesRows = isWide && !columns.some((column) => column.isAction);
+  // Rows below the first screen update in a background render, which keeps them off a search keystroke.
+  const deferredItems = useDeferredValue(reusesRows && !isScrolled ? items : null);
+  const getRowItem = (index: number): Item =>
+    index * sizes.wideHeader < height ? items[index] : (deferredItems?.[index] ?? items[index]);
   return (
     <FlatList
       data={items}
       keyExtractor={(item, index) => (reusesRows ? String(index) : getKey(item))}
       initialNumToRender={12}
-      windowSize={isWide && !isScrolled ? WINDOW_SIZES.tableAtTop : WINDOW_SIZES.usual}
+      windowSize={3}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[pageWidthStyle, styles.content]}
@@ -49,7 +52,7 @@ export function RecordList<Item>({
       }
       renderItem={({ item, index }) =>
         isWide ? (
-          <TableRow columns={columns} item={item} isLast={index === items.length - 1} onPress={onPress} />
+          <TableRow columns={columns} item={getRowItem(index)} isLast={index === items.length - 1} onPress={onPress} />
         ) : (
           <View style={styles.card}>{renderCard(item)}</View>
         )

@@ -3,7 +3,8 @@ import { useToday } from '@/hooks/useToday';
 import { getQuoteState, type QuoteState } from '@soleboard/core/quotes/quoteState';
 import { formatQuoteNumber } from '@soleboard/core/quotes/wording';
 import type { RecordOf } from '@soleboard/core/records/registry';
-import { formatInstant } from '@soleboard/core/rules/calendar';
+import { formatInstant, type CalendarDate } from '@soleboard/core/rules/calendar';
+import { memoizePerRecord } from '@soleboard/core/rules/memoize';
 import { buildSearchText } from '@soleboard/core/rules/search';
 import { calculateTotals } from '@soleboard/core/rules/totals';
 import { useMemo } from 'react';
@@ -19,6 +20,17 @@ export interface QuoteRow {
   searchText: string;
 }
 
+const getQuoteRow = memoizePerRecord(
+  (quote: Quote, job: RecordOf<'jobs'> | undefined, clientName: string, today: CalendarDate): QuoteRow => ({
+    quote,
+    state: getQuoteState(quote, today),
+    totalPence: calculateTotals(quote).totalPence,
+    siteAddress: job?.siteAddress ?? '',
+    clientName,
+    searchText: buildSearchText([formatQuoteNumber(quote), job?.siteAddress, job?.postcode, clientName]),
+  }),
+);
+
 export function useQuoteRows(quotes: readonly Quote[]): QuoteRow[] {
   const jobs = useRecordMap('jobs');
   const clients = useRecordMap('clients');
@@ -27,16 +39,7 @@ export function useQuoteRows(quotes: readonly Quote[]): QuoteRow[] {
     () =>
       quotes.map((quote) => {
         const job = jobs.get(quote.jobId);
-        const siteAddress = job?.siteAddress ?? '';
-        const clientName = (job && clients.get(job.clientId)?.name) ?? '';
-        return {
-          quote,
-          state: getQuoteState(quote, today),
-          totalPence: calculateTotals(quote).totalPence,
-          siteAddress,
-          clientName,
-          searchText: buildSearchText([formatQuoteNumber(quote), siteAddress, job?.postcode, clientName]),
-        };
+        return getQuoteRow(quote, job, (job && clients.get(job.clientId)?.name) ?? '', today);
       }),
     [quotes, jobs, clients, today],
   );
