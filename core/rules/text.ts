@@ -1,11 +1,13 @@
+import { groupThousands } from './money';
+
 /** Joins the non-empty `parts`. */
 export function joinParts(parts: readonly (string | null | undefined | false)[], separator: string = ' · '): string {
   return parts.filter(Boolean).join(separator);
 }
 
-/** Returns `1 job` or `3 jobs`. */
+/** Returns `1 job` or `1,200 jobs`. */
 export function formatCount(count: number, singular: string, plural: string = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+  return `${groupThousands(count)} ${count === 1 ? singular : plural}`;
 }
 
 export function getInitials(name: string): string {

@@ -1,6 +1,7 @@
 import { useLayout } from '@/hooks/useLayout';
 import { usePageWidthStyle } from '@/hooks/usePageWidthStyle';
 import { colors, fonts, sizes, space } from '@/theme';
+import { groupThousands } from '@soleboard/core/rules/money';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
@@ -61,7 +62,7 @@ export function TabStrip<Value extends string>({
       >
         <View style={[styles.label, isSelected && styles.selectedLabel]}>
           <AppText variant="strong" tone={isSelected ? 'brand' : 'neutral'} style={!isSelected && styles.idleText}>
-            {tab.count ? `${tab.label} ${tab.count}` : tab.label}
+            {tab.count ? `${tab.label} ${groupThousands(tab.count)}` : tab.label}
           </AppText>
         </View>
       </Touchable>
