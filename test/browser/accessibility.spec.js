@@ -13,7 +13,7 @@ async function expectNoViolations(page, description) {
   expect.soft(await listViolations(page), description).toEqual([]);
 }
 
-test('axe-core finds nothing serious on any screen or client page', { tag: '@screens' }, async ({ page, server }) => {
+test('axe-core finds nothing serious on any screen or client page', async ({ page, server }) => {
   test.setTimeout(SWEEP_TIMEOUT_MS);
   const owner = await loadSampleCompany(server);
   const addresses = await listScreenAddresses((collection) => owner.listRecords(collection));

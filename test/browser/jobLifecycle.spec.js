@@ -108,34 +108,30 @@ async function strikeScaffold(page) {
 }
 
 for (const size of ['phone', 'desk']) {
-  test(
-    `a new company takes a job from enquiry to payment on a ${size}`,
-    { tag: '@screens' },
-    async ({ page, browser, server, owner }) => {
-      const clientEmail = createEmail('client');
-      await page.setViewportSize(viewports[size]);
-      await signInBrowser(page, server, owner);
+  test(`a new company takes a job from enquiry to payment on a ${size}`, async ({ page, browser, server, owner }) => {
+    const clientEmail = createEmail('client');
+    await page.setViewportSize(viewports[size]);
+    await signInBrowser(page, server, owner);
 
-      await addAndDrawJob(page, clientEmail);
-      await sendQuote(page);
-      await acceptQuote(browser, extractLink(await server.inbox.waitForMail(clientEmail)));
-      await signTermsAndBook(page);
-      await signRams(page);
-      await handOverScaffold(page);
-      await alterAndInspect(page, size);
-      await backdateHire(page);
-      await invoiceAndRecordPayment(page, 'Invoice quote');
-      await invoiceAndRecordPayment(page, 'Invoice hire');
-      await strikeScaffold(page);
-      await pressButtons(page, 'Close this job');
+    await addAndDrawJob(page, clientEmail);
+    await sendQuote(page);
+    await acceptQuote(browser, extractLink(await server.inbox.waitForMail(clientEmail)));
+    await signTermsAndBook(page);
+    await signRams(page);
+    await handOverScaffold(page);
+    await alterAndInspect(page, size);
+    await backdateHire(page);
+    await invoiceAndRecordPayment(page, 'Invoice quote');
+    await invoiceAndRecordPayment(page, 'Invoice hire');
+    await strikeScaffold(page);
+    await pressButtons(page, 'Close this job');
 
-      await expect
-        .poll(() => owner.listRecords('jobs'))
-        .toMatchObject([{ status: 'closed', offHireDate: getLondonDate(new Date()) }]);
-      expect(await owner.listRecords('invoices')).toMatchObject([
-        { status: 'paid', totalPence: 12_000 },
-        { status: 'paid', lines: [{ unitPence: 1100 }] },
-      ]);
-    },
-  );
+    await expect
+      .poll(() => owner.listRecords('jobs'))
+      .toMatchObject([{ status: 'closed', offHireDate: getLondonDate(new Date()) }]);
+    expect(await owner.listRecords('invoices')).toMatchObject([
+      { status: 'paid', totalPence: 12_000 },
+      { status: 'paid', lines: [{ unitPence: 1100 }] },
+    ]);
+  });
 }

@@ -44,7 +44,7 @@ async function visitOverlays({ page, server, owner }, verifyOverlay) {
 }
 
 for (const device of ['phone', 'desk']) {
-  test.describe(`at ${device} width`, { tag: '@screens' }, () => {
+  test.describe(`at ${device} width`, () => {
     test.use({ viewport: viewports[device] });
 
     test('axe-core finds nothing serious in each kind of overlay', async ({ page, server, owner }) => {
@@ -65,7 +65,7 @@ for (const device of ['phone', 'desk']) {
   });
 }
 
-test.describe('pickers', { tag: '@screens' }, () => {
+test.describe('pickers', () => {
   test.use({ viewport: viewports.desk });
 
   test('typing in a long picker and pressing Enter chooses the only match', async ({ page, server, owner }) => {

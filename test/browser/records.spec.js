@@ -64,7 +64,7 @@ async function openNewRecord(sessions, { role = 'manager', createRecord, getAddr
   return { ...session, record };
 }
 
-test.describe('editing', { tag: '@screens' }, () => {
+test.describe('editing', () => {
   for (const recordCase of recordCases.filter(({ editSteps }) => editSteps)) {
     test(recordCase.name, async ({ sessions, owner }) => {
       const { page, record } = await openNewRecord(sessions, recordCase);
@@ -74,7 +74,7 @@ test.describe('editing', { tag: '@screens' }, () => {
   }
 });
 
-test.describe('deleting', { tag: '@screens' }, () => {
+test.describe('deleting', () => {
   for (const recordCase of recordCases.filter(({ deleteSteps }) => deleteSteps)) {
     test(recordCase.name, async ({ sessions, owner }) => {
       const { page, record } = await openNewRecord(sessions, recordCase);
@@ -86,7 +86,7 @@ test.describe('deleting', { tag: '@screens' }, () => {
   }
 });
 
-test.describe('voiding', { tag: '@screens' }, () => {
+test.describe('voiding', () => {
   for (const recordCase of recordCases.filter(({ voidSteps }) => voidSteps)) {
     test(recordCase.name, async ({ sessions, owner }) => {
       const voidReason = 'Entered on the wrong job';
@@ -100,7 +100,7 @@ test.describe('voiding', { tag: '@screens' }, () => {
   }
 });
 
-test.describe('sharing the same PDF by WhatsApp and by e-mail for', { tag: '@screens' }, () => {
+test.describe('sharing the same PDF by WhatsApp and by e-mail for', () => {
   for (const recordCase of recordCases.filter(({ pdf }) => pdf)) {
     test(recordCase.name, async ({ sessions, server }) => {
       const { address, steps, reopenSteps = steps.slice(-1), text } = recordCase.pdf;
