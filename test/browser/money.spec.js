@@ -54,6 +54,19 @@ test.describe('on a phone', () => {
     await expect(getText(page, 'That is more than the balance of £700.00.')).toBeVisible();
   });
 
+  test('a payment started on Home survives turning the phone', async ({ page, server, owner }) => {
+    const invoice = await createInvoice(owner, await createJob(owner));
+    await owner.runAction('invoices', invoice.id, 'mark-sent');
+    await signInBrowser(page, server, owner);
+    await getButton(page, 'Record payment: INV-1').click();
+    await getField(page, 'Amount received').fill('450');
+
+    await page.setViewportSize({ width: viewports.phone.height, height: viewports.phone.width });
+    await expect(getField(page, 'Search')).toBeVisible();
+    await getButton(page, 'Save payment').click();
+    await expect.poll(() => owner.listRecords('payments')).toMatchObject([{ amountPence: 45_000 }]);
+  });
+
   test('hire weeks are invoiced in one tap from Home', async ({ page, server, owner }) => {
     await createJob(owner, overrunHire);
     await signInBrowser(page, server, owner);

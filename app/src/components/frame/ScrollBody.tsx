@@ -3,13 +3,21 @@ import { sizes, space } from '@/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-/** A padded, scrolling column. `isNarrow` limits it to a form's width. */
-export function ScrollBody({ isNarrow, children }: { isNarrow?: boolean; children: ReactNode }): ReactElement {
+interface ScrollBodyProps {
+  /** Limits the column to a form's width. */
+  isNarrow?: boolean;
+  /** Leaves padding and spacing to the children. */
+  isFullBleed?: boolean;
+  children: ReactNode;
+}
+
+/** A padded, scrolling column. */
+export function ScrollBody({ isNarrow, isFullBleed, children }: ScrollBodyProps): ReactElement {
   const pageWidthStyle = usePageWidthStyle();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[pageWidthStyle, styles.content, isNarrow && styles.narrow]}
+      contentContainerStyle={!isFullBleed && [pageWidthStyle, styles.content, isNarrow && styles.narrow]}
     >
       {children}
     </ScrollView>

@@ -1,5 +1,5 @@
 import { SearchField, Stack } from '@/components/common';
-import { Screen } from '@/components/frame';
+import { Screen, ScrollBody } from '@/components/frame';
 import { ErrorBoundary } from '@/components/frame/ErrorBoundary';
 import { useIsOffice } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
@@ -9,7 +9,7 @@ import { createLazyComponent } from '@/navigation/lazyComponent';
 import { space } from '@/theme';
 import { formatDate } from '@soleboard/core/rules/calendar';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { HomeBlocks } from './HomeBlocks';
 import { HomeHeader } from './HomeHeader';
 import { HomeScene } from './HomeScene';
@@ -28,26 +28,32 @@ export function HomeScreen(): ReactElement {
   const isOffice = useIsOffice();
   const [query, setQuery] = useState('');
   const [isSearchFocused, setIsSearchFocused] = useState(false);
-  const hasQuery = query.trim() !== '';
+  const hasQuery = isWide && query.trim() !== '';
 
-  if (isWide) {
-    return (
-      <Screen
-        title={formatDate(today, 'dddd D MMMM')}
-        subtitle={standingText}
-        headerRight={
-          <SearchField
-            isInHeader
-            label="Search"
-            placeholder={isOffice && isDesk ? 'Search jobs, quotes, invoices, tags' : 'Search'}
-            value={query}
-            onChange={setQuery}
-            onFocusChange={setIsSearchFocused}
-          />
-        }
-        actions={[isOffice && { label: 'Add job', icon: 'plus', onPress: () => navigation.navigate('JobForm') }]}
-      >
-        <Stack gap="lg" style={hasQuery && styles.hidden}>
+  // `HomeBlocks` has the same position in the tree at every width, so turning the phone keeps an open sheet.
+  return (
+    <Screen
+      title={isWide ? formatDate(today, 'dddd D MMMM') : 'Home'}
+      subtitle={standingText}
+      layout="fill"
+      header={isWide ? undefined : <HomeHeader />}
+      headerRight={
+        <SearchField
+          isInHeader
+          label="Search"
+          placeholder={isOffice && isDesk ? 'Search jobs, quotes, invoices, tags' : 'Search'}
+          value={query}
+          onChange={setQuery}
+          onFocusChange={setIsSearchFocused}
+        />
+      }
+      actions={[
+        isWide && isOffice && { label: 'Add job', icon: 'plus', onPress: () => navigation.navigate('JobForm') },
+      ]}
+    >
+      <ScrollBody isFullBleed={!isWide}>
+        {!isWide && <HomeScene />}
+        <Stack gap="lg" style={[!isWide && styles.phoneContent, hasQuery && styles.hidden]}>
           <HomeBlocks />
         </Stack>
         {/* Mounted hidden on focus, which keeps building the index and the rows off the first keystroke. */}
@@ -58,17 +64,7 @@ export function HomeScreen(): ReactElement {
             </ErrorBoundary>
           </View>
         )}
-      </Screen>
-    );
-  }
-  return (
-    <Screen title="Home" layout="fill" header={<HomeHeader />}>
-      <ScrollView keyboardShouldPersistTaps="handled">
-        <HomeScene />
-        <Stack gap="lg" style={styles.phoneContent}>
-          <HomeBlocks />
-        </Stack>
-      </ScrollView>
+      </ScrollBody>
     </Screen>
   );
 }
