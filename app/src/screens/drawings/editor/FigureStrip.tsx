@@ -1,5 +1,6 @@
 import { AppText, Button } from '@/components/common';
 import type { Action } from '@/hooks/useAction';
+import { useLayout } from '@/hooks/useLayout';
 import { canvasColors, colors, space } from '@/theme';
 import { drawingSizes } from '@/theme/drawings';
 import { formatPenceCompact, groupThousands } from '@soleboard/core/rules/money';
@@ -20,12 +21,15 @@ interface FigureStripProps {
 
 /** The scaffold's headline figures, under the canvas. */
 export function FigureStrip({ model, loadWeightKg, pricePence, onSendLink }: FigureStripProps): ReactElement {
+  const { isNarrow } = useLayout();
   const [isWide, setIsWide] = useState(false);
   const { faceArea, volume, tieCount } = model.measures;
-  const figures = compact([
+  const sizeFigure =
     model.type === 'independent'
       ? { label: 'Face area', value: `${groupThousands(Math.round(faceArea))} m²` }
-      : { label: 'Volume', value: `${groupThousands(Math.round(volume))} m³` },
+      : { label: 'Volume', value: `${groupThousands(Math.round(volume))} m³` };
+  const figures = compact([
+    (!isNarrow || pricePence === null) && sizeFigure,
     { label: 'To load', value: formatTonnes(loadWeightKg) },
     (isWide || pricePence === null) && tieCount > 0 && { label: 'Ties', value: groupThousands(tieCount) },
     pricePence !== null && { label: 'At your rates', value: formatPenceCompact(pricePence) },
