@@ -11,8 +11,15 @@ export interface ConfirmRequest {
   inputLabel?: string;
 }
 
+export interface ToastContent {
+  message: string;
+  isError: boolean;
+  /** In epoch milliseconds. */
+  shownAt: number;
+}
+
 interface OverlayState {
-  toast: { id: number; message: string; isError: boolean } | null;
+  toast: ToastContent | null;
   /** `resolve` receives the typed text, or null if cancelled. */
   confirmation: (ConfirmRequest & { resolve(answer: string | null): void }) | null;
   /** Ids of the open sheets, innermost last. */
@@ -22,7 +29,7 @@ interface OverlayState {
 export const useOverlayStore = create<OverlayState>(() => ({ toast: null, confirmation: null, sheetIds: [] }));
 
 export function showToast(message: string, isError: boolean = false): void {
-  useOverlayStore.setState({ toast: { id: Date.now(), message, isError } });
+  useOverlayStore.setState({ toast: { message, isError, shownAt: Date.now() } });
 }
 
 /**

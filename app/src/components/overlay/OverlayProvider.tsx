@@ -9,7 +9,7 @@ export function OverlayHost({ sheetId }: { sheetId?: string }): ReactElement | n
   if (sheetIds[sheetIds.length - 1] !== sheetId) return null;
   return (
     <>
-      {toast && <Toast key={toast.id} message={toast.message} isError={toast.isError} />}
+      {toast && <Toast key={toast.shownAt} {...toast} />}
       {confirmation && <ConfirmDialog {...confirmation} />}
     </>
   );

@@ -1,4 +1,4 @@
-import { useOverlayStore } from '@/stores/overlayStore';
+import { useOverlayStore, type ToastContent } from '@/stores/overlayStore';
 import { colors, radii, shadows, sizes, space, tones } from '@/theme';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
@@ -9,16 +9,15 @@ const SUCCESS_DURATION_MS = 2500;
 const ERROR_DURATION_MS = 6000;
 
 /** Sits under the header, where neither the keyboard nor the bottom bar covers it, and lets presses through. */
-export function Toast({ message, isError }: { message: string; isError: boolean }): ReactElement {
+export function Toast({ message, isError, shownAt }: ToastContent): ReactElement {
   const insets = useSafeAreaInsets();
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
-    const timer = setTimeout(
-      () => useOverlayStore.setState({ toast: null }),
-      isError ? ERROR_DURATION_MS : SUCCESS_DURATION_MS,
-    );
+    // The toast mounts again whenever a sheet opens or closes, which must not extend its life.
+    const expiresAt = shownAt + (isError ? ERROR_DURATION_MS : SUCCESS_DURATION_MS);
+    const timer = setTimeout(() => useOverlayStore.setState({ toast: null }), expiresAt - Date.now());
     return () => clearTimeout(timer);
-  }, [message, isError]);
+  }, [message, isError, shownAt]);
 
   return (
     <View style={[styles.container, { top: insets.top + sizes.wideHeader + space.sm }]}>
