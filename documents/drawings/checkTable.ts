@@ -55,7 +55,10 @@ export function buildCheckTable(checks: readonly CheckResult[], width: number, f
   ];
   const rows = checks.map((check) => buildCheckRow(check, sources.indexOf(check.source) + 1));
   const sourceList: Content = {
-    stack: [{ text: 'Sources', bold: true }, { ol: sources.map((source) => buildCellText(source, width - LIST_INDENT_EMS * fontSize, fontSize)) }],
+    stack: [
+      { text: 'Sources', bold: true },
+      { ol: sources.map((source) => buildCellText(source, width - LIST_INDENT_EMS * fontSize, fontSize)) },
+    ],
     color: colors.secondary,
     lineHeight: 1.2,
     unbreakable: true,

@@ -59,7 +59,8 @@ export function buildGroupedTable(
   );
   const getPadding = (columnIndex: number): number => (columnIndex < columns.length ? CELL_PADDING : 0);
   return {
-    table: buildCompactTable([...columns, { title: '', width: 0 }], rows, tableWidth + 2 * CELL_PADDING, fontSize).table,
+    table: buildCompactTable([...columns, { title: '', width: 0 }], rows, tableWidth + 2 * CELL_PADDING, fontSize)
+      .table,
     layout: { ...compactLayout, paddingLeft: getPadding, paddingRight: getPadding },
   };
 }

@@ -52,7 +52,13 @@ function buildFacts(facts: readonly (Fact & { color?: string })[]): Content {
   const valueWidth = TEXT_WIDTH - labelWidth - FACT_GAP;
   const body = facts.map(({ label, value, color }): Content[] => [
     { text: label, color: colors.secondary, noWrap: true },
-    { ...buildWrappingText(value), ...buildCellText(value, valueWidth, sheetFontSizes.body), color, bold: true, alignment: 'right' },
+    {
+      ...buildWrappingText(value),
+      ...buildCellText(value, valueWidth, sheetFontSizes.body),
+      color,
+      bold: true,
+      alignment: 'right',
+    },
   ]);
   return { table: { widths: ['auto', '*'], body }, layout: factLayout };
 }
