@@ -1,8 +1,8 @@
 /** Throwaway resources for a server under test or benchmark. */
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer, type AddressInfo } from 'node:net';
+import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { dropDatabase, ensureDatabase, getDatabaseUrl, replaceDatabaseName } from './database';
@@ -17,10 +17,18 @@ export interface Sandbox {
   dispose(): Promise<void>;
 }
 
+/** Below the ephemeral range, so that no outgoing connection takes a port before its server listens or while it restarts. */
+const PORT_RANGE = { min: 11_000, max: 32_768 };
+
 export async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
+  const port = randomInt(PORT_RANGE.min, PORT_RANGE.max);
+  const server = createServer().listen(port, '127.0.0.1');
+  try {
+    await once(server, 'listening');
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+    return findFreePort();
+  }
   await once(server.close(), 'close');
   return port;
 }
