@@ -5,6 +5,7 @@ import { buildScaffold } from './build';
 import { createLoadList, extendLoadList } from './loadList';
 import { formatLoadListCsv } from './loadListCsv';
 import { SCAFFOLD_TYPE_LABELS } from './options';
+import { groupParts } from './partGroups';
 import { listFaceParts } from './selection';
 import { STARTING_POINTS } from './startingPoints';
 import { countProofTests } from './titleBlock';
@@ -330,7 +331,7 @@ describe('measures', () => {
 describe('load list', () => {
   const quantities = { BP: 12, SLV: 10, T05: 30, T21: 20, B13: 25, DBL: 100, SGL: 60 };
   const parts = Object.entries(quantities).flatMap(([code, quantity]) => Array(quantity).fill({ code }));
-  const loadList = createLoadList(parts, TUBE_CATALOGUE, []);
+  const loadList = createLoadList(groupParts(parts, TUBE_CATALOGUE), []);
   const ginWheel = { code: '', name: 'Gin wheel', qty: 2, unitWeightKg: 5.5 };
 
   it('lists in loading order, longest first', () => {

@@ -17,6 +17,7 @@ import {
 } from './options';
 import { listParamNames } from './paramNames';
 import { applyDefaults, paramsSchemas, type ScaffoldParams } from './params';
+import { groupParts } from './partGroups';
 import { ScaffoldError } from './ScaffoldError';
 import type { SystemDefinition } from './system';
 import { createTitleBlock } from './titleBlock';
@@ -59,10 +60,10 @@ function createModel(type: ScaffoldType, system: ScaffoldSystem, params: Scaffol
   const definition = SYSTEMS[system];
   assertChoicesOffered(type, system, params);
   definition.assertBuildable?.(params);
-  const { catalogue } = definition;
   const { lattice, layout } = createLayout(type, params, definition.getDimensions(params));
   const assembly = definition.assembleParts(type, params, lattice);
-  const scaffold = { type, params, lattice, layout, assembly, catalogue };
+  const partGroups = groupParts(assembly.parts, definition.catalogue);
+  const scaffold = { type, params, lattice, layout, assembly, partGroups };
 
   const results = definition.runChecks(scaffold).map((finding) => createResult(params, finding));
   const countOutcome = (outcome: CheckOutcome): number => results.filter((check) => check.outcome === outcome).length;
@@ -82,7 +83,7 @@ function createModel(type: ScaffoldType, system: ScaffoldSystem, params: Scaffol
       confirmCount: countOutcome('confirm'),
       enteredCount: countOutcome('asEntered') + countOutcome('toDesign'),
     },
-    loadList: createLoadList(assembly.parts, catalogue, exclusions),
+    loadList: createLoadList(partGroups, exclusions),
     measures,
     titleBlock: createTitleBlock(scaffold, system, definition, exclusions),
   };

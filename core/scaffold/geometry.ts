@@ -1,4 +1,12 @@
-import type { Bounds, BoxShape, PartShape, Point2, Point3, TubeShape } from './model';
+import {
+  BASE_PLATE,
+  type Bounds,
+  type BoxShape,
+  type PartShape,
+  type Point2,
+  type Point3,
+  type TubeShape,
+} from './model';
 import { listIntegers } from './sequences';
 
 export type Axis = 'x' | 'y';
@@ -23,8 +31,8 @@ export function getDistance(start: Point3, end: Point3): number {
   return Math.sqrt(x * x + y * y + z * z);
 }
 
-export function getDirection(start: Point3, end: Point3): Point3 {
-  const length = getDistance(start, end);
+/** Returns the unit vector from `start` to `end`, which are `length` apart. */
+export function getDirection(start: Point3, end: Point3, length: number = getDistance(start, end)): Point3 {
   return { x: (end.x - start.x) / length, y: (end.y - start.y) / length, z: (end.z - start.z) / length };
 }
 
@@ -37,9 +45,8 @@ export function reverseDirection({ x, y, z }: Point3): Point3 {
   return { x: -x, y: -y, z: -z };
 }
 
-/** Returns the signed distance of `point` from `origin` along the unit vector `direction`. */
-export function projectPoint(point: Point3, origin: Point3, direction: Point3): number {
-  return (point.x - origin.x) * direction.x + (point.y - origin.y) * direction.y + (point.z - origin.z) * direction.z;
+export function getDotProduct(first: Point3, second: Point3): number {
+  return first.x * second.x + first.y * second.y + first.z * second.z;
 }
 
 /** Takes opposite corners in any order. Without a JIT, comparisons are much cheaper than calls to `Math.min`. */
@@ -47,6 +54,17 @@ export function createBox({ x: x1, y: y1, z: z1 }: Point3, { x: x2, y: y2, z: z2
   const min = { x: x1 < x2 ? x1 : x2, y: y1 < y2 ? y1 : y2, z: z1 < z2 ? z1 : z2 };
   const max = { x: x1 < x2 ? x2 : x1, y: y1 < y2 ? y2 : y1, z: z1 < z2 ? z2 : z1 };
   return { kind: 'box', min, max };
+}
+
+/** Returns a box centred on `base` in plan. It lies below `base` if `height` is negative. */
+export function createPad({ x, y, z }: Point3, halfX: number, halfY: number, height: number): BoxShape {
+  const min = { x: x - halfX, y: y - halfY, z: height < 0 ? z + height : z };
+  const max = { x: x + halfX, y: y + halfY, z: height < 0 ? z : z + height };
+  return { kind: 'box', min, max };
+}
+
+export function createBasePlateShape(base: Point3): BoxShape {
+  return createPad(base, BASE_PLATE.halfWidth, BASE_PLATE.halfWidth, BASE_PLATE.thickness);
 }
 
 export function getShapeBounds(shape: PartShape): Bounds {
@@ -77,31 +95,31 @@ export function containsInPlan({ min, max }: Bounds, { x, y }: Point2): boolean 
   return x > min.x && x < max.x && y > min.y && y < max.y;
 }
 
-const AXES = ['x', 'y', 'z'] as const;
-
 /** Returns the distance from `origin` along the unit vector `direction` to the nearest obstacle, or Infinity. */
 export function castRay(origin: Point3, direction: Point3, obstacles: readonly Bounds[]): number {
   const { x, y } = origin;
+  const { x: stepX, y: stepY } = direction;
   let nearest = Infinity;
   for (let index = 0; index < obstacles.length; index += 1) {
     const { min, max } = obstacles[index];
-    // Most rays start beside an obstacle in plan and do not approach it.
-    if (x < min.x ? direction.x <= 0 : x > max.x && direction.x >= 0) continue;
-    if (y < min.y ? direction.y <= 0 : y > max.y && direction.y >= 0) continue;
-    let entry = 0;
-    let exit = nearest;
-    for (let axisIndex = 0; axisIndex < AXES.length && entry < exit; axisIndex += 1) {
-      const axis = AXES[axisIndex];
-      const step = direction[axis];
-      const toMin = min[axis] - origin[axis];
-      const toMax = max[axis] - origin[axis];
-      if (step !== 0) {
-        entry = Math.max(entry, (step > 0 ? toMin : toMax) / step);
-        exit = Math.min(exit, (step > 0 ? toMax : toMin) / step);
-      } else if (toMin > 0 || toMax < 0) {
-        exit = 0;
-      }
-    }
+    // A ray misses if it starts beside the obstacle on an axis and does not approach it.
+    if (y < min.y ? stepY <= 0 : y > max.y && stepY >= 0) continue;
+    if (x < min.x ? stepX <= 0 : x > max.x && stepX >= 0) continue;
+    const { z } = origin;
+    const stepZ = direction.z;
+    if (z < min.z ? stepZ <= 0 : z > max.z && stepZ >= 0) continue;
+    const entry = Math.max(
+      0,
+      stepX === 0 ? 0 : ((stepX > 0 ? min.x : max.x) - x) / stepX,
+      stepY === 0 ? 0 : ((stepY > 0 ? min.y : max.y) - y) / stepY,
+      stepZ === 0 ? 0 : ((stepZ > 0 ? min.z : max.z) - z) / stepZ,
+    );
+    const exit = Math.min(
+      nearest,
+      stepX === 0 ? nearest : ((stepX > 0 ? max.x : min.x) - x) / stepX,
+      stepY === 0 ? nearest : ((stepY > 0 ? max.y : min.y) - y) / stepY,
+      stepZ === 0 ? nearest : ((stepZ > 0 ? max.z : min.z) - z) / stepZ,
+    );
     if (entry < exit) nearest = entry;
   }
   return nearest;

@@ -1,9 +1,9 @@
 import type { PartOverride } from '../records/company/partOverride';
 import { getPanelArea } from './measures';
-import { LOAD_GROUP_LABELS, type LoadExclusion, type LoadLine, type LoadList, type Part } from './model';
+import { LOAD_GROUP_LABELS, type LoadExclusion, type LoadLine, type LoadList } from './model';
 import type { ExtraLine } from './params';
+import type { PartGroup } from './partGroups';
 import { getSum } from './sequences';
-import type { Catalogue } from './system';
 
 const GROUP_ORDER = Object.keys(LOAD_GROUP_LABELS);
 
@@ -12,10 +12,11 @@ function roundWeight(kilograms: number): number {
 }
 
 function totalLines(unweighedLines: readonly Omit<LoadLine, 'weightKg'>[], exclusions: LoadExclusion[]): LoadList {
-  const lines = GROUP_ORDER.flatMap((group) => unweighedLines.filter((line) => line.group === group)).map((line) => ({
-    ...line,
-    weightKg: roundWeight(line.qty * line.unitWeightKg),
-  }));
+  const lines = unweighedLines
+    .map(({ key, code, name, group, qty, spareQty, unitWeightKg }) => {
+      return { key, code, name, group, qty, spareQty, unitWeightKg, weightKg: roundWeight(qty * unitWeightKg) };
+    })
+    .sort((first, second) => GROUP_ORDER.indexOf(first.group) - GROUP_ORDER.indexOf(second.group));
   return { lines, totalWeightKg: roundWeight(getSum(lines.map((line) => line.weightKg))), exclusions };
 }
 
@@ -25,22 +26,12 @@ function applyPartOverride(line: LoadLine, overrides: readonly PartOverride[]): 
   return { ...line, code: override?.code ?? line.code, unitWeightKg: override?.weightKg ?? line.unitWeightKg };
 }
 
-/** Counts `parts` by code. Material on a roll is counted in whole rolls from the area of its panels. */
-export function createLoadList(parts: readonly Part[], catalogue: Catalogue, exclusions: LoadExclusion[]): LoadList {
-  const counts = new Map<string, number>();
-  parts.forEach(({ code, isDetail }) => {
-    if (!isDetail) counts.set(code, (counts.get(code) ?? 0) + 1);
+/** Material on a roll is counted in whole rolls from the area of its panels. */
+export function createLoadList(groups: readonly PartGroup[], exclusions: LoadExclusion[]): LoadList {
+  const lines = groups.map(({ item: { code, name, group, weightKg, coverage }, parts }) => {
+    const qty = coverage === undefined ? parts.length : Math.ceil(getSum(parts.map(getPanelArea)) / coverage);
+    return { key: code, code, name, group, qty, spareQty: 0, unitWeightKg: weightKg };
   });
-  const countRolls = (code: string, coverage: number): number =>
-    Math.ceil(getSum(parts.filter((part) => part.code === code).map(getPanelArea)) / coverage);
-
-  const lines = [...catalogue.values()]
-    .filter(({ code }) => counts.has(code))
-    .map(({ code, name, group, weightKg, coverage }) => {
-      const qty = coverage === undefined ? (counts.get(code) ?? 0) : countRolls(code, coverage);
-      return { key: code, code, name, group, qty, spareQty: 0, unitWeightKg: weightKg };
-    });
-  if (lines.length !== counts.size) throw new Error('A part has a code that is not in the catalogue.');
   return totalLines(lines, exclusions);
 }
 

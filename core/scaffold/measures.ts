@@ -1,10 +1,9 @@
 import { getShapeBounds } from './geometry';
 import type { Cell, Edge } from './layout/lattice';
 import type { Measures, Part, PartRole } from './model';
+import type { PartGroup } from './partGroups';
 import { getSum } from './sequences';
 import type { BuiltScaffold } from './system';
-
-const MEASURED_ROLES = new Set<PartRole>(['netting', 'sheeting', 'brickGuard', 'catchNet', 'stair']);
 
 /** Returns the length in metres of a thin vertical panel. */
 function getPanelLength({ shape }: Part): number {
@@ -28,7 +27,7 @@ function sumRounded<Item>(items: readonly Item[], getValue: (item: Item) => numb
   return Math.round(getSum(items.map(getValue)) * 10) / 10;
 }
 
-export function calculateMeasures({ type, params, lattice, layout, assembly }: BuiltScaffold): Measures {
+export function calculateMeasures({ type, params, lattice, layout, assembly, partGroups }: BuiltScaffold): Measures {
   const { cells, edges, levels } = lattice;
   const outerEdges = edges.filter(
     (edge) => edge.cells.length === 1 && (type !== 'independent' || (edge.kind === 'ledger' && edge.wall === null)),
@@ -37,9 +36,10 @@ export function calculateMeasures({ type, params, lattice, layout, assembly }: B
     (levels[lastLift] - getSum(legs.map((leg) => leg.baseZ)) / legs.length) / 1000;
   const sumAlongFace = (getFactor: (edge: Edge) => number): number =>
     sumRounded(outerEdges, (edge) => (edge.length / 1000) * getFactor(edge));
-  const measuredParts = assembly.parts.filter((part) => MEASURED_ROLES.has(part.role));
+  // Panels and stairs have stock codes of their own, so the first part of a group stands for all of it.
+  const listGroups = (role: PartRole): PartGroup[] => partGroups.filter(({ parts }) => parts[0].role === role);
   const listPanels = (role: PartRole): Part[] =>
-    measuredParts.filter((part) => part.role === role && part.shape.kind === 'box');
+    listGroups(role).flatMap(({ parts, details }) => parts.concat(details));
 
   const runLength = sumAlongFace(() => 1);
   return {
@@ -58,7 +58,7 @@ export function calculateMeasures({ type, params, lattice, layout, assembly }: B
     liftCount: levels.length - 1,
     tieCount: assembly.ties.length,
     ladderCount: assembly.ladders.length,
-    stairCount: measuredParts.filter((part) => part.role === 'stair' && !part.isDetail).length,
+    stairCount: getSum(listGroups('stair').map(({ parts }) => parts.length)),
     bracketLength: sumRounded(assembly.bracketDecks, ({ edge }) => edge.length / 1000),
     roofCatchLength: sumRounded(listPanels('catchNet'), getPanelLength),
   };

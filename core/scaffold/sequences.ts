@@ -16,8 +16,18 @@ export function getSum(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
+/** Equivalent to `lists.flat()`, which is several times slower. Each list is an argument, so keep to a few thousand. */
+export function flatten<Item>(lists: readonly (readonly Item[])[]): Item[] {
+  return new Array<Item>().concat(...lists);
+}
+
+function isAscending(values: readonly number[]): boolean {
+  for (let index = 1; index < values.length; index += 1) if (values[index] <= values[index - 1]) return false;
+  return true;
+}
+
 export function sortUnique(values: readonly number[]): number[] {
-  if (values.length < 2) return [...values];
+  if (isAscending(values)) return [...values];
   return [...new Set(values)].sort((first, second) => first - second);
 }
 

@@ -4,6 +4,7 @@ import type { Block, Edge, Flight, Lattice, LatticeLeg, SystemDimensions } from 
 import type { Fact, Layout, Leg, LoadExclusion, LoadGroup, Part } from './model';
 import type { ScaffoldType } from './options';
 import type { ScaffoldParams, ScaffoldParamsInput } from './params';
+import type { PartGroup } from './partGroups';
 
 export interface CatalogueItem {
   code: string;
@@ -58,15 +59,17 @@ export interface Assembly {
   /** Includes 0 for the foot lift. */
   planBracedLifts: Set<number>;
   legsWithCheckCouplers: Set<LatticeLeg>;
-  /** The indexes of the standards of each leg, and of the ledgers or transoms of each edge. */
-  memberIndexes: Map<LatticeLeg | Edge, number[]>;
+  /** The part indexes of the standards of each leg, indexed by `LatticeLeg.index`. */
+  standardIndexes: number[][];
+  /** Returns the indexes of the parts that show a fault of `edge`, such as its ledgers or transoms. */
+  findEdgeParts: (edge: Edge) => number[];
   /** Legs that stand outside the lattice, such as a stairtower's. */
   addedLegs: Leg[];
   /** One entry for each bay and lift that is decked on brackets. */
   bracketDecks: { edge: Edge; width: number }[];
 }
 
-export function createAssembly(): Assembly {
+export function createAssembly(findEdgeParts: Assembly['findEdgeParts']): Assembly {
   return {
     parts: [],
     decks: [],
@@ -75,7 +78,8 @@ export function createAssembly(): Assembly {
     bracedLifts: new Map(),
     planBracedLifts: new Set(),
     legsWithCheckCouplers: new Set(),
-    memberIndexes: new Map(),
+    standardIndexes: [],
+    findEdgeParts,
     addedLegs: [],
     bracketDecks: [],
   };
@@ -91,7 +95,7 @@ export interface BuiltScaffold<SystemAssembly extends Assembly = Assembly> {
   lattice: Lattice;
   layout: Layout;
   assembly: SystemAssembly;
-  catalogue: Catalogue;
+  partGroups: PartGroup[];
 }
 
 export interface SystemDefinition<SystemAssembly extends Assembly = Assembly> {
@@ -111,10 +115,4 @@ export interface SystemDefinition<SystemAssembly extends Assembly = Assembly> {
   listNotes(scaffold: BuiltScaffold<SystemAssembly>): string[];
   /** Returns what only this system leaves off the load list. */
   listExclusions?(scaffold: BuiltScaffold<SystemAssembly>): LoadExclusion[];
-}
-
-export function getCatalogueItem(catalogue: Catalogue, code: string): CatalogueItem {
-  const item = catalogue.get(code);
-  if (!item) throw new Error(`The catalogue has no item with code "${code}".`);
-  return item;
 }

@@ -128,5 +128,7 @@ export function findParts({ assembly }: BuiltScaffold, isAtFault: (part: Part) =
 
 /** Returns the standards of each leg and the ledgers or transoms of each edge. */
 export function findMembers({ assembly }: BuiltScaffold, items: readonly (LatticeLeg | Edge)[]): number[] {
-  return [...new Set(items.flatMap((item) => assembly.memberIndexes.get(item) ?? []))];
+  const { findEdgeParts, standardIndexes } = assembly;
+  const indexes = items.flatMap((item) => ('axis' in item ? findEdgeParts(item) : (standardIndexes[item.index] ?? [])));
+  return [...new Set(indexes)];
 }

@@ -115,7 +115,7 @@ export function checkAccess(scaffold: BuiltScaffold): Finding {
 
 export function checkSoleBoards(scaffold: BuiltScaffold): Finding {
   const { groundType } = scaffold.params;
-  const hasSoleBoards = scaffold.assembly.parts.some((part) => part.role === 'soleBoard');
+  const hasSoleBoards = scaffold.partGroups.some(({ parts }) => parts[0].role === 'soleBoard');
   const ground = OPTION_LABELS.groundType[groundType].toLowerCase();
   const drawn = `${hasSoleBoards ? 'Sole boards' : 'Base plates alone'} on ${ground}`;
   return {

@@ -52,7 +52,9 @@ function measureFirstLift(leg: LatticeLeg, levels: readonly number[]): number {
   const measureAlong = (axis: Axis): number => {
     const edges = leg.edges.filter((edge) => edge.axis === axis);
     const firstZ = levels[getMin(edges.map((edge) => edge.firstLift))];
-    return getMax(getIntervals(sortUnique([leg.baseZ, ...mergeFootLevels(edges), firstZ])));
+    const footLevels = mergeFootLevels(edges);
+    if (footLevels.length === 0) return Math.abs(firstZ - leg.baseZ);
+    return getMax(getIntervals(sortUnique([leg.baseZ].concat(footLevels, firstZ))));
   };
   return Math.max(measureAlong('x'), measureAlong('y'));
 }

@@ -17,7 +17,6 @@ export class LayherAssembler {
   readonly params: ScaffoldParams;
   readonly lattice: Lattice;
   readonly assembly: LayherAssembly = {
-    ...createAssembly(),
     ratings: [],
     deckBearers: new Map(),
     brackets: [],
@@ -27,13 +26,14 @@ export class LayherAssembler {
     stairtowerCells: [],
     inaccessibleCells: [],
     entryHeights: [],
+    ...createAssembly((edge) => this.findEdgeParts(edge)),
   };
   readonly uprights: Upright[] = [];
   /** Indexed by `LatticeLeg.index`. */
   private readonly legUprights: Upright[] = [];
   /** Indexed by `Edge.index`. */
   private readonly edgeSpans: Span[] = [];
-  private readonly spans = new Map<string, Span>();
+  private readonly parts: Part[] = this.assembly.parts;
 
   constructor(type: ScaffoldType, params: ScaffoldParams, lattice: Lattice) {
     this.type = type;
@@ -52,8 +52,7 @@ export class LayherAssembler {
   }
 
   addUpright({ x, y }: Point2, faceIndex: number, baseZ: number, bracketLift: number | null): Upright {
-    const index = this.uprights.length;
-    const upright = { x, y, index, faceIndex, leg: null, bracketLift, baseZ, topZ: baseZ, carriesCatchWall: false };
+    const upright = { x, y, faceIndex, leg: null, bracketLift, baseZ, topZ: baseZ, carriesCatchWall: false, spans: [] };
     this.uprights.push(upright);
     return upright;
   }
@@ -64,10 +63,12 @@ export class LayherAssembler {
 
   /** A span keeps the order of `start` and `end` from its first request. */
   getSpan(start: Upright, end: Upright): Span {
-    const key = start.index < end.index ? `${start.index},${end.index}` : `${end.index},${start.index}`;
+    const existing = end.spans.find((span) => span.start === start || span.end === start);
+    if (existing) return existing;
     const length = Math.abs(end.x - start.x) + Math.abs(end.y - start.y);
-    const span = this.spans.get(key) ?? { start, end, length, edge: null, members: new Map(), panelCounts: new Map() };
-    this.spans.set(key, span);
+    const span = { start, end, length, edge: null, members: new Map(), panelCounts: new Map() };
+    start.spans.push(span);
+    end.spans.push(span);
     return span;
   }
 
@@ -77,7 +78,7 @@ export class LayherAssembler {
 
   getCellBay({ block, legs, front, back, left, right }: Cell): Bay {
     return {
-      origin: legs[0],
+      origin: createPoint(legs[0], 0),
       direction: block.direction,
       inward: block.inward,
       front: this.getEdgeSpan(front),
@@ -88,39 +89,35 @@ export class LayherAssembler {
   }
 
   addPart({ code }: Stock, role: PartRole, shape: PartShape, { faceIndex, lift }: Owner): number {
-    const partCount = this.assembly.parts.push({ code, role, shape, faceIndex, lift, isMetal: role === 'board' });
-    assertPartCount(partCount);
-    return partCount - 1;
+    return this.appendPart({ code, role, shape, faceIndex, lift, isMetal: role === 'board' });
   }
 
-  addTube(stock: Stock, role: PartRole, start: Point3, end: Point3, owner: Owner): number {
-    return this.addPart(stock, role, { kind: 'tube', start, end }, owner);
+  addTube({ code }: Stock, role: PartRole, start: Point3, end: Point3, { faceIndex, lift }: Owner): number {
+    const shape = { kind: 'tube', start, end } as const;
+    return this.appendPart({ code, role, shape, faceIndex, lift, isMetal: false });
   }
 
   /** Adds a further shape of the part at `partIndex`. It is drawn but not counted. */
   addDetail(partIndex: number, role: PartRole, shape: PartShape): number {
-    const { parts } = this.assembly;
-    const detailIndex = this.addPart(parts[partIndex], role, shape, parts[partIndex]);
-    parts[detailIndex].isDetail = true;
-    return detailIndex;
+    const { code, faceIndex, lift } = this.parts[partIndex];
+    return this.appendPart({ code, role, shape, faceIndex, lift, isDetail: true });
   }
 
   /** The fitting takes the face and lift of the part at `partIndex`, which it is fixed to. */
-  addFitting(stock: Stock, position: Point3, partIndex: number): number {
-    const { parts } = this.assembly;
-    const fittingIndex = this.addPart(stock, 'fitting', { kind: 'point', position }, parts[partIndex]);
-    parts[fittingIndex].joins = [partIndex];
-    return fittingIndex;
+  addFitting({ code }: Stock, position: Point3, partIndex: number): number {
+    const { faceIndex, lift } = this.parts[partIndex];
+    const shape = { kind: 'point', position } as const;
+    return this.appendPart({ code, role: 'fitting', shape, faceIndex, lift, joins: [partIndex] });
   }
 
-  /** Returns the part index of the member of `span` at `level`. An existing member stays, so bearers go in first. */
-  addMember(family: Family, role: PartRole, span: Span, level: Level): number {
-    const { start, end, length, members } = span;
-    const { z } = level;
+  /** Returns the part index of the member of `span` at `height` above `level`. An existing member stays. */
+  addMember(family: Family, role: PartRole, span: Span, level: Level, height: number = 0): number {
+    const { start, end, members } = span;
+    const z = level.z + height;
     const existingIndex = members.get(z);
     if (existingIndex !== undefined) return existingIndex;
-    const item = getFamilyItem(family, length);
-    const partIndex = this.addTube(item, role, createPoint(start, z), createPoint(end, z), level);
+    const item = getFamilyItem(family, span.length);
+    const partIndex = this.addTube(item, role, { x: start.x, y: start.y, z }, { x: end.x, y: end.y, z }, level);
     members.set(z, partIndex);
     if (z > start.topZ) start.topZ = z;
     if (z > end.topZ) end.topZ = z;
@@ -131,7 +128,20 @@ export class LayherAssembler {
     return this.addMember(LEDGERS, 'ledger', span, level);
   }
 
-  addRail(span: Span, { z, lift, faceIndex }: Level, height: number): number {
-    return this.addMember(LEDGERS, 'guardrail', span, { z: z + height, lift, faceIndex });
+  addRail(span: Span, level: Level, height: number): number {
+    return this.addMember(LEDGERS, 'guardrail', span, level, height);
+  }
+
+  private appendPart(part: Part): number {
+    const partCount = this.parts.push(part);
+    assertPartCount(partCount);
+    return partCount - 1;
+  }
+
+  /** An edge along a deck may have no member of its own, so its standards light up with it. */
+  private findEdgeParts(edge: Edge): number[] {
+    const { standardIndexes } = this.assembly;
+    const memberIndexes = [...this.getEdgeSpan(edge).members.values()];
+    return memberIndexes.concat(standardIndexes[edge.start.index], standardIndexes[edge.end.index]);
   }
 }

@@ -1,4 +1,5 @@
-import { castRay, createBox, createPoint, getDirection, movePoint, reverseDirection } from '../geometry';
+import { castRay, createBasePlateShape, createPoint, getDirection, movePoint, reverseDirection } from '../geometry';
+import { toWorldBox } from '../layout/lattice';
 import { BASE_PLATE, type Point3 } from '../model';
 import { getFamilyItem, ITEMS, SOLE_BOARDS } from './catalogue';
 import { getCollarZ } from './dimensions';
@@ -13,24 +14,14 @@ const COLLAR_ROSETTE = { offset: ROSETTE_MARGIN, spacing: ROSETTE_SPACING };
 
 /** The extension is taken from the ground to the underside of the collar, which slightly overstates it. */
 function addJackAndCollar(assembler: LayherAssembler, upright: Upright): void {
-  const { x, y, baseZ, faceIndex } = upright;
+  const { baseZ, faceIndex } = upright;
+  const base = createPoint(upright, baseZ);
   const owner = { faceIndex, lift: 0 };
   const nut = createPoint(upright, getCollarZ(baseZ) - ROSETTE_MARGIN);
   const extension = nut.z - baseZ;
   const isLong = assembler.params.longJacks && extension > LIMITS.jackTravel.value;
-  const partIndex = assembler.addTube(
-    isLong ? ITEMS.longJack : ITEMS.jack,
-    'jack',
-    createPoint(upright, baseZ),
-    nut,
-    owner,
-  );
-  const { halfWidth, thickness } = BASE_PLATE;
-  const plate = createBox(
-    { x: x - halfWidth, y: y - halfWidth, z: baseZ },
-    { x: x + halfWidth, y: y + halfWidth, z: baseZ + thickness },
-  );
-  assembler.addDetail(partIndex, 'basePlate', plate);
+  const partIndex = assembler.addTube(isLong ? ITEMS.longJack : ITEMS.jack, 'jack', base, nut, owner);
+  assembler.addDetail(partIndex, 'basePlate', createBasePlateShape(base));
   const end = createPoint(upright, nut.z + 2 * ROSETTE_MARGIN);
   assembler.addPart(ITEMS.collar, 'collar', { kind: 'tube', start: nut, end, nodes: COLLAR_ROSETTE }, owner);
   assembler.assembly.jacks.push({
@@ -49,16 +40,15 @@ function addSoleBoard(
   faceIndex: number,
 ): void {
   const obstacles = assembler.lattice.solids.filter((solid) => solid.max.z > centre.z);
-  const rays = [direction, reverseDirection(direction)].map((ray) => ({
-    ray,
-    reach: Math.min(length / 2, Math.max(BASE_PLATE.halfWidth, castRay(centre, ray, obstacles))),
-  }));
-  const [top, bottom] = rays.map(({ ray, reach }) =>
-    movePoint(movePoint(centre, ray, reach), { x: ray.y, y: ray.x, z: 0 }, SOLE_BOARD.halfWidth),
-  );
-  const shape = createBox(top, createPoint(bottom, centre.z - SOLE_BOARD.thickness));
+  const getReach = (ray: Point3): number =>
+    Math.min(length / 2, Math.max(BASE_PLATE.halfWidth, castRay(centre, ray, obstacles)));
+  const start = -getReach(reverseDirection(direction));
+  const end = getReach(direction);
+  const { halfWidth, thickness } = SOLE_BOARD;
+  const placement = { origin: centre, direction, inward: { x: direction.y, y: direction.x } };
+  const shape = toWorldBox(placement, start, -halfWidth, centre.z - thickness, end, halfWidth, centre.z);
   const partIndex = assembler.addPart(getFamilyItem(SOLE_BOARDS, length), 'soleBoard', shape, { faceIndex, lift: 0 });
-  if (rays.some(({ reach }) => reach < length / 2)) assembler.assembly.parts[partIndex].isCut = true;
+  if (end - start < length) assembler.assembly.parts[partIndex].isCut = true;
 }
 
 /** One board runs under both legs of each of `pairs` that it can reach on level ground. Other legs have their own. */

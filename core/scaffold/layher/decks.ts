@@ -1,6 +1,5 @@
 import { memoize } from 'lodash-es';
-import { createBox } from '../geometry';
-import { toWorld } from '../layout/lattice';
+import { toWorldBox } from '../layout/lattice';
 import type { BoxShape } from '../model';
 import { accumulateOffsets, getLast } from '../sequences';
 import { TUBE_RADIUS } from '../tube/dimensions';
@@ -50,10 +49,8 @@ export function addBearer(assembler: LayherAssembler, panel: Omit<Panel, 'openSi
   assembly.deckBearers.set(partIndex, params.liftOffPreventers);
   if (!params.liftOffPreventers) return;
   const u = span === bay.left ? 0 : bay.front.length;
-  const shape = createBox(
-    toWorld(bay, u - PREVENTER.halfWidth, TUBE_RADIUS, z),
-    toWorld(bay, u + PREVENTER.halfWidth, span.length - TUBE_RADIUS, z + PREVENTER.height),
-  );
+  const { halfWidth, height } = PREVENTER;
+  const shape = toWorldBox(bay, u - halfWidth, TUBE_RADIUS, z, u + halfWidth, span.length - TUBE_RADIUS, z + height);
   assembler.addPart(getFamilyItem(LIFT_OFF_PREVENTERS, span.length), 'deckLock', shape, panel);
 }
 
@@ -64,26 +61,29 @@ export function addDecks(assembler: LayherAssembler, panel: Panel): void {
   addBearer(assembler, panel, bay.right);
 
   const offsets = listDeckOffsets(bay.left.length);
+  const bottomZ = z - DECK_THICKNESS;
   const createDeckShape = (firstIndex: number, deckCount: number): BoxShape =>
-    createBox(
-      toWorld(bay, TUBE_RADIUS, offsets[firstIndex], z - DECK_THICKNESS),
-      toWorld(bay, length - TUBE_RADIUS, offsets[firstIndex + deckCount], z),
+    toWorldBox(
+      bay,
+      TUBE_RADIUS,
+      offsets[firstIndex],
+      bottomZ,
+      length - TUBE_RADIUS,
+      offsets[firstIndex + deckCount],
+      z,
     );
   let index = panel.hasStairwell ? REPLACED_DECK_COUNT : 0;
   if (hatch) {
     addAccessDeck(assembler, panel, hatch, createDeckShape(index, REPLACED_DECK_COUNT), offsets[index + 1]);
     index += REPLACED_DECK_COUNT;
   }
+  const { ratings } = assembler.assembly;
   const dutyClass = getSteelDeckClass(length);
+  const wideCount = DECK_COUNTS[bay.left.length].wide;
   for (; index < offsets.length - 1; index += 1) {
-    const isWide = index < DECK_COUNTS[bay.left.length].wide;
+    const isWide = index < wideCount;
     const item = getFamilyItem(isWide ? DECKS : NARROW_DECKS, length);
     const partIndex = assembler.addPart(item, 'board', createDeckShape(index, 1), panel);
-    assembler.assembly.ratings.push({
-      kind: isWide ? 'steelDeck' : 'narrowDeck',
-      dutyClass,
-      isSourced: isWide,
-      partIndex,
-    });
+    ratings.push({ kind: isWide ? 'steelDeck' : 'narrowDeck', dutyClass, isSourced: isWide, partIndex });
   }
 }

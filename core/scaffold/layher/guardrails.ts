@@ -1,5 +1,5 @@
-import { createBox } from '../geometry';
-import { toWorld, type Placement } from '../layout/lattice';
+import { reverseInPlan } from '../geometry';
+import { toWorld, toWorldBox, type Placement } from '../layout/lattice';
 import type { BoxShape } from '../model';
 import { accumulateOffsets, divideEvenly } from '../sequences';
 import { ITEMS as TUBE_ITEMS } from '../tube/catalogue';
@@ -20,14 +20,13 @@ export interface ExposedSide {
 
 /** Returns local coordinates with u along `span` and v into `bay`. */
 export function getSidePlacement(bay: Bay, span: Span): Placement {
-  const isLongSide = span === bay.front || span === bay.back;
-  const across = isLongSide ? bay.inward : bay.direction;
-  const sign = span === bay.front || span === bay.left ? 1 : -1;
-  return {
-    origin: toWorld(bay, span === bay.right ? bay.front.length : 0, span === bay.back ? bay.left.length : 0, 0),
-    direction: isLongSide ? bay.direction : bay.inward,
-    inward: { x: across.x * sign, y: across.y * sign },
-  };
+  if (span === bay.front) return bay;
+  const { origin, direction, inward } = bay;
+  if (span === bay.left) return { origin, direction: inward, inward: direction };
+  if (span === bay.back) {
+    return { origin: toWorld(bay, 0, bay.left.length, 0), direction, inward: reverseInPlan(inward) };
+  }
+  return { origin: toWorld(bay, bay.front.length, 0, 0), direction: inward, inward: reverseInPlan(direction) };
 }
 
 /** Returns a vertical sheet that stands on the deck against the inside of the standards, from `start` to `end`. */
@@ -37,11 +36,8 @@ export function createSideShape(
   start: number = 0,
   end: number = span.length,
 ): BoxShape {
-  const placement = getSidePlacement(panel.bay, span);
-  return createBox(
-    toWorld(placement, start, TUBE_RADIUS, panel.z),
-    toWorld(placement, end, TUBE_RADIUS + thickness, panel.z + height),
-  );
+  const { bay, z } = panel;
+  return toWorldBox(getSidePlacement(bay, span), start, TUBE_RADIUS, z, end, TUBE_RADIUS + thickness, z + height);
 }
 
 /** Records the panels beside each span, and returns the sides that need edge protection. */
@@ -58,7 +54,7 @@ export function findExposedSides(panels: readonly Panel[]): ExposedSide[] {
 
 export function addEdgeProtection(assembler: LayherAssembler, side: ExposedSide): void {
   const { panel, span } = side;
-  for (const height of RAIL_HEIGHTS) assembler.addRail(span, panel, height);
+  RAIL_HEIGHTS.forEach((height) => assembler.addRail(span, panel, height));
   // No toe board is made as short as the narrow bracket.
   const toeBoardLength = Math.max(span.length, BAY_LENGTHS[0]);
   const toeBoard = getFamilyItem(TOE_BOARDS, toeBoardLength);

@@ -24,24 +24,14 @@ import { addStandards } from './standards';
 import type { LayherAssembly } from './structure';
 import { addTies } from './ties';
 
-/** An edge along a deck may have no member of its own, so its standards light up with it. */
-function recordEdgeMembers(assembler: LayherAssembler): void {
-  const { memberIndexes } = assembler.assembly;
-  for (const edge of assembler.lattice.edges) {
-    const members = [...assembler.getEdgeSpan(edge).members.values()];
-    memberIndexes.set(edge, members.concat(memberIndexes.get(edge.start) ?? [], memberIndexes.get(edge.end) ?? []));
-  }
-}
-
 /** The order matters: bearers take their rosettes before ledgers and rails, and standards rise to the highest member. */
 function assembleParts(type: ScaffoldType, params: ScaffoldParams, lattice: Lattice): LayherAssembly {
   const assembler = new LayherAssembler(type, params, lattice);
   const stairtowers = planStairtowers(assembler);
-  const panels = [
-    ...planMainPanels(assembler),
-    ...addBrackets(assembler),
-    ...stairtowers.flatMap((stairtower) => listStairtowerPanels(assembler, stairtower)),
-  ];
+  const panels = planMainPanels(assembler).concat(
+    addBrackets(assembler),
+    stairtowers.flatMap((stairtower) => listStairtowerPanels(assembler, stairtower)),
+  );
   const exposedSides = findExposedSides(panels);
 
   for (const panel of panels) addDecks(assembler, panel);
@@ -59,7 +49,6 @@ function assembleParts(type: ScaffoldType, params: ScaffoldParams, lattice: Latt
   for (const upright of assembler.uprights) addStandards(assembler, upright);
   addTies(assembler);
   addCladding(assembler, panels);
-  recordEdgeMembers(assembler);
   return assembler.assembly;
 }
 

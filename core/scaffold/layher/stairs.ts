@@ -1,5 +1,5 @@
 /** The flights of a stairtower and the rails around their well. Every flight rises away from the entrance. */
-import { createBox } from '../geometry';
+import { createBox, createPoint } from '../geometry';
 import { toWorld } from '../layout/lattice';
 import type { Point3 } from '../model';
 import type { CatalogueItem } from '../system';
@@ -26,7 +26,7 @@ function locate(bay: Bay, distance: number, v: number, z: number): Point3 {
 /** Adds one part that has a mid rail and a top rail above each segment of `path`. */
 function addRailFrame(assembler: LayherAssembler, item: CatalogueItem, path: readonly Point3[], level: Level): number {
   const [first, ...others] = RAIL_HEIGHTS.flatMap((height) => {
-    const points = path.map((point) => ({ ...point, z: point.z + height }));
+    const points = path.map((point) => createPoint(point, point.z + height));
     return points.slice(1).map((end, index) => ({ kind: 'tube' as const, start: points[index], end }));
   });
   const partIndex = assembler.addPart(item, 'stairRail', first, level);
@@ -52,7 +52,7 @@ function addFlight(assembler: LayherAssembler, bay: Bay, kit: StairKit, level: L
     assembler.addDetail(
       partIndex,
       'stair',
-      createBox({ ...corner, z: corner.z - landingThickness }, backPoints[index + 1]),
+      createBox(createPoint(corner, corner.z - landingThickness), backPoints[index + 1]),
     );
   }
   addRailFrame(assembler, kit.outerRail, listPathPoints(0), level);
@@ -78,7 +78,7 @@ function closeStairwell(assembler: LayherAssembler, bay: Bay, level: StairLevel)
 
 /** The entrance has no end rails for the outer stair rail to hook over, so adaptors hold it. */
 function addEntrance(assembler: LayherAssembler, { cell, bay, levels: [level] }: Stairtower): void {
-  addBearer(assembler, { ...level, kind: 'stairtower', bay, cell }, getEntrance(bay));
+  addBearer(assembler, { kind: 'stairtower', bay, cell, ...level }, getEntrance(bay));
   for (const height of RAIL_HEIGHTS) {
     const position = locate(bay, 0, 0, level.z + height);
     assembler.addPart(ITEMS.stairRailAdaptor, 'fitting', { kind: 'point', position }, level);

@@ -1,4 +1,5 @@
 /** A stair bay on the outside of the scaffold: two legs of its own, parallel flights, and a return walkway. */
+import { createPoint } from '../geometry';
 import { isAtReentrantCorner, toWorld, type Cell } from '../layout/lattice';
 import { crossesPlant } from '../layout/platform';
 import { getLast, listIntegers } from '../sequences';
@@ -46,7 +47,7 @@ function createBay(assembler: LayherAssembler, { block, bay, legs, front }: Cell
     return assembler.getSpan(outerLeg, assembler.getUpright(legs[index]));
   });
   return {
-    origin: left.start,
+    origin: createPoint(left.start, 0),
     direction: block.direction,
     inward: block.inward,
     front: assembler.getSpan(left.start, right.start),
@@ -75,7 +76,7 @@ function planStairtower(assembler: LayherAssembler, cell: Cell, topLift: number)
   return {
     cell,
     bay,
-    levels: levels.map((level, index) => ({ ...level, arrivingStair: kits[index], leavingStair: kits[index + 1] })),
+    levels: levels.map((level, index) => ({ arrivingStair: kits[index], leavingStair: kits[index + 1], ...level })),
   };
 }
 
@@ -95,13 +96,13 @@ export function planStairtowers(assembler: LayherAssembler): Stairtower[] {
 export function listStairtowerPanels(assembler: LayherAssembler, { cell, bay, levels }: Stairtower): Panel[] {
   return levels.flatMap(({ z, lift, faceIndex, arrivingStair, leavingStair }, index): Panel[] => {
     const panel = { kind: 'stairtower', bay, cell, z, lift, faceIndex } as const;
-    if (index === 0) return leavingStair ? [] : [{ ...panel, openSides: listFootingOpenings(bay, z) }];
+    if (index === 0) return leavingStair ? [] : [{ openSides: listFootingOpenings(bay, z), ...panel }];
     return [
       {
-        ...panel,
         openSides: arrivingStair && leavingStair && !hasCatchWall(assembler, panel) ? [bay.front] : [],
         hasStairwell: (arrivingStair ?? leavingStair) !== undefined,
         hatch: arrivingStair ? undefined : { footZ: levels[index - 1].z, isAtRight: index % 2 === 1 },
+        ...panel,
       },
     ];
   });

@@ -13,9 +13,14 @@ const ROSETTES = { offset: ROSETTE_SPACING - ROSETTE_MARGIN, spacing: ROSETTE_SP
 
 /** Returns stock lengths from the bottom up: any short standard, 2.0 m standards, then the top one. */
 function divideHeight(height: number, topFamily: Family, maxTopLength: number): number[] {
-  const topLength = getMax([...topFamily.keys()].filter((length) => length <= Math.min(height, maxTopLength)));
+  const maxLength = Math.min(height, maxTopLength);
+  const topLength = topFamily.has(maxLength)
+    ? maxLength
+    : getMax([...topFamily.keys()].filter((length) => length < maxLength));
   const fullCount = Math.floor((height - topLength) / FULL_LIFT_HEIGHT);
-  const lengths = [(height - topLength) % FULL_LIFT_HEIGHT, ...Array(fullCount).fill(FULL_LIFT_HEIGHT), topLength];
+  const lengths = [(height - topLength) % FULL_LIFT_HEIGHT];
+  for (let count = 0; count < fullCount; count += 1) lengths.push(FULL_LIFT_HEIGHT);
+  lengths.push(topLength);
   return lengths.filter((length) => length > 0);
 }
 
@@ -48,5 +53,5 @@ export function addStandards(assembler: LayherAssembler, upright: Upright): void
     }
     return partIndex;
   });
-  if (leg) assembly.memberIndexes.set(leg, partIndexes);
+  if (leg) assembly.standardIndexes[leg.index] = partIndexes;
 }

@@ -5,7 +5,6 @@ import type { Assembly, BuiltScaffold } from '../system';
 
 /** A vertical line of rosettes: a leg, or a post on the tip of a bracket. */
 export interface Upright extends Point2 {
-  index: number;
   faceIndex: number;
   /** Null for a stairtower's outer leg and for a post. */
   leg: LatticeLeg | null;
@@ -16,6 +15,7 @@ export interface Upright extends Point2 {
   /** The highest rosette in use. */
   topZ: number;
   carriesCatchWall: boolean;
+  spans: Span[];
 }
 
 /** The gap between two neighbouring uprights. It takes one horizontal member at each level. */

@@ -18,10 +18,11 @@ export class LatticeBuilder {
   readonly blocks: Block[] = [];
   readonly cells: Cell[] = [];
   readonly legs = new Map<string, LatticeLeg>();
-  readonly edges = new Map<string, Edge>();
+  readonly edges: Edge[] = [];
 
-  addBlock({ firstLineNumber, getBaseZ, ...plan }: BlockPlan): Block {
-    const block: Block = { ...plan, faceIndex: this.blocks.length, legs: [], cells: [] };
+  addBlock(plan: BlockPlan): Block {
+    const { firstLineNumber, getBaseZ } = plan;
+    const block: Block = { faceIndex: this.blocks.length, legs: [], cells: [], ...plan };
     block.legs = plan.lineOffsets.map((u, line) =>
       plan.rowOffsets.map((v, row) => {
         const label = `${formatRowLabel(row)}${firstLineNumber + line}`;
@@ -49,11 +50,10 @@ export class LatticeBuilder {
     const axis = first.y === second.y ? 'x' : 'y';
     const start = first[axis] < second[axis] ? first : second;
     const end = start === first ? second : first;
-    const key = `${start.index},${end.index}`;
-    const existing = this.edges.get(key);
+    const existing = start.edges.find((edge) => edge.end === end);
     if (existing) return existing;
     const edge: Edge = {
-      index: this.edges.size,
+      index: this.edges.length,
       kind: 'transom',
       axis,
       start,
@@ -67,15 +67,17 @@ export class LatticeBuilder {
       wall: null,
       isOverPlant: false,
     };
-    this.edges.set(key, edge);
+    this.edges.push(edge);
     start.edges.push(edge);
     end.edges.push(edge);
     return edge;
   }
 
   private addCell(block: Block, bay: number, row: number): Cell {
-    const [frontLeft, backLeft] = block.legs[bay].slice(row, row + 2);
-    const [frontRight, backRight] = block.legs[bay + 1].slice(row, row + 2);
+    const frontLeft = block.legs[bay][row];
+    const backLeft = block.legs[bay][row + 1];
+    const frontRight = block.legs[bay + 1][row];
+    const backRight = block.legs[bay + 1][row + 1];
     const cell: Cell = {
       block,
       bay,

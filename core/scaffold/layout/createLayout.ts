@@ -60,7 +60,7 @@ export function createLayout(
   const corners = builder.cells.filter((cell) => cell.isCorner);
   for (const cell of builder.cells) cell.deckedLifts = new Set(cell.boardedLifts);
   corners.forEach(matchCornerToNeighbours);
-  for (const edge of builder.edges.values()) assignEdgeLifts(edge, levels, plant);
+  for (const edge of builder.edges) assignEdgeLifts(edge, levels, plant);
   for (const leg of builder.legs.values()) {
     leg.edges = leg.edges.filter(isBuilt);
     leg.lastLift = getMax(leg.edges.map((edge) => edge.lastLift));
@@ -68,7 +68,7 @@ export function createLayout(
 
   const { blocks } = builder;
   const cells = builder.cells.filter(isBuilt);
-  const edges = [...builder.edges.values()].filter(isBuilt);
+  const edges = builder.edges.filter(isBuilt);
   const legs = [...builder.legs.values()].filter(isBuilt);
   for (const edge of edges) {
     // Without a foot lift, the standards of a single lift could pivot about their one ledger.

@@ -34,6 +34,7 @@ function getStepOffset(profile: GroundProfile, step: GroundStep): number {
 
 export function getGroundZ(profile: GroundProfile, offset: number): number {
   const { start, end, startZ, fall, steps } = profile;
+  if (fall === 0 && steps.length === 0) return startZ;
   const drops = steps.filter((step) => getStepOffset(profile, step) <= offset).map((step) => step.drop);
   return startZ - Math.round(fall * clamp((offset - start) / (end - start), 0, 1)) - getSum(drops);
 }

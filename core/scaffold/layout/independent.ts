@@ -100,7 +100,7 @@ function planFace(block: Block, wall: WallPlan, ground: GroundProfile, firstLine
     wall: { length: wall.length, distance: wall.offset },
     bayLengths: getIntervals(wall.lineOffsets),
     overrun: wall.overrun,
-    lines: lines.map((line, index) => ({ ...line, label: String(firstLineNumber + index) })),
+    lines: lines.map(({ offset, legs }, index) => ({ offset, legs, label: String(firstLineNumber + index) })),
     cells,
     ground,
   };
@@ -117,7 +117,7 @@ export function layoutIndependent(builder: LatticeBuilder, params: ScaffoldParam
   const walls = plans.map((plan, index) => {
     const liftCount = plan.elevation.lifts ?? params.lifts;
     const stepHeight = levels[topLifts[index]] - levels[liftCount];
-    return { ...plan, liftCount, gableRise: stepHeight > 0 ? stepHeight + APEX_HEIGHT : 0 };
+    return { liftCount, gableRise: stepHeight > 0 ? stepHeight + APEX_HEIGHT : 0, ...plan };
   });
   const lineCounts = walls.map(
     (wall) => wall.lineOffsets.length + (wall.startCorner ? 1 : 0) + (wall.endCorner ? 1 : 0),

@@ -1,8 +1,8 @@
 /** The system-neutral structure that a builder fills with parts: legs, the edges between them, and cells. */
 import type { Axis } from '../geometry';
-import type { Bounds, Point2, Point3, Solid } from '../model';
+import type { Bounds, BoxShape, Point2, Point3, Solid } from '../model';
 import type { ScaffoldParams } from '../params';
-import { sortUnique } from '../sequences';
+import { getLast, sortUnique } from '../sequences';
 
 export interface LatticeLeg extends Point2 {
   index: number;
@@ -155,6 +155,29 @@ export function toWorld({ origin, direction, inward }: Placement, u: number, v: 
   return { x: origin.x + direction.x * u + inward.x * v, y: origin.y + direction.y * u + inward.y * v, z };
 }
 
+/** Returns the box with the opposite corners (`u1`, `v1`, `bottomZ`) and (`u2`, `v2`, `topZ`). */
+export function toWorldBox(
+  { origin, direction, inward }: Placement,
+  u1: number,
+  v1: number,
+  bottomZ: number,
+  u2: number,
+  v2: number,
+  topZ: number,
+): BoxShape {
+  const isAlongX = direction.x !== 0;
+  const xSign = isAlongX ? direction.x : inward.x;
+  const ySign = isAlongX ? inward.y : direction.y;
+  const { x, y } = origin;
+  const x1 = x + xSign * (isAlongX ? u1 : v1);
+  const x2 = x + xSign * (isAlongX ? u2 : v2);
+  const y1 = y + ySign * (isAlongX ? v1 : u1);
+  const y2 = y + ySign * (isAlongX ? v2 : u2);
+  const min = { x: x1 < x2 ? x1 : x2, y: y1 < y2 ? y1 : y2, z: bottomZ };
+  const max = { x: x1 < x2 ? x2 : x1, y: y1 < y2 ? y2 : y1, z: topZ };
+  return { kind: 'box', min, max };
+}
+
 export function hasLift(item: Edge | Cell, lift: number): boolean {
   return lift >= item.firstLift && lift <= item.lastLift;
 }
@@ -166,21 +189,27 @@ export function isPanelClear(edge: Edge, lift: number): boolean {
 
 /** Returns the level of the highest ground under `edge`, which a step can put between its legs. */
 export function getHighestGroundZ({ start, end, stepPoints }: Edge): number {
-  return Math.max(start.baseZ, end.baseZ, ...stepPoints.map((point) => point.z));
+  return stepPoints.reduce((highestZ, { z }) => Math.max(highestZ, z), Math.max(start.baseZ, end.baseZ));
 }
 
 export function listSides(cell: Cell): Edge[] {
   return [cell.front, cell.back, cell.left, cell.right];
 }
 
+export function getOppositeSide({ front, back, left, right }: Cell, side: Edge): Edge {
+  if (side === front) return back;
+  if (side === back) return front;
+  return side === left ? right : left;
+}
+
 export function listNeighbours(cell: Cell): Cell[] {
   const { front, back, left, right } = cell;
-  return [...front.cells, ...back.cells, ...left.cells, ...right.cells].filter((other) => other !== cell);
+  return front.cells.concat(back.cells, left.cells, right.cells).filter((other) => other !== cell);
 }
 
 /** Returns the legs along consecutive `edges` of a frame. */
 export function listLegs(edges: readonly Edge[]): LatticeLeg[] {
-  return [edges[0].start, ...edges.map((edge) => edge.end)];
+  return [...edges.map((edge) => edge.start), getLast(edges).end];
 }
 
 /** True for a leg with a cell on all four sides. */
@@ -199,7 +228,7 @@ export function getOutwardNormal(edge: Edge, { legs }: Cell = edge.cells[0]): Po
 export function mergeFootLevels(edges: readonly Edge[]): number[] {
   const levels: number[] = [];
   edges.forEach((edge) => levels.push(...edge.footLevels));
-  return sortUnique(levels);
+  return levels.length < 2 ? levels : sortUnique(levels);
 }
 
 /** True if the scaffold turns outwards at either end of the boundary edge `edge`. */
@@ -211,7 +240,7 @@ export function isAtReentrantCorner(edge: Edge): boolean {
 
 /** Returns the front-row cells of `block` without its corner bay. */
 export function listStraightCells(block: Block): Cell[] {
-  return block.cells.slice(0, block.bayCount).map(([cell]) => cell);
+  return block.cells.slice(0, block.bayCount).map((cells) => cells[0]);
 }
 
 /** Returns the edge between each pair of standards of an elevation, with the top lift of the bays beside it. */

@@ -1,10 +1,11 @@
 import {
   castRay,
+  createPoint,
   expandBounds,
   getDirection,
   getDistance,
+  getDotProduct,
   movePoint,
-  projectPoint,
   reverseDirection,
 } from '../geometry';
 import type { Edge, Lattice, LatticeLeg } from '../layout/lattice';
@@ -12,21 +13,21 @@ import type { Bounds, Part, PartRole, Point3 } from '../model';
 import type { ScaffoldType } from '../options';
 import type { ScaffoldParams } from '../params';
 import { assertPartCount } from '../ScaffoldError';
-import { countAtMost, getLast, sortUnique } from '../sequences';
+import { countAtMost, sortUnique } from '../sequences';
 import { createAssembly, type Assembly } from '../system';
 import { findStock, ITEMS, TUBES, type StockLength } from './catalogue';
 import { MIN_TUBE_OVERHANG, TUBE_RADIUS } from './dimensions';
-import { measureGroundClearance } from './groundClearance';
-import { chooseTubes, MAX_FREE_EXCESS, shareExcess, type JointProblem } from './tubeLengths';
+import { isOverUnevenGround, measureGroundClearance } from './groundClearance';
+import { createTubeChooser, MAX_FREE_EXCESS, shareExcess } from './tubeLengths';
 
 /** A straight line of one or more tubes, sleeved end to end. */
 export interface Member {
-  start: Point3;
+  /** The unit vector from the first tube towards the last. */
   direction: Point3;
   partIndexes: number[];
-  joints: Point3[];
-  /** The distance of each joint from `start`. */
-  jointOffsets: number[];
+  joints: readonly Point3[];
+  /** The position of each joint along `direction`. */
+  jointOffsets: readonly number[];
 }
 
 /** Limits on how far a member runs past its end node. */
@@ -51,9 +52,13 @@ export interface MemberPlan {
 
 export type Coupler = 'double' | 'single' | 'swivel';
 
+const NO_JOINTS: readonly never[] = [];
+
+/** Returns the part index of the tube of `member` at `position`. */
 export function findPartIndex(member: Member, position: Point3): number {
-  if (member.joints.length === 0) return member.partIndexes[0];
-  return member.partIndexes[countAtMost(member.jointOffsets, projectPoint(position, member.start, member.direction))];
+  const { partIndexes } = member;
+  if (partIndexes.length === 1) return partIndexes[0];
+  return partIndexes[countAtMost(member.jointOffsets, getDotProduct(position, member.direction))];
 }
 
 /** A ledger or rail may be jointed only to shorten its ends if it has an inner span for the sleeve. */
@@ -66,17 +71,23 @@ export class TubeAssembler {
   readonly type: ScaffoldType;
   readonly params: ScaffoldParams;
   readonly lattice: Lattice;
-  readonly assembly: Assembly = createAssembly();
+  readonly assembly: Assembly = createAssembly((edge) => this.findEdgeParts(edge));
   /** Indexed by `LatticeLeg.index`. */
   readonly standards: Member[] = [];
   private readonly horizontals: (Map<number, Member> | undefined)[] = [];
   private readonly obstacles: Bounds[];
-  private readonly tubeChoices = new Map<string, StockLength[]>();
+  private readonly parts: Part[] = this.assembly.parts;
+  private readonly couplerCodes: Record<Coupler, string>;
+  private readonly isGroundUneven: boolean;
+  private readonly chooseTubes = createTubeChooser();
 
   constructor(type: ScaffoldType, params: ScaffoldParams, lattice: Lattice) {
     this.type = type;
     this.params = params;
     this.lattice = lattice;
+    const double = params.couplerClass === 'B' ? ITEMS.doubleClassB : ITEMS.double;
+    this.couplerCodes = { double: double.code, single: ITEMS.single.code, swivel: ITEMS.swivel.code };
+    this.isGroundUneven = !lattice.plant && lattice.edges.some(isOverUnevenGround);
     // The real height of a wall is not entered, so nothing may overhang one at any level.
     this.obstacles = lattice.solids
       .filter((solid) => solid.kind !== 'roof')
@@ -86,73 +97,72 @@ export class TubeAssembler {
   }
 
   addPart(part: Part): number {
-    const partCount = this.assembly.parts.push(part);
+    const partCount = this.parts.push(part);
     assertPartCount(partCount);
     return partCount - 1;
   }
 
   /** The fitting takes the face and lift of the first part in `joins`. */
-  addFitting(code: string, position: Point3, joins: number[]): number {
-    const { faceIndex, lift } = this.assembly.parts[joins[0]];
+  addFitting(code: string, position: Point3, joins: number[]): void {
+    const { parts } = this;
+    const { faceIndex, lift } = parts[joins[0]];
     const shape = { kind: 'point', position } as const;
-    return this.addPart({ code, role: 'fitting', shape, faceIndex, lift, joins });
+    parts.push({ code, role: 'fitting', shape, faceIndex, lift, joins });
   }
 
   addCoupler(coupler: Coupler, position: Point3, member: Member, support: Member): void {
-    const item = coupler === 'double' && this.params.couplerClass === 'B' ? ITEMS.doubleClassB : ITEMS[coupler];
-    this.addFitting(item.code, position, [findPartIndex(member, position), findPartIndex(support, position)]);
+    const joins = [findPartIndex(member, position), findPartIndex(support, position)];
+    this.addFitting(this.couplerCodes[coupler], position, joins);
   }
 
   /** Adds a member and couples each of its nodes to the support with the same index. */
   addCoupledMember(plan: MemberPlan, coupler: Coupler, supports: readonly Member[]): Member {
     const member = this.addMember(plan);
-    supports.forEach((support, index) => this.addCoupler(coupler, plan.nodes[index], member, support));
+    const code = this.couplerCodes[coupler];
+    const { nodes } = plan;
+    for (let index = 0; index < supports.length; index += 1) {
+      const node = nodes[index];
+      this.addFitting(code, node, [findPartIndex(member, node), findPartIndex(supports[index], node)]);
+    }
     return member;
   }
 
   addMember(plan: MemberPlan): Member {
-    const first = plan.nodes[0];
-    const last = getLast(plan.nodes);
-    const forward = getDirection(first, last);
+    const { nodes, startOverhang, endOverhang, endLegs } = plan;
+    const first = nodes[0];
+    const last = nodes[nodes.length - 1];
+    const span = getDistance(first, last);
+    const forward = getDirection(first, last, span);
     const backward = reverseDirection(forward);
-    const startOverhang = plan.startOverhang?.min ?? MIN_TUBE_OVERHANG;
-    const endOverhang = plan.endOverhang?.min ?? MIN_TUBE_OVERHANG;
-    let startClearance = this.getClearance(first, backward, plan.startOverhang?.max);
-    let endClearance = this.getClearance(last, forward, plan.endOverhang?.max);
-    if (plan.endLegs && plan.lift <= 1 && !this.lattice.plant) {
-      startClearance = Math.min(startClearance, measureGroundClearance(plan.endLegs[0], first.z, backward));
-      endClearance = Math.min(endClearance, measureGroundClearance(plan.endLegs[1], last.z, forward));
+    let startClearance = this.getClearance(first, backward, startOverhang?.max);
+    let endClearance = this.getClearance(last, forward, endOverhang?.max);
+    if (endLegs && this.isGroundUneven && plan.lift <= 1) {
+      startClearance = Math.min(startClearance, measureGroundClearance(endLegs[0], first.z, backward));
+      endClearance = Math.min(endClearance, measureGroundClearance(endLegs[1], last.z, forward));
     }
-    const startSlack = Math.max(0, startClearance - startOverhang);
-    const endSlack = Math.max(0, endClearance - endOverhang);
-    const length = Math.round(getDistance(first, last)) + startOverhang + endOverhang;
+    const startReach = startOverhang?.min ?? MIN_TUBE_OVERHANG;
+    const endReach = endOverhang?.min ?? MIN_TUBE_OVERHANG;
+    const startSlack = startClearance > startReach ? startClearance - startReach : 0;
+    const endSlack = endClearance > endReach ? endClearance - endReach : 0;
+    const length = Math.round(span) + startReach + endReach;
 
     const tube = findStock(TUBES, length);
     const excess = tube.length - length;
     const startExcess = shareExcess(excess, startSlack, endSlack);
-    const addWholeTube = (): Member => {
-      const start = movePoint(first, backward, startOverhang + startExcess);
-      return this.addTubes(plan, [tube], start, forward, length + startExcess + endSlack);
-    };
-    const projection = Math.max(startExcess, Math.min(excess - startExcess, endSlack));
-    if (excess >= 0 && (projection <= MAX_FREE_EXCESS || !canTakeOptionalJoint(plan))) return addWholeTube();
-
-    // A jointed member starts from the end with less slack, and all its excess runs past the other.
-    const isForward = endSlack >= startSlack;
-    const start = isForward ? movePoint(first, backward, startOverhang) : movePoint(last, forward, endOverhang);
-    const direction = isForward ? forward : backward;
-    const getOffset = (point: Point3): number => Math.round(projectPoint(point, start, direction));
-    const nodeOffsets = sortUnique(plan.nodes.map(getOffset));
-    const neighbourJoints = (plan.neighbours ?? []).flatMap((neighbour) => neighbour.joints);
-    const maxExcess = Math.max(startSlack, endSlack);
-    const tubes = this.chooseTubesOnce({
-      kind: plan.role === 'standard' ? 'standard' : 'horizontal',
-      length,
-      maxExcess,
-      nodeOffsets,
-      jointedSpans: sortUnique(neighbourJoints.map((joint) => countAtMost(nodeOffsets, getOffset(joint)))),
-    });
-    return tubes.length === 1 ? addWholeTube() : this.addTubes(plan, tubes, start, direction, length + maxExcess);
+    const endExcess = Math.min(excess - startExcess, endSlack);
+    const projectsTooFar = startExcess > MAX_FREE_EXCESS || endExcess > MAX_FREE_EXCESS;
+    if (excess < 0 || (projectsTooFar && canTakeOptionalJoint(plan))) {
+      // A jointed member starts from the end with less slack, and all its excess runs past the other.
+      const jointedMember =
+        endSlack >= startSlack
+          ? this.addJointedMember(plan, movePoint(first, backward, startReach), forward, length, endSlack)
+          : this.addJointedMember(plan, movePoint(last, forward, endReach), backward, length, startSlack);
+      if (jointedMember) return jointedMember;
+    }
+    const start = movePoint(first, backward, startReach + startExcess);
+    const end = movePoint(start, forward, length + startExcess + endExcess);
+    const partIndex = this.addTube(plan, tube, start, end, startExcess + endExcess < excess);
+    return { direction: forward, partIndexes: [partIndex], joints: NO_JOINTS, jointOffsets: NO_JOINTS };
   }
 
   /** Returns the free distance from `origin` along `direction` before a wall or plant, capped at `max`. */
@@ -175,40 +185,56 @@ export class TubeAssembler {
     return member;
   }
 
-  /** Memoises `chooseTubes`: most lifts and legs repeat one of a few problems. */
-  private chooseTubesOnce(problem: JointProblem): StockLength[] {
-    const { kind, length, maxExcess, nodeOffsets, jointedSpans } = problem;
-    const key = `${kind} ${length} ${maxExcess} ${nodeOffsets} ${jointedSpans}`;
-    const tubes = this.tubeChoices.get(key) ?? chooseTubes(problem);
-    this.tubeChoices.set(key, tubes);
-    return tubes;
+  private findEdgeParts(edge: Edge): number[] {
+    return [...(this.horizontals[edge.index] ?? [])].flatMap(([z, member]) =>
+      [edge.start, edge.end].map((leg) => findPartIndex(member, createPoint(leg, z))),
+    );
   }
 
-  private addTubes(
+  private addTube(plan: MemberPlan, { code }: StockLength, start: Point3, end: Point3, isCut: boolean): number {
+    const { role, faceIndex, lift } = plan;
+    const shape = { kind: 'tube', start, end } as const;
+    return this.addPart({ code, role, shape, faceIndex, lift, isCut });
+  }
+
+  /** The member runs from `start` for `length`, and at most `maxExcess` more. Returns null if one tube is best. */
+  private addJointedMember(
     plan: MemberPlan,
-    tubes: StockLength[],
     start: Point3,
     direction: Point3,
-    maxLength: number,
-  ): Member {
-    const { role, faceIndex, lift } = plan;
-    const member: Member = { start, direction, partIndexes: [], joints: [], jointOffsets: [] };
+    length: number,
+    maxExcess: number,
+  ): Member | null {
+    const startOffset = getDotProduct(start, direction);
+    const getOffset = (point: Point3): number => Math.round(getDotProduct(point, direction) - startOffset);
+    const nodeOffsets = plan.nodes.map(getOffset);
+    if (nodeOffsets[0] > nodeOffsets[1]) nodeOffsets.reverse();
+    const jointedSpans: number[] = [];
+    plan.neighbours?.forEach(({ joints }) =>
+      joints.forEach((joint) => jointedSpans.push(countAtMost(nodeOffsets, getOffset(joint)))),
+    );
+    const kind = plan.role === 'standard' ? 'standard' : 'horizontal';
+    const tubes = this.chooseTubes({ kind, length, maxExcess, nodeOffsets, jointedSpans: sortUnique(jointedSpans) });
+    if (tubes.length === 1) return null;
+
+    const maxLength = length + maxExcess;
+    const partIndexes: number[] = [];
+    const joints: Point3[] = [];
+    const jointOffsets: number[] = [];
     let offset = 0;
     let tubeStart = start;
-    tubes.forEach(({ code, length }) => {
-      const end = movePoint(start, direction, Math.min(offset + length, maxLength));
-      const isCut = offset + length > maxLength;
-      const shape = { kind: 'tube', start: tubeStart, end } as const;
-      const partIndex = this.addPart({ code, role, shape, faceIndex, lift, isCut });
-      if (offset > 0) {
-        this.addFitting(ITEMS.sleeve.code, tubeStart, [partIndex, getLast(member.partIndexes)]);
-        member.joints.push(tubeStart);
-        member.jointOffsets.push(offset);
+    for (let index = 0; index < tubes.length; index += 1) {
+      const endOffset = offset + tubes[index].length;
+      const tubeEnd = movePoint(start, direction, Math.min(endOffset, maxLength));
+      partIndexes.push(this.addTube(plan, tubes[index], tubeStart, tubeEnd, endOffset > maxLength));
+      if (index > 0) {
+        this.addFitting(ITEMS.sleeve.code, tubeStart, [partIndexes[index], partIndexes[index - 1]]);
+        joints.push(tubeStart);
+        jointOffsets.push(startOffset + offset);
       }
-      member.partIndexes.push(partIndex);
-      offset += length;
-      tubeStart = end;
-    });
-    return member;
+      offset = endOffset;
+      tubeStart = tubeEnd;
+    }
+    return { direction, partIndexes, joints, jointOffsets };
   }
 }

@@ -54,11 +54,12 @@ function findLevelBelow(levels: readonly number[], edge: Edge, lift: number, z: 
 
 /** Returns the lowest level on `lowerLeg` from which a brace to `topZ` clears the ground steps under `edge`. */
 function getStepClearanceZ(edge: Edge, lowerLeg: LatticeLeg, topZ: number): number {
+  if (edge.stepPoints.length === 0) return -Infinity;
   const levels = edge.stepPoints.map((point) => {
     const fraction = Math.abs(point[edge.axis] - lowerLeg[edge.axis]) / edge.length;
     return fraction === 1 ? -Infinity : Math.ceil((point.z + GROUND_CLEARANCE - topZ * fraction) / (1 - fraction));
   });
-  return Math.max(-Infinity, ...levels);
+  return Math.max(...levels);
 }
 
 /** False if a ground step leaves too little of the panel to brace. The set then starts in the next bay. */

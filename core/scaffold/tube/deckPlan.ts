@@ -1,7 +1,7 @@
 /** Plans each deck's boards, ladder openings and supports in its block's local coordinates. */
 import { createPoint, reverseDirection } from '../geometry';
 import { listNeighbours, toWorld, type Block, type Cell } from '../layout/lattice';
-import { accumulateOffsets, countAtMost, divideEvenly, findRuns, getLast, listIntegers } from '../sequences';
+import { accumulateOffsets, countAtMost, divideEvenly, findRuns, flatten, getLast, listIntegers } from '../sequences';
 import { layBoards, layBoardsBeside, type BoardSpan } from './boardLengths';
 import { planStrips, type Strip } from './deckStrips';
 import { BOARD_OVERHANG, BOARD_WIDTH, getInsideReach, MIN_BOARD_LENGTH, TUBE_RADIUS } from './dimensions';
@@ -124,13 +124,13 @@ function planSupports(
 ): number[] {
   const supports = [...mainTransoms];
   const tolerance = BOARD_OVERHANG.max - BOARD_OVERHANG.usual;
-  for (const boards of new Set(boardLines)) {
-    for (const { start, end } of boards) {
-      for (const target of [start + BOARD_OVERHANG.usual, end - BOARD_OVERHANG.usual]) {
-        const index = countAtMost(supports, target + tolerance);
-        if (index === 0 || supports[index - 1] < target - tolerance) supports.splice(index, 0, target);
-      }
-    }
+  const addSupportNear = (target: number): void => {
+    const index = countAtMost(supports, target + tolerance);
+    if (index === 0 || supports[index - 1] < target - tolerance) supports.splice(index, 0, target);
+  };
+  for (const { start, end } of flatten([...new Set(boardLines)])) {
+    addSupportNear(start + BOARD_OVERHANG.usual);
+    addSupportNear(end - BOARD_OVERHANG.usual);
   }
   return supports.flatMap((support, index) => {
     const span = (supports[index + 1] ?? support) - support;
@@ -145,11 +145,11 @@ export function planDecks(assembler: TubeAssembler): DeckPlan[] {
   const latestOpenings = new Map<Cell, Opening>();
   return areas.map((area) => {
     const mainBoards = layMainBoards(assembler, area);
-    const inside = planInsideBoards(assembler, area, mainBoards);
+    const { insideStrips, openInsideLines } = planInsideBoards(assembler, area, mainBoards);
     const mainStrips = planStrips(area, mainBoards);
     const openings = cutOpenings(lattice, area, mainStrips, latestOpenings);
-    const boardLines = [mainBoards, ...[...mainStrips, ...inside.insideStrips].map((strip) => strip.boards)];
+    const boardLines = [mainBoards].concat(mainStrips.concat(insideStrips).map((strip) => strip.boards));
     const supports = planSupports(listMainTransoms(assembler, area), boardLines, params.boardSupportSpacing);
-    return { ...area, ...inside, mainStrips, openings, supports };
+    return { mainStrips, insideStrips, openInsideLines, openings, supports, ...area };
   });
 }

@@ -1,7 +1,6 @@
-import { createBox } from '../geometry';
-import { toWorld } from '../layout/lattice';
+import { toWorld, toWorldBox } from '../layout/lattice';
 import { TUBE_DIAMETER } from '../model';
-import { countAtMost, getIntervals, getLast, getMax, getMin, getSum } from '../sequences';
+import { countAtMost, flatten, getIntervals, getLast, getMax, getMin, getSum } from '../sequences';
 import { ITEMS } from './catalogue';
 import { listMainTransoms, type DeckPlan } from './deckPlan';
 import type { Strip } from './deckStrips';
@@ -32,45 +31,42 @@ function addTransoms(assembler: TubeAssembler, deck: DeckPlan): Member[] {
   );
   const mainTransoms = new Set(listMainTransoms(assembler, deck));
   const insideBoards = deck.insideStrips[0]?.boards;
+  const insideStart = insideBoards ? insideBoards[0].start : Infinity;
+  const insideEnd = insideBoards ? getLast(insideBoards).end : Infinity;
+  const insideOverhang = { min: getInsideReach(assembler.params) };
+  const { faceIndex } = block;
 
-  const transoms: Member[] = [];
-  for (const u of deck.supports) {
-    const carriesInsideBoards = insideBoards && u >= insideBoards[0].start && u <= getLast(insideBoards).end;
+  let neighbours: Member[] = [];
+  return deck.supports.map((u) => {
+    const role = mainTransoms.has(u) ? 'transom' : 'boardTransom';
+    const nodes = rowOffsets.map((v) => toWorld(block, u, v, z + TUBE_DIAMETER));
+    const endOverhang = u >= insideStart && u <= insideEnd ? insideOverhang : undefined;
     const transom = assembler.addCoupledMember(
-      {
-        role: mainTransoms.has(u) ? 'transom' : 'boardTransom',
-        faceIndex: block.faceIndex,
-        lift,
-        nodes: rowOffsets.map((v) => toWorld(block, u, v, z + TUBE_DIAMETER)),
-        endOverhang: carriesInsideBoards ? { min: getInsideReach(assembler.params) } : undefined,
-        neighbours: transoms.slice(-1),
-      },
+      { role, faceIndex, lift, nodes, endOverhang, neighbours },
       'single',
       ledgers,
     );
-    transoms.push(transom);
-  }
-  return transoms;
+    neighbours = [transom];
+    return transom;
+  });
 }
 
 function addStrip(assembler: TubeAssembler, deck: DeckPlan, strip: Strip, transoms: readonly Member[]): number[] {
   const { block, lift, supports } = deck;
   const z = assembler.lattice.levels[lift];
+  const { front, back } = strip;
   return strip.boards.map(({ code, start, end, isCut }) => {
     const partIndex = assembler.addPart({
       code,
       role: 'board',
-      shape: createBox(
-        toWorld(block, start, strip.front, z + DECK_UNDERSIDE),
-        toWorld(block, end, strip.back, z + DECK_SURFACE),
-      ),
+      shape: toWorldBox(block, start, front, z + DECK_UNDERSIDE, end, back, z + DECK_SURFACE),
       faceIndex: block.faceIndex,
       lift,
-      isCut: isCut || strip.back - strip.front < BOARD_WIDTH,
+      isCut: isCut || back - front < BOARD_WIDTH,
     });
     if (end - start < MIN_LOOSE_BOARD_LENGTH) {
       for (const index of findEndSupports(supports, start, end)) {
-        const position = toWorld(block, supports[index], strip.front, z + DECK_UNDERSIDE);
+        const position = toWorld(block, supports[index], front, z + DECK_UNDERSIDE);
         assembler.addFitting(ITEMS.boardClamp.code, position, [partIndex, findPartIndex(transoms[index], position)]);
       }
     }
@@ -86,7 +82,7 @@ export function addDeck(assembler: TubeAssembler, deck: DeckPlan): void {
     mainBoardCount: Math.floor((10 * boardedWidth) / BOARD_WIDTH) / 10,
     insideBoardCount: insideStrips.length,
     supportSpan: getMax(getIntervals(supports)),
-    partIndexes: [...mainStrips, ...insideStrips].flatMap((strip) => addStrip(assembler, deck, strip, transoms)),
+    partIndexes: flatten(mainStrips.concat(insideStrips).map((strip) => addStrip(assembler, deck, strip, transoms))),
   });
 
   const supportMembers = supports.map((u, index) => ({ u, member: transoms[index] }));

@@ -1,11 +1,12 @@
 import { sortBy } from 'lodash-es';
+import { createPoint } from '../geometry';
 import type { Edge, LatticeLeg } from '../layout/lattice';
 import type { Point3 } from '../model';
 import { TUBE_RADIUS } from './dimensions';
 
 /** Returns the ground line under `edge`, with each point's horizontal distance from `leg`, nearest first. */
 function traceGroundFrom(leg: LatticeLeg, { axis, start, end, stepPoints }: Edge): { run: number; z: number }[] {
-  const points = [{ ...start, z: start.baseZ }, ...sortBy(stepPoints, axis), { ...end, z: end.baseZ }];
+  const points = [createPoint(start, start.baseZ), ...sortBy(stepPoints, axis), createPoint(end, end.baseZ)];
   if (leg === end) points.reverse();
   return points.map((point) => ({ run: Math.abs(point[axis] - leg[axis]), z: point.z }));
 }
@@ -23,11 +24,12 @@ function measureOverEdge(leg: LatticeLeg, z: number, direction: Point3, edge: Ed
   return Math.floor(above.distance + fraction * (below.distance - above.distance)) - TUBE_RADIUS;
 }
 
+export function isOverUnevenGround({ start, end, stepPoints }: Edge): boolean {
+  return stepPoints.length > 0 || start.baseZ !== end.baseZ;
+}
+
 /** Returns how far a tube can run from level `z` on `leg`, along the unit vector `direction`, before it meets the ground. */
 export function measureGroundClearance(leg: LatticeLeg, z: number, direction: Point3): number {
   const edgesAhead = leg.edges.filter((edge) => direction[edge.axis] * (edge.start === leg ? 1 : -1) > 0);
-  const unevenEdges = edgesAhead.filter(
-    ({ start, end, stepPoints }) => stepPoints.length > 0 || start.baseZ !== end.baseZ,
-  );
-  return Math.min(...unevenEdges.map((edge) => measureOverEdge(leg, z, direction, edge)));
+  return Math.min(...edgesAhead.filter(isOverUnevenGround).map((edge) => measureOverEdge(leg, z, direction, edge)));
 }

@@ -2,7 +2,7 @@ import { createPoint, getDirection, reverseInPlan } from '../geometry';
 import { getProtection, type Protection } from '../layout/edgeProtection';
 import { getOutwardNormal, toWorld, type Edge, type Flight, type Frame, type LatticeLeg } from '../layout/lattice';
 import type { Point2 } from '../model';
-import { findRuns, getLast, getMax, type Run } from '../sequences';
+import { findRuns, flatten, getLast, getMax, type Run } from '../sequences';
 import { getInsideReach, MID_RAIL_HEIGHT, MIN_TUBE_OVERHANG, TOP_RAIL_HEIGHT } from './dimensions';
 import { locateGate } from './ladders';
 import { LIMITS } from './limits';
@@ -46,7 +46,7 @@ export function addPost(
 export function addRail(assembler: TubeAssembler, barrier: Barrier, height: number, neighbours: Member[]): Member {
   const { posts, faceIndex, lift, startOverhang, endOverhang } = barrier;
   const z = assembler.lattice.levels[lift] + height;
-  const nodes = posts.map((post) => createPoint(post, z));
+  const nodes = posts.map(({ x, y }) => ({ x, y, z }));
   return assembler.addCoupledMember(
     { role: 'guardrail', faceIndex, lift, nodes, startOverhang, endOverhang, neighbours },
     'double',
@@ -72,7 +72,7 @@ function createSpans(assembler: TubeAssembler, edge: Edge, lift: number, gateFli
   const { block, row } = flight.cell;
   const position = toWorld(block, gate.post, block.rowOffsets[row], 0);
   const ledger = assembler.getHorizontal(edge, assembler.lattice.levels[lift]);
-  const post = { ...position, member: addPost(assembler, position, ledger, block.faceIndex, lift) };
+  const post = { x: position.x, y: position.y, member: addPost(assembler, position, ledger, block.faceIndex, lift) };
   const isHingedAtStart = block.legs[gate.line][row] === edge.start;
   return [
     { edge, start, end: post, protection: isHingedAtStart ? 'none' : 'full' },
@@ -110,11 +110,11 @@ function getDeckSide(edge: Edge, lift: number): Point2 {
 }
 
 function protectLift(assembler: TubeAssembler, frame: Frame, lift: number, gateFlights: readonly Flight[]): void {
-  const spans = frame.edges.flatMap((edge) => createSpans(assembler, edge, lift, gateFlights));
+  const spans = flatten(frame.edges.map((edge) => createSpans(assembler, edge, lift, gateFlights)));
   const createBarrier = ({ items, firstIndex, lastIndex }: Run<Span>): Barrier => ({
     faceIndex: frame.faceIndex,
     lift,
-    posts: [items[0].start, ...items.map((span) => span.end)],
+    posts: [...items.map((span) => span.start), getLast(items).end],
     startOverhang: getOverhang(assembler, lift, items[0], items[0].start, spans[firstIndex - 1]),
     endOverhang: getOverhang(assembler, lift, getLast(items), getLast(items).end, spans[lastIndex + 1]),
   });

@@ -1,11 +1,12 @@
 /** Ledgers and main transoms. */
 import { createPoint } from '../geometry';
 import {
+  getOppositeSide,
   hasLift,
   isInternalLeg,
   listLegs,
-  listSides,
   mergeFootLevels,
+  type Cell,
   type Edge,
   type Frame,
   type LatticeLeg,
@@ -19,49 +20,50 @@ import { findPartIndex, type Member, type TubeAssembler } from './TubeAssembler'
 
 const CHECK_COUPLER_DROP = 110;
 
-/** How far board transoms lie beyond a leg, keyed by `getReachKey`. The ledger must extend to carry them. */
-type LedgerReaches = Map<string, number>;
-
-function getReachKey(edge: Edge, leg: LatticeLeg, lift: number): string {
-  return `${edge.index},${leg.index},${lift}`;
+/** How far board transoms lie beyond `leg` at `lift`. The ledger of `edge` must extend to carry them. */
+interface LedgerReach {
+  leg: LatticeLeg;
+  lift: number;
+  reach: number;
 }
 
+/** Indexed by `Edge.index`. */
+type LedgerReaches = (LedgerReach[] | undefined)[];
+
 function measureLedgerReaches(decks: readonly DeckPlan[]): LedgerReaches {
-  const reaches: LedgerReaches = new Map();
+  const reaches: LedgerReaches = [];
+  const addReach = ({ block, row, front, back }: Cell, line: number, lift: number, reach: number): void => {
+    if (reach <= 0) return;
+    (reaches[front.index] ??= []).push({ leg: block.legs[line][row], lift, reach });
+    (reaches[back.index] ??= []).push({ leg: block.legs[line][row + 1], lift, reach });
+  };
   for (const { block, lift, rows, supports } of decks) {
     for (const cells of rows) {
       const first = cells[0];
       const last = getLast(cells);
-      const ends = [
-        { cell: first, line: first.bay, reach: block.lineOffsets[first.bay] - supports[0] },
-        { cell: last, line: last.bay + 1, reach: getLast(supports) - block.lineOffsets[last.bay + 1] },
-      ];
-      for (const { cell, line, reach } of ends.filter((end) => end.reach > 0)) {
-        const [frontLeg, backLeg] = block.legs[line].slice(cell.row, cell.row + 2);
-        for (const key of [getReachKey(cell.front, frontLeg, lift), getReachKey(cell.back, backLeg, lift)]) {
-          reaches.set(key, Math.max(reach, reaches.get(key) ?? 0));
-        }
-      }
+      addReach(first, first.bay, lift, block.lineOffsets[first.bay] - supports[0]);
+      addReach(last, last.bay + 1, lift, getLast(supports) - block.lineOffsets[last.bay + 1]);
     }
   }
   return reaches;
 }
 
-/** Returns the members already added below `edge` and across its cells. */
-function listNeighbourMembers(assembler: TubeAssembler, edge: Edge, lift: number, z: number): Member[] {
-  const parallelEdges = edge.cells.flatMap(listSides).filter((side) => side.axis === edge.axis);
-  return [
-    ...parallelEdges.map((side) => assembler.findHorizontal(side, z)),
-    assembler.findHorizontal(edge, assembler.lattice.levels[lift - 1]),
-  ].filter((member) => member !== undefined);
+function getMinOverhang(reaches: LedgerReaches, edge: Edge, leg: LatticeLeg, lift: number): number {
+  const matches = reaches[edge.index]?.filter((entry) => entry.leg === leg && entry.lift === lift);
+  return MIN_TUBE_OVERHANG + (matches ? getMax(matches.map(({ reach }) => reach)) : 0);
 }
 
-function recordMember(assembler: TubeAssembler, edge: Edge, z: number, member: Member): void {
-  const { memberIndexes } = assembler.assembly;
-  const indexes = memberIndexes.get(edge) ?? [];
-  indexes.push(findPartIndex(member, createPoint(edge.start, z)), findPartIndex(member, createPoint(edge.end, z)));
-  memberIndexes.set(edge, indexes);
-  assembler.setHorizontal(edge, z, member);
+/** Returns the members already added below `edge` and across its cells. */
+function listNeighbourMembers(assembler: TubeAssembler, edge: Edge, lift: number, z: number): Member[] {
+  const members = edge.cells.map((cell) => assembler.findHorizontal(getOppositeSide(cell, edge), z));
+  members.push(assembler.findHorizontal(edge, assembler.lattice.levels[lift - 1]));
+  return members.filter((member) => member !== undefined);
+}
+
+function getHalfGap(before: Run<Edge> | undefined, after: Run<Edge> | undefined): number {
+  if (!before || !after) return Infinity;
+  const { axis, start } = after.items[0];
+  return (start[axis] - getLast(before.items).end[axis]) / 2;
 }
 
 /** Adds one member for each of `runs`, on doubles to the standards. A transom passes under the ledgers. */
@@ -72,33 +74,32 @@ function addLevel(
   { lift, z }: { lift: number; z: number },
   reaches: LedgerReaches,
 ): void {
-  const getHalfGap = (before?: Run<Edge>, after?: Run<Edge>): number => {
-    if (!before || !after) return Infinity;
-    const { axis, start } = after.items[0];
-    return (start[axis] - getLast(before.items).end[axis]) / 2;
-  };
-  const getMinOverhang = (edge: Edge, leg: LatticeLeg): number =>
-    MIN_TUBE_OVERHANG + (reaches.get(getReachKey(edge, leg, lift)) ?? 0);
-
   runs.forEach((run, index) => {
     const edges = run.items;
     const { kind } = edges[0];
+    const memberZ = kind === 'ledger' ? z : z - TUBE_DIAMETER;
     const legs = listLegs(edges);
+    const firstLeg = legs[0];
+    const lastLeg = getLast(legs);
+    const previousRun = index > 0 ? runs[index - 1] : undefined;
     const member = assembler.addCoupledMember(
       {
         role: kind,
         faceIndex,
         lift,
-        nodes: legs.map((leg) => createPoint(leg, kind === 'ledger' ? z : z - TUBE_DIAMETER)),
-        startOverhang: { min: getMinOverhang(edges[0], legs[0]), max: getHalfGap(runs[index - 1], run) },
-        endOverhang: { min: getMinOverhang(getLast(edges), getLast(legs)), max: getHalfGap(run, runs[index + 1]) },
-        endLegs: [legs[0], getLast(legs)],
+        nodes: legs.map(({ x, y }) => ({ x, y, z: memberZ })),
+        startOverhang: { min: getMinOverhang(reaches, edges[0], firstLeg, lift), max: getHalfGap(previousRun, run) },
+        endOverhang: {
+          min: getMinOverhang(reaches, getLast(edges), lastLeg, lift),
+          max: getHalfGap(run, runs[index + 1]),
+        },
+        endLegs: [firstLeg, lastLeg],
         neighbours: listNeighbourMembers(assembler, edges[edges.length >> 1], lift, z),
       },
       'double',
       legs.map((leg) => assembler.standards[leg.index]),
     );
-    for (const edge of edges) recordMember(assembler, edge, z, member);
+    edges.forEach((edge) => assembler.setHorizontal(edge, z, member));
   });
 }
 

@@ -70,18 +70,32 @@ function createCandidate(flight: Flight, boards: BoardSpan[], nominalStart: numb
   return { flight, start, end, head, foot };
 }
 
-function getCandidateCost(candidate: OpeningPosition, boards: BoardSpan[], run: number): number {
+/** Excludes the cost of cut boards, which is slow to find. */
+function getPositionCost(candidate: OpeningPosition, boards: BoardSpan[], run: number): number {
   const { flight, start, end, head, foot } = candidate;
   const { bayStart, bayEnd } = getBayExtent(flight);
   const headClearance = head > foot ? bayEnd - head : head - bayStart;
   return (
     headClearance +
-    layAroundOpenings(boards, [candidate]).filter((board) => board.isCut).length * COSTS.cutBoard +
     (headClearance < LADDER_INSETS.rails ? COSTS.ladderInRails : 0) +
     (Math.abs(head - foot) < run ? COSTS.steepLadder : 0) +
     (boards.some((board) => board.end > start && board.end < end) ? COSTS.obstructedOpening : 0) +
     (end - start > OPENING_LENGTH ? COSTS.oversizedTrapdoor : 0)
   );
+}
+
+/** Lays the boards only around a candidate that is the cheapest so far. A tie goes to the earlier candidate. */
+function findCheapestCandidate(candidates: OpeningPosition[], boards: BoardSpan[], run: number): OpeningPosition {
+  const costs = candidates.map((candidate) => getPositionCost(candidate, boards, run));
+  const laidIndexes = new Set<number>();
+  let index = costs.indexOf(getMin(costs));
+  while (!laidIndexes.has(index)) {
+    laidIndexes.add(index);
+    costs[index] +=
+      layAroundOpenings(boards, [candidates[index]]).filter((board) => board.isCut).length * COSTS.cutBoard;
+    index = costs.indexOf(getMin(costs));
+  }
+  return candidates[index];
 }
 
 function positionOpening(lattice: Lattice, flight: Flight, deckBoards: BoardSpan[]): OpeningPosition {
@@ -98,8 +112,7 @@ function positionOpening(lattice: Lattice, flight: Flight, deckBoards: BoardSpan
   const firstOnModule = boards[0].start + Math.ceil((bayStart - boards[0].start) / BOARD_MODULE) * BOARD_MODULE;
   const starts = [bayStart, lastStart, ...insetStarts, ...listIntegers(firstOnModule, lastStart, BOARD_MODULE)];
   const candidates = starts.map((start) => createCandidate(flight, boards, start, run));
-  const costs = candidates.map((candidate) => getCandidateCost(candidate, boards, run));
-  return candidates[costs.indexOf(getMin(costs))];
+  return findCheapestCandidate(candidates, boards, run);
 }
 
 /** Replaces the boards of `strips` that an opening interrupts. `latestOpenings` holds each cell's opening below. */
@@ -127,7 +140,7 @@ export function cutOpenings(
       const openStrips = isFrontBlocked
         ? fullStrips.slice(-OPENING_STRIP_COUNT)
         : fullStrips.slice(0, OPENING_STRIP_COUNT);
-      const opening = { ...position, strips: openStrips };
+      const opening = { strips: openStrips, ...position };
       latestOpenings.set(flight.cell, opening);
       return opening;
     })

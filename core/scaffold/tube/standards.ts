@@ -1,6 +1,6 @@
-import { createBox, createPoint } from '../geometry';
+import { createBasePlateShape, createPad, createPoint } from '../geometry';
 import { isInternalLeg, mergeFootLevels, type LatticeLeg } from '../layout/lattice';
-import { BASE_PLATE, TUBE_DIAMETER, type BoxShape, type Point3 } from '../model';
+import { TUBE_DIAMETER, type Point3 } from '../model';
 import { countAtMost, getMin, sortUnique } from '../sequences';
 import { ITEMS } from './catalogue';
 import { BOARD_THICKNESS, TOP_RAIL_HEIGHT } from './dimensions';
@@ -14,18 +14,13 @@ const SPLICE_REACH = 450;
 
 /** Adds a base plate at `base`. The sole board is bedded into the ground beneath it. */
 export function addBase(assembler: TubeAssembler, base: Point3, faceIndex: number): void {
-  const createPad = (halfX: number, halfY: number, height: number): BoxShape =>
-    createBox(
-      { x: base.x - halfX, y: base.y - halfY, z: base.z },
-      { x: base.x + halfX, y: base.y + halfY, z: base.z + height },
-    );
-  const plate = createPad(BASE_PLATE.halfWidth, BASE_PLATE.halfWidth, BASE_PLATE.thickness);
+  const plate = createBasePlateShape(base);
   assembler.addPart({ code: ITEMS.basePlate.code, role: 'basePlate', shape: plate, faceIndex, lift: 0 });
   if (!assembler.params.soleBoards) return;
 
   const { halfLength, halfWidth } = SOLE_BOARD;
   const isAlongX = assembler.lattice.blocks[faceIndex].direction.x !== 0;
-  const shape = createPad(isAlongX ? halfLength : halfWidth, isAlongX ? halfWidth : halfLength, -BOARD_THICKNESS);
+  const shape = createPad(base, isAlongX ? halfLength : halfWidth, isAlongX ? halfWidth : halfLength, -BOARD_THICKNESS);
   assembler.addPart({ code: ITEMS.soleBoard.code, role: 'soleBoard', shape, faceIndex, lift: 0 });
 }
 
@@ -41,12 +36,13 @@ function addSplice(assembler: TubeAssembler, leg: LatticeLeg, standard: Member, 
 function addStandard(assembler: TubeAssembler, leg: LatticeLeg): void {
   const { lattice, params, assembly, standards } = assembler;
   const { levels } = lattice;
-  const nodeLevels = sortUnique([
-    leg.baseZ,
-    ...mergeFootLevels(leg.edges),
-    ...levels.slice(getMin(leg.edges.map((edge) => edge.firstLift)), leg.lastLift + 1),
-    levels[leg.lastLift] + TOP_HEIGHTS[isInternalLeg(leg) ? 'internal' : 'perimeter'],
-  ]);
+  const nodeLevels = sortUnique(
+    [leg.baseZ].concat(
+      mergeFootLevels(leg.edges),
+      levels.slice(getMin(leg.edges.map((edge) => edge.firstLift)), leg.lastLift + 1),
+      levels[leg.lastLift] + TOP_HEIGHTS[isInternalLeg(leg) ? 'internal' : 'perimeter'],
+    ),
+  );
   const neighbours = leg.edges
     .map((edge) => standards[(edge.start === leg ? edge.end : edge.start).index])
     .filter(Boolean);
@@ -60,7 +56,7 @@ function addStandard(assembler: TubeAssembler, leg: LatticeLeg): void {
     neighbours,
   });
   standards[leg.index] = standard;
-  assembly.memberIndexes.set(leg, standard.partIndexes);
+  assembly.standardIndexes[leg.index] = standard.partIndexes;
 
   // A sleeve takes little tension, so joints are spliced if the scaffold is untied or they could not be staggered.
   const getLift = (joint: Point3): number => countAtMost(levels, joint.z);

@@ -1,5 +1,5 @@
-import { createBox, createPoint, getDirection, projectPoint, reverseDirection } from '../geometry';
-import { toWorld, type Placement } from '../layout/lattice';
+import { createPoint, getDirection, reverseDirection } from '../geometry';
+import { toWorld, toWorldBox, type Placement } from '../layout/lattice';
 import type { Point2 } from '../model';
 import { accumulateOffsets, divideEvenly, getLast } from '../sequences';
 import { layBoards } from './boardLengths';
@@ -34,7 +34,7 @@ export interface Barrier {
 function locatePosts({ posts }: Barrier, deckSide: Point2): { placement: Placement; offsets: number[] } {
   const origin = createPoint(posts[0], 0);
   const direction = getDirection(origin, createPoint(getLast(posts), 0));
-  const offsets = posts.map((post) => projectPoint(createPoint(post, 0), origin, direction));
+  const offsets = posts.map(({ x, y }) => (x - origin.x) * direction.x + (y - origin.y) * direction.y);
   return { placement: { origin, direction, inward: deckSide }, offsets };
 }
 
@@ -64,10 +64,7 @@ export function addToeBoards(assembler: TubeAssembler, barrier: Barrier, deckSid
   const topZ = z + BOARD_WIDTH;
   let previousIndex: number | null = null;
   for (const { code, start, end, isCut } of boards) {
-    const shape = createBox(
-      toWorld(placement, start, TUBE_RADIUS, z),
-      toWorld(placement, end, TUBE_RADIUS + BOARD_THICKNESS, topZ),
-    );
+    const shape = toWorldBox(placement, start, TUBE_RADIUS, z, end, TUBE_RADIUS + BOARD_THICKNESS, topZ);
     const partIndex = assembler.addPart({ code, role: 'toeBoard', shape, faceIndex, lift, isCut });
     offsets.forEach((offset, index) => {
       if (offset < start || offset > end) return;
@@ -90,13 +87,11 @@ export function addBrickGuards(assembler: TubeAssembler, barrier: Barrier, deckS
   const { faceIndex, lift } = barrier;
   const { placement, offsets } = locatePosts(barrier, deckSide);
   const z = assembler.lattice.levels[lift];
+  const topZ = z + TOP_RAIL_HEIGHT;
   const v = TUBE_RADIUS + BOARD_THICKNESS;
   const panelEdges = accumulateOffsets(divideEvenly(getLast(offsets), BRICK_GUARD.width));
   panelEdges.slice(1).forEach((end, index) => {
-    const shape = createBox(
-      toWorld(placement, panelEdges[index], v, z + DECK_SURFACE),
-      toWorld(placement, end, v + BRICK_GUARD.thickness, z + TOP_RAIL_HEIGHT),
-    );
+    const shape = toWorldBox(placement, panelEdges[index], v, z + DECK_SURFACE, end, v + BRICK_GUARD.thickness, topZ);
     assembler.addPart({ code: ITEMS.brickGuard.code, role: 'brickGuard', shape, faceIndex, lift });
   });
 }

@@ -86,6 +86,32 @@ export function chooseTubes(problem: JointProblem): StockLength[] {
   return tubes;
 }
 
+function haveSameItems(first: readonly number[], second: readonly number[]): boolean {
+  return first.length === second.length && first.every((value, index) => value === second[index]);
+}
+
+function isSameProblem(first: JointProblem, second: JointProblem): boolean {
+  return (
+    first.maxExcess === second.maxExcess &&
+    first.kind === second.kind &&
+    haveSameItems(first.jointedSpans, second.jointedSpans) &&
+    haveSameItems(first.nodeOffsets, second.nodeOffsets)
+  );
+}
+
+/** Returns a memoised `chooseTubes` for one drawing, most of whose lifts and legs repeat a few problems. */
+export function createTubeChooser(): (problem: JointProblem) => StockLength[] {
+  const choicesByLength = new Map<number, { problem: JointProblem; tubes: StockLength[] }[]>();
+  return (problem) => {
+    const choices = choicesByLength.get(problem.length) ?? [];
+    const existing = choices.find((choice) => isSameProblem(choice.problem, problem));
+    if (existing) return existing.tubes;
+    const tubes = chooseTubes(problem);
+    choicesByLength.set(problem.length, [...choices, { problem, tubes }]);
+    return tubes;
+  };
+}
+
 /** Returns the share of `excess` to put at the start: half, unless the slack at either end prevents it. */
 export function shareExcess(excess: number, startSlack: number, endSlack: number): number {
   return Math.floor(Math.min(startSlack, Math.max(excess / 2, excess - endSlack)));

@@ -1,5 +1,5 @@
 import type { Face, ScaffoldModel } from '../model';
-import { listFaceParts } from '../selection';
+import { createFaceFilter } from '../selection';
 import { formatLevel, listDrawnSolids } from './levels';
 import { collectFaults, type ViewOptions } from './partStyles';
 import { createUprightProjection } from './projection';
@@ -22,17 +22,23 @@ function createRows(face: Face, liftLevels: readonly number[], isForSheet: boole
 /** Draws one face as seen from outside, with x measured from its first grid line. */
 export function drawElevation(model: ScaffoldModel, faceIndex: number, options: ViewOptions = {}): View {
   const face = model.layout.faces[faceIndex];
-  // A neighbouring wall's ladder may lean into the shared corner, but belongs on that wall's elevation.
-  const parts = listFaceParts(model, faceIndex).filter(
-    (part) => part.role !== 'ladder' || part.faceIndex === faceIndex || model.type !== 'independent',
-  );
+  const faults = collectFaults(model, options);
+  const isOnFace = createFaceFilter(model, faceIndex);
+  const hasFaults = faults.parts.size > 0;
+  const parts = model.parts.filter((part) => {
+    const { role } = part;
+    // A fitting is drawn only as a fault.
+    if (role === 'fitting' && !hasFaults) return false;
+    // A neighbouring wall's ladder may lean into the shared corner, but belongs on that wall's elevation.
+    return role === 'ladder' && model.type === 'independent' ? part.faceIndex === faceIndex : isOnFace(part);
+  });
   const liftLevels = listLiftLevels(face, parts);
   const view = drawUprightView({
     title: /elevation/i.test(face.name) ? face.name : `${face.name} elevation`,
     projection: createUprightProjection(face.origin, face.direction),
     parts,
     solids: listDrawnSolids(model.layout),
-    faults: collectFaults(model, options),
+    faults,
     ground: face.ground.map(({ offset, z }) => ({ x: offset, y: -z })),
     liftLevels,
     rows: createRows(face, liftLevels, options.isForSheet ?? false),
