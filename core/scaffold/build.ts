@@ -18,7 +18,7 @@ import {
 import { listParamNames } from './paramNames';
 import { applyDefaults, paramsSchemas, type ScaffoldParams } from './params';
 import { groupParts } from './partGroups';
-import { ScaffoldError } from './ScaffoldError';
+import { assertPartCount, ScaffoldError } from './ScaffoldError';
 import type { SystemDefinition } from './system';
 import { createTitleBlock } from './titleBlock';
 import { tubeSystem } from './tube/tubeSystem';
@@ -62,6 +62,7 @@ function createModel(type: ScaffoldType, system: ScaffoldSystem, params: Scaffol
   definition.assertBuildable?.(params);
   const { lattice, layout } = createLayout(type, params, definition.getDimensions(params));
   const assembly = definition.assembleParts(type, params, lattice);
+  assertPartCount(assembly.parts.length);
   const partGroups = groupParts(assembly.parts, definition.catalogue);
   const scaffold = { type, params, lattice, layout, assembly, partGroups };
 

@@ -8,12 +8,13 @@ export interface PartGroup {
   parts: Part[];
   /** The parts with `isDetail` set. */
   details: Part[];
+  cutCount: number;
 }
 
 function createGroup(catalogue: Catalogue, code: string): PartGroup {
   const item = catalogue.get(code);
   if (!item) throw new Error(`The catalogue has no item with code "${code}".`);
-  return { item, parts: [], details: [] };
+  return { item, parts: [], details: [], cutCount: 0 };
 }
 
 /** Returns a group for each code that `parts` use, in the order of the catalogue. */
@@ -26,6 +27,7 @@ export function groupParts(parts: readonly Part[], catalogue: Catalogue): PartGr
       groups.set(part.code, group);
     }
     (part.isDetail ? group.details : group.parts).push(part);
+    if (part.isCut) group.cutCount += 1;
   });
   return [...catalogue.keys()].map((code) => groups.get(code)).filter((group) => group !== undefined);
 }

@@ -36,6 +36,13 @@ export function getIntervals(values: readonly number[]): number[] {
   return values.slice(1).map((value, index) => value - values[index]);
 }
 
+/** Returns the largest difference between neighbours of the ascending `values`, or 0 if there are fewer than two. */
+export function getMaxInterval(values: readonly number[]): number {
+  let max = 0;
+  for (let index = 1; index < values.length; index += 1) max = Math.max(max, values[index] - values[index - 1]);
+  return max;
+}
+
 /** The inverse of `getIntervals`. */
 export function accumulateOffsets(intervals: readonly number[], start: number = 0): number[] {
   const offsets = [start];

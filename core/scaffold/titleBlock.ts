@@ -1,9 +1,10 @@
-import { countBy } from 'lodash-es';
+import { groupBy, sumBy } from 'lodash-es';
 import { formatCount } from '../rules/text';
 import { countLoadedLifts, formatDutyClass } from './checks/loading';
 import { formatForce, formatMetres } from './format';
 import type { Fact, LoadExclusion, ScaffoldModel } from './model';
 import { OPTION_LABELS, SCAFFOLD_TYPE_LABELS, SYSTEM_LABELS, type ScaffoldSystem } from './options';
+import type { PartGroup } from './partGroups';
 import { findRuns, getLast, getMax, getSum, listIntegers, getIntervals } from './sequences';
 import type { BuiltScaffold, SystemDefinition } from './system';
 
@@ -75,12 +76,18 @@ function listComplianceFacts({ params: { compliance, location }, assembly }: Bui
   ];
 }
 
-function listSharedNotes({ params, lattice, assembly }: BuiltScaffold, exclusions: readonly LoadExclusion[]): string[] {
-  const cutCounts = countBy(
-    assembly.parts.filter((part) => part.isCut),
-    ({ shape }) => (shape.kind === 'tube' ? 'tube' : 'board'),
-  );
-  const cutParts = Object.entries(cutCounts).map(([noun, count]) => formatCount(count, noun));
+/** Returns phrases such as `2 tubes` and `1 board`. */
+function listCutParts(groups: readonly PartGroup[]): string[] {
+  const cutGroups = groups.filter(({ cutCount }) => cutCount > 0);
+  const groupsByNoun = groupBy(cutGroups, ({ parts }) => (parts[0].shape.kind === 'tube' ? 'tube' : 'board'));
+  return Object.entries(groupsByNoun).map(([noun, nounGroups]) => formatCount(sumBy(nounGroups, 'cutCount'), noun));
+}
+
+function listSharedNotes(
+  { params, lattice, assembly, partGroups }: BuiltScaffold,
+  exclusions: readonly LoadExclusion[],
+): string[] {
+  const cutParts = listCutParts(partGroups);
   const isSloping = lattice.plant === null && lattice.legs.some((leg) => leg.baseZ !== 0);
   const notes = [
     'Dimensions in millimetres, to tube centres.',

@@ -1,6 +1,6 @@
 import { formatCount } from '../../rules/text';
-import { hasLift, listStraightCells, type Edge } from '../layout/lattice';
-import { findRuns, getMax, getSum, listIntegers } from '../sequences';
+import { getLastLift, hasLift, listStraightCells, type Edge } from '../layout/lattice';
+import { findRuns, getSum, listIntegers } from '../sequences';
 import type { BuiltScaffold } from '../system';
 import { applyDesignCover, findMembers, getOutcome, type Finding, type Limit } from './result';
 
@@ -19,7 +19,7 @@ function measureBraceSpacing(scaffold: BuiltScaffold, frames: readonly Edge[][],
   const faultyEdges = new Set<Edge>();
   let bayCount = 1;
   for (const edges of frames) {
-    for (const lift of listIntegers(1, getMax(edges.map((edge) => edge.lastLift)))) {
+    for (const lift of listIntegers(1, getLastLift(edges))) {
       for (const { items } of findRuns(edges, (edge) => hasLift(edge, lift))) {
         const unbracedRuns = findRuns(items, (edge) => !isBraced(scaffold, edge, lift));
         const braceCount = items.length - getSum(unbracedRuns.map((run) => run.items.length));

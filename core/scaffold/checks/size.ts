@@ -3,7 +3,7 @@ import { formatMetres } from '../format';
 import type { Axis } from '../geometry';
 import { mergeFootLevels, type LatticeLeg } from '../layout/lattice';
 import { TUBE_DIAMETER } from '../model';
-import { getIntervals, getMax, getMin, getSum, sortUnique } from '../sequences';
+import { getIntervals, getMax, getMaxInterval, getMin, getSum, sortUnique } from '../sequences';
 import type { BuiltScaffold } from '../system';
 import { BOARD_WIDTH } from '../tube/dimensions';
 import { SHARED_LIMITS } from './limits';
@@ -47,16 +47,13 @@ export function checkHeight(scaffold: BuiltScaffold, builtInLimit: Limit): Findi
   };
 }
 
-/** Returns the longest length of `leg` between restraints in one direction, up to its lowest numbered lift. */
-function measureFirstLift(leg: LatticeLeg, levels: readonly number[]): number {
-  const measureAlong = (axis: Axis): number => {
-    const edges = leg.edges.filter((edge) => edge.axis === axis);
-    const firstZ = levels[getMin(edges.map((edge) => edge.firstLift))];
-    const footLevels = mergeFootLevels(edges);
-    if (footLevels.length === 0) return Math.abs(firstZ - leg.baseZ);
-    return getMax(getIntervals(sortUnique([leg.baseZ].concat(footLevels, firstZ))));
-  };
-  return Math.max(measureAlong('x'), measureAlong('y'));
+/** Returns the longest length of `leg` between restraints along `axis`, up to its lowest numbered lift. */
+function measureFirstLift({ edges, baseZ }: LatticeLeg, axis: Axis, levels: readonly number[]): number {
+  const axisEdges = edges.filter((edge) => edge.axis === axis);
+  const restraintLevels = mergeFootLevels(axisEdges);
+  restraintLevels.unshift(baseZ);
+  restraintLevels.push(levels[getMin(axisEdges.map((edge) => edge.firstLift))]);
+  return getMaxInterval(sortUnique(restraintLevels));
 }
 
 /** A fix proposes lifts that are multiples of `heightStep`. */
@@ -68,7 +65,9 @@ export function checkLiftHeight(
 ): Finding {
   const { params, lattice } = scaffold;
   const { legs, levels } = lattice;
-  const legLengths = legs.map((leg) => measureFirstLift(leg, levels));
+  const legLengths = legs.map((leg) =>
+    Math.max(measureFirstLift(leg, 'x', levels), measureFirstLift(leg, 'y', levels)),
+  );
   const heights = getIntervals(levels);
   const first = { name: 'The first lift', height: getMax([heights[0], ...legLengths]), limit: firstLimit };
   const upper = { name: 'A lift', height: getMax(heights.slice(1)), limit: upperLimit };

@@ -1,6 +1,6 @@
 /** Measures the ties as built. */
 import { hasLift, listPairs, listStraightCells, type Block, type LatticeLeg } from '../layout/lattice';
-import { getIntervals, getMax, getMin, sortUnique } from '../sequences';
+import { getMax, getMaxInterval, getMin, sortUnique } from '../sequences';
 import type { BuiltScaffold, BuiltTie } from '../system';
 
 /** Legs that are restrained together: one line of an elevation, or the whole of a shaft or platform. */
@@ -29,7 +29,7 @@ export interface TieSurvey {
 function createLine(legs: LatticeLeg[], ties: readonly BuiltTie[], lastLift: number): TiedLine {
   const baseZ = getMin(legs.map((leg) => leg.baseZ));
   const tiedLifts = ties.map((tie) => tie.lift);
-  const spacingUp = getMax(getIntervals(sortUnique([baseZ, ...ties.map((tie) => tie.z)])));
+  const spacingUp = getMaxInterval(sortUnique([baseZ].concat(ties.map((tie) => tie.z))));
   return { legs, tiedLifts, spacingUp, liftsAboveTopTie: lastLift - getMax(tiedLifts) };
 }
 

@@ -36,42 +36,39 @@ function createBands(legCoordinates: readonly number[]): Bands {
 }
 
 export function createTributaries(block: Block): Tributaries {
-  const edgeLegs = block.legs[0].concat(block.legs.map((line) => line[0]));
-  const { limits: xLimits, findBand: findXBand } = createBands(edgeLegs.map((leg) => leg.x));
-  const { limits: yLimits, findBand: findYBand } = createBands(edgeLegs.map((leg) => leg.y));
+  const sideLegs = block.legs[0].concat(block.legs.map((line) => line[0]));
+  const { limits: xLimits, findBand: findXBand } = createBands(sideLegs.map((leg) => leg.x));
+  const { limits: yLimits, findBand: findYBand } = createBands(sideLegs.map((leg) => leg.y));
   /** Indexed by x band, then y band. */
-  const weightsKg = xLimits.map(() => new Float64Array(yLimits.length));
-
-  const spreadAlongY = (column: Float64Array, minY: number, maxY: number, weightKg: number): void => {
-    let remainingKg = weightKg;
-    let band = findYBand(minY);
-    for (let y = minY; yLimits[band] < maxY; band += 1) {
-      const shareKg = (remainingKg * (yLimits[band] - y)) / (maxY - y);
-      column[band] += shareKg;
-      remainingKg -= shareKg;
-      y = yLimits[band];
-    }
-    column[band] += remainingKg;
-  };
+  const weightsKg = xLimits.map(() => yLimits.map(() => 0));
 
   return {
     addPointWeight: ({ x, y }, weightKg) => {
       weightsKg[findXBand(x)][findYBand(y)] += weightKg;
     },
     addSpreadWeight: ({ x: x1, y: y1 }, { x: x2, y: y2 }, weightKg) => {
-      const minX = x1 < x2 ? x1 : x2;
       const maxX = x1 < x2 ? x2 : x1;
       const minY = y1 < y2 ? y1 : y2;
       const maxY = y1 < y2 ? y2 : y1;
+      const firstYBand = findYBand(minY);
+      let x = x1 < x2 ? x1 : x2;
       let remainingKg = weightKg;
-      let band = findXBand(minX);
-      for (let x = minX; xLimits[band] < maxX; band += 1) {
-        const shareKg = (remainingKg * (xLimits[band] - x)) / (maxX - x);
-        spreadAlongY(weightsKg[band], minY, maxY, shareKg);
-        remainingKg -= shareKg;
-        x = xLimits[band];
+      for (let xBand = findXBand(x); x <= maxX; xBand += 1) {
+        const column = weightsKg[xBand];
+        const xLimit = xLimits[xBand];
+        let columnKg = xLimit < maxX ? (remainingKg * (xLimit - x)) / (maxX - x) : remainingKg;
+        remainingKg -= columnKg;
+        x = xLimit;
+
+        let yBand = firstYBand;
+        for (let y = minY, yLimit = yLimits[yBand]; yLimit < maxY; y = yLimit, yLimit = yLimits[yBand]) {
+          const shareKg = (columnKg * (yLimit - y)) / (maxY - y);
+          column[yBand] += shareKg;
+          columnKg -= shareKg;
+          yBand += 1;
+        }
+        column[yBand] += columnKg;
       }
-      spreadAlongY(weightsKg[band], minY, maxY, remainingKg);
     },
     getWeightKg: ({ x, y }) => weightsKg[findXBand(x)][findYBand(y)],
   };

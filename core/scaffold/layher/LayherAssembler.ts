@@ -17,7 +17,7 @@ export class LayherAssembler {
   readonly params: ScaffoldParams;
   readonly lattice: Lattice;
   readonly assembly: LayherAssembly = {
-    ratings: [],
+    ratings: { decksAndTransoms: [], accessDecks: [], narrowDecks: [] },
     deckBearers: new Map(),
     brackets: [],
     jacks: [],
@@ -89,25 +89,25 @@ export class LayherAssembler {
   }
 
   addPart({ code }: Stock, role: PartRole, shape: PartShape, { faceIndex, lift }: Owner): number {
-    return this.appendPart({ code, role, shape, faceIndex, lift, isMetal: role === 'board' });
+    return this.parts.push({ code, role, shape, faceIndex, lift, isMetal: role === 'board' }) - 1;
   }
 
   addTube({ code }: Stock, role: PartRole, start: Point3, end: Point3, { faceIndex, lift }: Owner): number {
     const shape = { kind: 'tube', start, end } as const;
-    return this.appendPart({ code, role, shape, faceIndex, lift, isMetal: false });
+    return this.parts.push({ code, role, shape, faceIndex, lift, isMetal: false }) - 1;
   }
 
   /** Adds a further shape of the part at `partIndex`. It is drawn but not counted. */
   addDetail(partIndex: number, role: PartRole, shape: PartShape): number {
     const { code, faceIndex, lift } = this.parts[partIndex];
-    return this.appendPart({ code, role, shape, faceIndex, lift, isDetail: true });
+    return this.parts.push({ code, role, shape, faceIndex, lift, isDetail: true }) - 1;
   }
 
   /** The fitting takes the face and lift of the part at `partIndex`, which it is fixed to. */
   addFitting({ code }: Stock, position: Point3, partIndex: number): number {
     const { faceIndex, lift } = this.parts[partIndex];
     const shape = { kind: 'point', position } as const;
-    return this.appendPart({ code, role: 'fitting', shape, faceIndex, lift, joins: [partIndex] });
+    return this.parts.push({ code, role: 'fitting', shape, faceIndex, lift, joins: [partIndex] }) - 1;
   }
 
   /** Returns the part index of the member of `span` at `height` above `level`. An existing member stays. */
@@ -118,6 +118,8 @@ export class LayherAssembler {
     if (existingIndex !== undefined) return existingIndex;
     const item = getFamilyItem(family, span.length);
     const partIndex = this.addTube(item, role, { x: start.x, y: start.y, z }, { x: end.x, y: end.y, z }, level);
+    // Every bay has members, so an oversized drawing is refused before it is complete.
+    assertPartCount(partIndex + 1);
     members.set(z, partIndex);
     if (z > start.topZ) start.topZ = z;
     if (z > end.topZ) end.topZ = z;
@@ -130,12 +132,6 @@ export class LayherAssembler {
 
   addRail(span: Span, level: Level, height: number): number {
     return this.addMember(LEDGERS, 'guardrail', span, level, height);
-  }
-
-  private appendPart(part: Part): number {
-    const partCount = this.parts.push(part);
-    assertPartCount(partCount);
-    return partCount - 1;
   }
 
   /** An edge along a deck may have no member of its own, so its standards light up with it. */

@@ -40,7 +40,7 @@ export function addAccessDeck(
   const types = ACCESS_DECK_TYPES.filter((type) => type.family.has(length));
   const { family, hasLadder, rating } = types.find((type) => type.rating.dutyClass >= params.dutyClass) ?? types[0];
   const deckIndex = assembler.addPart(getFamilyItem(family, length), 'board', shape, panel);
-  assembly.ratings.push({ kind: 'accessDeck', ...rating, partIndex: deckIndex });
+  assembly.ratings.accessDecks.push({ partIndex: deckIndex, ...rating });
 
   const locate = (distance: number, across: number, level: number): Point3 =>
     toWorld(bay, hatch.isAtRight ? length - distance : distance, v + across, level);

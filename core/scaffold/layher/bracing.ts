@@ -1,6 +1,6 @@
 import { createPoint, getDistance } from '../geometry';
-import { hasLift, isPanelClear, listStraightCells, type Edge } from '../layout/lattice';
-import { findRuns, getMax, listIntegers } from '../sequences';
+import { getLastLift, hasLift, isPanelClear, listStraightCells, type Edge } from '../layout/lattice';
+import { findRuns, listIntegers } from '../sequences';
 import { recordLift } from '../system';
 import { selectBracedGridFrames } from '../tube/bracing';
 import { findStock, TUBES } from '../tube/catalogue';
@@ -93,7 +93,7 @@ function selectClearEdges(
 
 function braceFrame(assembler: LayherAssembler, edges: readonly Edge[], faceIndex: number, bayInterval: number): void {
   const { levels } = assembler.lattice;
-  for (const lift of listIntegers(1, getMax(edges.map((edge) => edge.lastLift)))) {
+  for (const lift of listIntegers(1, getLastLift(edges))) {
     const level = { z: levels[lift], lift, faceIndex };
     const runs = findRuns(edges, (edge) => hasLift(edge, lift));
     for (const edge of runs.flatMap(({ items }) => selectClearEdges(assembler, items, lift, bayInterval))) {

@@ -1,5 +1,6 @@
-import { createPoint, getDirection, movePoint } from '../geometry';
+import { createPoint, reverseInPlan } from '../geometry';
 import { getOutwardNormal, isAtReentrantCorner, type Cell, type Edge, type LatticeLeg } from '../layout/lattice';
+import type { Point2 } from '../model';
 import type { ScaffoldParams } from '../params';
 import { BRACKETS, ITEMS } from './catalogue';
 import type { LayherAssembler } from './LayherAssembler';
@@ -8,8 +9,11 @@ import { hasCatchWall } from './roofCatch';
 import { BRACKET_STRUT_DROP, BRACKET_WIDTHS, CATCH_WALL_HEIGHT, FULL_LIFT_HEIGHT } from './sizes';
 import type { Level, Panel, Span } from './structure';
 
+const AXIS_DIRECTIONS = { x: { x: 1, y: 0 }, y: { x: 0, y: 1 } };
+
 interface BracketPlan extends Level {
   edge: Edge;
+  outward: Point2;
   width: number;
 }
 
@@ -20,8 +24,8 @@ function listBracketLifts(cell: Cell, selection: ScaffoldParams['insideBracketLi
 
 /** The brace of a wide bracket reaches one full lift down, so it fits no other lift height. */
 function addBracket(assembler: LayherAssembler, leg: LatticeLeg, plan: BracketPlan): Span {
-  const { edge, width, z, lift, faceIndex } = plan;
-  const tip = movePoint(createPoint(leg, z), createPoint(getOutwardNormal(edge), 0), width);
+  const { outward, width, z, lift, faceIndex } = plan;
+  const tip = { x: leg.x + outward.x * width, y: leg.y + outward.y * width, z };
   const span = assembler.getSpan(assembler.getUpright(leg), assembler.addUpright(tip, faceIndex, z, lift));
   const partIndex = assembler.addMember(BRACKETS, 'bracket', span, plan);
   assembler.addDetail(partIndex, 'bracket', {
@@ -52,14 +56,16 @@ function listBracketPlans(assembler: LayherAssembler): BracketPlan[] {
       const width = BRACKET_WIDTHS[edge.wall ? params.insideBrackets : params.outsideBrackets];
       if (width === 0 || !hasRoomForBrackets(assembler, edge)) return [];
       const lifts = listBracketLifts(edge.cells[0], edge.wall ? params.insideBracketLifts : params.outsideBracketLifts);
-      return lifts.map((lift) => ({ edge, width, lift, faceIndex, z: lattice.levels[lift] }));
+      const outward = getOutwardNormal(edge);
+      return lifts.map((lift) => ({ edge, outward, width, lift, faceIndex, z: lattice.levels[lift] }));
     }),
   );
 }
 
 /** The posts of a roof catch rise 2.0 m from their brackets, through the position of any bracket above them. */
-function omitAboveCatchWalls(assembler: LayherAssembler, plans: readonly BracketPlan[]): BracketPlan[] {
+function omitAboveCatchWalls(assembler: LayherAssembler, plans: BracketPlan[]): BracketPlan[] {
   const catchPlans = plans.filter((plan) => !plan.edge.wall && hasCatchWall(assembler, plan));
+  if (catchPlans.length === 0) return plans;
   const isAbove = ({ edge, z }: BracketPlan, lower: BracketPlan): boolean =>
     z > lower.z &&
     z <= lower.z + CATCH_WALL_HEIGHT &&
@@ -71,20 +77,28 @@ function omitAboveCatchWalls(assembler: LayherAssembler, plans: readonly Bracket
 /** Adds the brackets and returns their panels. A panel's `back` is on the standards and its `front` on the tips. */
 export function addBrackets(assembler: LayherAssembler): Panel[] {
   const brackets = new Map<string, Span>();
+  const getBracket = (leg: LatticeLeg, plan: BracketPlan): Span => {
+    const key = `${leg.index},${plan.edge.axis},${plan.lift}`;
+    const span = brackets.get(key) ?? addBracket(assembler, leg, plan);
+    brackets.set(key, span);
+    return span;
+  };
   return omitAboveCatchWalls(assembler, listBracketPlans(assembler)).map((plan): Panel => {
-    const { edge, width, z, lift, faceIndex } = plan;
-    const [left, right] = [edge.start, edge.end].map((leg) => {
-      const key = `${leg.index},${edge.axis},${lift}`;
-      const span = brackets.get(key) ?? addBracket(assembler, leg, plan);
-      brackets.set(key, span);
-      return span;
-    });
+    const { edge, outward, width, z, lift, faceIndex } = plan;
+    const left = getBracket(edge.start, plan);
+    const right = getBracket(edge.end, plan);
     const front = assembler.getSpan(left.end, right.end);
     const back = assembler.getEdgeSpan(edge);
     const origin = createPoint(left.end, 0);
-    const direction = getDirection(origin, createPoint(right.end, 0));
-    const inward = getDirection(origin, createPoint(left.start, 0));
-    const bay = { origin, direction, inward, front, back, left, right };
+    const bay = {
+      origin,
+      direction: AXIS_DIRECTIONS[edge.axis],
+      inward: reverseInPlan(outward),
+      front,
+      back,
+      left,
+      right,
+    };
     assembler.assembly.bracketDecks.push({ edge, width });
     const openSides = reliesOnWall(edge, lift, assembler.params) ? [front] : [];
     return { kind: 'bracket', bay, cell: edge.cells[0], z, lift, faceIndex, openSides };

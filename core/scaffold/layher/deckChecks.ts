@@ -58,12 +58,11 @@ function checkRatings(
 }
 
 export function checkDeckClasses(scaffold: LayherScaffold): Finding[] {
-  const selectRatings = (...kinds: LoadRating['kind'][]): LoadRating[] =>
-    scaffold.assembly.ratings.filter((rating) => kinds.includes(rating.kind));
+  const { decksAndTransoms, accessDecks, narrowDecks } = scaffold.assembly.ratings;
   return [
-    ...checkRatings(scaffold, selectRatings('steelDeck', 'transom'), 'deckClass', 'Decks and transoms'),
-    ...checkRatings(scaffold, selectRatings('accessDeck'), 'accessDeckClass', 'Access decks'),
-    ...checkRatings(scaffold, selectRatings('narrowDeck'), 'narrowDeckClass', 'Narrow decks'),
+    ...checkRatings(scaffold, decksAndTransoms, 'deckClass', 'Decks and transoms'),
+    ...checkRatings(scaffold, accessDecks, 'accessDeckClass', 'Access decks'),
+    ...checkRatings(scaffold, narrowDecks, 'narrowDeckClass', 'Narrow decks'),
   ];
 }
 

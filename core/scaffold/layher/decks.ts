@@ -1,4 +1,4 @@
-import { memoize } from 'lodash-es';
+import { mapValues } from 'lodash-es';
 import { toWorldBox } from '../layout/lattice';
 import type { BoxShape } from '../model';
 import { accumulateOffsets, getLast } from '../sequences';
@@ -28,11 +28,10 @@ export const DECK_COUNTS: Record<number, { wide: number; narrow: number }> = {
   3070: { wide: 9, narrow: 0 },
 };
 
-/** Returns the v coordinates of the sides of the decks. The small gaps between decks are drawn as part of them. */
-const listDeckOffsets = memoize((bayWidth: number): readonly number[] => {
-  const { wide, narrow } = DECK_COUNTS[bayWidth];
+/** The v coordinates of the sides of the decks on each bearer length. The small gaps are drawn as part of the decks. */
+const DECK_OFFSETS = mapValues(DECK_COUNTS, ({ wide, narrow }, bayWidth): readonly number[] => {
   const offsets = accumulateOffsets([...Array(wide).fill(DECK_WIDTH), ...Array(narrow).fill(NARROW_DECK_WIDTH)]);
-  const scale = (bayWidth - 2 * TUBE_RADIUS) / getLast(offsets);
+  const scale = (Number(bayWidth) - 2 * TUBE_RADIUS) / getLast(offsets);
   return offsets.map((offset) => TUBE_RADIUS + Math.round(offset * scale));
 });
 
@@ -43,7 +42,7 @@ export function addBearer(assembler: LayherAssembler, panel: Omit<Panel, 'openSi
   const partIndex = assembler.addMember(TRANSOMS, 'transom', span, panel);
   if (panel.kind === 'main' && panel.cell.boardedLifts.has(panel.lift)) {
     const dutyClass = getTransomClass(span.length, bay.front.length);
-    assembly.ratings.push({ kind: 'transom', dutyClass, isSourced: true, partIndex });
+    assembly.ratings.decksAndTransoms.push({ dutyClass, isSourced: true, partIndex });
   }
   if (assembly.deckBearers.has(partIndex)) return;
   assembly.deckBearers.set(partIndex, params.liftOffPreventers);
@@ -60,7 +59,7 @@ export function addDecks(assembler: LayherAssembler, panel: Panel): void {
   addBearer(assembler, panel, bay.left);
   addBearer(assembler, panel, bay.right);
 
-  const offsets = listDeckOffsets(bay.left.length);
+  const offsets = DECK_OFFSETS[bay.left.length];
   const bottomZ = z - DECK_THICKNESS;
   const createDeckShape = (firstIndex: number, deckCount: number): BoxShape =>
     toWorldBox(
@@ -84,6 +83,6 @@ export function addDecks(assembler: LayherAssembler, panel: Panel): void {
     const isWide = index < wideCount;
     const item = getFamilyItem(isWide ? DECKS : NARROW_DECKS, length);
     const partIndex = assembler.addPart(item, 'board', createDeckShape(index, 1), panel);
-    ratings.push({ kind: isWide ? 'steelDeck' : 'narrowDeck', dutyClass, isSourced: isWide, partIndex });
+    (isWide ? ratings.decksAndTransoms : ratings.narrowDecks).push({ dutyClass, isSourced: isWide, partIndex });
   }
 }

@@ -1,7 +1,7 @@
 /** Locked decks stiffen a lift in plan. Where there are none, plan braces do. */
 import { createPoint } from '../geometry';
-import { hasLift, type Block, type Cell } from '../layout/lattice';
-import { accumulateOffsets, divideEvenly, getMax, listIntegers } from '../sequences';
+import { getLastLift, hasLift, type Block, type Cell } from '../layout/lattice';
+import { accumulateOffsets, divideEvenly, listIntegers } from '../sequences';
 import { recordLift, type CatalogueItem } from '../system';
 import { PLAN_BRACES } from './catalogue';
 import type { LayherAssembler } from './LayherAssembler';
@@ -22,7 +22,7 @@ export function listCellGroups(block: Block, rowCount: number): Cell[][] {
 
 /** Returns the lifts at which `cells` exist but none is decked. */
 export function listUndeckedLifts(cells: readonly Cell[]): number[] {
-  return listIntegers(1, getMax(cells.map((cell) => cell.lastLift))).filter(
+  return listIntegers(1, getLastLift(cells)).filter(
     (lift) => cells.some((cell) => hasLift(cell, lift)) && !cells.some((cell) => cell.deckedLifts.has(lift)),
   );
 }

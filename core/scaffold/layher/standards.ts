@@ -1,4 +1,3 @@
-import { createPoint } from '../geometry';
 import { isInternalLeg } from '../layout/lattice';
 import { accumulateOffsets, countAtMost, getMax } from '../sequences';
 import { getFamilyItem, ITEMS, STANDARDS, TOP_STANDARDS, type Family } from './catalogue';
@@ -32,24 +31,24 @@ function getMaxTopLength({ lattice }: LayherAssembler, { leg, topZ, carriesCatch
 /** A leg that ends in the middle of a deck has no spigot to trip over. Joints that could lift are pinned. */
 export function addStandards(assembler: LayherAssembler, upright: Upright): void {
   const { lattice, params, assembly } = assembler;
-  const { leg, bracketLift, faceIndex, baseZ, topZ } = upright;
+  const { x, y, leg, bracketLift, faceIndex, baseZ, topZ } = upright;
   const isPost = bracketLift !== null;
   const bottomZ = isPost ? baseZ : getCollarZ(baseZ);
   const endsInDeck = leg !== null && isInternalLeg(leg) && topZ === lattice.levels[leg.lastLift];
   const topFamily = endsInDeck ? TOP_STANDARDS : STANDARDS;
   const lengths = divideHeight(topZ - bottomZ, topFamily, getMaxTopLength(assembler, upright));
-  const jointLevels = accumulateOffsets(lengths, bottomZ + ROSETTE_MARGIN);
+  const joints = accumulateOffsets(lengths, bottomZ + ROSETTE_MARGIN).map((z) => ({ x, y, z }));
   const isPinned = params.tieType === 'none' || params.cladding !== 'none' || upright.carriesCatchWall;
 
   const partIndexes = lengths.map((length, index) => {
     const item = getFamilyItem(index === lengths.length - 1 ? topFamily : STANDARDS, length);
-    const start = createPoint(upright, jointLevels[index]);
-    const shape = { kind: 'tube', start, end: createPoint(upright, jointLevels[index + 1]), nodes: ROSETTES } as const;
+    const start = joints[index];
+    const shape = { kind: 'tube', start, end: joints[index + 1], nodes: ROSETTES } as const;
     const lift = bracketLift ?? Math.min(countAtMost(lattice.levels, start.z), lattice.levels.length - 1);
     const partIndex = assembler.addPart(item, isPost ? 'post' : 'standard', shape, { faceIndex, lift });
     if (isPost || (isPinned && index > 0)) assembler.addFitting(ITEMS.lockingPin, start, partIndex);
     if (isPost) {
-      assembler.addDetail(partIndex, 'post', { kind: 'tube', start: createPoint(upright, baseZ), end: start });
+      assembler.addDetail(partIndex, 'post', { kind: 'tube', start: { x, y, z: baseZ }, end: start });
     }
     return partIndex;
   });

@@ -65,7 +65,6 @@ export interface Panel extends Level {
 }
 
 export interface LoadRating {
-  kind: 'steelDeck' | 'transom' | 'accessDeck' | 'narrowDeck';
   dutyClass: number;
   /** False if the class was not seen in any published source. */
   isSourced: boolean;
@@ -87,7 +86,7 @@ export interface BuiltCatchNet {
 }
 
 export interface LayherAssembly extends Assembly {
-  ratings: LoadRating[];
+  ratings: Record<'decksAndTransoms' | 'accessDecks' | 'narrowDecks', LoadRating[]>;
   /** The part indexes of the transoms and brackets that carry decks, and whether each has a lift-off preventer. */
   deckBearers: Map<number, boolean>;
   brackets: BuiltBracket[];

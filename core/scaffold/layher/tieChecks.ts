@@ -14,7 +14,7 @@ import { surveyTies } from '../checks/tieSurvey';
 import { formatMetres } from '../format';
 import type { Block } from '../layout/lattice';
 import { OPTION_LABELS } from '../options';
-import { getIntervals, getLast, getMax, listIntegers, sortUnique } from '../sequences';
+import { getLast, getMax, getMaxInterval, listIntegers, sortUnique } from '../sequences';
 import { getCollarZ } from './dimensions';
 import { LAYHER_SOURCES } from './limits';
 import type { LayherScaffold } from './structure';
@@ -53,8 +53,8 @@ function listLines({ lattice, assembly }: LayherScaffold): Line[] {
 
 /** Returns the longest rise from the collar to a tie, or between ties. Infinity if there is no tie. */
 function measureSpacing(collarZ: number, tieLevels: readonly number[]): number {
-  const levels = sortUnique([collarZ, ...tieLevels.filter((z) => z > collarZ)]);
-  return levels.length === 1 ? Infinity : getMax(getIntervals(levels));
+  const levels = sortUnique([collarZ].concat(tieLevels.filter((z) => z > collarZ)));
+  return levels.length === 1 ? Infinity : getMaxInterval(levels);
 }
 
 function findLineParts(scaffold: LayherScaffold, lines: readonly Line[]): number[] {
@@ -90,7 +90,7 @@ function checkPattern(scaffold: LayherScaffold, lines: readonly Line[]): Finding
   const faultyLines = lines.filter(({ block, index, collarZ, tieLevels }, position) => {
     if (index === 0 || index === block.bayCount) return measureSpacing(collarZ, tieLevels) > rowSpacing;
     const next = lines[position + 1];
-    const pairSpacing = measureSpacing(Math.max(collarZ, next.collarZ), [...tieLevels, ...next.tieLevels]);
+    const pairSpacing = measureSpacing(Math.max(collarZ, next.collarZ), tieLevels.concat(next.tieLevels));
     return measureSpacing(collarZ, tieLevels) > innerSpacing || pairSpacing > rowSpacing;
   });
   const spacing = formatMetres(getMax(lines.map((line) => measureSpacing(line.collarZ, line.tieLevels))));

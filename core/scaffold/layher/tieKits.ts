@@ -52,10 +52,11 @@ function addHook(assembler: LayherAssembler, { item, length, anchor, couplers }:
 /** Adds one tie made of `hooks`, with its symbol midway between their anchors. Adds nothing if there are none. */
 export function addTie(assembler: LayherAssembler, hooks: readonly Hook[], position: TiePosition): void {
   if (hooks.length === 0) return;
-  const [screwIndex] = hooks.map((hook) => addHook(assembler, hook, position));
-  const [first, last] = [hooks[0].anchor, getLast(hooks).anchor];
+  const screwIndexes = hooks.map((hook) => addHook(assembler, hook, position));
+  const first = hooks[0].anchor;
+  const last = getLast(hooks).anchor;
   const centre = { x: Math.round((first.x + last.x) / 2), y: Math.round((first.y + last.y) / 2), z: first.z };
-  const partIndex = assembler.addDetail(screwIndex, 'tie', { kind: 'point', position: centre });
+  const partIndex = assembler.addDetail(screwIndexes[0], 'tie', { kind: 'point', position: centre });
   const { block, line, lift, z } = position;
   assembler.assembly.ties.push({ block, line, lift, z, isReveal: false, anchorCount: hooks.length, partIndex });
 }
@@ -83,13 +84,15 @@ function planWallTie(assembler: LayherAssembler, wall: Wall, position: TiePositi
   const clampToWall = (offset: number): number =>
     clamp(offset, extent.start + ANCHOR_EDGE_DISTANCE, extent.end - ANCHOR_EDGE_DISTANCE);
   const locateAnchor = (offset: number): Point3 => toWorld(block, clampToWall(offset), wall.offset, z);
-  const [outer, inner] = block.rowOffsets.slice(-2).map((v) => toWorld(block, u, v, z));
+  const { rowOffsets } = block;
+  const inner = toWorld(block, u, getLast(rowOffsets), z);
   const anchor = locateAnchor(u);
   if (clampToWall(u) !== u) return planHook(anchor, [inner]);
 
+  const outer = toWorld(block, u, rowOffsets[rowOffsets.length - 2], z);
   const longTie = planHook(anchor, [inner, outer], MAX_LONG_TIE_LENGTH);
   if (longTie.length > 0) return longTie;
-  const wallDistance = wall.offset - getLast(block.rowOffsets);
+  const wallDistance = wall.offset - getLast(rowOffsets);
   if (wallDistance <= ALLROUND_TIE.maxWallDistance && hasTransom(assembler, position)) {
     return [{ item: ITEMS.allroundTie, length: ALLROUND_TIE.length, anchor, couplers: [inner] }];
   }

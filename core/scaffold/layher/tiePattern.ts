@@ -48,5 +48,5 @@ export function listTieRows(levels: readonly number[], lowestZ: number, rowSpaci
 
 /** Returns the top lift of the straight bays beside `line`. */
 export function getLineTopLift({ cells, bayCount }: Block, line: number): number {
-  return getMax(cells.slice(Math.max(line - 1, 0), Math.min(line + 1, bayCount)).map(([cell]) => cell.lastLift));
+  return getMax(cells.slice(Math.max(line - 1, 0), Math.min(line + 1, bayCount)).map((row) => row[0].lastLift));
 }

@@ -4,6 +4,7 @@ import { castRay, createPoint, getDirection, getDistance, movePoint } from '../g
 import { getOutwardNormal, type Block, type Wall } from '../layout/lattice';
 import { crossesPlant, MAX_PLANT_TIE_REACH } from '../layout/platform';
 import { TUBE_DIAMETER, type Bounds, type Point2, type Point3 } from '../model';
+import type { ScaffoldParams } from '../params';
 import { countAtMost, getLast, getMin, listIntegers } from '../sequences';
 import { ITEMS as TUBE_ITEMS, TUBES } from '../tube/catalogue';
 import { listTiedLifts } from '../tube/ties';
@@ -11,6 +12,7 @@ import { ITEMS } from './catalogue';
 import { getCollarZ } from './dimensions';
 import type { LayherAssembler } from './LayherAssembler';
 import { BRACKET_WIDTHS } from './sizes';
+import type { BuiltBracket } from './structure';
 import { addTie, addWallTie, planHook, TIE_DROP } from './tieKits';
 import { getLineTopLift, getRequiredPattern, listTieRows, TIE_PATTERNS } from './tiePattern';
 
@@ -18,13 +20,19 @@ import { getLineTopLift, getRequiredPattern, listTieRows, TIE_PATTERNS } from '.
 const MIN_PLANT_TIE_LEG_COUNT = 3;
 
 /** Returns the lifts of `line` that are tied whatever the pattern: wide brackets, the top deck and gable steps. */
-function listExtraLifts({ params, assembly }: LayherAssembler, block: Block, wall: Wall, line: number): number[] {
+function listExtraLifts(
+  params: ScaffoldParams,
+  wideBrackets: readonly BuiltBracket[],
+  block: Block,
+  wall: Wall,
+  line: number,
+): number[] {
   const topLift = getLineTopLift(block, line);
-  const bracketLifts = assembly.brackets
-    .filter(({ leg, width }) => width === BRACKET_WIDTHS.wide && block.legs[line].includes(leg))
+  const bracketLifts = wideBrackets
+    .filter(({ leg }) => block.legs[line].includes(leg))
     .flatMap(({ lift }) => [lift - 1, lift]);
   const topLifts = params.tieTopLift ? listIntegers(wall.liftCount, topLift) : [];
-  return [...bracketLifts, ...topLifts].filter((lift) => lift > 0 && lift <= topLift);
+  return bracketLifts.concat(topLifts).filter((lift) => lift > 0 && lift <= topLift);
 }
 
 function addWallTies(assembler: LayherAssembler, block: Block, wall: Wall): void {
@@ -36,19 +44,20 @@ function addWallTies(assembler: LayherAssembler, block: Block, wall: Wall): void
   const stairtowerLines = assembly.stairtowerCells.flatMap((cell) =>
     cell.block === block ? [cell.bay, cell.bay + 1] : [],
   );
+  const fullyTiedLines = [0, block.bayCount, ...stairtowerLines];
+  const wideBrackets = assembly.brackets.filter(({ width }) => width === BRACKET_WIDTHS.wide);
 
   for (const line of listIntegers(0, block.bayCount)) {
-    const isInEveryRow = innerSpacing === rowSpacing || [0, block.bayCount, ...stairtowerLines].includes(line);
+    const isInEveryRow = innerSpacing === rowSpacing || fullyTiedLines.includes(line);
     const collarZ = getCollarZ(getLast(block.legs[line]).baseZ);
     const topLift = getLineTopLift(block, line);
     const lineRows = rows.filter(
       ({ z, lift, index }) => z > collarZ && lift <= topLift && (isInEveryRow || (index + line) % 2 !== 0),
     );
-    const liftsByLevel = new Map([
-      ...lineRows.map(({ z, lift }) => [z, lift] as const),
-      ...listExtraLifts(assembler, block, wall, line).map((lift) => [levels[lift], lift] as const),
-    ]);
-    for (const [z, lift] of liftsByLevel) addWallTie(assembler, wall, { block, line, lift, z });
+    const liftsByLevel = new Map<number, number>();
+    lineRows.forEach(({ z, lift }) => liftsByLevel.set(z, lift));
+    listExtraLifts(params, wideBrackets, block, wall, line).forEach((lift) => liftsByLevel.set(levels[lift], lift));
+    liftsByLevel.forEach((lift, z) => addWallTie(assembler, wall, { block, line, lift, z }));
   }
 }
 

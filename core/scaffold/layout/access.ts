@@ -2,6 +2,7 @@
 import type { ScaffoldParams } from '../params';
 import { getMax, getMin, listIntegers } from '../sequences';
 import {
+  getLastLift,
   isAtReentrantCorner,
   listNeighbours,
   type Block,
@@ -52,6 +53,10 @@ function compareLadderCells(first: Cell, second: Cell, dimensions: SystemDimensi
   );
 }
 
+function findBestCell(cells: readonly Cell[], dimensions: SystemDimensions): Cell {
+  return cells.reduce((best, cell) => (compareLadderCells(cell, best, dimensions) < 0 ? cell : best));
+}
+
 function listChosenCells(blocks: readonly Block[], params: ScaffoldParams): Cell[] {
   return blocks.flatMap((block) => {
     const { ladderBay } = params.elevations[block.faceIndex];
@@ -74,9 +79,12 @@ export function planFlights(
   // A platform above one that is already reached, such as a gable step, takes a ladder instead of a second stair.
   const chooseCell = (platform: Cell[], lift: number): Cell => {
     const isAboveDeck = (cell: Cell): boolean => [...cell.deckedLifts].some((deckedLift) => deckedLift < lift);
-    platform.sort((first, second) => compareLadderCells(first, second, dimensions));
-    if (!hasStairs || isAboveDeck(platform[0])) return platform[0];
-    const cell = platform.find(({ front }) => !isAtReentrantCorner(front)) ?? platform[0];
+    const bestCell = findBestCell(platform, dimensions);
+    if (!hasStairs || isAboveDeck(bestCell)) return bestCell;
+    const clearCells = isAtReentrantCorner(bestCell.front)
+      ? platform.filter(({ front }) => !isAtReentrantCorner(front))
+      : [];
+    const cell = clearCells.length > 0 ? findBestCell(clearCells, dimensions) : bestCell;
     stairCells.add(cell);
     return cell;
   };
@@ -95,7 +103,7 @@ export function planFlights(
     for (const lift of [...landingLifts, toLift]) addFlight(cell, lift, isOutside);
   };
 
-  for (const lift of listIntegers(1, getMax(cells.map((cell) => cell.lastLift)))) {
+  for (const lift of listIntegers(1, getLastLift(cells))) {
     for (const platform of findPlatforms(cells, lift)) {
       const ladderCells = platform.filter((cell) => flightCounts.has(cell));
       if (ladderCells.length === 0) ladderCells.push(chooseCell(platform, lift));

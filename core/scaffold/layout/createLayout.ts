@@ -2,12 +2,12 @@ import type { Bounds, Layout } from '../model';
 import type { ScaffoldType } from '../options';
 import type { ScaffoldParams } from '../params';
 import { assertPartCount } from '../ScaffoldError';
-import { getLast, getMax, getMin, getSum } from '../sequences';
+import { getLast, getMin, getSum } from '../sequences';
 import { planFlights } from './access';
 import { createFace, type Site } from './faces';
 import { layoutBirdcage, layoutLiftShaft, layoutTower } from './grid';
 import { layoutIndependent } from './independent';
-import { listNeighbours, type Cell, type Edge, type Lattice, type SystemDimensions } from './lattice';
+import { getLastLift, listNeighbours, type Cell, type Edge, type Lattice, type SystemDimensions } from './lattice';
 import { findFrames, LatticeBuilder } from './LatticeBuilder';
 import { BASE_CLEARANCE, findLiftAbove } from './levels';
 import { crossesPlant, layoutPlatform, PLANT_TOP_CLEARANCE } from './platform';
@@ -25,7 +25,7 @@ const TYPE_LAYOUTS: Record<ScaffoldType, { layoutSite: LayOutSite; hasFootLift: 
 /** A corner bay is as tall as the taller bay beside it, and is decked wherever either is. */
 function matchCornerToNeighbours(corner: Cell): void {
   const neighbours = listNeighbours(corner);
-  corner.lastLift = getMax(neighbours.map((cell) => cell.lastLift));
+  corner.lastLift = getLastLift(neighbours);
   corner.boardedLifts = new Set(neighbours.flatMap((cell) => [...cell.boardedLifts]));
   corner.deckedLifts = new Set(neighbours.flatMap((cell) => [...cell.deckedLifts]));
 }
@@ -34,9 +34,9 @@ function assignEdgeLifts(edge: Edge, levels: readonly number[], plant: Bounds | 
   const { start, end } = edge;
   const plantZ = plant && crossesPlant(plant, start, end) ? plant.max.z : -Infinity;
   const minZ = Math.max(start.baseZ + BASE_CLEARANCE, end.baseZ + BASE_CLEARANCE, plantZ + PLANT_TOP_CLEARANCE);
-  edge.cells = edge.cells.filter(isBuilt);
+  if (plant) edge.cells = edge.cells.filter(isBuilt);
   edge.firstLift = findLiftAbove(levels, minZ);
-  edge.lastLift = getMax(edge.cells.map((cell) => cell.lastLift));
+  edge.lastLift = getLastLift(edge.cells);
   edge.isOverPlant = Math.min(start.baseZ, end.baseZ) < plantZ;
 }
 
@@ -62,8 +62,8 @@ export function createLayout(
   corners.forEach(matchCornerToNeighbours);
   for (const edge of builder.edges) assignEdgeLifts(edge, levels, plant);
   for (const leg of builder.legs.values()) {
-    leg.edges = leg.edges.filter(isBuilt);
-    leg.lastLift = getMax(leg.edges.map((edge) => edge.lastLift));
+    if (plant) leg.edges = leg.edges.filter(isBuilt);
+    leg.lastLift = getLastLift(leg.edges);
   }
 
   const { blocks } = builder;

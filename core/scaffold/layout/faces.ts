@@ -1,8 +1,8 @@
 import { reverseInPlan } from '../geometry';
 import type { Face, Solid } from '../model';
-import { getLast, getMax, listIntegers } from '../sequences';
+import { getLast, listIntegers } from '../sequences';
 import { getGroundZ, traceGround, type GroundProfile } from './ground';
-import { toWorld, type Cell, type LatticeLeg, type Placement } from './lattice';
+import { getLastLift, toWorld, type Cell, type LatticeLeg, type Placement } from './lattice';
 
 export interface FacePlan extends Placement {
   name: string;
@@ -41,9 +41,9 @@ export function createFace(plan: FacePlan, levels: readonly number[]): Face {
       label,
       offset: offset - first,
       groundZ: legs.find((leg) => leg.lastLift > 0)?.baseZ ?? getGroundZ(plan.ground, offset),
-      topZ: levels[getMax(legs.map((leg) => leg.lastLift))],
+      topZ: levels[getLastLift(legs)],
     })),
-    levels: listIntegers(1, getMax(plan.cells.map((cell) => cell.lastLift))).map((lift) => ({
+    levels: listIntegers(1, getLastLift(plan.cells)).map((lift) => ({
       lift,
       z: levels[lift],
       isBoarded: plan.cells.some((cell) => cell.boardedLifts.has(lift)),

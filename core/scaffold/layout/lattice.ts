@@ -182,6 +182,11 @@ export function hasLift(item: Edge | Cell, lift: number): boolean {
   return lift >= item.firstLift && lift <= item.lastLift;
 }
 
+/** Returns the highest `lastLift` of `items`, or 0 if there are none. */
+export function getLastLift(items: readonly { lastLift: number }[]): number {
+  return items.reduce((highest, { lastLift }) => (lastLift > highest ? lastLift : highest), 0);
+}
+
 /** False for a panel that plant fills. */
 export function isPanelClear(edge: Edge, lift: number): boolean {
   return hasLift(edge, lift) && !(edge.isOverPlant && lift === edge.firstLift);
@@ -219,9 +224,9 @@ export function isInternalLeg(leg: LatticeLeg): boolean {
 
 /** Returns the unit vector across `edge` that points away from `cell`. */
 export function getOutwardNormal(edge: Edge, { legs }: Cell = edge.cells[0]): Point2 {
-  const crossAxis = edge.axis === 'x' ? 'y' : 'x';
-  const sign = Math.sign(2 * edge.start[crossAxis] - legs[0][crossAxis] - legs[2][crossAxis]);
-  return crossAxis === 'x' ? { x: sign, y: 0 } : { x: 0, y: sign };
+  const { x, y } = edge.start;
+  if (edge.axis === 'x') return { x: 0, y: Math.sign(2 * y - legs[0].y - legs[2].y) };
+  return { x: Math.sign(2 * x - legs[0].x - legs[2].x), y: 0 };
 }
 
 /** Returns the ascending levels at which any of `edges` has a foot lift. */
@@ -234,8 +239,10 @@ export function mergeFootLevels(edges: readonly Edge[]): number[] {
 /** True if the scaffold turns outwards at either end of the boundary edge `edge`. */
 export function isAtReentrantCorner(edge: Edge): boolean {
   const normal = getOutwardNormal(edge);
-  const isOutside = ({ x, y }: Point2): boolean => (x - edge.start.x) * normal.x + (y - edge.start.y) * normal.y > 0;
-  return [...edge.start.edges, ...edge.end.edges].some(({ start, end }) => isOutside(start) || isOutside(end));
+  const facesPositive = normal.x + normal.y > 0;
+  const hasOutwardEdge = (leg: LatticeLeg): boolean =>
+    leg.edges.some((other) => other.axis !== edge.axis && (other.start === leg) === facesPositive);
+  return hasOutwardEdge(edge.start) || hasOutwardEdge(edge.end);
 }
 
 /** Returns the front-row cells of `block` without its corner bay. */

@@ -58,7 +58,9 @@ const NO_JOINTS: readonly never[] = [];
 export function findPartIndex(member: Member, position: Point3): number {
   const { partIndexes } = member;
   if (partIndexes.length === 1) return partIndexes[0];
-  return partIndexes[countAtMost(member.jointOffsets, getDotProduct(position, member.direction))];
+  const { jointOffsets } = member;
+  const offset = getDotProduct(position, member.direction);
+  return partIndexes[offset < jointOffsets[0] ? 0 : countAtMost(jointOffsets, offset)];
 }
 
 /** A ledger or rail may be jointed only to shorten its ends if it has an inner span for the sleeve. */
@@ -96,6 +98,7 @@ export class TubeAssembler {
       );
   }
 
+  /** Refuses an oversized drawing before it is complete. */
   addPart(part: Part): number {
     const partCount = this.parts.push(part);
     assertPartCount(partCount);

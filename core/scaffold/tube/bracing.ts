@@ -1,5 +1,6 @@
 import { createPoint, getDistance } from '../geometry';
 import {
+  getLastLift,
   getHighestGroundZ,
   isPanelClear,
   listPairs,
@@ -122,7 +123,7 @@ function braceFrame(assembler: TubeAssembler, edges: readonly Edge[], faceIndex:
   for (const z of mergeFootLevels(edges)) {
     braceLevel(0, z, (edge) => needsFootBrace(edge, z));
   }
-  for (const lift of listIntegers(1, getMax(edges.map((edge) => edge.lastLift)))) {
+  for (const lift of listIntegers(1, getLastLift(edges))) {
     const isClear = (edge: Edge): boolean => isPanelClear(edge, lift);
     braceLevel(lift, assembler.lattice.levels[lift], isClear);
   }

@@ -102,7 +102,8 @@ export const TUBE_CATALOGUE: Catalogue = new Map(
 
 /** Returns the shortest item of at least `length`, or the longest if none is long enough. */
 export function findStock<Item extends StockLength>(stock: readonly Item[], length: number): Item {
+  const lastIndex = stock.length - 1;
   let index = 0;
-  while (index < stock.length - 1 && stock[index].length < length) index += 1;
+  while (index < lastIndex && stock[index].length < length) index += 1;
   return stock[index];
 }

@@ -1,6 +1,6 @@
 import { toWorld, toWorldBox } from '../layout/lattice';
 import { TUBE_DIAMETER } from '../model';
-import { countAtMost, flatten, getIntervals, getLast, getMax, getMin, getSum } from '../sequences';
+import { countAtMost, flatten, getLast, getMaxInterval, getMin, getSum } from '../sequences';
 import { ITEMS } from './catalogue';
 import { listMainTransoms, type DeckPlan } from './deckPlan';
 import type { Strip } from './deckStrips';
@@ -81,7 +81,7 @@ export function addDeck(assembler: TubeAssembler, deck: DeckPlan): void {
   assembler.assembly.decks.push({
     mainBoardCount: Math.floor((10 * boardedWidth) / BOARD_WIDTH) / 10,
     insideBoardCount: insideStrips.length,
-    supportSpan: getMax(getIntervals(supports)),
+    supportSpan: getMaxInterval(supports),
     partIndexes: flatten(mainStrips.concat(insideStrips).map((strip) => addStrip(assembler, deck, strip, transoms))),
   });
 

@@ -2,9 +2,9 @@ import { formatCount } from '../../rules/text';
 import { isBraced } from '../checks/bracing';
 import { applyDesignCover, compareToMax, findMembers, findParts, getOutcome, type Finding } from '../checks/result';
 import { formatMetres } from '../format';
-import { isInternalLeg, listPairs, type Block, type LatticeLeg } from '../layout/lattice';
+import { getLastLift, isInternalLeg, listPairs, type Block, type LatticeLeg } from '../layout/lattice';
 import { DUTY_CLASSES, OPTION_LABELS } from '../options';
-import { findRuns, getMax, getSum, listIntegers } from '../sequences';
+import { findRuns, getSum, listIntegers } from '../sequences';
 import type { BuiltScaffold } from '../system';
 import { BIRDCAGE_SOURCE, LIMITS } from './limits';
 
@@ -12,7 +12,7 @@ import { BIRDCAGE_SOURCE, LIMITS } from './limits';
 function findUnbracedLegs(scaffold: BuiltScaffold, block: Block): LatticeLeg[] {
   const firstLift = scaffold.params.pavementLift ? 2 : 1;
   const allPairs = listPairs(block);
-  return listIntegers(firstLift, getMax(allPairs.map((pair) => pair.lastLift))).flatMap((lift) => {
+  return listIntegers(firstLift, getLastLift(allPairs)).flatMap((lift) => {
     const pairs = allPairs.filter((pair) => pair.lastLift >= lift);
     return findRuns(pairs, ({ edge }) => !isBraced(scaffold, edge, lift))
       .filter(

@@ -1,8 +1,16 @@
 import { createPoint, getDirection, reverseInPlan } from '../geometry';
 import { getProtection, type Protection } from '../layout/edgeProtection';
-import { getOutwardNormal, toWorld, type Edge, type Flight, type Frame, type LatticeLeg } from '../layout/lattice';
+import {
+  getLastLift,
+  getOutwardNormal,
+  toWorld,
+  type Edge,
+  type Flight,
+  type Frame,
+  type LatticeLeg,
+} from '../layout/lattice';
 import type { Point2 } from '../model';
-import { findRuns, flatten, getLast, getMax, type Run } from '../sequences';
+import { findRuns, flatten, getLast, type Run } from '../sequences';
 import { getInsideReach, MID_RAIL_HEIGHT, MIN_TUBE_OVERHANG, TOP_RAIL_HEIGHT } from './dimensions';
 import { locateGate } from './ladders';
 import { LIMITS } from './limits';
@@ -136,7 +144,7 @@ export function addEdgeProtection(assembler: TubeAssembler): void {
   const { lattice, params } = assembler;
   const gateFlights = lattice.flights.filter((flight) => flight.isOutside);
   for (const frame of lattice.frames) {
-    const lastLift = getMax(frame.edges.map((edge) => edge.lastLift));
+    const lastLift = getLastLift(frame.edges);
     for (let lift = 1; lift <= lastLift; lift += 1) {
       const isOpen = frame.edges.some((edge) => getProtection(edge, lift, params) !== 'none');
       if (isOpen) protectLift(assembler, frame, lift, gateFlights);

@@ -1,6 +1,7 @@
 /** Ledgers and main transoms. */
 import { createPoint } from '../geometry';
 import {
+  getLastLift,
   getOppositeSide,
   hasLift,
   isInternalLeg,
@@ -141,7 +142,7 @@ export function addHorizontals(assembler: TubeAssembler, decks: readonly DeckPla
       addLevel(assembler, frame, runs, { lift: 0, z }, reaches);
     }
     if (liesOnLedgers(frame)) continue;
-    const lastLift = getMax(frame.edges.map((edge) => edge.lastLift));
+    const lastLift = getLastLift(frame.edges);
     for (let lift = 1; lift <= lastLift; lift += 1) {
       const runs = findRuns(frame.edges, (edge) => hasLift(edge, lift));
       addLevel(assembler, frame, runs, { lift, z: lattice.levels[lift] }, reaches);

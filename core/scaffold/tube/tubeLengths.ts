@@ -1,5 +1,5 @@
 /** Chooses the stock tubes for a member that is longer than one tube. */
-import { TUBES, type StockLength } from './catalogue';
+import { findStock, TUBES, type StockLength } from './catalogue';
 
 /** A sleeve nearer than this to a node would foul its coupler. */
 const SLEEVE_CLEARANCE = 150;
@@ -51,7 +51,7 @@ function getExcessCost({ kind, maxExcess }: JointProblem, excess: number): numbe
 }
 
 /** Returns the cheapest sequence of tubes, by dynamic programming over the member's length in whole feet. */
-export function chooseTubes(problem: JointProblem): StockLength[] {
+function chooseTubes(problem: JointProblem): StockLength[] {
   const { nodeOffsets } = problem;
   const empty: Solution = { cost: 0, length: 0, span: 0, tube: null, previous: null };
   const partials: (Solution | undefined)[] = [empty];
@@ -59,20 +59,23 @@ export function chooseTubes(problem: JointProblem): StockLength[] {
 
   for (let feet = 0; feet < partials.length; feet += 1) {
     const previous = partials[feet];
-    if (!previous) continue;
+    if (!previous || previous.cost + COSTS.tube >= best.cost) continue;
     const baseCost =
       previous.cost + COSTS.tube + (feet > 0 ? getJointCost(problem, previous.length, previous.span) : 0);
-    if (baseCost >= best.cost) continue;
+    const remainingLength = problem.length - previous.length;
+    const lastTube = findStock(TUBES, remainingLength);
+    if (lastTube.length >= remainingLength) {
+      const cost = baseCost + getExcessCost(problem, lastTube.length - remainingLength);
+      if (cost < best.cost) {
+        best = { cost, length: previous.length + lastTube.length, span: 0, tube: lastTube, previous };
+      }
+    }
+    if (baseCost + COSTS.tube >= best.cost) continue;
+
     let { span } = previous;
-    for (let index = 0; index < TUBES.length; index += 1) {
+    for (let index = 0; index < TUBES.length && TUBES[index].length < remainingLength; index += 1) {
       const tube = TUBES[index];
       const length = previous.length + tube.length;
-      const excess = length - problem.length;
-      if (excess >= 0) {
-        const cost = baseCost + getExcessCost(problem, excess);
-        if (cost < best.cost) best = { cost, length, span: 0, tube, previous };
-        break;
-      }
       while (span < nodeOffsets.length && nodeOffsets[span] <= length) span += 1;
       const cost = baseCost + (span === previous.span ? COSTS.unsupportedTube : 0);
       if (cost < (partials[feet + tube.feet]?.cost ?? Infinity)) {

@@ -3,7 +3,7 @@ import type { Lattice } from '../layout/lattice';
 import type { Fact } from '../model';
 import type { ScaffoldType } from '../options';
 import type { ScaffoldParams } from '../params';
-import { assertPartCount, ScaffoldError } from '../ScaffoldError';
+import { ScaffoldError } from '../ScaffoldError';
 import { getMax } from '../sequences';
 import type { Assembly, BuiltScaffold, SystemDefinition } from '../system';
 import { addBracing } from './bracing';
@@ -42,8 +42,6 @@ function assembleParts(type: ScaffoldType, params: ScaffoldParams, lattice: Latt
       assembler.addPart({ code: ITEMS[params.cladding].code, role: params.cladding, shape, faceIndex, lift });
     }
   }
-  // Fittings are not counted as they are added.
-  assertPartCount(assembler.assembly.parts.length);
   return assembler.assembly;
 }
 

@@ -32,13 +32,15 @@ export function createEmptyBox(): Box {
 
 /** Mutates `box` to enclose `vertices`, which alternate x and y. */
 export function includeVertices(box: Box, vertices: readonly number[]): void {
-  for (let index = 0; index < vertices.length; index += 2) {
+  const { length } = vertices;
+  let { left, top, right, bottom } = box;
+  for (let index = 0; index < length; index += 2) {
     const x = vertices[index];
     const y = vertices[index + 1];
-    if (x < box.left) box.left = x;
-    if (x > box.right) box.right = x;
-    if (y < box.top) box.top = y;
-    if (y > box.bottom) box.bottom = y;
+    if (x < left) box.left = left = x;
+    if (x > right) box.right = right = x;
+    if (y < top) box.top = top = y;
+    if (y > bottom) box.bottom = bottom = y;
   }
 }
 

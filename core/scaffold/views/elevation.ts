@@ -24,11 +24,10 @@ export function drawElevation(model: ScaffoldModel, faceIndex: number, options: 
   const face = model.layout.faces[faceIndex];
   const faults = collectFaults(model, options);
   const isOnFace = createFaceFilter(model, faceIndex);
-  const hasFaults = faults.parts.size > 0;
   const parts = model.parts.filter((part) => {
     const { role } = part;
     // A fitting is drawn only as a fault.
-    if (role === 'fitting' && !hasFaults) return false;
+    if (role === 'fitting' && !faults.includesFittings) return false;
     // A neighbouring wall's ladder may lean into the shared corner, but belongs on that wall's elevation.
     return role === 'ladder' && model.type === 'independent' ? part.faceIndex === faceIndex : isOnFace(part);
   });

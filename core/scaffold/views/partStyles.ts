@@ -1,4 +1,5 @@
 import type { CheckResult, Part, PartRole, ScaffoldModel } from '../model';
+import { flatten } from '../sequences';
 import type { ShapeStyle } from './view';
 
 /** Null omits the part unless it is at fault. */
@@ -48,6 +49,7 @@ export interface ViewOptions {
 
 export interface Faults {
   parts: ReadonlySet<Part>;
+  includesFittings: boolean;
   limitLine: CheckResult['limitLine'];
 }
 
@@ -60,7 +62,10 @@ function listFaultyParts(model: ScaffoldModel, check: CheckResult): Part[] {
 
 export function collectFaults(model: ScaffoldModel, options: ViewOptions): Faults {
   const checks = options.checks ?? model.checks.filter((check) => !check.pass);
-  const parts = new Set<Part>();
-  for (const check of checks) for (const part of listFaultyParts(model, check)) parts.add(part);
-  return { parts, limitLine: checks.find((check) => check.limitLine)?.limitLine };
+  const partsByCheck = checks.map((check) => listFaultyParts(model, check));
+  return {
+    parts: new Set(flatten(partsByCheck)),
+    includesFittings: partsByCheck.some((parts) => parts[0]?.role === 'fitting'),
+    limitLine: checks.find((check) => check.limitLine)?.limitLine,
+  };
 }

@@ -22,7 +22,7 @@ export function createUprightProjection(origin: Point2, axis: Point2): Projectio
 export function projectBounds({ getX, getY }: Projection, { min, max }: Bounds): Box {
   const minX = getX(min);
   const maxX = getX(max);
-  return { left: Math.min(minX, maxX), top: getY(max), right: Math.max(minX, maxX), bottom: getY(min) };
+  return { left: minX < maxX ? minX : maxX, top: getY(max), right: minX < maxX ? maxX : minX, bottom: getY(min) };
 }
 
 export function projectPoints({ getX, getY }: Projection, points: readonly Point3[]): number[] {
