@@ -26,7 +26,10 @@ export function buildCheckSummary({ failCount, passCount, confirmCount, enteredC
   ];
   const text = counts
     .filter(([, count]) => count > 0)
-    .flatMap(([outcome, , label]) => [' · ', { text: label, color: tones[OUTCOME_TONES[outcome]].color }]);
+    .flatMap(([outcome, , label]) => [
+      ' · ',
+      { text: label, noWrap: true, color: tones[OUTCOME_TONES[outcome]].color },
+    ]);
   return { text: text.slice(1), bold: true };
 }
 

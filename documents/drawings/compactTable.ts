@@ -23,7 +23,7 @@ const compactLayout: CustomTableLayout = {
 function markSingleLines(cell: TableCell, width: number, fontSize: number): TableCell {
   if (typeof cell === 'string') return buildCellText(cell, width, fontSize);
   if (typeof cell !== 'object' || !('text' in cell) || typeof cell.text !== 'string') return cell;
-  return { ...cell, ...buildCellText(cell.text, width, fontSize) };
+  return Object.assign(buildCellText(cell.text, width, fontSize), cell);
 }
 
 /** A closely ruled table for short rows, whose cells may span columns and carry a fill. */

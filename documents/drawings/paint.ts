@@ -34,9 +34,9 @@ export function paintShapes(shapes: readonly Shape[], palette: Palette, { scale,
 /** pdfmake rotates text only inside an SVG. */
 function formatLabelsSvg(labels: readonly Label[], box: Box, palette: Palette, fontSize: number): string {
   const texts = labels.map((label) => {
-    const { transform, textAnchor } = getLabelAttributes(label, fontSize);
-    const attributes = `transform="${transform}" text-anchor="${textAnchor}" fill="${palette.labels[label.style]}"`;
-    return `<text ${attributes}>${escape(label.text)}</text>`;
+    const { x, y, transform, textAnchor } = getLabelAttributes(label, fontSize);
+    const position = `x="${x.toFixed(2)}" y="${y.toFixed(2)}"${transform ? ` transform="${transform}"` : ''}`;
+    return `<text ${position} text-anchor="${textAnchor}" fill="${palette.labels[label.style]}">${escape(label.text)}</text>`;
   });
   const [width, height] = [getWidth(box), getHeight(box)];
   return (

@@ -20,6 +20,8 @@ import { formatScale, type SheetView } from './sheetLayout';
 const PADDING = 10;
 const TEXT_WIDTH = getWidth(TITLE_BLOCK_BOX) - 2 * PADDING;
 const IDENTITY_VALUE_WIDTH = TEXT_WIDTH - 40;
+/** Allows for the number in front of a note. */
+const NOTE_WIDTH = TEXT_WIDTH - 16;
 const FACT_GAP = 6;
 const BORDER_WIDTH = 0.8;
 const LOGO_SIZE = 30;
@@ -53,11 +55,11 @@ function buildFacts(facts: readonly (Fact & { color?: string })[]): Content {
   const body = facts.map(({ label, value, color }): Content[] => [
     { text: label, color: colors.secondary, noWrap: true },
     {
-      ...buildWrappingText(value),
-      ...buildCellText(value, valueWidth, sheetFontSizes.body),
       color,
       bold: true,
       alignment: 'right',
+      ...buildWrappingText(value),
+      ...buildCellText(value, valueWidth, sheetFontSizes.body),
     },
   ]);
   return { table: { widths: ['auto', '*'], body }, layout: factLayout };
@@ -145,6 +147,7 @@ export function buildTitleBlock(
 ): Content[] {
   const { titleBlock, summary } = drawing.model;
   const listReference = `(sheet ${listSheetNumber})`;
+  const notes = titleBlock.notes.map((note) => buildCellText(note, NOTE_WIDTH, sheetFontSizes.note));
   const weight = { label: 'Weight to load', value: `${formatTonnes(drawing.loadList.totalWeightKg)} ${listReference}` };
   return [
     buildBorder(),
@@ -153,11 +156,11 @@ export function buildTitleBlock(
       ...buildPanel('SCAFFOLD', [buildFacts([...titleBlock.scaffold, weight])]),
       ...buildPanel('CHECKS', [
         buildCheckSummary(summary),
-        { text: `${summary.name} ${listReference}`, color: colors.secondary, margin: [0, 1, 0, 3] },
+        { text: `${summary.name} ${listReference}`, noWrap: true, color: colors.secondary, margin: [0, 1, 0, 3] },
         buildFacts(titleBlock.compliance),
       ]),
       ...buildPanel('KEY', buildKey(sheetViews)),
-      ...buildPanel('NOTES', [{ ol: [...titleBlock.notes], fontSize: sheetFontSizes.note, lineHeight: 1.1 }]),
+      ...buildPanel('NOTES', [{ ol: notes, fontSize: sheetFontSizes.note, lineHeight: 1.1 }]),
     ]),
     positionStack(SITE_TOP, buildSitePanel(drawing)),
     positionStack(IDENTITY_TOP, [buildIdentityFacts(drawing, sheetViews)]),
@@ -168,7 +171,7 @@ export function buildTitleBlock(
 export function buildSheetNumber({ fullReference }: BuiltDrawing, sheetNumber: number, sheetCount: number): Content {
   const columns: Content[] = [
     { text: fullReference, noWrap: true },
-    { text: `Sheet ${sheetNumber} of ${sheetCount}`, alignment: 'right' },
+    { text: `Sheet ${sheetNumber} of ${sheetCount}`, alignment: 'right', noWrap: true },
   ];
   const stack = [buildDivider(0), { columns, bold: true, fontSize: sheetFontSizes.reference }];
   return {

@@ -1,7 +1,7 @@
 import { sortBy, sumBy } from 'lodash-es';
 import { estimateTextWidth, type LabelSet } from './labels';
 import type { ShapeBatch } from './shapes';
-import type { AnnotationRow, Box, Callout, Mark, Point, Side } from './view';
+import type { AnnotationRow, Box, Callout, Label, Mark, Point, Side } from './view';
 
 /** `bounds`, `fontSize` and everything added to `batch` and `labelSet` are in output units. */
 export interface LayoutContext {
@@ -53,7 +53,7 @@ function layoutDimensions(context: LayoutContext, side: Side, positions: readonl
     estimateTextWidth(text, fontSize) + fontSize * 0.4 <= length * scale;
   const spans = groupEqualSpans(positions).flatMap((run) => {
     if (run.length === 1 || canFit(String(run[0].length), run[0].length)) {
-      return run.map((span) => ({ ...span, text: String(span.length) }));
+      return run.map(({ start, length }) => ({ start, length, text: String(length) }));
     }
     const length = sumBy(run, 'length');
     return { start: run[0].start, length, text: `${run.length} × ${Math.round(length / run.length)}` };
@@ -74,8 +74,8 @@ function layoutDimensions(context: LayoutContext, side: Side, positions: readonl
     batch.addSegment('dimension', x - tick, y + tick, x + tick, y - tick);
   }
   for (const { start, length, text } of spans) {
-    const point = getPoint(start + length / 2, textDirection * (canFit(text, length) ? 0.8 : -1));
-    labelSet.addLabel({ ...point, text, style: 'dimension', isVertical: isVerticalSide(side) });
+    const { x, y } = getPoint(start + length / 2, textDirection * (canFit(text, length) ? 0.8 : -1));
+    labelSet.addLabel({ x, y, text, style: 'dimension', isVertical: isVerticalSide(side) });
   }
   return fontSize * (1.4 + overflowDepth);
 }
@@ -100,10 +100,10 @@ function layoutGrid(context: LayoutContext, side: Side, marks: readonly Mark[], 
   const stemLength = fontSize * 0.5;
   for (const { position, text } of filterCrowdedMarks(marks, (radius * 2.1) / scale)) {
     const getPoint = (distance: number): Point => getRowPoint(bounds, side, position * scale, offset + distance);
-    const centre = getPoint(stemLength + radius);
-    if (!labelSet.addLabel({ ...centre, text, style: 'dimension', isVertical: false })) continue;
+    const { x, y } = getPoint(stemLength + radius);
+    if (!labelSet.addLabel({ x, y, text, style: 'dimension', isVertical: false })) continue;
     addLine(batch, getPoint(0), getPoint(stemLength));
-    batch.addCircle('dimension', centre.x, centre.y, radius);
+    batch.addCircle('dimension', x, y, radius);
   }
   return stemLength + radius * 2 + fontSize * 0.3;
 }
@@ -134,8 +134,9 @@ function layoutCallouts(context: LayoutContext, callouts: readonly Callout[], of
   for (const { x, y, text } of sortBy(callouts, (callout) => -callout.y)) {
     const textWidth = estimateTextWidth(text, fontSize);
     textY = Math.min(y * scale, textY - fontSize * 1.4);
-    const centre = { x: left + fontSize * 0.6 + textWidth / 2, y: textY };
-    if (!labelSet.addLabel({ ...centre, text, style: 'dimension', isVertical: false, isLeftAligned: true })) continue;
+    const textX = left + fontSize * 0.6 + textWidth / 2;
+    const label: Label = { x: textX, y: textY, text, style: 'dimension', isVertical: false, isLeftAligned: true };
+    if (!labelSet.addLabel(label)) continue;
     batch.addSegment('dimension', x * scale, y * scale, left - fontSize * 0.4, textY);
     batch.addSegment('dimension', left - fontSize * 0.4, textY, left + fontSize * 0.3, textY);
     depth = Math.max(depth, textWidth + fontSize);

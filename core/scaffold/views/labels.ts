@@ -29,22 +29,27 @@ export function truncateToWidth(text: string, fontSize: number, maxWidth: number
 
 export function getLabelBox({ text, x, y, isVertical }: Label, fontSize: number): Box {
   const length = estimateTextWidth(text, fontSize);
-  const [width, height] = isVertical ? [fontSize, length] : [length, fontSize];
+  const width = isVertical ? fontSize : length;
+  const height = isVertical ? length : fontSize;
   return createBox(x - width / 2, y - height / 2, width, height);
 }
 
+export interface LabelAttributes {
+  x: number;
+  y: number;
+  transform?: string;
+  textAnchor: 'start' | 'middle';
+}
+
 /** Returns the SVG attributes that position the label's text. */
-export function getLabelAttributes(
-  label: Label,
-  fontSize: number,
-): { transform: string; textAnchor: 'start' | 'middle' } {
+export function getLabelAttributes(label: Label, fontSize: number): LabelAttributes {
   const { y, isVertical, isLeftAligned } = label;
   const x = isLeftAligned ? getLabelBox(label, fontSize).left : label.x;
   const baselineOffset = (fontSize * CAP_HEIGHT_EMS) / 2;
-  const transform = isVertical
-    ? `translate(${(x + baselineOffset).toFixed(2)} ${y.toFixed(2)}) rotate(-90)`
-    : `translate(${x.toFixed(2)} ${(y + baselineOffset).toFixed(2)})`;
-  return { transform, textAnchor: isLeftAligned ? 'start' : 'middle' };
+  const textAnchor = isLeftAligned ? 'start' : 'middle';
+  // The position of rotated text is measured along the rotated axes.
+  if (isVertical) return { x: -y, y: x + baselineOffset, transform: 'rotate(-90)', textAnchor };
+  return { x, y: y + baselineOffset, textAnchor };
 }
 
 /** A set of labels in which no two overlap. */
