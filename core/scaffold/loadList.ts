@@ -1,7 +1,7 @@
 import type { PartOverride } from '../records/company/partOverride';
 import { getPanelArea } from './measures';
 import { LOAD_GROUP_LABELS, type LoadExclusion, type LoadLine, type LoadList } from './model';
-import type { ExtraLine } from './params';
+import type { ExtraLine } from './extraLine';
 import type { PartGroup } from './partGroups';
 import { getSum } from './sequences';
 

@@ -1,31 +1,10 @@
 /** A drawing's parameters. Lengths are integer millimetres, forces are kN, and every parameter has a default. */
 import * as z from 'zod';
 import * as fields from '../records/fields';
-import { formatMetres } from './format';
+import { createNumber } from './numberFields';
 import { listTieTypes, OPTION_LABELS, RANGES, type Option, type Range, type ScaffoldType } from './options';
 
 const CHOICE_MESSAGE = 'Choose one from the list.';
-
-/** A smaller non-zero length is taken to be metres sent as millimetres, and is refused. */
-const MIN_NON_ZERO_LENGTH = 20;
-
-function createLength({ min, max }: Range): z.ZodNumber {
-  const message = `Enter a size from ${formatMetres(min)} to ${formatMetres(max)}.`;
-  const schema = z.int(message).min(min, message).max(max, message);
-  if (min > 0) return schema;
-  return schema.refine(
-    (length) => length === 0 || length < min || Math.abs(length) >= MIN_NON_ZERO_LENGTH,
-    `Enter 0, or at least ${MIN_NON_ZERO_LENGTH} mm.`,
-  );
-}
-
-function createNumber(range: Range): z.ZodNumber {
-  const { min, max, unit } = range;
-  if (unit === 'count') return fields.createInteger(min, max);
-  if (unit === 'mm') return createLength(range);
-  const message = `Enter a number from ${min} to ${max}${unit === 'ratio' ? '' : ` ${unit}`}.`;
-  return z.number(message).min(min, message).max(max, message);
-}
 
 function createOptional<Value>(schema: z.ZodType<Value>): z.ZodDefault<z.ZodType<Value | null, unknown>> {
   return fields.allowBlank(schema).default(null);
@@ -107,14 +86,6 @@ export const complianceSchema = z.strictObject({
   designCovers: createList(createChoice('designCovers'), Object.keys(OPTION_LABELS.designCovers).length),
 });
 export type Compliance = z.output<typeof complianceSchema>;
-
-export const extraLineSchema = z.object({
-  code: fields.shortText.max(30, 'Keep this to 30 characters.').default(''),
-  name: fields.requireText('Say what to load.'),
-  qty: createNumber(RANGES.extraQuantity).default(1),
-  unitWeightKg: createNumber(RANGES.extraWeight).default(0),
-});
-export type ExtraLine = z.output<typeof extraLineSchema>;
 
 /** The defaults here are an independent's; `TYPE_DEFAULTS` overrides them for the other types. */
 const baseSchema = z.strictObject(

@@ -6,7 +6,7 @@ import { joinParts } from '@soleboard/core/rules/text';
 import { buildScaffold } from '@soleboard/core/scaffold/build';
 import { extendLoadList } from '@soleboard/core/scaffold/loadList';
 import type { DrawingInput, LoadList, ScaffoldModel } from '@soleboard/core/scaffold/model';
-import type { ExtraLine } from '@soleboard/core/scaffold/params';
+import type { ExtraLine } from '@soleboard/core/scaffold/extraLine';
 
 /** The input of both the A3 drawing and the A4 load list. */
 export interface DrawingDocumentData extends DrawingInput {

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { CheckOutcome } from '../../scaffold/model';
 import { RANGES } from '../../scaffold/options';
-import { extraLineSchema } from '../../scaffold/params';
+import { extraLineSchema } from '../../scaffold/extraLine';
 import { jobReference, type RecordDefinition } from '../definition';
 import * as fields from '../fields';
 import { ALL_ROLES, OFFICE_ROLES, type Role } from '../roles';

@@ -4,7 +4,7 @@ import { Sheet } from '@/components/frame';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { saveRecord } from '@/services/recordService';
 import type { RecordOf } from '@soleboard/core/records/registry';
-import { extraLineSchema, type ExtraLine } from '@soleboard/core/scaffold/params';
+import { extraLineSchema, type ExtraLine } from '@soleboard/core/scaffold/extraLine';
 import type { ReactElement } from 'react';
 
 const EMPTY_LINE: ExtraLine = { code: '', name: '', qty: 1, unitWeightKg: 0 };
