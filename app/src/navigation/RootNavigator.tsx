@@ -12,7 +12,8 @@ import type { ReactElement } from 'react';
 import { SignedInNavigator } from './SignedInNavigator';
 
 export function RootNavigator(): ReactElement {
-  const { status, user } = useSessionStore();
+  const status = useSessionStore((state) => state.status);
+  const user = useSessionStore((state) => state.user);
   const company = useRecord('companies', user?.companyId);
   const hasSynced = useQueueStore((state) => state.syncedAt !== null);
   const link = useSignInLink();

@@ -1,4 +1,5 @@
 import { ErrorBoundary } from '@/components/frame/ErrorBoundary';
+import { HistoryGate } from '@/components/frame/HistoryGate';
 import { useLayout } from '@/hooks/useLayout';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { memo, type ReactElement } from 'react';
@@ -15,7 +16,9 @@ const SectionScreen = memo(function SectionScreen({ section }: { section: AppSec
   return (
     <SectionContext value={section}>
       <ErrorBoundary>
-        <section.component />
+        <HistoryGate isExempt={section.name === 'Home'}>
+          <section.component />
+        </HistoryGate>
       </ErrorBoundary>
     </SectionContext>
   );

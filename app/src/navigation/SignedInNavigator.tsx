@@ -1,5 +1,6 @@
 import { Fill, LoadingState } from '@/components/common';
 import { ErrorBoundary } from '@/components/frame/ErrorBoundary';
+import { HistoryGate } from '@/components/frame/HistoryGate';
 import { useLayout } from '@/hooks/useLayout';
 import { navigationTheme } from '@/theme/libraryThemes';
 import { getFocusedRouteNameFromRoute, NavigationContainer, type Route } from '@react-navigation/native';
@@ -48,7 +49,11 @@ export function SignedInNavigator({ role }: { role: Role }): ReactElement {
       >
         <Stack.Navigator
           screenOptions={{ headerShown: false, freezeOnBlur: true }}
-          screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+          screenLayout={({ route, children }) => (
+            <ErrorBoundary>
+              <HistoryGate isExempt={route.name === 'Sections'}>{children}</HistoryGate>
+            </ErrorBoundary>
+          )}
           layout={({ state, children }) => (
             <View style={styles.shell}>
               {isWide && <Sidebar activeName={getActiveSectionName(state.routes)} />}

@@ -69,6 +69,10 @@ async function stopEngine(): Promise<void> {
   setActiveEngine(null);
 }
 
+function showSignedIn(): void {
+  useSessionStore.setState({ status: 'signedIn' });
+}
+
 function showSignedOut(notice: string | null): void {
   getDevice().crashReporter.setCompanyId(null);
   useSessionStore.setState({ status: 'signedOut', token: null, user: null, notice });
@@ -119,8 +123,8 @@ async function openSession(token: string, account: Account): Promise<void> {
   setActiveEngine(engine);
   crashReporter.setCompanyId(account.user.companyId);
   await loadDrafts();
-  await engine.start();
-  useSessionStore.setState({ status: 'signedIn' });
+  await engine.start(showSignedIn);
+  showSignedIn();
 }
 
 async function openStoredSession(): Promise<void> {

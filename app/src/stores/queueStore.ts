@@ -51,10 +51,18 @@ export interface QueueState {
   connection: 'online' | 'offline' | 'storageFull';
   /** When the device last held every change. Null until the first sync completes. */
   syncedAt: string | null;
+  /** True while the record store holds only the current work, and the rest is being read from the device. */
+  isHistoryLoading: boolean;
 }
 
 export function createQueueStore(): UseBoundStore<StoreApi<QueueState>> {
-  return create<QueueState>(() => ({ items: [], media: {}, connection: 'online', syncedAt: null }));
+  return create<QueueState>(() => ({
+    items: [],
+    media: {},
+    connection: 'online',
+    syncedAt: null,
+    isHistoryLoading: false,
+  }));
 }
 
 export const useQueueStore = createQueueStore();

@@ -3,6 +3,7 @@ import { useCompany } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
 import { useRecordMap } from '@/hooks/useRecords';
 import { useAppNavigation } from '@/navigation/hooks';
+import { useQueueStore } from '@/stores/queueStore';
 import { sizes, type Tone } from '@/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -24,7 +25,8 @@ export function GettingStarted(): ReactElement | null {
   const jobs = useRecordMap('jobs');
   const prices = useRecordMap('prices');
   const users = useRecordMap('users');
-  if (jobs.size > 0) return null;
+  const isHistoryLoading = useQueueStore((state) => state.isHistoryLoading);
+  if (jobs.size > 0 || isHistoryLoading) return null;
 
   const steps: SetupStep[] = [
     {

@@ -1,6 +1,7 @@
 import { SearchField, Stack } from '@/components/common';
 import { Screen, ScrollBody } from '@/components/frame';
 import { ErrorBoundary } from '@/components/frame/ErrorBoundary';
+import { HistoryGate } from '@/components/frame/HistoryGate';
 import { useIsOffice } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
 import { useToday } from '@/hooks/useToday';
@@ -60,7 +61,9 @@ export function HomeScreen(): ReactElement {
         {(hasQuery || isSearchFocused) && (
           <View style={hasQuery ? styles.results : styles.hidden}>
             <ErrorBoundary>
-              <SearchResults query={query} />
+              <HistoryGate>
+                <SearchResults query={query} />
+              </HistoryGate>
             </ErrorBoundary>
           </View>
         )}

@@ -4,7 +4,9 @@ import { isAbridged } from '@soleboard/core/records/abridgement';
 import type { Change } from '@soleboard/core/records/protocol';
 import type { Collection } from '@soleboard/core/records/registry';
 import type { Role } from '@soleboard/core/records/roles';
+import { getLondonDate } from '@soleboard/core/rules/calendar';
 import type { AccountStorage } from './AccountStorage';
+import { CurrentWorkIndex } from './CurrentWorkIndex';
 import { Mutex } from './Mutex';
 import { RecordStorage } from './RecordStorage';
 
@@ -28,6 +30,8 @@ export class RecordCache {
   position: FeedPosition = INITIAL_POSITION;
   private readonly mutex: Mutex;
   private readonly recordStorage: RecordStorage;
+  private readonly currentWorkIndex: CurrentWorkIndex;
+  private isIndexStale = true;
 
   constructor(
     private readonly storage: AccountStorage,
@@ -35,6 +39,21 @@ export class RecordCache {
   ) {
     this.mutex = new Mutex('records', tabs);
     this.recordStorage = new RecordStorage(storage);
+    this.currentWorkIndex = new CurrentWorkIndex(storage, this.recordStorage);
+  }
+
+  /** Reads only the current work, if it is indexed. It leaves `tables` and `position` for `load` to set. */
+  readCurrentWork(): Promise<{ tables: RecordTables; syncedAt: string } | null> {
+    return this.mutex.runExclusive(async () => {
+      const [{ syncedAt }, tables] = await Promise.all([this.readStoredPosition(), this.currentWorkIndex.readTables()]);
+      return syncedAt && tables ? { tables, syncedAt } : null;
+    });
+  }
+
+  async indexCurrentWork(): Promise<void> {
+    if (!this.isIndexStale) return;
+    this.isIndexStale = false;
+    await this.mutex.runExclusive(() => this.currentWorkIndex.rebuild(getLondonDate(new Date())));
   }
 
   load(): Promise<void> {
@@ -88,6 +107,7 @@ export class RecordCache {
   }
 
   private updateTables(changes: Change[]): void {
+    if (changes.length > 0) this.isIndexStale = true;
     const copies: Partial<Record<Collection, Map<string, object>>> = {};
     for (const { collection, id, record } of changes) {
       const table = (copies[collection] ??= new Map<string, object>(this.tables[collection]));

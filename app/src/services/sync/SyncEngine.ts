@@ -56,6 +56,8 @@ export class SyncEngine {
   /** Held while an item is in flight, so that tabs take turns to send. */
   private readonly sendMutex: Mutex;
   private unsubscribers: (() => void)[] = [];
+  /** Set until the stored data has been read. */
+  private opening: Promise<void> | null = null;
   private serverErrorCount = 0;
   private isCaughtUp = false;
   private isDeactivated = false;
@@ -78,20 +80,16 @@ export class SyncEngine {
     });
   }
 
-  /** Resolves once stored data is on screen; it does not wait for the network. */
-  async start(): Promise<void> {
-    const { queueStore, tabs, reportError } = this.options;
-    await Promise.all([this.cache.load(), this.queue.load(), this.media.load()]);
-    queueStore.setState({ syncedAt: this.cache.position.syncedAt, connection: 'online' });
-    this.publishRecords();
-    this.unsubscribers = compact([
-      queueStore.subscribe((state, previous) => {
-        if (state.items !== previous.items) this.publishRecords();
-      }),
-      tabs?.subscribe('queueChanged', () => void this.followSharedQueue().catch(reportError)),
-    ]);
+  /**
+   * Resolves once stored data is on screen; it does not wait for the network. With a long history, it first publishes
+   * only the current work and calls `handleCurrentWork`.
+   */
+  async start(handleCurrentWork: () => void = noop): Promise<void> {
+    this.opening = this.openStoredData(handleCurrentWork);
+    await this.opening;
+    this.opening = null;
     this.reconnect();
-    this.media.removeExpiredFiles().catch(reportError);
+    this.media.removeExpiredFiles().catch(this.options.reportError);
   }
 
   async stop(): Promise<void> {
@@ -119,6 +117,7 @@ export class SyncEngine {
   }
 
   reconnect(): void {
+    if (this.opening) return;
     this.isCaughtUp = false;
     this.sendLoop.wake();
     this.feedLoop.restart();
@@ -126,6 +125,7 @@ export class SyncEngine {
 
   async enqueue(write: QueuedWrite): Promise<QueueItem> {
     const item = await this.queue.add(write);
+    await this.opening;
     this.sendLoop.wake();
     return item;
   }
@@ -139,6 +139,36 @@ export class SyncEngine {
   async storeFetchedRecords(changes: Change[]): Promise<void> {
     await this.cache.applyFetchedRecords(changes);
     this.publishRecords();
+    await this.indexCurrentWork();
+  }
+
+  private async openStoredData(handleCurrentWork: () => void): Promise<void> {
+    const { recordStore, queueStore, tabs, reportError } = this.options;
+    const [currentWork] = await Promise.all([this.cache.readCurrentWork(), this.queue.load(), this.media.load()]);
+    // A queued write could make an old job current again.
+    if (currentWork && this.queue.items.length === 0) {
+      queueStore.setState({ syncedAt: currentWork.syncedAt, isHistoryLoading: true });
+      recordStore.setState(currentWork.tables);
+      handleCurrentWork();
+    }
+    await this.cache.load();
+    this.publishRecords();
+    queueStore.setState({ syncedAt: this.cache.position.syncedAt, connection: 'online', isHistoryLoading: false });
+    this.unsubscribers = compact([
+      queueStore.subscribe((state, previous) => {
+        if (state.items !== previous.items) this.publishRecords();
+      }),
+      tabs?.subscribe('queueChanged', () => void this.followSharedQueue().catch(reportError)),
+    ]);
+  }
+
+  /** Without the index the next start is only slower, so a full device is not reported. */
+  private async indexCurrentWork(): Promise<void> {
+    try {
+      await this.cache.indexCurrentWork();
+    } catch (error) {
+      if (!(error instanceof UserError)) this.options.reportError(error);
+    }
   }
 
   private publishRecords(): void {
@@ -256,6 +286,7 @@ export class SyncEngine {
         role: page.user.role,
         syncedAt: page.hasMore ? syncedAt : new Date().toISOString(),
       });
+      if (!page.hasMore) await this.indexCurrentWork();
     }
 
     this.isCaughtUp = !hasNewRole && !page.hasMore && !signal.aborted;
