@@ -1,5 +1,6 @@
 import { useRecordStore } from '@/stores/recordStore';
 import type { Collection, RecordOf } from '@soleboard/core/records/registry';
+import { useCallback } from 'react';
 
 type Table<Name extends Collection> = ReadonlyMap<string, RecordOf<Name>>;
 export type RecordIndex<Name extends Collection> = ReadonlyMap<unknown, readonly RecordOf<Name>[]>;
@@ -37,7 +38,7 @@ function getFieldIndex<Name extends Collection>(table: Table<Name>, field: keyof
 }
 
 export function useRecordMap<Name extends Collection>(collection: Name): Table<Name> {
-  return useRecordStore((tables) => tables[collection]);
+  return useRecordStore(useCallback((tables) => tables[collection], [collection]));
 }
 
 export function useRecord<Name extends Collection>(

@@ -1,4 +1,5 @@
-import { getLondonDate, type CalendarDate } from '@soleboard/core/rules/calendar';
+import { getLondonDate, HOUR_MS, type CalendarDate } from '@soleboard/core/rules/calendar';
+import { memoizeLast } from '@soleboard/core/rules/memoize';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
@@ -13,8 +14,11 @@ function subscribeToClock(listener: () => void): () => void {
   };
 }
 
+/** London's date changes only on the hour, and every row of a list asks for it. */
+const getDateOfHour = memoizeLast((epochHours: number): CalendarDate => getLondonDate(new Date(epochHours * HOUR_MS)));
+
 export function getToday(): CalendarDate {
-  return getLondonDate(new Date());
+  return getDateOfHour(Math.floor(Date.now() / HOUR_MS));
 }
 
 /** Returns London's date, and re-renders when it changes. */

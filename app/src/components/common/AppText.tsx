@@ -1,7 +1,7 @@
 import { colors, textStyles, tones, type Tone } from '@/theme';
+import { mapValues } from 'lodash-es';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, type TextProps } from 'react-native';
-import { Text } from 'react-native-paper';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof textStyles;
@@ -15,7 +15,7 @@ interface AppTextProps extends TextProps {
 export const AppText = memo(function AppText({
   variant = 'body',
   tone,
-  color = tone && tones[tone].color,
+  color,
   align,
   isNumeric,
   style,
@@ -28,6 +28,7 @@ export const AppText = memo(function AppText({
       style={[
         styles.text,
         styles[variant],
+        tone && toneStyles[tone],
         color !== undefined && { color },
         align && { textAlign: align },
         isNumeric && styles.numeric,
@@ -39,8 +40,10 @@ export const AppText = memo(function AppText({
   );
 });
 
+const toneStyles = StyleSheet.create(mapValues(tones, ({ color }) => ({ color })));
+
 const styles = StyleSheet.create({
   ...textStyles,
-  text: { color: colors.ink, flexShrink: 1 },
+  text: { color: colors.ink, flexShrink: 1, fontWeight: 'normal', textAlign: 'left', writingDirection: 'ltr' },
   numeric: { fontVariant: ['tabular-nums'], flexShrink: 0 },
 });

@@ -11,10 +11,10 @@ import { Screen } from '@/components/frame';
 import { jobStatuses } from '@/components/jobs/jobStatuses';
 import { useIsOffice } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
+import { useSearchMatches } from '@/hooks/useSearchMatches';
 import { useAppNavigation } from '@/navigation/hooks';
 import { sizes } from '@/theme';
 import { JOB_STATUSES, type JobStatus } from '@soleboard/core/records/jobs/job';
-import { createSearchMatcher } from '@soleboard/core/rules/search';
 import { formatCount, formatJobReference, joinParts } from '@soleboard/core/rules/text';
 import { partition } from 'lodash-es';
 import { memo, useMemo, useState, type ReactElement } from 'react';
@@ -67,11 +67,14 @@ export function JobsScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState<StatusFilter>('all');
 
-  const sortedRows = useMemo(() => partition(rows, (row) => row.job.status !== 'closed').flat(), [rows]);
-  const matches = useMemo(() => {
-    const matchesQuery = createSearchMatcher(query);
-    return sortedRows.filter((row) => (status === 'all' || row.job.status === status) && matchesQuery(row.searchText));
-  }, [sortedRows, query, status]);
+  const statusRows = useMemo(
+    () =>
+      status === 'all'
+        ? partition(rows, ({ job }) => job.status !== 'closed').flat()
+        : rows.filter(({ job }) => job.status === status),
+    [rows, status],
+  );
+  const matches = useSearchMatches(statusRows, query);
 
   const openJob = ({ job }: JobRow): void => navigation.navigate('Job', { jobId: job.id });
   const addAction = isOffice && {

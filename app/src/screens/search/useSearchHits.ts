@@ -1,6 +1,6 @@
 import { useRecords } from '@/hooks/useRecords';
 import type { RecordOf } from '@soleboard/core/records/registry';
-import { buildSearchText, createSearchMatcher } from '@soleboard/core/rules/search';
+import { buildSearchText, findMatches } from '@soleboard/core/rules/search';
 import { formatInvoiceReference, formatQuoteReference } from '@soleboard/core/rules/text';
 import { useMemo } from 'react';
 import { useJobRows, type JobRow } from '../jobs/useJobRows';
@@ -18,16 +18,6 @@ export interface SearchHits {
   quotes: SearchHit<RecordOf<'quotes'>>[];
   invoices: SearchHit<RecordOf<'invoices'>>[];
   scaffolds: SearchHit<RecordOf<'scaffolds'>>[];
-}
-
-function takeMatches<Entry extends { searchText: string }>(entries: readonly Entry[], query: string): Entry[] {
-  const matchesQuery = createSearchMatcher(query);
-  const matches: Entry[] = [];
-  for (const entry of entries) {
-    if (matchesQuery(entry.searchText)) matches.push(entry);
-    if (matches.length === MAX_HIT_COUNT) break;
-  }
-  return matches;
 }
 
 /** Returns the newest matches of each kind. A record matches by its own reference or by its job's site and client. */
@@ -57,10 +47,10 @@ export function useSearchHits(query: string): SearchHits {
 
   return useMemo(
     () => ({
-      jobs: takeMatches(index.jobs, query),
-      quotes: takeMatches(index.quotes, query),
-      invoices: takeMatches(index.invoices, query),
-      scaffolds: takeMatches(index.scaffolds, query),
+      jobs: findMatches(index.jobs, query, MAX_HIT_COUNT),
+      quotes: findMatches(index.quotes, query, MAX_HIT_COUNT),
+      invoices: findMatches(index.invoices, query, MAX_HIT_COUNT),
+      scaffolds: findMatches(index.scaffolds, query, MAX_HIT_COUNT),
     }),
     [index, query],
   );

@@ -2,10 +2,10 @@ import { EmptyState, FigureTile, Inline, RecordList, TabStrip } from '@/componen
 import { Screen } from '@/components/frame';
 import { useLayout } from '@/hooks/useLayout';
 import { useRecords } from '@/hooks/useRecords';
+import { useSearchMatches } from '@/hooks/useSearchMatches';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { QuoteState } from '@soleboard/core/quotes/quoteState';
 import { formatPenceCompact } from '@soleboard/core/rules/money';
-import { createSearchMatcher } from '@soleboard/core/rules/search';
 import { formatCount } from '@soleboard/core/rules/text';
 import { round, sumBy } from 'lodash-es';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -28,10 +28,8 @@ export function QuotesScreen(): ReactElement {
   const [filter, setFilter] = useState<QuoteState | 'all'>('all');
   const [isChoosingJob, setIsChoosingJob] = useState(false);
 
-  const matches = useMemo(() => {
-    const matchesQuery = createSearchMatcher(query);
-    return rows.filter((row) => (filter === 'all' || row.state === filter) && matchesQuery(row.searchText));
-  }, [rows, query, filter]);
+  const filteredRows = useMemo(() => rows.filter((row) => filter === 'all' || row.state === filter), [rows, filter]);
+  const matches = useSearchMatches(filteredRows, query);
 
   const openQuote = ({ quote }: QuoteRow): void => navigation.navigate('Quote', { quoteId: quote.id });
   const addAction = { label: 'New quote', icon: 'plus' as const, onPress: () => setIsChoosingJob(true) };
