@@ -3,7 +3,7 @@ import { chromiumArguments, findChromium } from './dev/chromium';
 
 /** Run by `npm run test:screens` instead of `npm test`, which must finish in ten minutes on two cores. */
 const SCREENS_SUITE =
-  '{accessibility,closedJob,drawingCanvas,jobLifecycle,keyboard,overlays,records,safety,tabs,transfer}.spec.js';
+  '{accessibility,closedJob,drawingCanvas,jobLifecycle,keyboard,longHistory,overlays,records,safety,tabs,transfer}.spec.js';
 
 export default defineConfig({
   testDir: 'test/browser',

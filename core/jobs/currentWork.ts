@@ -19,7 +19,7 @@ function canHaveHireDue(
 }
 
 /** A job is history once it is closed, with nothing standing, booked, unbilled or unpaid from `today` onwards. */
-export function findCurrentJobIds(listRecords: RecordLister, today: CalendarDate): Set<string> {
+function findCurrentJobIds(listRecords: RecordLister, today: CalendarDate): Set<string> {
   const invoices = listRecords('invoices');
   const hireInvoicesByJob = groupBy(
     invoices.filter((invoice) => invoice.hireWeeksFrom),

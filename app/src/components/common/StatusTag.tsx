@@ -1,4 +1,5 @@
 import { radii, sizes, space, tones, type Tone } from '@/theme';
+import { mapValues } from 'lodash-es';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
@@ -14,7 +15,7 @@ export interface Status {
 export const StatusTag = memo(function StatusTag({ label, tone, icon }: Status): ReactElement {
   return (
     <View style={styles.container}>
-      <View style={[styles.tag, { backgroundColor: tones[tone].tint }]}>
+      <View style={[styles.tag, tintStyles[tone]]}>
         <Icon name={icon} size={sizes.iconSmall} color={tones[tone].color} />
         <AppText variant="caption" tone={tone}>
           {label}
@@ -23,6 +24,8 @@ export const StatusTag = memo(function StatusTag({ label, tone, icon }: Status):
     </View>
   );
 });
+
+const tintStyles = StyleSheet.create(mapValues(tones, ({ tint }) => ({ backgroundColor: tint })));
 
 const styles = StyleSheet.create({
   container: { flexDirection: 'row', flexShrink: 1 },

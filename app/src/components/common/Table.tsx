@@ -98,12 +98,12 @@ const RowFrame = memo(function RowFrame({ columns, isLast, onPress }: RowFramePr
   );
 });
 
-export function TableRow<Item>({
-  columns,
-  item,
-  isLast,
-  onPress,
-}: Pick<TableProps<Item>, 'columns' | 'onPress'> & { item: Item; isLast: boolean }): ReactElement {
+export interface TableRowProps<Item> extends Pick<TableProps<Item>, 'columns' | 'onPress'> {
+  item: Item;
+  isLast: boolean;
+}
+
+export function TableRow<Item>({ columns, item, isLast, onPress }: TableRowProps<Item>): ReactElement {
   const handlePress = useLatestCallback(() => onPress?.(item));
   return (
     <RowItemContext value={item}>

@@ -57,9 +57,9 @@ export function HomeScreen(): ReactElement {
         <Stack gap="lg" style={[!isWide && styles.phoneContent, hasQuery && styles.hidden]}>
           <HomeBlocks />
         </Stack>
-        {/* Mounted hidden on focus, which keeps building the index and the rows off the first keystroke. */}
+        {/* Mounted collapsed on focus, which keeps building the index and laying out the rows off the first keystroke. */}
         {(hasQuery || isSearchFocused) && (
-          <View style={hasQuery ? styles.results : styles.hidden}>
+          <View aria-hidden={!hasQuery} style={hasQuery ? styles.results : styles.collapsed}>
             <ErrorBoundary>
               <HistoryGate>
                 <SearchResults query={query} />
@@ -74,6 +74,7 @@ export function HomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   results: { flexGrow: 1 },
+  collapsed: { height: 0, marginTop: -space.lg, overflow: 'hidden' },
   hidden: { display: 'none' },
   phoneContent: { padding: space.lg },
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { range, sortBy } from 'lodash-es';
-import { expect, it } from 'vitest';
-import { MAX_SEGMENT_LENGTH, updateSegments } from './segments';
+import { describe, expect, it } from 'vitest';
+import { MAX_SEGMENT_LENGTH, regroupSegments, updateSegments } from './segments';
 
 /** A `textLength` of null deletes the record. */
 function createChange(number, textLength) {
@@ -49,4 +49,38 @@ it('rewrites nothing for the removal of a record that it does not hold', () => {
 it('reuses an emptied segment before adding one', () => {
   const emptied = updateSegments(createSegments(3, MAX_SEGMENT_LENGTH), [createChange(1, null)]);
   expect(updateSegments(emptied, [createChange(3, MAX_SEGMENT_LENGTH)])).toHaveLength(3);
+});
+
+describe('regroupSegments', () => {
+  const segments = createSegments(40, MAX_SEGMENT_LENGTH * 0.19);
+  const isEven = ({ id }) => Number(id.split('-')[1]) % 2 === 0;
+
+  it('keeps each record exactly once, whichever are current', () => {
+    const property = fc.property(fc.subarray(segments.flat()), (currentRecords) => {
+      const regrouped = regroupSegments(segments, (record) => currentRecords.includes(record));
+      fc.pre(regrouped !== null);
+      expect(
+        regrouped
+          .flat()
+          .map(({ id }) => id)
+          .sort(),
+      ).toEqual(
+        segments
+          .flat()
+          .map(({ id }) => id)
+          .sort(),
+      );
+    });
+    fc.assert(property, { seed: 1, numRuns: 20 });
+  });
+
+  it('gathers the current records', () => {
+    expect(regroupSegments(segments, isEven).map((segment) => segment.filter(isEven).length)).toEqual([
+      5, 5, 5, 5, 0, 0, 0, 0,
+    ]);
+  });
+
+  it('leaves two mixed segments alone', () => {
+    expect(regroupSegments(segments.slice(0, 2), isEven)).toBeNull();
+  });
 });
