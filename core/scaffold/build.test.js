@@ -319,6 +319,14 @@ describe('measures', () => {
     });
   });
 
+  it.each([
+    [8049, 8],
+    [8050, 8.1],
+    [8150, 8.2],
+  ])('rounds a run of %i mm to %f m', (length, expected) => {
+    expect(buildModel('independent', { elevations: [{ length }] }).measures.runLength).toBe(expected);
+  });
+
   it('measures a birdcage by volume', () => {
     expect(buildModel('birdcage', { length: 5000, width: 3000 }).measures).toMatchObject({ planArea: 15, volume: 60 });
   });

@@ -23,8 +23,10 @@ export function getCellArea(cell: Cell): number {
   return (cell.front.length * cell.left.length) / 1e6;
 }
 
+/** Rounds to one decimal place. Rounding to millionths first stops floating-point error from deciding an exact half. */
 function sumRounded<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return Math.round(getSum(items.map(getValue)) * 10) / 10;
+  const millionths = Math.round(getSum(items.map(getValue)) * 1e6);
+  return Math.round(millionths / 1e5) / 10;
 }
 
 export function calculateMeasures({ type, params, lattice, layout, assembly, partGroups }: BuiltScaffold): Measures {
