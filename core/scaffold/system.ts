@@ -65,6 +65,8 @@ export interface Assembly {
   findEdgeParts: (edge: Edge) => number[];
   /** Legs that stand outside the lattice, such as a stairtower's. */
   addedLegs: Leg[];
+  /** For each added leg, its standards and the height from its base to where it is first held in both directions. */
+  addedLegFeet: { height: number; partIndexes: number[] }[];
   /** One entry for each bay and lift that is decked on brackets. */
   bracketDecks: { edge: Edge; width: number }[];
 }
@@ -81,6 +83,7 @@ export function createAssembly(findEdgeParts: Assembly['findEdgeParts']): Assemb
     standardIndexes: [],
     findEdgeParts,
     addedLegs: [],
+    addedLegFeet: [],
     bracketDecks: [],
   };
 }

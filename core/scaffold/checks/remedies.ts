@@ -1,7 +1,7 @@
 /** Parameter changes that several rules offer. `findFixes` verifies each before it is shown. */
 import { formatCount } from '../../rules/text';
 import { formatMetres } from '../format';
-import type { ScaffoldParams } from '../params';
+import type { ElevationParams, ScaffoldParams } from '../params';
 import { countAtMost } from '../sequences';
 import type { BuiltScaffold } from '../system';
 import type { Remedy } from './result';
@@ -56,4 +56,9 @@ export function proposeFewerLifts({ params, lattice, layout }: BuiltScaffold, ma
     label: removedCount === 1 ? 'Remove a lift' : `Remove ${formatCount(removedCount, 'lift')}`,
     changes: { lifts, elevations },
   };
+}
+
+/** Leaves the layout to choose where the access goes. */
+export function clearChosenBays(elevations: readonly ElevationParams[]): ElevationParams[] {
+  return elevations.map((elevation) => ({ ...elevation, ladderBay: null }));
 }

@@ -129,6 +129,8 @@ export function findParts({ assembly }: BuiltScaffold, isAtFault: (part: Part) =
 /** Returns the standards of each leg and the ledgers or transoms of each edge. */
 export function findMembers({ assembly }: BuiltScaffold, items: readonly (LatticeLeg | Edge)[]): number[] {
   const { findEdgeParts, standardIndexes } = assembly;
-  const indexes = items.flatMap((item) => ('axis' in item ? findEdgeParts(item) : (standardIndexes[item.index] ?? [])));
+  // A leg or edge that plant displaces has no parts.
+  const builtItems = items.filter((item) => item.lastLift > 0);
+  const indexes = builtItems.flatMap((item) => ('axis' in item ? findEdgeParts(item) : standardIndexes[item.index]));
   return [...new Set(indexes)];
 }

@@ -7,7 +7,7 @@ import { getIntervals, getMax, getMaxInterval, getMin, getSum, sortUnique } from
 import type { BuiltScaffold } from '../system';
 import { BOARD_WIDTH } from '../tube/dimensions';
 import { SHARED_LIMITS } from './limits';
-import { getEvenBayChanges, proposeFewerLifts, proposeShorterBays } from './remedies';
+import { clearChosenBays, getEvenBayChanges, proposeFewerLifts, proposeShorterBays } from './remedies';
 import {
   compareToMax,
   findCappedLimit,
@@ -69,7 +69,14 @@ export function checkLiftHeight(
     Math.max(measureFirstLift(leg, 'x', levels), measureFirstLift(leg, 'y', levels)),
   );
   const heights = getIntervals(levels);
-  const first = { name: 'The first lift', height: getMax([heights[0], ...legLengths]), limit: firstLimit };
+  const { addedLegFeet } = scaffold.assembly;
+  const firstLiftHeight = getMax(
+    legLengths.concat(
+      heights[0],
+      addedLegFeet.map((foot) => foot.height),
+    ),
+  );
+  const first = { name: 'The first lift', height: firstLiftHeight, limit: firstLimit };
   const upper = { name: 'A lift', height: getMax(heights.slice(1)), limit: upperLimit };
   const worst = first.height - firstLimit.value > upper.height - upperLimit.value ? first : upper;
   const isStretched = worst === first && first.height > heights[0];
@@ -85,8 +92,10 @@ export function checkLiftHeight(
     const groundFall = params.pavementLift ? first.height - heights[0] : 0;
     const firstHeight = Math.min(heights[0], roundDown(firstLimit.value) - groundFall);
     if (firstHeight !== liftHeight || params.pavementLift) liftHeights[0] = firstHeight;
+    const tallFeet = addedLegFeet.filter((foot) => foot.height > firstLimit.value);
     return {
       partIndexes: [
+        ...tallFeet.flatMap((foot) => foot.partIndexes),
         ...findMembers(
           scaffold,
           legs.filter((_, index) => legLengths[index] > firstLimit.value),
@@ -99,6 +108,10 @@ export function checkLiftHeight(
       ],
       remedies: [
         { label: `Lower to ${formatMetres(roundDown(worst.limit.value))}`, changes: { liftHeight, liftHeights } },
+        tallFeet.length > 0 && {
+          label: 'Move the stairtower',
+          changes: { elevations: clearChosenBays(params.elevations) },
+        },
       ],
     };
   };

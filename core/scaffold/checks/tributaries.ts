@@ -7,7 +7,7 @@ import { getLast, sortUnique } from '../sequences';
 interface Bands {
   /** Where each band ends. The last never does. */
   limits: number[];
-  /** Returns the index of the band that holds an integer coordinate. */
+  /** Returns the index of the band that holds a coordinate. */
   findBand: (coordinate: number) => number;
 }
 
@@ -31,7 +31,7 @@ function createBands(legCoordinates: readonly number[]): Bands {
   }
   return {
     limits,
-    findBand: (coordinate) => (coordinate < start ? 0 : coordinate < end ? table[coordinate - start] : lastBand),
+    findBand: (coordinate) => (coordinate < start ? 0 : coordinate < end ? table[(coordinate - start) | 0] : lastBand),
   };
 }
 

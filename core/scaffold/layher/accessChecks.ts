@@ -1,6 +1,6 @@
 import { formatCount, joinParts } from '../../rules/text';
 import { isBraced } from '../checks/bracing';
-import { getEvenBayChanges } from '../checks/remedies';
+import { clearChosenBays, getEvenBayChanges } from '../checks/remedies';
 import { applyDesignCover, findMembers, findParts, type Finding, type Remedy } from '../checks/result';
 import { formatMetres } from '../format';
 import { getMax } from '../sequences';
@@ -11,8 +11,6 @@ import type { LayherScaffold } from './structure';
 function listRemedies(scaffold: LayherScaffold): (Remedy | false)[] {
   const { access, elevations } = scaffold.params;
   const refit = { ...getEvenBayChanges(scaffold), bayLength: MIN_STAIR_BAY_LENGTH };
-  const clearChosenBays = (sides: typeof elevations): typeof elevations =>
-    sides.map((side) => ({ ...side, ladderBay: null }));
   return [
     elevations.some(({ ladderBay }) => ladderBay !== null) && {
       label: 'Move it to a bay that fits',

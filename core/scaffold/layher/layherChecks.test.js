@@ -13,6 +13,8 @@ const createSheet = (limits) => ({ compliance: { reference: 'TG30-1', ...limits 
 const createDesign = (limits) => createSheet({ kind: 'design', ...limits });
 const createPlatform = (params) => ['platformOnPlant', { ...createDesign({ legLoad: 12 }), ...params }];
 const createStep = (drop) => ({ groundSteps: [{ distance: 9000, drop }] });
+const createStairOverStep = (drop) =>
+  createFacade({ access: 'stair' }, { ladderBay: 2, groundSteps: [{ distance: 3500, drop }] });
 
 const LONG_BAYS = { length: 6140, bayLengths: [3070, 3070] };
 /** The inside of the net is this far from the wall at the default width and gap. */
@@ -25,6 +27,8 @@ const CASES = {
     ['fail', '2.5 m', createFacade({ liftHeights: [null, 2500] })],
     ['fail', '2.5 m, even to a design', createFacade({ liftHeight: 2500, ...createDesign({ maxLiftHeight: 3000 }) })],
     ['fail', '2.0 m on a sheet for 1.5 m', createFacade(createSheet({ maxLiftHeight: 1500 }))],
+    ['pass', 'a stairtower’s leg that is free for 2.0 m below a step', createStairOverStep(1750)],
+    ['fail', 'a stairtower’s leg that is free for 2.01 m below a step', createStairOverStep(1760)],
   ],
   height: [
     ['confirm', '24 m plus the jacks', createFacade({ lifts: 12 })],
@@ -168,6 +172,11 @@ const CASES = {
     ['fail', 'an unbraced tower', createTower({ frameBracing: 'none' })],
   ],
   planBracing: [
+    [
+      'fail',
+      'none, where tall plant displaces bays',
+      createPlatform({ length: 7000, width: 3089, plantHeight: 4222, lifts: 2, planBracing: false }),
+    ],
     ['pass', 'plan braces at undecked lifts', createFacade({ boardedLifts: 'top', access: 'stair' })],
     ['fail', 'none', createFacade({ boardedLifts: 'top', access: 'stair', planBracing: false })],
     ['fail', 'a width that none fits', createFacade({ boardedLifts: 'top', access: 'stair', frameWidth: 1400 })],
@@ -366,4 +375,10 @@ it.each([
   const model = buildCase(drawing);
   const [fix] = findFixes(model, getCheck(model, rule));
   expect([fix.label, listFailedRules(buildCase([model.type, fix.params]))]).toEqual([label, []]);
+});
+
+it('offers to move a stairtower off a high step', () => {
+  const [type, params] = createStairOverStep(3000);
+  const model = buildModel(type, params, 'layher');
+  expect(findFixes(model, getCheck(model, 'liftHeight')).map((fix) => fix.label)).toEqual(['Move the stairtower']);
 });

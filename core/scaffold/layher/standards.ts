@@ -1,5 +1,5 @@
 import { isInternalLeg } from '../layout/lattice';
-import { accumulateOffsets, countAtMost, getMax } from '../sequences';
+import { accumulateOffsets, countAtMost, getMax, getMin } from '../sequences';
 import { getFamilyItem, ITEMS, STANDARDS, TOP_STANDARDS, type Family } from './catalogue';
 import { getCollarZ } from './dimensions';
 import type { LayherAssembler } from './LayherAssembler';
@@ -28,6 +28,11 @@ function getMaxTopLength({ lattice }: LayherAssembler, { leg, topZ, carriesCatch
   return leg && topZ === lattice.levels[leg.lastLift] ? FULL_LIFT_HEIGHT : MAX_TOP_LENGTHS.guardrail;
 }
 
+/** A stairtower's outer leg has one span in each direction. */
+function measureUnrestrainedFoot({ spans, baseZ }: Upright): number {
+  return getMax(spans.map(({ members }) => getMin([...members.keys()]))) - baseZ;
+}
+
 /** A leg that ends in the middle of a deck has no spigot to trip over. Joints that could lift are pinned. */
 export function addStandards(assembler: LayherAssembler, upright: Upright): void {
   const { lattice, params, assembly } = assembler;
@@ -53,4 +58,5 @@ export function addStandards(assembler: LayherAssembler, upright: Upright): void
     return partIndex;
   });
   if (leg) assembly.standardIndexes[leg.index] = partIndexes;
+  else if (!isPost) assembly.addedLegFeet.push({ height: measureUnrestrainedFoot(upright), partIndexes });
 }

@@ -98,3 +98,17 @@ test('a save that comes before the recheck also marks the final outdated', async
   const { id } = await issueUnderVersion1({ omittedLineCount: 1 });
   expect((await owner.updateRecord('drawings', id, { sparesPercent: 5 })).finals).toMatchObject([{ isOutdated: true }]);
 });
+
+test('a stairtower that passed under rules version 2 is rechecked at start-up', async () => {
+  const drawing = await owner.createRecord('drawings', { jobId: job.id, type: 'independent', system: 'layher' });
+  const elevation = { length: 10_280, ladderBay: 2, groundSteps: [{ distance: 3500, drop: 3000 }] };
+  await server.database.$client.query('update drawings set check_results = $2, params = $3 where id = $1', [
+    drawing.id,
+    JSON.stringify(drawing.checkResults.map((result) => ({ ...result, rulesVersion: 2 }))),
+    JSON.stringify({ ...drawing.params, access: 'stair', elevations: [elevation] }),
+  ]);
+  await server.restart();
+  await expect
+    .poll(async () => (await reloadDrawing(drawing)).checkResults, { timeout: 20_000 })
+    .toContainEqual(expect.objectContaining({ rule: 'liftHeight', pass: false }));
+});
