@@ -96,3 +96,12 @@ test('the 3D view can be retried after it loses its WebGL context', async ({ pag
   await getButton(page, 'Try again').click();
   await expect(getButton(page, 'Next view')).toBeVisible();
 });
+
+test('turning the phone keeps the open group of fields and its picker', async ({ page, server, owner }) => {
+  await openNewDrawing(page, server, owner, CORNER);
+  await getTab(page, 'Ties').click();
+  await getButton(page, /^Tied with:/).click();
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(page.getByRole('tab', { name: 'Timesheets', includeHidden: true })).toBeAttached();
+  await expect(page.getByRole('dialog', { name: 'Tied with' })).toBeVisible();
+});

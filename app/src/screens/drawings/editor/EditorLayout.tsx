@@ -30,7 +30,7 @@ interface EditorLayoutProps {
   checkBanner: ReactNode;
 }
 
-/** The canvas keeps its position in the tree in every arrangement, so rotating the device keeps the view and camera. */
+/** The canvas and the field panel keep their positions in the tree, so rotating the device keeps their state. */
 export function EditorLayout({
   arrangement,
   canvas,
@@ -46,6 +46,8 @@ export function EditorLayout({
     drawingSizes.minPhoneFields,
     drawingSizes.maxPhoneFields,
   );
+  const isPhone = arrangement === 'phone';
+  const hasFieldPanel = isPhone ? !isCanvasExpanded : arrangement !== 'desk';
   const isRow = arrangement === 'desk' || arrangement === 'landscape';
   const hasCheckColumn = arrangement === 'desk' || arrangement === 'tablet';
   return (
@@ -54,10 +56,9 @@ export function EditorLayout({
       <View style={styles.canvas}>{canvas}</View>
       <View style={styles[arrangement]}>
         {!hasCheckColumn && checkBanner}
-        {arrangement === 'phone' && !isCanvasExpanded && (
-          <View style={[styles.phone, { height: phoneFieldsHeight }]}>{fields}</View>
+        {hasFieldPanel && (
+          <View style={isPhone ? [styles.phone, { height: phoneFieldsHeight }] : styles.layout}>{fields}</View>
         )}
-        {(arrangement === 'landscape' || arrangement === 'tablet') && fields}
         {hasCheckColumn && (
           <ScrollView keyboardShouldPersistTaps="handled" style={styles.checkColumn}>
             {checkList}
