@@ -286,12 +286,13 @@ export class SyncEngine {
         role: page.user.role,
         syncedAt: page.hasMore ? syncedAt : new Date().toISOString(),
       });
-      if (!page.hasMore) await this.indexCurrentWork();
     }
 
     this.isCaughtUp = !hasNewRole && !page.hasMore && !signal.aborted;
     this.options.handleUser(page.user);
     if (hasNewRole || page.changes.length > 0) this.publishRecords();
+    // This precedes `syncedAt`, so the regrouping after a first sync is done before any screen opens.
+    if (this.isCaughtUp) await this.indexCurrentWork();
     this.options.queueStore.setState({ connection: 'online', syncedAt: this.cache.position.syncedAt });
     await this.removeConfirmedItems();
   }
