@@ -40,6 +40,7 @@ function assignEdgeLifts(edge: Edge, levels: readonly number[], plant: Bounds | 
   edge.isOverPlant = Math.min(start.baseZ, end.baseZ) < plantZ;
 }
 
+/** False only where plant displaces a cell, edge or leg. */
 function isBuilt({ lastLift }: { lastLift: number }): boolean {
   return lastLift > 0;
 }

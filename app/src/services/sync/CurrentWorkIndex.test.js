@@ -80,3 +80,13 @@ it('loses no job when storage fills during regrouping', async () => {
   await expect(tab.index.rebuild(TODAY)).rejects.toThrow('out of space');
   expect(listIds((await openTab(deviceStorage).records.readTables()).jobs)).toEqual(listIds(JOBS));
 });
+
+it('does not regroup over another tab’s write', async () => {
+  const deviceStorage = createMemoryStorage();
+  const suspendedTab = openTab(deviceStorage);
+  await writeJobs(suspendedTab, JOBS);
+  const staleCollection = await suspendedTab.records.readCollection('jobs');
+  await writeJobs(openTab(deviceStorage), [{ ...JOBS[0], status: 'struck' }]);
+  await suspendedTab.records.regroupCollection('jobs', staleCollection, (job) => job.status === 'live');
+  expect((await openTab(deviceStorage).records.readTables()).jobs.get(JOBS[0].id).status).toBe('struck');
+});

@@ -2,7 +2,7 @@ import type { RecordTables } from '@/stores/recordStore';
 import type { BaseFields } from '@soleboard/core/records/definition';
 import type { Change } from '@soleboard/core/records/protocol';
 import { collections, type Collection } from '@soleboard/core/records/registry';
-import { chunk, groupBy, sumBy, zipObject } from 'lodash-es';
+import { chunk, groupBy, isEqual, sumBy, zipObject } from 'lodash-es';
 import { createId } from '../ids';
 import type { AccountStorage } from './AccountStorage';
 import { decodeSegment, encodeSegment, type StoredSegment } from './segmentEncoding';
@@ -94,7 +94,8 @@ export class RecordStorage {
     isCurrent: (record: BaseFields) => boolean,
   ): Promise<StoredCollection> {
     const segments = regroupSegments(previous.segments, isCurrent);
-    if (!segments) return previous;
+    // A tab that was suspended between writes may have lost its lock to one that has written since.
+    if (!segments || !isEqual(await this.readVersions(collection), previous.versions)) return previous;
     await this.storage.write(this.stageSegments(collection, previous, segments));
     return this.regroupCollection(collection, await this.readCollection(collection), isCurrent);
   }
