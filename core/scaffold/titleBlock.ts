@@ -5,7 +5,7 @@ import { formatForce, formatMetres } from './format';
 import type { Fact, LoadExclusion, ScaffoldModel } from './model';
 import { OPTION_LABELS, SCAFFOLD_TYPE_LABELS, SYSTEM_LABELS, type ScaffoldSystem } from './options';
 import type { PartGroup } from './partGroups';
-import { findRuns, getLast, getMax, getSum, listIntegers, getIntervals } from './sequences';
+import { findRuns, getLast, getMax, getMaxInterval, getSum, listIntegers } from './sequences';
 import type { BuiltScaffold, SystemDefinition } from './system';
 
 const MIN_PROOF_TESTS = 3;
@@ -58,7 +58,7 @@ function listScaffoldFacts(scaffold: BuiltScaffold, system: ScaffoldSystem, widt
     { label: 'Boarded', value: describeBoardedLifts(scaffold) },
     { label: 'Lifts in use', value: describeLoadedLifts(countLoadedLifts(scaffold)) },
     type === 'independent' ? width : { label: 'Stands', value: OPTION_LABELS.location[params.location] },
-    { label: 'Longest bay / lift', value: `${getMax(bayLengths)} / ${getMax(getIntervals(lattice.levels))}` },
+    { label: 'Longest bay / lift', value: `${getMax(bayLengths)} / ${getMaxInterval(lattice.levels)}` },
     { label: 'Cladding', value: OPTION_LABELS.cladding[params.cladding] },
     { label: 'Ties', value: describeTies(scaffold) },
   ];

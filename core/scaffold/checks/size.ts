@@ -205,7 +205,7 @@ export function checkEnteredGridWidth(scaffold: BuiltScaffold): Finding[] {
   const limit = findEnteredLimit(scaffold.params, 'maxMainBoards');
   if (!limit) return [];
   const isBirdcage = scaffold.type === 'birdcage';
-  const width = isBirdcage ? getMax(getIntervals(scaffold.lattice.blocks[0].rowOffsets)) : measureShorterSide(scaffold);
+  const width = isBirdcage ? getMaxInterval(scaffold.lattice.blocks[0].rowOffsets) : measureShorterSide(scaffold);
   const comparison = compareToMax(countBoardsAcross(width), limit, (count) => formatCount(count, 'board'));
   const finding: Finding = {
     rule: 'platformWidth',

@@ -1,8 +1,8 @@
 /** Netting or sheeting around the outside of the scaffold, its brackets and its stairtowers. */
 import { groupBy } from 'lodash-es';
 import { CLADDING_THICKNESS, createCladdingShape, listEdgeCladding, type HeightRange } from '../cladding';
-import { createBox, reverseInPlan } from '../geometry';
-import { toWorld, type Edge } from '../layout/lattice';
+import { reverseInPlan } from '../geometry';
+import { toWorldBox, type Edge } from '../layout/lattice';
 import type { BoxShape } from '../model';
 import { getMax, getMin } from '../sequences';
 import { ITEMS as TUBE_ITEMS } from '../tube/catalogue';
@@ -56,7 +56,7 @@ function createSideShape(bay: Bay, span: Span, { bottomZ, topZ }: HeightRange): 
 function listHorizontalShapes({ kind, bay, edge, lift, bottomZ, topZ }: Enclosure): BoxShape[] {
   if (kind === 'stairtower') return [];
   return (lift < edge.lastLift ? [bottomZ, topZ] : [bottomZ]).map((z) =>
-    createBox(toWorld(bay, 0, 0, z), toWorld(bay, bay.front.length, bay.left.length, z - CLADDING_THICKNESS)),
+    toWorldBox(bay, 0, 0, z - CLADDING_THICKNESS, bay.front.length, bay.left.length, z),
   );
 }
 

@@ -4,7 +4,7 @@ import { createBox, overlapsInPlan, type Axis } from '../geometry';
 import type { Bounds, Solid } from '../model';
 import type { ScaffoldParams } from '../params';
 import { getMin } from '../sequences';
-import { toWorld, type Wall } from './lattice';
+import { toWorld, toWorldBox, type Wall } from './lattice';
 import { getScaffoldZone, type WallPlan } from './walls';
 
 /** How far an inferred wall keeps from the scaffold of another elevation. */
@@ -44,15 +44,9 @@ function getWingDepth({ params, walls, frameWidth }: BuildingInput, index: numbe
 
 function createWing(input: BuildingInput, index: number): Wing {
   const wall = input.walls[index];
-  const { min, max } = createBox(
-    toWorld(wall, 0, wall.offset, input.lowestZ),
-    toWorld(
-      wall,
-      wall.length,
-      wall.offset + getWingDepth(input, index),
-      input.levels[wall.liftCount] + input.params.eavesHeight,
-    ),
-  );
+  const backOffset = wall.offset + getWingDepth(input, index);
+  const eavesZ = input.levels[wall.liftCount] + input.params.eavesHeight;
+  const { min, max } = toWorldBox(wall, 0, wall.offset, input.lowestZ, wall.length, backOffset, eavesZ);
   const ridgeDirection = wall.gableRise > 0 ? wall.inward : wall.direction;
   return { min, max, ridgeAxis: ridgeDirection.x === 0 ? 'y' : 'x', gableRise: wall.gableRise };
 }

@@ -1,13 +1,13 @@
 /** Traces an independent's walls in plan and divides the scaffold along each into bays. */
 import { SHARED_LIMITS } from '../checks/limits';
 import { formatMetres } from '../format';
-import { createBox, overlapsInPlan, reverseInPlan } from '../geometry';
+import { overlapsInPlan, reverseInPlan } from '../geometry';
 import type { Bounds, Point2 } from '../model';
 import { RANGES } from '../options';
 import type { ElevationParams, ScaffoldParams } from '../params';
 import { ScaffoldError } from '../ScaffoldError';
 import { accumulateOffsets, getLast, getSum } from '../sequences';
-import { toWorld, type Corner, type Placement, type SpanFit, type SystemDimensions } from './lattice';
+import { toWorld, toWorldBox, type Corner, type Placement, type SpanFit, type SystemDimensions } from './lattice';
 
 /** Half the width of a sole board, which lies between the standard and the wall. */
 export const MIN_WALL_DISTANCE = 115;
@@ -82,7 +82,7 @@ export function getScaffoldZone(
   // Where bays stop short of an open end, the rest of the wall is still in the way of other elevations.
   const start = wall.startCorner ? first : Math.min(first, 0) - openEnd;
   const end = wall.endCorner ? last + frameWidth : Math.max(last, wall.length) + openEnd;
-  return createBox(toWorld(wall, start - 1, -front, 0), toWorld(wall, end + 1, wall.offset - 1, 0));
+  return toWorldBox(wall, start - 1, -front, 0, end + 1, wall.offset - 1, 0);
 }
 
 function assertNoOverlap(walls: readonly WallPlan[], frameWidth: number): void {

@@ -1,5 +1,5 @@
-import { createBox, getDirection, getDistance, movePoint } from '../geometry';
-import { toWorld, type Flight } from '../layout/lattice';
+import { getDirection, getDistance, movePoint } from '../geometry';
+import { toWorld, toWorldBox, type Flight } from '../layout/lattice';
 import { TUBE_DIAMETER, type Point3 } from '../model';
 import { getLast } from '../sequences';
 import { findStock, ITEMS, LADDERS } from './catalogue';
@@ -75,10 +75,7 @@ export function addInsideLadder(assembler: TubeAssembler, opening: Opening, boar
     support: support.member,
     clampPositions: STILE_OFFSETS.map((offset) => toWorld(block, support.u, v + offset, z)),
   });
-  const shape = createBox(
-    toWorld(block, opening.start, front, z + DECK_UNDERSIDE),
-    toWorld(block, opening.end, back, z + DECK_SURFACE),
-  );
+  const shape = toWorldBox(block, opening.start, front, z + DECK_UNDERSIDE, opening.end, back, z + DECK_SURFACE);
   assembler.addPart({
     code: ITEMS.trapdoor.code,
     role: 'gate',
@@ -113,9 +110,14 @@ export function addOutsideLadder(assembler: TubeAssembler, flight: Flight): void
     support: assembler.getHorizontal(front, z),
     clampPositions: STILE_OFFSETS.map((offset) => toWorld(block, u + offset, v - TUBE_RADIUS, z)),
   });
-  const shape = createBox(
-    toWorld(block, hinge, v - TUBE_RADIUS, z + DECK_SURFACE),
-    toWorld(block, latch, v + TUBE_RADIUS, z + TOP_RAIL_HEIGHT),
+  const shape = toWorldBox(
+    block,
+    hinge,
+    v - TUBE_RADIUS,
+    z + DECK_SURFACE,
+    latch,
+    v + TUBE_RADIUS,
+    z + TOP_RAIL_HEIGHT,
   );
   assembler.addPart({ code: ITEMS.gate.code, role: 'gate', shape, faceIndex: block.faceIndex, lift: flight.toLift });
 }

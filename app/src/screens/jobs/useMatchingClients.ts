@@ -1,6 +1,7 @@
 import { useRecords } from '@/hooks/useRecords';
+import { useSearchMatches } from '@/hooks/useSearchMatches';
 import type { RecordOf } from '@soleboard/core/records/registry';
-import { buildSearchText, createSearchMatcher } from '@soleboard/core/rules/search';
+import { buildSearchText } from '@soleboard/core/rules/search';
 import { sortBy } from 'lodash-es';
 import { useMemo } from 'react';
 
@@ -18,8 +19,6 @@ export function useMatchingClients(query: string): RecordOf<'clients'>[] {
       ),
     [clients],
   );
-  return useMemo(() => {
-    const matchesQuery = createSearchMatcher(query);
-    return rows.filter((row) => matchesQuery(row.searchText)).map((row) => row.client);
-  }, [rows, query]);
+  const matches = useSearchMatches(rows, query);
+  return useMemo(() => matches.map((row) => row.client), [matches]);
 }
