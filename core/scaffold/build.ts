@@ -24,7 +24,7 @@ import { createTitleBlock } from './titleBlock';
 import { tubeSystem } from './tube/tubeSystem';
 
 /** Increase this when a change alters the parts or results of existing drawings. The server then rechecks them. */
-export const RULES_VERSION = 3;
+export const RULES_VERSION = 4;
 
 const SYSTEMS: Record<ScaffoldSystem, SystemDefinition> = { tube: tubeSystem, layher: layherSystem };
 const OUTCOME_ORDER: CheckOutcome[] = ['fail', 'confirm', 'asEntered', 'toDesign', 'pass'];

@@ -31,6 +31,17 @@ export function getDistance(start: Point3, end: Point3): number {
   return Math.sqrt(x * x + y * y + z * z);
 }
 
+/** Returns the distance in plan from `point` to the segment between `start` and `end`. */
+export function getPlanDistanceToSegment(point: Point2, start: Point2, end: Point2): number {
+  const spanX = end.x - start.x;
+  const spanY = end.y - start.y;
+  const x = point.x - start.x;
+  const y = point.y - start.y;
+  const squaredLength = spanX * spanX + spanY * spanY;
+  const fraction = squaredLength === 0 ? 0 : Math.max(0, Math.min(1, (x * spanX + y * spanY) / squaredLength));
+  return Math.hypot(x - fraction * spanX, y - fraction * spanY);
+}
+
 /** Returns the unit vector from `start` to `end`, which are `length` apart. */
 export function getDirection(start: Point3, end: Point3, length: number = getDistance(start, end)): Point3 {
   return { x: (end.x - start.x) / length, y: (end.y - start.y) / length, z: (end.z - start.z) / length };

@@ -2,7 +2,7 @@ import { getShapeBounds } from './geometry';
 import type { Cell, Edge } from './layout/lattice';
 import type { Measures, Part, PartRole } from './model';
 import type { PartGroup } from './partGroups';
-import { getSum } from './sequences';
+import { getMin, getSum } from './sequences';
 import type { BuiltScaffold } from './system';
 
 /** Returns the length in metres of a thin vertical panel. */
@@ -57,7 +57,7 @@ export function calculateMeasures({ type, params, lattice, layout, assembly, par
     sheetingArea: sumRounded(listPanels('sheeting'), getPanelArea),
     brickGuardLength: sumRounded(listPanels('brickGuard'), getPanelLength),
     pavementLiftLength: params.pavementLift ? runLength : 0,
-    liftCount: levels.length - 1,
+    liftCount: levels.length - getMin(edges.map((edge) => edge.firstLift)),
     tieCount: assembly.ties.length,
     ladderCount: assembly.ladders.length,
     stairCount: getSum(listGroups('stair').map(({ parts }) => parts.length)),

@@ -1,7 +1,7 @@
 /** What a scaffold system supplies. The layout before it and everything after the parts are shared. */
 import type { Finding } from './checks/result';
 import type { Block, Edge, Flight, Lattice, LatticeLeg, SystemDimensions } from './layout/lattice';
-import type { Fact, Layout, Leg, LoadExclusion, LoadGroup, Part } from './model';
+import type { Bounds, Fact, Layout, Leg, LoadExclusion, LoadGroup, Part, Point2, TubeShape } from './model';
 import type { ScaffoldType } from './options';
 import type { ScaffoldParams, ScaffoldParamsInput } from './params';
 import type { PartGroup } from './partGroups';
@@ -19,6 +19,7 @@ export interface CatalogueItem {
 export type Catalogue = ReadonlyMap<string, CatalogueItem>;
 
 export interface BuiltDeck {
+  lift: number;
   /** Fractional if the deck includes a narrow strip. */
   mainBoardCount: number;
   insideBoardCount: number;
@@ -39,12 +40,20 @@ export interface BuiltTie {
   partIndex: number;
 }
 
+export interface Trapdoor {
+  bounds: Bounds;
+  /** Where a person on the ladder passes the deck. */
+  climberPosition: Point2;
+}
+
 export interface BuiltLadder {
   flight: Flight;
   /** Between the levels of the two lifts, or from the ground. */
   rise: number;
   /** Vertical distance per unit of horizontal distance. */
   slope: number;
+  /** Set for a tube scaffold's inside ladder. */
+  trapdoor?: Trapdoor;
   partIndex: number;
 }
 
@@ -54,6 +63,8 @@ export interface Assembly {
   decks: BuiltDeck[];
   ties: BuiltTie[];
   ladders: BuiltLadder[];
+  /** A tube scaffold's transoms, tie tubes and plan braces, indexed by lift. */
+  underDeckTubes: (TubeShape[] | undefined)[];
   /** The lifts in which each edge has a diagonal brace. */
   bracedLifts: Map<Edge, Set<number>>;
   /** Includes 0 for the foot lift. */
@@ -68,7 +79,7 @@ export interface Assembly {
   /** For each added leg, its standards and the height from its base to where it is first held in both directions. */
   addedLegFeet: { height: number; partIndexes: number[] }[];
   /** One entry for each bay and lift that is decked on brackets. */
-  bracketDecks: { edge: Edge; width: number }[];
+  bracketDecks: { edge: Edge; lift: number; width: number }[];
 }
 
 export function createAssembly(findEdgeParts: Assembly['findEdgeParts']): Assembly {
@@ -77,6 +88,7 @@ export function createAssembly(findEdgeParts: Assembly['findEdgeParts']): Assemb
     decks: [],
     ties: [],
     ladders: [],
+    underDeckTubes: [],
     bracedLifts: new Map(),
     planBracedLifts: new Set(),
     legsWithCheckCouplers: new Set(),

@@ -1,6 +1,7 @@
 import { groupBy, sumBy } from 'lodash-es';
 import { formatCount } from '../rules/text';
 import { countLoadedLifts, formatDutyClass } from './checks/loading';
+import { measureFirstLifts } from './checks/size';
 import { formatForce, formatMetres } from './format';
 import type { Fact, LoadExclusion, ScaffoldModel } from './model';
 import { OPTION_LABELS, SCAFFOLD_TYPE_LABELS, SYSTEM_LABELS, type ScaffoldSystem } from './options';
@@ -51,6 +52,7 @@ function describeLoadedLifts(liftCount: number): string {
 function listScaffoldFacts(scaffold: BuiltScaffold, system: ScaffoldSystem, width: Fact): Fact[] {
   const { type, params, lattice, layout } = scaffold;
   const bayLengths = layout.faces.flatMap((face) => face.bayLengths);
+  const liftHeight = Math.max(getMaxInterval(lattice.levels), getMax(measureFirstLifts(lattice)));
   return [
     { label: 'Type', value: `${SCAFFOLD_TYPE_LABELS[type]} · ${SYSTEM_LABELS[system]}` },
     { label: 'Duty', value: formatDutyClass(params.dutyClass) },
@@ -58,7 +60,7 @@ function listScaffoldFacts(scaffold: BuiltScaffold, system: ScaffoldSystem, widt
     { label: 'Boarded', value: describeBoardedLifts(scaffold) },
     { label: 'Lifts in use', value: describeLoadedLifts(countLoadedLifts(scaffold)) },
     type === 'independent' ? width : { label: 'Stands', value: OPTION_LABELS.location[params.location] },
-    { label: 'Longest bay / lift', value: `${getMax(bayLengths)} / ${getMaxInterval(lattice.levels)}` },
+    { label: 'Longest bay / lift', value: `${getMax(bayLengths)} / ${liftHeight}` },
     { label: 'Cladding', value: OPTION_LABELS.cladding[params.cladding] },
     { label: 'Ties', value: describeTies(scaffold) },
   ];

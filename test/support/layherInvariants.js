@@ -1,6 +1,7 @@
 /** Properties of a built Layher scaffold, measured from its parts' coordinates. Each returns its violations. */
 import { getShapeBounds } from '@soleboard/core/scaffold/geometry';
 import { LAYHER_CATALOGUE } from '@soleboard/core/scaffold/layher/catalogue';
+import { BASE_LEVEL, BAY_LENGTHS } from '@soleboard/core/scaffold/layher/sizes';
 import { range } from 'lodash-es';
 import { getCheck, listFailedRules, listParts } from './scaffold.js';
 import { findLooseParts, findUnguardedEdges, getDistanceToShape, getLength } from './scaffoldInvariants.js';
@@ -116,4 +117,27 @@ export function findUnreachedDecks(model) {
     ...decks.filter(({ lift, shape }) => lift > 0 && !reachedLevels.has(shape.max.z)),
     ...ladders.filter(({ shape }) => !decks.some((deck) => getDistanceToShape(shape.start, deck.shape) === 0)),
   ];
+}
+
+/** In a braced face, each ledger below the base frame is within five bays of a diagonal that reaches down to its level. */
+export function findUnbracedFootLedgers(model) {
+  if (listFailedRules(model).some((rule) => rule.endsWith('Bracing'))) return [];
+  const braces = listParts(model, 'facadeBrace').map((part) => getShapeBounds(part.shape));
+  const footLedgers = listParts(model, 'ledger').filter(({ shape }) => shape.start.z < BASE_LEVEL);
+  return footLedgers.filter(({ shape }) => {
+    const { min, max } = getShapeBounds(shape);
+    const [axis, crossAxis] = min.y === max.y ? ['x', 'y'] : ['y', 'x'];
+    const isOnOuterFace = model.layout.faces.some(
+      ({ origin, direction }) => direction[axis] !== 0 && origin[crossAxis] === min[crossAxis],
+    );
+    const isCornerBay = getLength(shape) === model.params.frameWidth;
+    if (model.type === 'independent' && (!isOnOuterFace || isCornerBay)) return false;
+    return !braces.some(
+      (brace) =>
+        brace.min[crossAxis] === min[crossAxis] &&
+        brace.max[crossAxis] === min[crossAxis] &&
+        brace.min.z <= min.z &&
+        Math.abs(brace.min[axis] - min[axis]) <= 5 * Math.max(...BAY_LENGTHS),
+    );
+  });
 }

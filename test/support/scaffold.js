@@ -103,7 +103,7 @@ const layherOptions = createRecord(
   {},
   {
     liftHeight: fc.constantFrom(1500, 2000),
-    liftHeights: fc.array(fc.constantFrom(1000, 1500, 2000, 2500), { maxLength: 1 }),
+    liftHeights: fc.array(fc.constantFrom(1000, 1500, 2000, 2500), { maxLength: 3 }),
     bayLength: fc.constantFrom(1570, 2070, 2570, 3070),
     frameWidth: fc.constantFrom(...FRAME_WIDTHS),
     insideBrackets: createChoice('brackets'),

@@ -3,6 +3,7 @@ import type { LatticeLeg } from '../layout/lattice';
 import { getMax } from '../sequences';
 import type { BuiltScaffold } from '../system';
 import { estimateLegLoads } from './legLoadEstimate';
+import { BOARD_TOP_LIFT_ONLY } from './remedies';
 import { findEnteredLimit, findMembers, type Fault, type Finding, type Limit } from './result';
 
 const DEFAULT_ADVICE = 'Confirm the full figure from your compliance sheet or design.';
@@ -27,7 +28,7 @@ export function getOverloadFault(scaffold: BuiltScaffold, { byLeg }: LegLoads, m
       assembly.ties.length > 0 &&
         params.tieEveryLifts > 1 && { label: 'Tie every lift', changes: { tieEveryLifts: 1 } },
       params.loadedLifts > 1 && { label: 'Load 1 lift at a time', changes: { loadedLifts: 1 } },
-      params.boardedLifts !== 'top' && { label: 'Board the top lift only', changes: { boardedLifts: 'top' } },
+      params.boardedLifts !== 'top' && BOARD_TOP_LIFT_ONLY,
     ],
   };
 }

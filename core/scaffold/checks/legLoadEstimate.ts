@@ -1,4 +1,5 @@
 /** Estimates vertical leg loads by tributary area. Wind, continuity and brace forces all add to the result. */
+import { groupBy } from 'lodash-es';
 import type { LatticeLeg } from '../layout/lattice';
 import { getCellArea, getPanelArea } from '../measures';
 import { DUTY_CLASSES } from '../options';
@@ -52,9 +53,12 @@ export function estimateLegLoads(scaffold: BuiltScaffold): Map<LatticeLeg, numbe
     const { start, end, length } = cell.back;
     for (const leg of [start, end]) addLoad(leg, (factor * insideBoardCount * INSIDE_BOARD_LOAD * length) / 2);
   }
-  // One lift of bracket decks is taken as loaded.
-  for (const [{ start, end, length }, width] of new Map(assembly.bracketDecks.map((deck) => [deck.edge, deck.width]))) {
-    for (const leg of [start, end]) addLoad(leg, (DUTY_CLASSES[params.dutyClass].load * length * width) / 2e6);
+  for (const decks of Object.values(groupBy(assembly.bracketDecks, (deck) => deck.edge.index))) {
+    const { edge, width } = decks[0];
+    const factor = countFullLoads(Math.min(params.loadedLifts, decks.length));
+    const legLoad = (factor * DUTY_CLASSES[params.dutyClass].load * edge.length * width) / 2e6;
+    addLoad(edge.start, legLoad);
+    addLoad(edge.end, legLoad);
   }
   return loads;
 }

@@ -4,7 +4,7 @@ import { DUTY_CLASSES, OPTION_LABELS } from '../options';
 import { getMax } from '../sequences';
 import type { BuiltScaffold } from '../system';
 import { SHARED_LIMITS, SOURCES } from './limits';
-import { REMOVE_CLADDING } from './remedies';
+import { BOARD_TOP_LIFT_ONLY, REMOVE_CLADDING } from './remedies';
 import {
   compareToMax,
   describeCompliance,
@@ -69,7 +69,7 @@ export function checkBoardedLifts(scaffold: BuiltScaffold, builtInLimit: Limit |
       partIndexes: findBoards(scaffold),
       remedies: [
         limit.value > 1 && { label: 'Board the top two lifts', changes: { boardedLifts: 'topTwo' } },
-        { label: 'Board the top lift only', changes: { boardedLifts: 'top' } },
+        BOARD_TOP_LIFT_ONLY,
       ],
     }),
   };

@@ -8,6 +8,8 @@ import type { Remedy } from './result';
 
 export const REMOVE_CLADDING: Remedy = { label: 'Remove the cladding', changes: { cladding: 'none' } };
 
+export const BOARD_TOP_LIFT_ONLY: Remedy = { label: 'Board the top lift only', changes: { boardedLifts: 'top' } };
+
 export const TIE_TOP_LIFT: Remedy = { label: 'Tie the top lift', changes: { tieTopLift: true } };
 
 export function proposeNoGableStep({ params: { elevations } }: BuiltScaffold): Remedy | false {

@@ -1,7 +1,8 @@
+import { memoizePerRecord } from '../../rules/memoize';
 import { formatCount } from '../../rules/text';
 import { formatMetres } from '../format';
 import type { Axis } from '../geometry';
-import { mergeFootLevels, type LatticeLeg } from '../layout/lattice';
+import { mergeFootLevels, type Lattice, type LatticeLeg } from '../layout/lattice';
 import { TUBE_DIAMETER } from '../model';
 import { getIntervals, getMax, getMaxInterval, getMin, getSum, sortUnique } from '../sequences';
 import type { BuiltScaffold } from '../system';
@@ -56,6 +57,11 @@ function measureFirstLift({ edges, baseZ }: LatticeLeg, axis: Axis, levels: read
   return getMaxInterval(sortUnique(restraintLevels));
 }
 
+/** Returns the first lift's height at each of `legs`. */
+export const measureFirstLifts = memoizePerRecord(({ legs, levels }: Lattice): number[] =>
+  legs.map((leg) => Math.max(measureFirstLift(leg, 'x', levels), measureFirstLift(leg, 'y', levels))),
+);
+
 /** A fix proposes lifts that are multiples of `heightStep`. */
 export function checkLiftHeight(
   scaffold: BuiltScaffold,
@@ -65,9 +71,7 @@ export function checkLiftHeight(
 ): Finding {
   const { params, lattice } = scaffold;
   const { legs, levels } = lattice;
-  const legLengths = legs.map((leg) =>
-    Math.max(measureFirstLift(leg, 'x', levels), measureFirstLift(leg, 'y', levels)),
-  );
+  const legLengths = measureFirstLifts(lattice);
   const heights = getIntervals(levels);
   const { addedLegFeet } = scaffold.assembly;
   const firstLiftHeight = getMax(
@@ -78,7 +82,10 @@ export function checkLiftHeight(
   );
   const first = { name: 'The first lift', height: firstLiftHeight, limit: firstLimit };
   const upper = { name: 'A lift', height: getMax(heights.slice(1)), limit: upperLimit };
-  const worst = first.height - firstLimit.value > upper.height - upperLimit.value ? first : upper;
+  // The result shows the lift that is farthest over its limit, or the taller if neither is over.
+  const [firstExcess, upperExcess] = [first, upper].map(({ height, limit }) => Math.max(0, height - limit.value));
+  const isFirstWorse = firstExcess === upperExcess ? first.height > upper.height : firstExcess > upperExcess;
+  const worst = isFirstWorse ? first : upper;
   const isStretched = worst === first && first.height > heights[0];
   const cause = lattice.plant ? ' where the plant or a leg’s level keeps a ledger out' : ' where the ground drops';
   const getLimit = (index: number): number => (index === 0 ? firstLimit : upperLimit).value;

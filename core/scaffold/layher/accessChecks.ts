@@ -47,14 +47,16 @@ export function checkAccess(scaffold: LayherScaffold): Finding {
   );
   const shortLadder = ladders.find(({ rise }) => rise < FULL_LIFT_HEIGHT);
   const entryHeight = getMax(entryHeights);
+  const entryAdvice = scaffold.lattice.plant
+    ? 'Confirm from the design how it is reached.'
+    : 'Provide steps, or move it to higher ground.';
   const hasBracedDoorway = stairtowerCells.some(({ front, deckedLifts }) =>
     [...deckedLifts].some((lift) => isBraced(scaffold, front, lift + 1)),
   );
   const warningText = joinParts(
     [
       hasBracedDoorway && 'A brace crosses the way from the stairtower onto a deck. Confirm that people can pass it.',
-      entryHeight > MAX_ENTRY_HEIGHT &&
-        `The way in is ${formatMetres(entryHeight)} above the ground. Provide steps, or move it to higher ground.`,
+      entryHeight > MAX_ENTRY_HEIGHT && `The way in is ${formatMetres(entryHeight)} above the ground. ${entryAdvice}`,
       shortLadder &&
         `A ladder made for 2.0 m serves a ${formatMetres(shortLadder.rise)} lift. Confirm that it can be climbed, or use a shorter one.`,
     ],

@@ -1,5 +1,5 @@
 import { createPoint, getDistance } from '../geometry';
-import { getLastLift, hasLift, isPanelClear, listStraightCells, type Edge } from '../layout/lattice';
+import { getLastLift, hasLift, isPanelClear, listStraightCells, mergeFootLevels, type Edge } from '../layout/lattice';
 import { findRuns, listIntegers } from '../sequences';
 import { recordLift } from '../system';
 import { selectBracedGridFrames } from '../tube/bracing';
@@ -9,7 +9,7 @@ import { BRACES, ITEMS } from './catalogue';
 import { getCollarZ, listFootLevels } from './dimensions';
 import type { LayherAssembler } from './LayherAssembler';
 import { LIMITS } from './limits';
-import { ROSETTE_MARGIN } from './sizes';
+import { BASE_LEVEL, ROSETTE_MARGIN } from './sizes';
 import type { Level, Span, Upright } from './structure';
 
 /** In a braced bay, a jack that is extended farther than this is stiffened with a tube. */
@@ -91,6 +91,29 @@ function selectClearEdges(
   return findRuns(edges, isClear).flatMap(({ items }) => selectBracedEdges(assembler, items, clearInterval));
 }
 
+export function isFootBraced({ assembly }: LayherAssembler, edge: Edge | null): boolean {
+  return edge !== null && (assembly.bracedLifts.get(edge)?.has(0) ?? false);
+}
+
+/** Braces the lifts below the base frame that no braced bay reaches, from the lowest up. */
+function braceFootLifts(
+  assembler: LayherAssembler,
+  edges: readonly Edge[],
+  faceIndex: number,
+  bayInterval: number,
+): void {
+  for (const z of mergeFootLevels(edges).filter((level) => level < BASE_LEVEL)) {
+    const unbracedRuns = findRuns(edges, (edge) => edge.footLevels[0] <= z).flatMap(({ items }) =>
+      findRuns(items, (edge) => !isFootBraced(assembler, edge)).filter(
+        (run) => run.items.length >= Math.min(bayInterval, items.length),
+      ),
+    );
+    for (const edge of unbracedRuns.flatMap(({ items }) => selectBracedEdges(assembler, items, bayInterval))) {
+      braceToFoot(assembler, assembler.getEdgeSpan(edge), BASE_LEVEL, faceIndex);
+    }
+  }
+}
+
 function braceFrame(assembler: LayherAssembler, edges: readonly Edge[], faceIndex: number, bayInterval: number): void {
   const { levels } = assembler.lattice;
   for (const lift of listIntegers(1, getLastLift(edges))) {
@@ -103,6 +126,7 @@ function braceFrame(assembler: LayherAssembler, edges: readonly Edge[], faceInde
       if (lift === edge.firstLift) braceToFoot(assembler, span, lowerZ, faceIndex);
     }
   }
+  braceFootLifts(assembler, edges, faceIndex, bayInterval);
 }
 
 export function addBracing(assembler: LayherAssembler): void {

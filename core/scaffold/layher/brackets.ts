@@ -2,11 +2,12 @@ import { createPoint, reverseInPlan } from '../geometry';
 import { getOutwardNormal, isAtReentrantCorner, type Cell, type Edge, type LatticeLeg } from '../layout/lattice';
 import type { Point2 } from '../model';
 import type { ScaffoldParams } from '../params';
+import type { Assembly } from '../system';
 import { BRACKETS, ITEMS } from './catalogue';
 import type { LayherAssembler } from './LayherAssembler';
 import { reliesOnWall } from './panels';
 import { hasCatchWall } from './roofCatch';
-import { BRACKET_STRUT_DROP, BRACKET_WIDTHS, CATCH_WALL_HEIGHT, FULL_LIFT_HEIGHT } from './sizes';
+import { BRACKET_STRUT_DROP, BRACKET_WIDTHS, CATCH_WALL_HEIGHT, FULL_LIFT_HEIGHT, TOP_RAIL_HEIGHT } from './sizes';
 import type { Level, Panel, Span } from './structure';
 
 const AXIS_DIRECTIONS = { x: { x: 1, y: 0 }, y: { x: 0, y: 1 } };
@@ -62,16 +63,35 @@ function listBracketPlans(assembler: LayherAssembler): BracketPlan[] {
   );
 }
 
-/** The posts of a roof catch rise 2.0 m from their brackets, through the position of any bracket above them. */
+/** True if posts that rise `postHeight` from the brackets of `lower` would pass through a bracket of `upper`. */
+function blocksPosts({ edge, z }: BracketPlan, lower: BracketPlan, postHeight: number): boolean {
+  return (
+    z > lower.z &&
+    z <= lower.z + postHeight &&
+    edge.axis === lower.edge.axis &&
+    [edge.start, edge.end].some((leg) => leg.edges.includes(lower.edge))
+  );
+}
+
 function omitAboveCatchWalls(assembler: LayherAssembler, plans: BracketPlan[]): BracketPlan[] {
   const catchPlans = plans.filter((plan) => !plan.edge.wall && hasCatchWall(assembler, plan));
   if (catchPlans.length === 0) return plans;
-  const isAbove = ({ edge, z }: BracketPlan, lower: BracketPlan): boolean =>
-    z > lower.z &&
-    z <= lower.z + CATCH_WALL_HEIGHT &&
-    edge.axis === lower.edge.axis &&
-    [edge.start, edge.end].some((leg) => leg.edges.includes(lower.edge));
-  return plans.filter((plan) => !catchPlans.some((lower) => isAbove(plan, lower)));
+  return plans.filter((plan) => !catchPlans.some((lower) => blocksPosts(plan, lower, CATCH_WALL_HEIGHT)));
+}
+
+/** Under a 1.0 m lift, the brackets above leave no room for guardrail posts. */
+function omitUnderShortLifts({ lattice: { levels } }: LayherAssembler, plans: BracketPlan[]): BracketPlan[] {
+  const isUnderShortLift = ({ lift, z }: BracketPlan): boolean => levels[lift + 1] - z <= TOP_RAIL_HEIGHT;
+  return plans.filter(
+    (plan) => !isUnderShortLift(plan) || !plans.some((upper) => blocksPosts(upper, plan, TOP_RAIL_HEIGHT)),
+  );
+}
+
+/** Returns the width of the brackets built on each side, or 0 if it has none. */
+export function measureBracketWidths({ bracketDecks }: Assembly): { inside: number; outside: number } {
+  const measureSide = (isInside: boolean): number =>
+    bracketDecks.find(({ edge }) => (edge.wall !== null) === isInside)?.width ?? 0;
+  return { inside: measureSide(true), outside: measureSide(false) };
 }
 
 /** Adds the brackets and returns their panels. A panel's `back` is on the standards and its `front` on the tips. */
@@ -83,7 +103,8 @@ export function addBrackets(assembler: LayherAssembler): Panel[] {
     brackets.set(key, span);
     return span;
   };
-  return omitAboveCatchWalls(assembler, listBracketPlans(assembler)).map((plan): Panel => {
+  const plans = omitUnderShortLifts(assembler, omitAboveCatchWalls(assembler, listBracketPlans(assembler)));
+  return plans.map((plan): Panel => {
     const { edge, outward, width, z, lift, faceIndex } = plan;
     const left = getBracket(edge.start, plan);
     const right = getBracket(edge.end, plan);
@@ -99,7 +120,7 @@ export function addBrackets(assembler: LayherAssembler): Panel[] {
       left,
       right,
     };
-    assembler.assembly.bracketDecks.push({ edge, width });
+    assembler.assembly.bracketDecks.push({ edge, lift, width });
     const openSides = reliesOnWall(edge, lift, assembler.params) ? [front] : [];
     return { kind: 'bracket', bay, cell: edge.cells[0], z, lift, faceIndex, openSides };
   });

@@ -3,9 +3,10 @@ import { compareToMax, findEnteredLimit, findParts, getOutcome, type Finding, ty
 import { formatMetres } from '../format';
 import { getMin, getSum } from '../sequences';
 import { BOARD_WIDTH } from '../tube/dimensions';
+import { measureBracketWidths } from './brackets';
 import { DECK_COUNTS } from './decks';
 import { getTransomClass, LAYHER_SOURCES } from './limits';
-import { BAY_LENGTHS, BRACKET_WIDTHS, DECK_WIDTH, FRAME_WIDTHS } from './sizes';
+import { BAY_LENGTHS, DECK_WIDTH, FRAME_WIDTHS } from './sizes';
 import type { LayherScaffold, LoadRating } from './structure';
 
 /** The longest bay for which an access deck is made in every duty class. */
@@ -86,20 +87,21 @@ export function checkLiftOffPreventers({ assembly: { deckBearers } }: LayherScaf
 
 /** A sheet states widths in 225 mm boards, so an independent's decks are compared by width. */
 export function checkEnteredWidths(scaffold: LayherScaffold): Finding[] {
-  const { params } = scaffold;
+  const { params, assembly } = scaffold;
+  const bracketWidths = measureBracketWidths(assembly);
   const subjects = [
     {
       rule: 'platformWidth',
       title: 'Platform width',
       boardLimit: findEnteredLimit(params, 'maxMainBoards'),
-      bearerLengths: [params.frameWidth, BRACKET_WIDTHS[params.outsideBrackets]],
+      bearerLengths: [params.frameWidth, bracketWidths.outside],
       remedy: { label: 'Use the narrowest width', changes: { frameWidth: FRAME_WIDTHS[0], outsideBrackets: 'none' } },
     },
     {
       rule: 'insideBoards',
       title: 'Inside decks',
       boardLimit: findEnteredLimit(params, 'maxInsideBoards'),
-      bearerLengths: [BRACKET_WIDTHS[params.insideBrackets]],
+      bearerLengths: [bracketWidths.inside],
       remedy: { label: 'Remove the inside brackets', changes: { insideBrackets: 'none' } },
     },
   ] as const;

@@ -71,15 +71,16 @@ export function addDecks(assembler: LayherAssembler, panel: Panel): void {
       offsets[firstIndex + deckCount],
       z,
     );
-  let index = panel.hasStairwell ? REPLACED_DECK_COUNT : 0;
+  // A stairtower's ladder stands at the back, on the walkway, because the level below may have a well at the front.
+  const hatchIndex = panel.kind === 'stairtower' ? REPLACED_DECK_COUNT : 0;
   if (hatch) {
-    addAccessDeck(assembler, panel, hatch, createDeckShape(index, REPLACED_DECK_COUNT), offsets[index + 1]);
-    index += REPLACED_DECK_COUNT;
+    addAccessDeck(assembler, panel, hatch, createDeckShape(hatchIndex, REPLACED_DECK_COUNT), offsets[hatchIndex + 1]);
   }
   const { ratings } = assembler.assembly;
   const dutyClass = getSteelDeckClass(length);
   const wideCount = DECK_COUNTS[bay.left.length].wide;
-  for (; index < offsets.length - 1; index += 1) {
+  for (let index = panel.hasStairwell ? REPLACED_DECK_COUNT : 0; index < offsets.length - 1; index += 1) {
+    if (hatch && index >= hatchIndex && index < hatchIndex + REPLACED_DECK_COUNT) continue;
     const isWide = index < wideCount;
     const item = getFamilyItem(isWide ? DECKS : NARROW_DECKS, length);
     const partIndex = assembler.addPart(item, 'board', createDeckShape(index, 1), panel);

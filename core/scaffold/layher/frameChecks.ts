@@ -3,8 +3,9 @@ import { SOURCES } from '../checks/limits';
 import { applyDesignCover, findMembers, getOutcome, type Finding } from '../checks/result';
 import { listSides, type LatticeLeg } from '../layout/lattice';
 import { recordLift } from '../system';
+import { measureBracketWidths } from './brackets';
 import { LAYHER_SOURCES, LIMITS } from './limits';
-import { listCellGroups, listUndeckedLifts } from './planBracing';
+import { hasPlanBrace, listCellGroups, listUndeckedLifts } from './planBracing';
 import { BRACKET_WIDTHS, FULL_LIFT_HEIGHT } from './sizes';
 import type { BuiltBracket, LayherScaffold } from './structure';
 
@@ -15,9 +16,7 @@ export function checkPlanStiffness(scaffold: LayherScaffold): Finding[] {
     .flatMap((block) => listCellGroups(block, LIMITS.baysPerBrace.value))
     .flatMap((cells) => listUndeckedLifts(cells).map((lift) => ({ cells, lift })));
   if (undeckedAreas.length === 0) return [];
-  const looseAreas = undeckedAreas.filter(
-    ({ cells, lift }) => !cells.some((cell) => assembly.planBracedCells.get(cell)?.has(lift)),
-  );
+  const looseAreas = undeckedAreas.filter(({ cells, lift }) => !hasPlanBrace(assembly, cells, lift));
   const looseLiftCount = new Set(looseAreas.map((area) => area.lift)).size;
   const limit = 'Decks or a plan brace in every five bays';
   const finding = applyDesignCover(params, 'bracing', {
@@ -55,11 +54,12 @@ function mapTiedLifts({ assembly }: LayherScaffold): Map<LatticeLeg, Set<number>
 }
 
 /** Applies only if brackets were chosen for a side on which none could be built. */
-export function checkBracketsDrawn({ params, assembly: { bracketDecks } }: LayherScaffold): Finding[] {
+export function checkBracketsDrawn({ params, assembly }: LayherScaffold): Finding[] {
+  const { inside, outside } = measureBracketWidths(assembly);
   const missingSides = joinParts(
     [
-      params.insideBrackets !== 'none' && !bracketDecks.some(({ edge }) => edge.wall) && 'inside',
-      params.outsideBrackets !== 'none' && !bracketDecks.some(({ edge }) => !edge.wall) && 'outside',
+      params.insideBrackets !== 'none' && inside === 0 && 'inside',
+      params.outsideBrackets !== 'none' && outside === 0 && 'outside',
     ],
     ' or ',
   );

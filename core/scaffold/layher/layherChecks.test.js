@@ -15,6 +15,15 @@ const createPlatform = (params) => ['platformOnPlant', { ...createDesign({ legLo
 const createStep = (drop) => ({ groundSteps: [{ distance: 9000, drop }] });
 const createStairOverStep = (drop) =>
   createFacade({ access: 'stair' }, { ladderBay: 2, groundSteps: [{ distance: 3500, drop }] });
+const createRecess = (params, length = 3580) => [
+  'independent',
+  { elevations: [{ length: 8000 }, { join: 'inside', length }, { join: 'inside', length: 8000 }], ...params },
+];
+/** The corner bay is as tall as the second wall, so its top brackets are a lift above the first wall's net. */
+const createSteppedCorner = (outsideBracketLifts) => [
+  'independent',
+  { frameWidth: 730, outsideBrackets: 'narrow', outsideBracketLifts, elevations: [{ roofCatch: true, lifts: 2 }, {}] },
+];
 
 const LONG_BAYS = { length: 6140, bayLengths: [3070, 3070] };
 /** The inside of the net is this far from the wall at the default width and gap. */
@@ -236,7 +245,23 @@ const CASES = {
   roofCatchDistance: [
     ['pass', '0.70 m', createRoofCatch({ eavesOverhang: NET_DISTANCE - 700 })],
     ['fail', '0.699 m', createRoofCatch({ eavesOverhang: NET_DISTANCE - 699 })],
+    ['pass', 'a corner bay with brackets', createSteppedCorner('all')],
+    ['fail', 'a corner bay without brackets', createSteppedCorner('top')],
   ],
+  roofCatchCoverage: [
+    ['confirm', 'a deck 226 mm outside the eaves', createRoofCatch({ wallGap: 526, insideGuardrails: true })],
+    [
+      'confirm',
+      'a top lift without its inside brackets',
+      createRoofCatch({ insideBrackets: 'wide', insideBracketLifts: [2] }),
+    ],
+    ['confirm', 'a gable', createFacade({}, { roofCatch: true, gableLifts: 1 })],
+  ],
+  projectionClearance: [
+    ['fail', 'a stairtower in a recess', createRecess({ access: 'stair' })],
+    ['fail', 'facing brackets', createRecess({ outsideBrackets: 'wide' })],
+  ],
+  tiedDepth: [['confirm', 'a tied tower two bays deep', createTower({ tieType: 'anchor', width: 5140 })]],
   roofCatchDepth: [
     [
       'confirm',
@@ -366,6 +391,9 @@ it.each([
   ['Shorten bays to 2.07 m', 'deckClass', createFacade({ frameWidth: 1400, dutyClass: 4 })],
   ['Use Layher’s pattern', 'ties', createFacade({ tiePattern: 'staggered', insideBrackets: 'narrow' })],
   ['Add outside brackets at the top', 'roofCatchDistance', createRoofCatch({ frameWidth: 730 })],
+  ['Put outside brackets on every lift', 'roofCatchDistance', createSteppedCorner('top')],
+  ['Use access decks', 'projectionClearance', createRecess({ access: 'stair' })],
+  ['Use 0.39 m brackets', 'projectionClearance', createRecess({ outsideBrackets: 'wide' })],
   ['Move it to a bay that fits', 'access', createFacade({}, { bayLengths: [1400, 2570], ladderBay: 1 })],
   ['Refit with 2.57 m bays', 'access', createFacade({ access: 'stair', bayLength: 2070 })],
   ['Lower to 1.5 m', 'liftHeight', createFacade(createSheet({ maxLiftHeight: 1800 }))],
@@ -381,4 +409,30 @@ it('offers to move a stairtower off a high step', () => {
   const [type, params] = createStairOverStep(3000);
   const model = buildModel(type, params, 'layher');
   expect(findFixes(model, getCheck(model, 'liftHeight')).map((fix) => fix.label)).toEqual(['Move the stairtower']);
+});
+
+it('accepts a stairtower in a recess that has room for it', () => {
+  expect(listFailedRules(buildCase(createRecess({ access: 'stair' }, 4060)))).toEqual([]);
+});
+
+it('asks nothing about a roof catch whose deck is within 225 mm of the eaves', () => {
+  const { checks } = buildCase(createRoofCatch({ wallGap: 525, insideGuardrails: true }));
+  expect(checks.map((check) => check.rule)).not.toContain('roofCatchCoverage');
+});
+
+it('measures the way in from the floor when the ladder bay stands on plant', () => {
+  const model = buildCase(createPlatform({ length: 2070, width: 2070, plantWidth: 2400, plantHeight: 4000, lifts: 3 }));
+  expect(getCheck(model, 'access')).toMatchObject({
+    outcome: 'confirm',
+    message: expect.stringContaining('4.25 m above'),
+  });
+});
+
+it('loads the bracket decks of a second loaded lift', () => {
+  const [oneLift, twoLifts] = [1, 2].map((loadedLifts) => {
+    const model = buildCase(createFacade({ loadedLifts, frameWidth: 730, insideBrackets: 'wide' }));
+    return Number(getCheck(model, 'legLoad').drawn.match(/[\d.]+/)[0]);
+  });
+  // Half of 2.0 kN/m² on an inner leg's 2.57 m of half the frame and the whole bracket.
+  expect(twoLifts - oneLift).toBeCloseTo(1.0 * 2.57 * (0.73 / 2 + 0.73), 1);
 });

@@ -13,12 +13,13 @@ import { surveyTies } from '../checks/tieSurvey';
 import type { ScaffoldType } from '../options';
 import { checkRestraint } from '../tube/tieChecks';
 import { checkAccess, checkStairtower } from './accessChecks';
+import { checkProjectionClearance } from './clearanceChecks';
 import { checkDeckClasses, checkEnteredWidths, checkLiftOffPreventers } from './deckChecks';
 import { checkBrackets, checkBracketsDrawn, checkJacks, checkPlanStiffness } from './frameChecks';
 import { LAYHER_SOURCES, LIMITS } from './limits';
 import { checkRoofCatch } from './roofCatchChecks';
 import { ROSETTE_SPACING } from './sizes';
-import { checkFreeStanding, checkTiedHeight } from './stabilityChecks';
+import { checkFreeStanding, checkTiedDepth, checkTiedHeight } from './stabilityChecks';
 import type { LayherScaffold } from './structure';
 import { checkWallTies } from './tieChecks';
 
@@ -48,11 +49,12 @@ const TYPE_CHECKS: Record<ScaffoldType, (scaffold: LayherScaffold) => Finding[]>
   independent: (scaffold) => [
     ...checkBracketsDrawn(scaffold),
     ...checkBrackets(scaffold),
+    ...checkProjectionClearance(scaffold),
     ...checkRoofCatch(scaffold),
     checkGroundSlope(scaffold),
   ],
   birdcage: (scaffold) => [checkGroundSlope(scaffold)],
-  tower: (scaffold) => [checkGroundSlope(scaffold)],
+  tower: (scaffold) => [...checkTiedDepth(scaffold), checkGroundSlope(scaffold)],
   liftShaft: (scaffold) => [checkShaftBase(scaffold), checkGroundSlope(scaffold)],
   platformOnPlant: checkPlant,
 };

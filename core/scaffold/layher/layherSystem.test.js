@@ -228,9 +228,31 @@ describe('brackets', () => {
     expect(innerToeBoards.map((part) => part.lift)).toEqual([2, 2, 2]);
   });
 
+  it('are left out 1.0 m below other brackets', () => {
+    const model = buildFacade({ lifts: 2, liftHeights: [2000, 1000], insideBrackets: 'narrow' });
+    expect(uniq(listCounted(model, 'bracket').map((part) => part.lift))).toEqual([2]);
+  });
+
+  it('are not in the title block if none fits', () => {
+    const { titleBlock } = buildFacade({ access: 'stair', outsideBrackets: 'wide' });
+    expect(titleBlock.scaffold).toContainEqual({ label: 'Width', value: '1.09 m' });
+  });
+
   it('have one brace each at 0.73 m', () => {
     expect(getQuantities(buildFacade({ outsideBrackets: 'wide' }))).toMatchObject({ 2632.073: 4, 2631.205: 4 });
   });
+});
+
+it('plan braces leave no five undecked bays in a row without one', () => {
+  const model = buildFacade({ boardedLifts: 'top' }, { length: 25_700, ladderBay: 10 });
+  const braces = listParts(model, 'planBrace').filter((part) => part.lift === 1);
+  expect(braces.map(({ shape }) => 1 + shape.start.x / 2570)).toEqual([1, 6]);
+});
+
+it('a ladder above a stair stands on the walkway, not over the well', () => {
+  expect(invariants.findUnreachedDecks(buildFacade({ access: 'stair', lifts: 2, liftHeights: [2000, 1000] }))).toEqual(
+    [],
+  );
 });
 
 describe('a tie', () => {
@@ -286,13 +308,15 @@ describe('sloping ground', () => {
     ]);
   });
 
-  it('has the bracing carried down to the lowest collar of a braced bay', () => {
-    const braces = listParts(buildFacade({}, { groundFall: -3000 }), 'facadeBrace');
+  it.each([-3000, 3000])('has the bracing carried down to the lowest collar on a fall of %i mm', (groundFall) => {
+    const braces = listParts(buildFacade({}, { groundFall }), 'facadeBrace');
     expect(Math.min(...braces.map(({ shape }) => shape.start.z))).toBe(-2750);
   });
 
   it('has an extended jack stiffened in a braced bay', () => {
-    expect(model.parts.filter((part) => part.code === '4735.000').map(({ shape }) => shape.position.x)).toEqual([2570]);
+    expect(model.parts.filter((part) => part.code === '4735.000').map(({ shape }) => shape.position.x)).toEqual([
+      2570, 5140,
+    ]);
   });
 });
 
@@ -345,6 +369,7 @@ describe.each(Object.keys(SCAFFOLD_TYPE_LABELS))('random Layher drawings of type
       ['every code is in the catalogue, and drawn at its size', invariants.findMisnumberedParts],
       ['every deck is borne and locked at both ends', invariants.findLooseDecks],
       ['every open edge is guarded', invariants.findUnguardedDecks],
+      ['every lift below the base frame is braced', invariants.findUnbracedFootLedgers],
       ['every deck is reached', invariants.findUnreachedDecks],
     ],
   });

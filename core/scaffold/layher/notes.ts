@@ -3,12 +3,17 @@ import { joinParts } from '../../rules/text';
 import { describeOverrun, formatMetres } from '../format';
 import type { Fact, LoadExclusion } from '../model';
 import { getMax } from '../sequences';
-import { BRACKET_WIDTHS, MAX_ENTRY_HEIGHT } from './sizes';
+import { measureBracketWidths } from './brackets';
+import { MAX_ENTRY_HEIGHT } from './sizes';
 import type { LayherScaffold } from './structure';
 
-export function describeWidth({ params }: LayherScaffold): Fact {
-  const [inside, outside] = [params.insideBrackets, params.outsideBrackets].map((size) => BRACKET_WIDTHS[size] / 1000);
-  const parts = [formatMetres(params.frameWidth), inside > 0 && `${inside} in`, outside > 0 && `${outside} out`];
+export function describeWidth({ params, assembly }: LayherScaffold): Fact {
+  const { inside, outside } = measureBracketWidths(assembly);
+  const parts = [
+    formatMetres(params.frameWidth),
+    inside > 0 && `${inside / 1000} in`,
+    outside > 0 && `${outside / 1000} out`,
+  ];
   return { label: 'Width', value: joinParts(parts, ' + ') };
 }
 

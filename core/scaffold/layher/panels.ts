@@ -52,12 +52,15 @@ export function listFootingOpenings(bay: Bay, z: number): Span[] {
 function planFootPanels(assembler: LayherAssembler, { cell, toLift }: Flight): Panel[] {
   const { plant, levels } = assembler.lattice;
   const lowestZ = getMin(cell.legs.map((leg) => leg.baseZ));
-  if (plant && lowestZ < plant.max.z && crossesPlant(plant, cell.legs[0], cell.legs[2])) return [];
+  const isOverPlant = plant !== null && crossesPlant(plant, cell.legs[0], cell.legs[2]);
+  if (isOverPlant && lowestZ < plant.max.z) return [];
   const panels = listClimbLevels(cell.legs, levels[toLift]).map((z) => createPanel(assembler, cell, z, 0));
   if (panels.length === 0) return [];
   const [{ bay, z, openSides }] = panels;
-  openSides.push(...listFootingOpenings(bay, z));
-  assembler.assembly.entryHeights.push(z - getSpanGroundZ(getEntrance(bay)));
+  const entrance = getEntrance(bay);
+  // A bay that stands on plant is reached from the floor, at z = 0.
+  openSides.push(...(isOverPlant ? [entrance] : listFootingOpenings(bay, z)));
+  assembler.assembly.entryHeights.push(isOverPlant ? z : z - getSpanGroundZ(entrance));
   return panels;
 }
 

@@ -76,10 +76,10 @@ function addCatchWall(assembler: LayherAssembler, block: Block, sides: readonly 
       assembler.addFitting(ITEMS.netStrap, toWorld(placement, offset - offsets[index], 0, z), netIndexes[index]);
     }
   }
-  sides.forEach(({ panel, span }, index) => {
+  sides.forEach(({ span }, index) => {
     const wallDistance = (block.wall?.offset ?? 0) - getSetback(block, span) - TUBE_RADIUS;
     const isAlongWall = (span.start.x === span.end.x) === (block.direction.x === 0);
-    if (isAlongWall && !panel.cell.isCorner) {
+    if (isAlongWall) {
       assembler.assembly.catchNets.push({ wallDistance, partIndex: netIndexes[index] });
     }
   });

@@ -1,10 +1,12 @@
+import { joinParts } from '../../rules/text';
+import { SHARED_LIMITS, SOURCES } from '../checks/limits';
 import { applyDesignCover, compareToMax, getOutcome, type Finding, type Remedy } from '../checks/result';
 import { formatMetres } from '../format';
 import { containsInPlan } from '../geometry';
-import { toWorld } from '../layout/lattice';
+import { listStraightCells, toWorld, type Block } from '../layout/lattice';
 import { getMax, getMin } from '../sequences';
 import { LIMITS } from './limits';
-import { CATCH_WALL_HEIGHT, FRAME_WIDTHS } from './sizes';
+import { BRACKET_WIDTHS, CATCH_WALL_HEIGHT, FRAME_WIDTHS } from './sizes';
 import type { LayherScaffold } from './structure';
 
 /** Each of these moves the net away from the eaves. */
@@ -15,6 +17,11 @@ function listWideningRemedies({ params }: LayherScaffold): (Remedy | false)[] {
       label: 'Add outside brackets at the top',
       changes: { outsideBrackets: 'narrow', outsideBracketLifts: 'top' },
     },
+    params.outsideBrackets !== 'none' &&
+      params.outsideBracketLifts !== 'all' && {
+        label: 'Put outside brackets on every lift',
+        changes: { outsideBracketLifts: 'all' },
+      },
     frameWidth !== undefined && { label: `Widen to ${formatMetres(frameWidth)}`, changes: { frameWidth } },
   ];
 }
@@ -100,6 +107,42 @@ function checkDeckDepth(scaffold: LayherScaffold, distance: number): Finding {
   };
 }
 
+/** Returns the widest gap between the wall of `block` and its decks at the eaves lift. */
+function measureDeckGap({ params, assembly }: LayherScaffold, block: Block): number {
+  const gaps = listStraightCells(block).map(({ back }) => {
+    const hasBrackets = assembly.bracketDecks.some(({ edge, lift }) => edge === back && lift === block.wall?.liftCount);
+    return (back.wall?.gap ?? 0) + (hasBrackets ? 0 : BRACKET_WIDTHS[params.insideBrackets]);
+  });
+  return getMax(gaps);
+}
+
+/** The published distances assume level eaves with a deck under them. Applies only where that is not so. */
+function checkCatchCoverage(scaffold: LayherScaffold): Finding[] {
+  const { params, lattice } = scaffold;
+  const blocks = lattice.blocks.filter(({ faceIndex }) => params.elevations[faceIndex].roofCatch);
+  const gap = getMax(blocks.map((block) => measureDeckGap(scaffold, block))) - params.eavesOverhang;
+  const hasGap = gap > SHARED_LIMITS.wallGap.value;
+  const hasGable = blocks.some(({ wall }) => wall !== null && wall.gableRise > 0);
+  if (!hasGap && !hasGable) return [];
+  const finding: Finding = {
+    rule: 'roofCatchCoverage',
+    title: 'Roof catch cover',
+    outcome: 'confirm',
+    drawn: hasGap ? `${gap} mm from eaves to deck` : 'On a gable',
+    limit: 'A deck under level eaves',
+    source: SOURCES.own,
+    problem: joinParts(
+      [
+        hasGap && `The top deck stops up to ${gap} mm short of the eaves, so someone could fall past it.`,
+        hasGable && 'The net does not rise with the gable.',
+        'Confirm how that edge of the roof is protected.',
+      ],
+      ' ',
+    ),
+  };
+  return [finding];
+}
+
 export function checkRoofCatch(scaffold: LayherScaffold): Finding[] {
   const { params, assembly } = scaffold;
   if (assembly.catchNets.length === 0) return [];
@@ -117,6 +160,7 @@ export function checkRoofCatch(scaffold: LayherScaffold): Finding[] {
     checkPitch(scaffold),
     checkNetDistance(scaffold, distance),
     checkDeckDepth(scaffold, distance),
+    ...checkCatchCoverage(scaffold),
     protectionClass,
   ];
 }

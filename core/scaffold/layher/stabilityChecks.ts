@@ -1,3 +1,4 @@
+import { SOURCES } from '../checks/limits';
 import { proposeFewerLifts } from '../checks/remedies';
 import { describeCompliance, findEnteredLimit, findMembers, getOutcome, type Finding } from '../checks/result';
 import { checkBaseRatio, checkHeight, measureShorterSide } from '../checks/size';
@@ -14,6 +15,22 @@ export function checkTiedHeight(scaffold: LayherScaffold): Finding {
     outcome: 'confirm',
     problem: `${finding.drawn} to the top deck is within the usual 24 m plus jacks. Confirm it from your compliance sheet or design.`,
   };
+}
+
+/** The tie patterns are for a scaffold one bay deep. Applies only to a tied tower that is deeper. */
+export function checkTiedDepth({ lattice, assembly }: LayherScaffold): Finding[] {
+  const rowCount = lattice.blocks[0].rowOffsets.length - 1;
+  if (assembly.ties.length === 0 || rowCount === 1) return [];
+  const finding: Finding = {
+    rule: 'tiedDepth',
+    title: 'Depth from the wall',
+    outcome: 'confirm',
+    drawn: `${rowCount} bays`,
+    limit: '1 bay',
+    source: SOURCES.own,
+    problem: `The tower is ${rowCount} bays deep, and only the bay beside the wall is tied. Have a designer confirm that the ties hold it.`,
+  };
+  return [finding];
 }
 
 /** Layher's ballast tables show that the ratio of height to base is not enough outdoors. */

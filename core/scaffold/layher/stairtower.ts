@@ -3,7 +3,7 @@ import { createPoint } from '../geometry';
 import { isAtReentrantCorner, toWorld, type Cell } from '../layout/lattice';
 import { crossesPlant } from '../layout/platform';
 import { getLast, listIntegers } from '../sequences';
-import { addBrace, braceToFoot } from './bracing';
+import { addBrace, braceToFoot, isFootBraced } from './bracing';
 import { STAIR_KITS, type StairKit } from './catalogue';
 import { listFootLevels } from './dimensions';
 import type { LayherAssembler } from './LayherAssembler';
@@ -119,8 +119,10 @@ export function addStairtowerFrame(assembler: LayherAssembler, { cell, bay, leve
     for (const level of levels) assembler.addLedger(span, level);
     // A bay that the scaffold's own bracing already uses is braced down to its foot.
     if (span.edge && assembler.assembly.bracedLifts.get(span.edge)?.has(1)) continue;
-    braceToFoot(assembler, span, levels[0].z, faceIndex);
+    const hasFootBraces = isFootBraced(assembler, span.edge);
+    if (!hasFootBraces) braceToFoot(assembler, span, levels[0].z, faceIndex);
     levels.slice(1).forEach((level, index) => {
+      if (hasFootBraces && level.lift === 0) return;
       if (!isDoorway(span, levels[index])) addBrace(assembler, span, levels[index].z, level);
     });
   }

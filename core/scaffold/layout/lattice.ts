@@ -197,6 +197,10 @@ export function getHighestGroundZ({ start, end, stepPoints }: Edge): number {
   return stepPoints.reduce((highestZ, { z }) => Math.max(highestZ, z), Math.max(start.baseZ, end.baseZ));
 }
 
+export function getLowestGroundZ({ start, end, stepPoints }: Edge): number {
+  return stepPoints.reduce((lowestZ, { z }) => Math.min(lowestZ, z), Math.min(start.baseZ, end.baseZ));
+}
+
 export function listSides(cell: Cell): Edge[] {
   return [cell.front, cell.back, cell.left, cell.right];
 }

@@ -52,6 +52,7 @@ export interface MemberPlan {
 
 export type Coupler = 'double' | 'single' | 'swivel';
 
+const UNDER_DECK_ROLES: readonly PartRole[] = ['transom', 'boardTransom', 'tieTube', 'planBrace'];
 const NO_JOINTS: readonly never[] = [];
 
 /** Returns the part index of the tube of `member` at `position`. */
@@ -197,6 +198,7 @@ export class TubeAssembler {
   private addTube(plan: MemberPlan, { code }: StockLength, start: Point3, end: Point3, isCut: boolean): number {
     const { role, faceIndex, lift } = plan;
     const shape = { kind: 'tube', start, end } as const;
+    if (UNDER_DECK_ROLES.includes(role)) (this.assembly.underDeckTubes[lift] ??= []).push(shape);
     return this.addPart({ code, role, shape, faceIndex, lift, isCut });
   }
 

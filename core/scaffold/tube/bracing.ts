@@ -4,7 +4,6 @@ import {
   getHighestGroundZ,
   isPanelClear,
   listPairs,
-  listSides,
   listStraightCells,
   mergeFootLevels,
   type Block,
@@ -12,13 +11,13 @@ import {
   type Frame,
   type LatticeLeg,
 } from '../layout/lattice';
-import { crossesPlant } from '../layout/platform';
 import type { Option } from '../options';
-import { findRuns, getLast, getMax, listIntegers, selectEveryNth } from '../sequences';
+import { findRuns, getLast, listIntegers, selectEveryNth } from '../sequences';
 import { recordLift } from '../system';
 import { findStock, TUBES } from './catalogue';
 import { MIN_TUBE_OVERHANG, TUBE_RADIUS } from './dimensions';
 import { LIMITS } from './limits';
+import { addPlanBraces } from './planBracing';
 import type { TubeAssembler } from './TubeAssembler';
 
 /** From a node to the swivel of a brace. The larger is used where it saves a stock length. */
@@ -27,7 +26,6 @@ const NODE_OFFSETS = { usual: 150, max: 275 };
 const MIN_FOOT_PANEL_HEIGHT = 700;
 /** The tangent of 35°. */
 const MIN_BRACE_SLOPE = 0.7;
-const PLAN_BRACE_DROP = 110;
 /** From the ground to the centre of a brace. */
 const GROUND_CLEARANCE = 75;
 
@@ -175,31 +173,6 @@ function braceIndependent(assembler: TubeAssembler): void {
 }
 
 /** Braces each cell in plan at its foot lift, at alternate lifts and at the top. */
-function addPlanBraces(assembler: TubeAssembler): void {
-  const { cells, levels, flights, plant } = assembler.lattice;
-  for (const cell of cells) {
-    const braceLevels = listIntegers(cell.firstLift, cell.lastLift)
-      .filter((lift) => lift % 2 === 0 || lift === cell.lastLift)
-      .map((lift) => ({ lift, z: levels[lift] - PLAN_BRACE_DROP }));
-    const sides = listSides(cell);
-    const isOverPlant = plant !== null && crossesPlant(plant, cell.legs[0], cell.legs[2]);
-    if (!isOverPlant && sides.every((edge) => edge.footLevels.length > 0)) {
-      braceLevels.push({ lift: 0, z: getMax(sides.map((edge) => getLast(edge.footLevels))) + 2 * TUBE_RADIUS });
-    }
-    for (const { lift, z } of braceLevels) {
-      // The diagonal avoids the front corner at which a ladder arrives.
-      const arrivesAtLeft = flights.some(
-        (flight) => flight.cell === cell && flight.toLift === lift && flight.stackIndex % 2 === 1,
-      );
-      const legs = arrivesAtLeft ? [cell.legs[1], cell.legs[3]] : [cell.legs[0], cell.legs[2]];
-      const standards = legs.map((leg) => assembler.standards[leg.index]);
-      const nodes = legs.map((leg) => createPoint(leg, z));
-      assembler.addCoupledMember({ role: 'planBrace', faceIndex: 0, lift, nodes, endLegs: legs }, 'swivel', standards);
-      assembler.assembly.planBracedLifts.add(lift);
-    }
-  }
-}
-
 export function addBracing(assembler: TubeAssembler): void {
   const { type, params, lattice } = assembler;
   if (type === 'independent') return braceIndependent(assembler);

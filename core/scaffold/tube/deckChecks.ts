@@ -1,9 +1,11 @@
-import { clamp } from 'lodash-es';
+import { clamp, unzip } from 'lodash-es';
 import { formatCount } from '../../rules/text';
-import { compareToMax, findEnteredLimit, getLowerLimit, getOutcome, type Finding } from '../checks/result';
+import { BOARD_TOP_LIFT_ONLY } from '../checks/remedies';
+import { compareToMax, findEnteredLimit, getLowerLimit, getOutcome, type Finding, type Remedy } from '../checks/result';
 import { countBoardsAcross, measureShorterSide, proposeWiderBase } from '../checks/size';
 import { formatMetres } from '../format';
-import { getMax } from '../sequences';
+import type { Cell } from '../layout/lattice';
+import { findRuns, getMax, getMin, getSum, listIntegers } from '../sequences';
 import type { BuiltScaffold } from '../system';
 import { getFrameWidth } from './dimensions';
 import { CLASS_LIMITS, CLASS_SOURCE, LIMITS } from './limits';
@@ -58,14 +60,40 @@ export function checkPlatformWidth({ type, params, assembly: { decks } }: BuiltS
   };
 }
 
-/** Counts the whole boards across the shorter side of a grid. Only a sheet or design sets a maximum. */
+/** Returns the length of the shortest run of boarded cells along any row or bay of a grid. Plant can interrupt a run. */
+function measureNarrowestDeck({ lattice: { blocks, levels } }: BuiltScaffold): number {
+  const [{ cells }] = blocks;
+  const measureRuns = (line: readonly Cell[], side: 'front' | 'left'): number[] =>
+    listIntegers(1, levels.length - 1)
+      .flatMap((lift) => findRuns(line, (cell) => cell.boardedLifts.has(lift)))
+      .map(({ items }) => getSum(items.map((cell) => cell[side].length)));
+  return getMin([
+    ...cells.flatMap((bay) => measureRuns(bay, 'left')),
+    ...unzip(cells).flatMap((row) => measureRuns(row, 'front')),
+  ]);
+}
+
+/** Plant stands in the middle, so the platform grows by `shortfall` on both sides of it. */
+function proposeWiderDeck(scaffold: BuiltScaffold, minWidth: number, shortfall: number): Remedy {
+  if (!scaffold.lattice.plant) return proposeWiderBase(scaffold, minWidth);
+  const { length, width } = scaffold.params;
+  return {
+    label: `Widen it by ${formatMetres(shortfall)} all round`,
+    changes: { length: length + 2 * shortfall, width: width + 2 * shortfall },
+  };
+}
+
+/** Counts the whole boards across a grid at its narrowest. A sheet's or design's maximum applies to its shorter side. */
 export function checkDeckWidth(scaffold: BuiltScaffold): Finding {
   const { params, assembly } = scaffold;
   const minCount = CLASS_LIMITS[params.dutyClass].minMainBoards;
   const entered = findEnteredLimit(params, 'maxMainBoards');
   const maxCount = entered?.value ?? Infinity;
-  const boardCount = countBoardsAcross(measureShorterSide(scaffold));
-  const isNarrow = boardCount < minCount;
+  const minWidth = getFrameWidth(minCount);
+  const narrowestWidth = measureNarrowestDeck(scaffold);
+  const isNarrow = countBoardsAcross(narrowestWidth) < minCount;
+  const sideBoardCount = countBoardsAcross(measureShorterSide(scaffold));
+  const boardCount = !isNarrow && sideBoardCount > maxCount ? sideBoardCount : countBoardsAcross(narrowestWidth);
   const drawn = formatCount(boardCount, 'board');
   const limit = `At least ${minCount}${entered ? ` and at most ${maxCount}` : ''}`;
   return {
@@ -80,7 +108,11 @@ export function checkDeckWidth(scaffold: BuiltScaffold): Finding {
     getFault: () => ({
       partIndexes: assembly.decks.flatMap((deck) => deck.partIndexes),
       remedies: isNarrow
-        ? [proposeWiderBase(scaffold, getFrameWidth(minCount)), { label: 'Use class 1', changes: { dutyClass: 1 } }]
+        ? [
+            proposeWiderDeck(scaffold, minWidth, minWidth - narrowestWidth),
+            params.boardedLifts !== 'top' && BOARD_TOP_LIFT_ONLY,
+            { label: 'Use class 1', changes: { dutyClass: 1 } },
+          ]
         : [],
     }),
   };

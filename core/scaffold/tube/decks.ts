@@ -79,6 +79,7 @@ export function addDeck(assembler: TubeAssembler, deck: DeckPlan): void {
   const transoms = addTransoms(assembler, deck);
   const boardedWidth = getSum(mainStrips.map((strip) => strip.back - strip.front));
   assembler.assembly.decks.push({
+    lift: deck.lift,
     mainBoardCount: Math.floor((10 * boardedWidth) / BOARD_WIDTH) / 10,
     insideBoardCount: insideStrips.length,
     supportSpan: getMaxInterval(supports),

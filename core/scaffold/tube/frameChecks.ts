@@ -1,5 +1,6 @@
 import { formatCount } from '../../rules/text';
 import { isBraced } from '../checks/bracing';
+import { BOARD_TOP_LIFT_ONLY } from '../checks/remedies';
 import { applyDesignCover, compareToMax, findMembers, findParts, getOutcome, type Finding } from '../checks/result';
 import { formatMetres } from '../format';
 import { getLastLift, isInternalLeg, listPairs, type Block, type LatticeLeg } from '../layout/lattice';
@@ -115,10 +116,7 @@ export function checkRailClearance(scaffold: BuiltScaffold): Finding[] {
     problem: `Lift ${crampedLifts[0]} has a deck, and the next lift is only ${drawn} above it. Its guardrails need ${formatMetres(minHeight)}.`,
     getFault: () => ({
       partIndexes: findParts(scaffold, ({ role, lift }) => role === 'guardrail' && crampedLifts.includes(lift)),
-      remedies: [
-        { label: `Raise it to ${formatMetres(minHeight)}`, changes: { liftHeights } },
-        { label: 'Board the top lift only', changes: { boardedLifts: 'top' } },
-      ],
+      remedies: [{ label: `Raise it to ${formatMetres(minHeight)}`, changes: { liftHeights } }, BOARD_TOP_LIFT_ONLY],
     }),
   };
   return [finding];

@@ -1,7 +1,8 @@
-import { getDirection, getDistance, movePoint } from '../geometry';
+import { getDirection, getDistance, getPlanDistanceToSegment, movePoint } from '../geometry';
 import { toWorld, toWorldBox, type Flight } from '../layout/lattice';
-import { TUBE_DIAMETER, type Point3 } from '../model';
+import { TUBE_DIAMETER, type Point2, type Point3 } from '../model';
 import { getLast } from '../sequences';
+import type { Trapdoor } from '../system';
 import { findStock, ITEMS, LADDERS } from './catalogue';
 import { DECK_SURFACE, DECK_UNDERSIDE, TOP_RAIL_HEIGHT, TUBE_RADIUS } from './dimensions';
 import { getFootZ, LADDER_SLOPE, type Opening } from './openings';
@@ -14,6 +15,8 @@ const HANDHOLD_HEIGHT = 1050;
 const GATE_WIDTH = 750;
 /** A shorter bay is closed by the gate alone. */
 const MIN_BAY_WITH_GATE_POST = 1000;
+/** A person passes a trapdoor `offset` in front of the ladder, and needs `radius` to the centre of any tube. */
+const CLIMBER = { offset: 225, radius: 190 };
 
 /** A transom at the u coordinate `u`. */
 export interface Support {
@@ -28,9 +31,18 @@ interface LadderPlan {
   head: Point3;
   support: Member;
   clampPositions: Point3[];
+  trapdoor?: Trapdoor;
 }
 
-function addLadder(assembler: TubeAssembler, { flight, foot, head, support, clampPositions }: LadderPlan): void {
+/** True if a tube under the deck, from `start` to `end`, is in the way of a person who passes `trapdoor`. */
+export function obstructsTrapdoor({ climberPosition }: Trapdoor, start: Point2, end: Point2): boolean {
+  return getPlanDistanceToSegment(climberPosition, start, end) < CLIMBER.radius;
+}
+
+function addLadder(
+  assembler: TubeAssembler,
+  { flight, foot, head, support, clampPositions, trapdoor }: LadderPlan,
+): void {
   const { levels } = assembler.lattice;
   const direction = getDirection(foot, head);
   const minLength = getDistance(foot, head) + HANDHOLD_HEIGHT / direction.z;
@@ -49,7 +61,7 @@ function addLadder(assembler: TubeAssembler, { flight, foot, head, support, clam
   }
   const rise = levels[flight.toLift] - (flight.fromLift === 0 ? foot.z : levels[flight.fromLift]);
   const slope = direction.z / Math.hypot(direction.x, direction.y);
-  assembler.assembly.ladders.push({ flight, rise, slope, partIndex });
+  assembler.assembly.ladders.push({ flight, rise, slope, trapdoor, partIndex });
 }
 
 /** Returns `boardSupport`, or the member across the end of the bay if that is nearer to the ladder. */
@@ -68,18 +80,20 @@ export function addInsideLadder(assembler: TubeAssembler, opening: Opening, boar
   const { back } = getLast(strips);
   const v = Math.round((front + back) / 2);
   const support = findNearestSupport(assembler, opening, boardSupport);
+  const climberPosition = toWorld(block, opening.head + Math.sign(opening.foot - opening.head) * CLIMBER.offset, v, z);
+  const bounds = toWorldBox(block, opening.start, front, z + DECK_UNDERSIDE, opening.end, back, z + DECK_SURFACE);
   addLadder(assembler, {
     flight,
     foot: toWorld(block, opening.foot, v, getFootZ(assembler.lattice, flight)),
     head: toWorld(block, opening.head, v, z + DECK_SURFACE),
     support: support.member,
     clampPositions: STILE_OFFSETS.map((offset) => toWorld(block, support.u, v + offset, z)),
+    trapdoor: { bounds, climberPosition },
   });
-  const shape = toWorldBox(block, opening.start, front, z + DECK_UNDERSIDE, opening.end, back, z + DECK_SURFACE);
   assembler.addPart({
     code: ITEMS.trapdoor.code,
     role: 'gate',
-    shape,
+    shape: bounds,
     faceIndex: block.faceIndex,
     lift: flight.toLift,
   });

@@ -1,3 +1,4 @@
+import { groupBy } from 'lodash-es';
 import { formatCount } from '../../rules/text';
 import { SOURCES } from '../checks/limits';
 import {
@@ -21,8 +22,9 @@ import {
 } from '../checks/result';
 import type { TiedLine, TieSurvey } from '../checks/tieSurvey';
 import { formatMetres } from '../format';
+import { getShapeBounds } from '../geometry';
 import type { Block } from '../layout/lattice';
-import { getMax } from '../sequences';
+import { getMax, getMaxInterval, sortUnique } from '../sequences';
 import type { BuiltScaffold } from '../system';
 import { LIMITS } from './limits';
 
@@ -111,23 +113,41 @@ function checkSpacingAlong(scaffold: BuiltScaffold, { spans, spacingAlong }: Tie
   };
 }
 
+/** `position` says where the ties are, such as `at the corners`. */
+function compareSpacingAlong(scaffold: BuiltScaffold, spacing: number, position: string, limit: Limit): Finding {
+  const comparison = compareToMax(spacing, limit, formatMetres);
+  return {
+    rule: 'tieSpacingAlong',
+    title: 'Tie spacing along',
+    ...comparison,
+    problem: `Ties are ${position}, ${comparison.drawn} apart. The limit is ${comparison.limit}.`,
+    needsCompliance: true,
+    getFault: () => ({ partIndexes: scaffold.assembly.ties.map((tie) => tie.partIndex) }),
+  };
+}
+
 /** A shaft is tied at its corners. No published limit gives their spacing, so only an entered one can fail. */
 function checkShaftSpacingAlong(scaffold: BuiltScaffold): Finding[] {
   const entered = findEnteredLimit(scaffold.params, 'maxTieSpacingAlong');
   const spacing = getMax(scaffold.layout.faces.map((face) => face.length));
-  const comparison = compareToMax(spacing, entered ?? LIMITS.tieSpacingAlong, formatMetres);
-  const problem = `Ties are at the corners, ${comparison.drawn} apart.`;
-  const finding: Finding = {
-    rule: 'tieSpacingAlong',
-    title: 'Tie spacing along',
-    ...comparison,
-    problem: `${problem} The limit is ${comparison.limit}.`,
-    needsCompliance: true,
-    getFault: () => ({ partIndexes: scaffold.assembly.ties.map((tie) => tie.partIndex) }),
-  };
+  const finding = compareSpacingAlong(scaffold, spacing, 'at the corners', entered ?? LIMITS.tieSpacingAlong);
   if (entered) return [finding];
-  if (comparison.outcome === 'pass') return [];
-  return [{ ...finding, outcome: 'confirm', problem: `${problem} Confirm whether it needs more between them.` }];
+  if (finding.outcome === 'pass') return [];
+  const problem = `Ties are at the corners, ${finding.drawn} apart. Confirm whether it needs more between them.`;
+  return [{ ...finding, outcome: 'confirm', problem }];
+}
+
+/** Applies only if the design gives a spacing. Clamps are measured along both axes at each tied level. */
+function checkPlantSpacingAlong(scaffold: BuiltScaffold): Finding[] {
+  const entered = findEnteredLimit(scaffold.params, 'maxTieSpacingAlong');
+  if (!entered) return [];
+  const { ties, parts } = scaffold.assembly;
+  const positions = ties.map((tie) => getShapeBounds(parts[tie.partIndex].shape).min);
+  const spacings = Object.values(groupBy(positions, 'z')).flatMap((level) => [
+    getMaxInterval(sortUnique(level.map(({ x }) => x))),
+    getMaxInterval(sortUnique(level.map(({ y }) => y))),
+  ]);
+  return [compareSpacingAlong(scaffold, getMax(spacings), 'clamped to the plant', entered)];
 }
 
 /** The built-in area stands unless both spacings are entered. */
@@ -254,6 +274,7 @@ export function checkRestraint(scaffold: BuiltScaffold, survey: TieSurvey): Find
   if (assembly.ties.length === 0) return findings;
   findings.push(checkSpacingUp(scaffold, survey), checkTopTie(scaffold, survey));
   if (scaffold.type === 'liftShaft') findings.push(...checkShaftSpacingAlong(scaffold));
+  if (lattice.plant) findings.push(...checkPlantSpacingAlong(scaffold));
   if (lattice.blocks[0].wall === null) return findings;
   return [
     ...findings,

@@ -1,11 +1,18 @@
 import { describe, expect, it } from 'vitest';
-import { buildModel, getCheck, listFailedRules } from '../../../test/support/scaffold.js';
+import { buildModel, getCheck, listFailedRules, listParts } from '../../../test/support/scaffold.js';
 import { findFixes } from '../fixes';
 
 const withSheet = (limits) => ({ compliance: { kind: 'sheet', reference: 'CS-1', ...limits } });
 const withDesign = (limits) => ({ compliance: { kind: 'design', reference: 'D-1', ...limits } });
 const withWall = (elevation) => ({ elevations: [elevation] });
 const withBays = (...bayLengths) => withWall({ bayLengths });
+const withWell = (depth) =>
+  withWall({
+    groundSteps: [
+      { distance: 4500, drop: depth },
+      { distance: 5500, drop: -depth },
+    ],
+  });
 /** Lifts of 2 m, with the remainder of `height` in the first two. */
 function withHeight(height) {
   const lifts = Math.ceil(height / 2000);
@@ -18,11 +25,14 @@ const TIED_TOWER = { tieType: 'anchor', width: 1200 };
 const WIDE_TIES = { maxTieSpacingUp: 12_000, maxTieSpacingAlong: 12_000 };
 const OUTDOOR_SHEET = { location: 'outdoors', ...withSheet({ location: 'outdoors' }) };
 const CLASS_B = { checkCouplers: false, couplerClass: 'B' };
+const TALL_PLANT = { plantLength: 1200, plantHeight: 6000 };
+const LONG_CLAMPED_PLANT = { length: 9000, plantLength: 6000, tieType: 'clamp' };
 const TALL = { boardedLifts: 'all', ...withBays(2000, 2000), ...withSheet({ maxHeight: 50_000 }) };
 
 /** Each row is a rule, a description, and the parameters that give each outcome. */
 const CASES = {
   independent: [
+    ['groundSlope', 'a well between two standards', { pass: withWell(200), confirm: withWell(201) }],
     ...[2400, 2400, 2000, 1800].map((limit, index) => [
       'bayLength',
       `class ${index + 1}`,
@@ -468,6 +478,20 @@ const CASES = {
     ],
   ],
   platformOnPlant: [
+    [
+      'platformWidth',
+      'a walkway around tall plant',
+      { pass: { ...TALL_PLANT, length: 3600, width: 3600 }, fail: { ...TALL_PLANT, length: 2800, width: 2800 } },
+    ],
+    ['platformWidth', 'a deck beside the plant', { pass: { width: 2800 }, fail: { width: 2800, boardedLifts: 'all' } }],
+    [
+      'tieSpacingAlong',
+      'clamps 5.7 m apart',
+      {
+        pass: { ...LONG_CLAMPED_PLANT, ...withDesign({ maxTieSpacingAlong: 5700 }) },
+        fail: { ...LONG_CLAMPED_PLANT, ...withDesign({ maxTieSpacingAlong: 5699 }) },
+      },
+    ],
     ['design', 'kind', { asEntered: withDesign({}), fail: withSheet({}) }],
     [
       'plantLoad',
@@ -513,6 +537,37 @@ it('accepts a 1.3 m lift over a deck', () => {
 it('accepts a design that states ties and also covers rakers', () => {
   const params = { tieType: 'raker', ...withDesign({ tieDuty: 2.7, designCovers: ['rakers'] }) };
   expect(listFailedRules(buildModel('independent', params))).toEqual([]);
+});
+
+describe('a pavement lift on a slope', () => {
+  const model = buildModel('independent', { pavementLift: true, ...withWall({ groundFall: 700 }) });
+
+  it('is the lift that the check shows', () => {
+    expect(getCheck(model, 'liftHeight').message).toBe('2.7 m · limit 2.7 m');
+  });
+
+  it('is the longest lift in the title block', () => {
+    expect(model.titleBlock.scaffold).toContainEqual({ label: 'Longest bay / lift', value: '2000 / 2700' });
+  });
+});
+
+describe('a platform that stands wholly on plant', () => {
+  const params = { length: 2000, width: 2000, plantLength: 3000, plantWidth: 3000 };
+
+  it('has a plan brace at its base', () => {
+    expect(listParts(buildModel('platformOnPlant', params), 'planBrace').map((part) => part.lift)).toContain(0);
+  });
+
+  it('counts only the lifts above the plant', () => {
+    expect(buildModel('platformOnPlant', { ...params, plantHeight: 6000, lifts: 4 }).measures.liftCount).toBe(1);
+  });
+});
+
+it('offers to widen a narrow walkway around plant', () => {
+  const model = buildModel('platformOnPlant', { ...TALL_PLANT, length: 2800, width: 2800 });
+  expect(findFixes(model, getCheck(model, 'platformWidth')).map((fix) => fix.label)).toEqual([
+    'Widen it by 0.375 m all round',
+  ]);
 });
 
 function getLegLoad(model) {

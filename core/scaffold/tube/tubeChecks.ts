@@ -6,7 +6,7 @@ import { checkLegLoad } from '../checks/legLoad';
 import { SHARED_LIMITS, SOURCES } from '../checks/limits';
 import { checkBoardedLifts, checkCladding, checkDutyClass, checkLoadedLifts, checkLocation } from '../checks/loading';
 import { findCappedLimit, getLowerLimit, type Finding, type Limit } from '../checks/result';
-import { checkAccess, checkEdgeProtection, checkGroundSlope, checkSoleBoards } from '../checks/site';
+import { checkEdgeProtection, checkGroundSlope, checkSoleBoards } from '../checks/site';
 import {
   checkBaseRatio,
   checkBaseSize,
@@ -22,6 +22,7 @@ import { formatForce } from '../format';
 import { isInternalLeg } from '../layout/lattice';
 import type { ScaffoldType } from '../options';
 import type { BuiltScaffold } from '../system';
+import { checkAccess } from './accessChecks';
 import { checkBoardSupports, checkDeckWidth, checkInsideBoards, checkPlatformWidth } from './deckChecks';
 import { checkLedgerBracing, checkRailClearance, checkTopCouplers, checkTowerBays } from './frameChecks';
 import { BIRDCAGE_SOURCE, CLASS_LIMITS, CLASS_SOURCE, LIMITS } from './limits';

@@ -27,7 +27,8 @@ export function assertParamsDrawn(
     .filter(([name, defaultValue]) => name in params && !isEqual(params[name], defaultValue))
     .filter(([name]) => !isEqual(params[name], storedParams[name]))
     .map(([name]) => [`params.${name}`, unusedMessage]);
-  if (!('lifts' in params) && model.params.liftHeights.length > model.measures.liftCount) {
+  const topLift = Math.max(...model.layout.faces.flatMap((face) => face.levels.map((level) => level.lift)));
+  if (!('lifts' in params) && model.params.liftHeights.length > topLift) {
     errors.push(['params.lifts', 'Set lifts as well: liftHeights lists more lifts than are drawn.']);
   }
   if (errors.length > 0) throw createInvalidError(Object.fromEntries(errors));

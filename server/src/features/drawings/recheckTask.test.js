@@ -99,16 +99,21 @@ test('a save that comes before the recheck also marks the final outdated', async
   expect((await owner.updateRecord('drawings', id, { sparesPercent: 5 })).finals).toMatchObject([{ isOutdated: true }]);
 });
 
-test('a stairtower that passed under rules version 2 is rechecked at start-up', async () => {
+const STAIR_OVER_STEP = [{ length: 10_280, ladderBay: 2, groundSteps: [{ distance: 3500, drop: 3000 }] }];
+const NARROW_RECESS = [{ length: 8000 }, { join: 'inside', length: 3580 }, { join: 'inside', length: 8000 }];
+
+test.each([
+  [2, 'liftHeight', STAIR_OVER_STEP],
+  [3, 'projectionClearance', NARROW_RECESS],
+])('a stairtower that passed under rules version %i fails %s at start-up', async (rulesVersion, rule, elevations) => {
   const drawing = await owner.createRecord('drawings', { jobId: job.id, type: 'independent', system: 'layher' });
-  const elevation = { length: 10_280, ladderBay: 2, groundSteps: [{ distance: 3500, drop: 3000 }] };
   await server.database.$client.query('update drawings set check_results = $2, params = $3 where id = $1', [
     drawing.id,
-    JSON.stringify(drawing.checkResults.map((result) => ({ ...result, rulesVersion: 2 }))),
-    JSON.stringify({ ...drawing.params, access: 'stair', elevations: [elevation] }),
+    JSON.stringify(drawing.checkResults.map((result) => ({ ...result, rulesVersion }))),
+    JSON.stringify({ ...drawing.params, access: 'stair', elevations }),
   ]);
   await server.restart();
   await expect
     .poll(async () => (await reloadDrawing(drawing)).checkResults, { timeout: 20_000 })
-    .toContainEqual(expect.objectContaining({ rule: 'liftHeight', pass: false }));
+    .toContainEqual(expect.objectContaining({ rule, pass: false }));
 });
