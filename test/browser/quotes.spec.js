@@ -227,6 +227,15 @@ test('the editor saves a rate, a new order, a discount and a captioned picture',
     .toEqual([12_800, 50_000, -11_280]);
 });
 
+test('a street picture stays open when the phone is turned', async ({ page, server, owner }) => {
+  const quote = await createQuote(owner, { photoKeys: [await owner.uploadMedia(await drawSitePhoto())] });
+  await signInBrowser(page, server, owner, `quotes/${quote.id}`);
+  await getButton(page, 'Photo 1').click();
+  await page.setViewportSize({ width: viewports.phone.height, height: viewports.phone.width });
+  await expect(page.getByRole('tablist', { name: 'Sections', includeHidden: true })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeVisible();
+});
+
 async function createPicturedQuote(owner) {
   const job = await createJob(owner);
   const drawing = await owner.createRecord('drawings', { jobId: job.id, type: 'tower' });

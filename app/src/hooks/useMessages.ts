@@ -21,6 +21,6 @@ export function useMessages(recordId: string, jobId?: string | null): MessageLis
   });
   return {
     messages: useRecordsWhere('messages', 'recordId', recordId),
-    hint: error ? 'This job is closed, so its earlier e-mails need signal to load.' : undefined,
+    hint: error ? 'This job is closed, so any earlier e-mails need signal to load.' : undefined,
   };
 }

@@ -29,7 +29,7 @@ export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>): ReactE
   const { quoteId, send } = route.params;
   const quote = useRecord('quotes', quoteId);
   const context = useOfferContext(quote?.jobId);
-  const { isWide, isDesk } = useLayout();
+  const { isDesk } = useLayout();
   const goBack = useGoBack();
   const [openSheet, setOpenSheet] = useState<'acceptance' | 'decline' | 'duplicate' | null>(null);
   if (!quote || !context) return <MissingRecordScreen label="quote" />;
@@ -97,19 +97,6 @@ export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>): ReactE
       ),
   ];
 
-  const attachments = (
-    <>
-      {quote.summary.trim() !== '' && (
-        <Section title="Note to the client">
-          <Card>
-            <AppText>{quote.summary}</AppText>
-          </Card>
-        </Section>
-      )}
-      <StreetPictureList offer={quote} />
-    </>
-  );
-
   return (
     <Screen
       title={quote.number === null ? 'New quote' : `Quote ${formatQuoteNumber(quote)}`}
@@ -126,12 +113,18 @@ export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>): ReactE
             document={quote}
             showsVat={shouldShowVat(quote, quote.parties?.company ?? context.company)}
           />
-          {isWide && attachments}
         </Stack>
         <Stack gap="lg">
           <QuoteDocuments quote={quote} />
           <QuoteHistory quote={quote} />
-          {!isWide && attachments}
+          {quote.summary.trim() !== '' && (
+            <Section title="Note to the client">
+              <Card>
+                <AppText>{quote.summary}</AppText>
+              </Card>
+            </Section>
+          )}
+          <StreetPictureList offer={quote} />
           <MessageLog recordId={quoteId} jobId={quote.jobId} />
         </Stack>
       </PanelColumns>
