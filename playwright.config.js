@@ -1,9 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumArguments, findChromium } from './dev/chromium';
 
-/** Run by `npm run test:screens` instead of `npm test`, which must finish in ten minutes on two cores. */
-const SCREENS_SUITE =
-  '{accessibility,closedJob,drawingCanvas,jobLifecycle,keyboard,longHistory,overlays,records,safety,tabs,transfer}.spec.js';
+/** The files that hold an acceptance check. `npm test` runs only these, to finish in ten minutes on two cores. */
+const FLOWS_SUITE = '{drawings,money,noSignal,quotes,site,staff,tagScan,terms,timesheets,wallet}.spec.js';
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -14,8 +13,8 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   projects: [
-    { name: 'flows', testIgnore: SCREENS_SUITE },
-    { name: 'screens', testMatch: SCREENS_SUITE },
+    { name: 'flows', testMatch: FLOWS_SUITE },
+    { name: 'screens', testIgnore: FLOWS_SUITE },
   ],
   use: {
     viewport: { width: 390, height: 844 },

@@ -11,6 +11,8 @@ const DISABLED_FEATURES = [
   'WebUIOmniboxFullPopup',
   'InitialWebUI',
   'PreloadTopChromeWebUI',
+  // Each new context would start two renderer processes that it never uses.
+  'SpareRendererForSitePerProcess',
   // `--disable-features` replaces Playwright's own list, so those that affect automation or use the network are repeated.
   'AvoidUnnecessaryBeforeUnloadCheckSync',
   'DestroyProfileOnBrowserClose',
