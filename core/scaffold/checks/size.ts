@@ -7,6 +7,7 @@ import { TUBE_DIAMETER } from '../model';
 import { getIntervals, getMax, getMaxInterval, getMin, getSum, sortUnique } from '../sequences';
 import type { BuiltScaffold } from '../system';
 import { BOARD_WIDTH } from '../tube/dimensions';
+import { measureDeckWidths } from './deckWidths';
 import { SHARED_LIMITS } from './limits';
 import { clearChosenBays, getEvenBayChanges, proposeFewerLifts, proposeShorterBays } from './remedies';
 import {
@@ -207,12 +208,14 @@ export function countBoardsAcross(width: number): number {
   return Math.floor((width - TUBE_DIAMETER) / BOARD_WIDTH);
 }
 
-/** Compares an entered board count with the shorter side of a grid. A birdcage's sheet counts the boards in one bay. */
+/** Compares an entered board count with the widest deck of a grid. A birdcage's sheet counts the boards in one bay. */
 export function checkEnteredGridWidth(scaffold: BuiltScaffold): Finding[] {
   const limit = findEnteredLimit(scaffold.params, 'maxMainBoards');
   if (!limit) return [];
   const isBirdcage = scaffold.type === 'birdcage';
-  const width = isBirdcage ? getMaxInterval(scaffold.lattice.blocks[0].rowOffsets) : measureShorterSide(scaffold);
+  const width = isBirdcage
+    ? getMaxInterval(scaffold.lattice.blocks[0].rowOffsets)
+    : measureDeckWidths(scaffold.lattice).widest;
   const comparison = compareToMax(countBoardsAcross(width), limit, (count) => formatCount(count, 'board'));
   const finding: Finding = {
     rule: 'platformWidth',

@@ -102,14 +102,21 @@ function braceFootLifts(
   faceIndex: number,
   bayInterval: number,
 ): void {
-  for (const z of mergeFootLevels(edges).filter((level) => level < BASE_LEVEL)) {
-    const unbracedRuns = findRuns(edges, (edge) => edge.footLevels[0] <= z).flatMap(({ items }) =>
-      findRuns(items, (edge) => !isFootBraced(assembler, edge)).filter(
-        (run) => run.items.length >= Math.min(bayInterval, items.length),
-      ),
-    );
-    for (const edge of unbracedRuns.flatMap(({ items }) => selectBracedEdges(assembler, items, bayInterval))) {
+  const isUnbraced = (edge: Edge): boolean => !isFootBraced(assembler, edge);
+  const braceSelected = (candidates: readonly Edge[], interval: number): void => {
+    for (const edge of selectBracedEdges(assembler, candidates, interval)) {
       braceToFoot(assembler, assembler.getEdgeSpan(edge), BASE_LEVEL, faceIndex);
+    }
+  };
+  for (const z of mergeFootLevels(edges).filter((level) => level < BASE_LEVEL)) {
+    for (const { items } of findRuns(edges, (edge) => edge.footLevels[0] <= z)) {
+      for (const gap of findRuns(items, isUnbraced)) {
+        if (gap.items.length >= bayInterval) braceSelected(gap.items, bayInterval);
+      }
+      const maxUnbracedCount = items.length - Math.ceil(items.length / bayInterval);
+      for (let count = items.filter(isUnbraced).length; count > maxUnbracedCount; count -= 1) {
+        braceSelected(items.filter(isUnbraced), items.length);
+      }
     }
   }
 }

@@ -1,5 +1,5 @@
 import { uniq } from 'lodash-es';
-import { SOURCES } from '../checks/limits';
+import { createClearanceFailure, getPlanBounds } from '../checks/clearance';
 import { findMembers, type Finding } from '../checks/result';
 import { createBox, createPoint, movePoint, overlapsInPlan } from '../geometry';
 import { getOutwardNormal, type Edge } from '../layout/lattice';
@@ -28,41 +28,32 @@ function listProjections({ assembly }: LayherScaffold): Projection[] {
   ];
 }
 
-/** Applies only if a stairtower or outside brackets overlap another elevation in plan, which takes an inside corner. */
+/** Applies only if a stairtower or outside brackets overlap another elevation in plan. */
 export function checkProjectionClearance(scaffold: LayherScaffold): Finding[] {
   const { params, lattice } = scaffold;
-  if (!lattice.blocks.some((block) => block.startCorner === 'inside')) return [];
   const projections = listProjections(scaffold);
   const obstacles: Bounds[] = [
     ...projections.map((projection) => projection.bounds),
-    ...lattice.cells.map(({ legs }) => createBox(createPoint(legs[0], 0), createPoint(legs[2], 0))),
+    ...lattice.cells.map(getPlanBounds),
   ];
   const clashes = projections.filter(({ bounds }) =>
     obstacles.some((obstacle) => obstacle !== bounds && overlapsInPlan(obstacle, bounds)),
   );
   if (clashes.length === 0) return [];
-  const finding: Finding = {
-    rule: 'projectionClearance',
-    title: 'Room in the recess',
-    outcome: 'fail',
-    drawn: 'Overlapping',
-    limit: 'Clear of other elevations',
-    source: SOURCES.own,
-    problem: 'A stairtower or outside brackets run into the scaffold of another wall.',
-    getFault: () => ({
-      partIndexes: findMembers(
-        scaffold,
-        clashes.map((clash) => clash.edge),
-      ),
-      remedies: [
-        params.access === 'stair' && { label: 'Use access decks', changes: { access: 'insideLadder' } },
-        params.outsideBrackets === 'wide' && { label: 'Use 0.39 m brackets', changes: { outsideBrackets: 'narrow' } },
-        params.outsideBrackets !== 'none' && {
-          label: 'Remove the outside brackets',
-          changes: { outsideBrackets: 'none' },
-        },
-      ],
-    }),
-  };
+  const problem = 'A stairtower or outside brackets run into the scaffold of another wall.';
+  const finding = createClearanceFailure(problem, () => ({
+    partIndexes: findMembers(
+      scaffold,
+      clashes.map((clash) => clash.edge),
+    ),
+    remedies: [
+      params.access === 'stair' && { label: 'Use access decks', changes: { access: 'insideLadder' } },
+      params.outsideBrackets === 'wide' && { label: 'Use 0.39 m brackets', changes: { outsideBrackets: 'narrow' } },
+      params.outsideBrackets !== 'none' && {
+        label: 'Remove the outside brackets',
+        changes: { outsideBrackets: 'none' },
+      },
+    ],
+  }));
   return [finding];
 }

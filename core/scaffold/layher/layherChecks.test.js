@@ -261,6 +261,7 @@ const CASES = {
     ['fail', 'a stairtower in a recess', createRecess({ access: 'stair' })],
     ['fail', 'facing brackets', createRecess({ outsideBrackets: 'wide' })],
   ],
+  freeCorner: [['confirm', 'two lifts above its return', ['independent', { elevations: [{}, { lifts: 1 }] }]]],
   tiedDepth: [['confirm', 'a tied tower two bays deep', createTower({ tieType: 'anchor', width: 5140 })]],
   roofCatchDepth: [
     [

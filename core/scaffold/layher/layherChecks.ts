@@ -1,5 +1,6 @@
 /** Selects the rules and limits of the Layher check for each type of scaffold. */
 import { checkFacadeBracing, checkFrameBracing } from '../checks/bracing';
+import { checkFreeCorners } from '../checks/corners';
 import { checkEnteredTies, checkExposure } from '../checks/exposure';
 import { checkGroundSteps } from '../checks/groundSteps';
 import { checkLegLoad } from '../checks/legLoad';
@@ -49,6 +50,7 @@ const TYPE_CHECKS: Record<ScaffoldType, (scaffold: LayherScaffold) => Finding[]>
   independent: (scaffold) => [
     ...checkBracketsDrawn(scaffold),
     ...checkBrackets(scaffold),
+    ...checkFreeCorners(scaffold),
     ...checkProjectionClearance(scaffold),
     ...checkRoofCatch(scaffold),
     checkGroundSlope(scaffold),

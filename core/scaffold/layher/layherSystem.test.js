@@ -313,6 +313,11 @@ describe('sloping ground', () => {
     expect(Math.min(...braces.map(({ shape }) => shape.start.z))).toBe(-2750);
   });
 
+  it('has one braced bay in five, rounded up, below the base frame', () => {
+    const stepped = buildFacade({}, { length: 20_560, groundSteps: [{ distance: 4000, drop: 2000 }] });
+    expect(listParts(stepped, 'facadeBrace').filter(({ shape }) => shape.start.z === -1750)).toHaveLength(2);
+  });
+
   it('has an extended jack stiffened in a braced bay', () => {
     expect(model.parts.filter((part) => part.code === '4735.000').map(({ shape }) => shape.position.x)).toEqual([
       2570, 5140,

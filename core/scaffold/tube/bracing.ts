@@ -1,4 +1,5 @@
 import { createPoint, getDistance } from '../geometry';
+import { listFreeCorners } from '../layout/corners';
 import {
   getLastLift,
   getHighestGroundZ,
@@ -107,6 +108,8 @@ function braceFrame(assembler: TubeAssembler, edges: readonly Edge[], faceIndex:
   const braceLevel = (lift: number, z: number, canBrace: (edge: Edge) => boolean): void => {
     const phase = (lift + 3) % 4;
     for (const { items } of findRuns(edges, canBrace)) {
+      // A foot lift's braces start from its deeper end.
+      if (lift === 0 && getLast(items).end.baseZ < items[0].start.baseZ) items.reverse();
       for (let first = 0; first < items.length; first += bayInterval) {
         const spansTwoBays = bayInterval > 1 && first + 1 < items.length;
         const edge = items[spansTwoBays && (phase === 1 || phase === 2) ? first + 1 : first];
@@ -161,7 +164,25 @@ function addLedgerBraces(assembler: TubeAssembler, block: Block): void {
   });
 }
 
+function braceFreeCorners(assembler: TubeAssembler): void {
+  const { lattice, params } = assembler;
+  if (params.frameBracing === 'none') return;
+  for (const { cell, endEdge: edge, lifts } of listFreeCorners(lattice)) {
+    for (const lift of lifts) {
+      const panel: Panel = {
+        edge,
+        lift,
+        z: lattice.levels[lift],
+        role: 'ledgerBrace',
+        faceIndex: cell.block.faceIndex,
+      };
+      bracePanel(assembler, panel, lift % 2 === 1);
+    }
+  }
+}
+
 function braceIndependent(assembler: TubeAssembler): void {
+  braceFreeCorners(assembler);
   const { facadeBraceEveryBays } = assembler.params;
   for (const block of assembler.lattice.blocks) {
     addLedgerBraces(assembler, block);
@@ -172,7 +193,6 @@ function braceIndependent(assembler: TubeAssembler): void {
   }
 }
 
-/** Braces each cell in plan at its foot lift, at alternate lifts and at the top. */
 export function addBracing(assembler: TubeAssembler): void {
   const { type, params, lattice } = assembler;
   if (type === 'independent') return braceIndependent(assembler);

@@ -1,11 +1,11 @@
-import { clamp, unzip } from 'lodash-es';
+import { clamp } from 'lodash-es';
 import { formatCount } from '../../rules/text';
+import { measureDeckWidths } from '../checks/deckWidths';
 import { BOARD_TOP_LIFT_ONLY } from '../checks/remedies';
 import { compareToMax, findEnteredLimit, getLowerLimit, getOutcome, type Finding, type Remedy } from '../checks/result';
-import { countBoardsAcross, measureShorterSide, proposeWiderBase } from '../checks/size';
+import { countBoardsAcross, proposeWiderBase } from '../checks/size';
 import { formatMetres } from '../format';
-import type { Cell } from '../layout/lattice';
-import { findRuns, getMax, getMin, getSum, listIntegers } from '../sequences';
+import { getMax } from '../sequences';
 import type { BuiltScaffold } from '../system';
 import { getFrameWidth } from './dimensions';
 import { CLASS_LIMITS, CLASS_SOURCE, LIMITS } from './limits';
@@ -60,19 +60,6 @@ export function checkPlatformWidth({ type, params, assembly: { decks } }: BuiltS
   };
 }
 
-/** Returns the length of the shortest run of boarded cells along any row or bay of a grid. Plant can interrupt a run. */
-function measureNarrowestDeck({ lattice: { blocks, levels } }: BuiltScaffold): number {
-  const [{ cells }] = blocks;
-  const measureRuns = (line: readonly Cell[], side: 'front' | 'left'): number[] =>
-    listIntegers(1, levels.length - 1)
-      .flatMap((lift) => findRuns(line, (cell) => cell.boardedLifts.has(lift)))
-      .map(({ items }) => getSum(items.map((cell) => cell[side].length)));
-  return getMin([
-    ...cells.flatMap((bay) => measureRuns(bay, 'left')),
-    ...unzip(cells).flatMap((row) => measureRuns(row, 'front')),
-  ]);
-}
-
 /** Plant stands in the middle, so the platform grows by `shortfall` on both sides of it. */
 function proposeWiderDeck(scaffold: BuiltScaffold, minWidth: number, shortfall: number): Remedy {
   if (!scaffold.lattice.plant) return proposeWiderBase(scaffold, minWidth);
@@ -83,23 +70,23 @@ function proposeWiderDeck(scaffold: BuiltScaffold, minWidth: number, shortfall: 
   };
 }
 
-/** Counts the whole boards across a grid at its narrowest. A sheet's or design's maximum applies to its shorter side. */
+/** Counts the whole boards across the decks of a grid. Only a sheet or design sets a maximum. */
 export function checkDeckWidth(scaffold: BuiltScaffold): Finding {
   const { params, assembly } = scaffold;
   const minCount = CLASS_LIMITS[params.dutyClass].minMainBoards;
   const entered = findEnteredLimit(params, 'maxMainBoards');
   const maxCount = entered?.value ?? Infinity;
   const minWidth = getFrameWidth(minCount);
-  const narrowestWidth = measureNarrowestDeck(scaffold);
-  const isNarrow = countBoardsAcross(narrowestWidth) < minCount;
-  const sideBoardCount = countBoardsAcross(measureShorterSide(scaffold));
-  const boardCount = !isNarrow && sideBoardCount > maxCount ? sideBoardCount : countBoardsAcross(narrowestWidth);
+  const { narrowest, widest } = measureDeckWidths(scaffold.lattice);
+  const isNarrow = countBoardsAcross(narrowest) < minCount;
+  const isWide = countBoardsAcross(widest) > maxCount;
+  const boardCount = countBoardsAcross(isWide && !isNarrow ? widest : narrowest);
   const drawn = formatCount(boardCount, 'board');
   const limit = `At least ${minCount}${entered ? ` and at most ${maxCount}` : ''}`;
   return {
     rule: 'platformWidth',
     title: 'Platform width',
-    outcome: getOutcome(!isNarrow && boardCount <= maxCount),
+    outcome: getOutcome(!isNarrow && !isWide),
     drawn,
     limit,
     source: entered && !isNarrow ? entered.source : CLASS_SOURCE,
@@ -109,7 +96,7 @@ export function checkDeckWidth(scaffold: BuiltScaffold): Finding {
       partIndexes: assembly.decks.flatMap((deck) => deck.partIndexes),
       remedies: isNarrow
         ? [
-            proposeWiderDeck(scaffold, minWidth, minWidth - narrowestWidth),
+            proposeWiderDeck(scaffold, minWidth, minWidth - narrowest),
             params.boardedLifts !== 'top' && BOARD_TOP_LIFT_ONLY,
             { label: 'Use class 1', changes: { dutyClass: 1 } },
           ]

@@ -34,6 +34,7 @@ function choosePlanDiagonal({ assembly }: TubeAssembler, cell: Cell, lift: numbe
   return isHeld ? null : diagonals[0];
 }
 
+/** Braces each cell in plan at its foot lift, at alternate lifts and at the top. */
 export function addPlanBraces(assembler: TubeAssembler): void {
   const { cells, levels, plant } = assembler.lattice;
   for (const cell of cells) {

@@ -24,7 +24,7 @@ import type { TiedLine, TieSurvey } from '../checks/tieSurvey';
 import { formatMetres } from '../format';
 import { getShapeBounds } from '../geometry';
 import type { Block } from '../layout/lattice';
-import { getMax, getMaxInterval, sortUnique } from '../sequences';
+import { getMax, getMaxInterval, getMin, sortUnique } from '../sequences';
 import type { BuiltScaffold } from '../system';
 import { LIMITS } from './limits';
 
@@ -113,14 +113,13 @@ function checkSpacingAlong(scaffold: BuiltScaffold, { spans, spacingAlong }: Tie
   };
 }
 
-/** `position` says where the ties are, such as `at the corners`. */
-function compareSpacingAlong(scaffold: BuiltScaffold, spacing: number, position: string, limit: Limit): Finding {
+function compareSpacingAlong(scaffold: BuiltScaffold, spacing: number, limit: Limit): Finding {
   const comparison = compareToMax(spacing, limit, formatMetres);
   return {
     rule: 'tieSpacingAlong',
     title: 'Tie spacing along',
     ...comparison,
-    problem: `Ties are ${position}, ${comparison.drawn} apart. The limit is ${comparison.limit}.`,
+    problem: `The scaffold runs ${comparison.drawn} without a tie. The limit is ${comparison.limit}.`,
     needsCompliance: true,
     getFault: () => ({ partIndexes: scaffold.assembly.ties.map((tie) => tie.partIndex) }),
   };
@@ -130,24 +129,28 @@ function compareSpacingAlong(scaffold: BuiltScaffold, spacing: number, position:
 function checkShaftSpacingAlong(scaffold: BuiltScaffold): Finding[] {
   const entered = findEnteredLimit(scaffold.params, 'maxTieSpacingAlong');
   const spacing = getMax(scaffold.layout.faces.map((face) => face.length));
-  const finding = compareSpacingAlong(scaffold, spacing, 'at the corners', entered ?? LIMITS.tieSpacingAlong);
+  const finding = compareSpacingAlong(scaffold, spacing, entered ?? LIMITS.tieSpacingAlong);
   if (entered) return [finding];
   if (finding.outcome === 'pass') return [];
   const problem = `Ties are at the corners, ${finding.drawn} apart. Confirm whether it needs more between them.`;
   return [{ ...finding, outcome: 'confirm', problem }];
 }
 
-/** Applies only if the design gives a spacing. Clamps are measured along both axes at each tied level. */
+/** Applies only if the design gives a spacing. It is measured along both axes, out to the ends of the platform. */
 function checkPlantSpacingAlong(scaffold: BuiltScaffold): Finding[] {
   const entered = findEnteredLimit(scaffold.params, 'maxTieSpacingAlong');
   if (!entered) return [];
   const { ties, parts } = scaffold.assembly;
   const positions = ties.map((tie) => getShapeBounds(parts[tie.partIndex].shape).min);
-  const spacings = Object.values(groupBy(positions, 'z')).flatMap((level) => [
-    getMaxInterval(sortUnique(level.map(({ x }) => x))),
-    getMaxInterval(sortUnique(level.map(({ y }) => y))),
-  ]);
-  return [compareSpacingAlong(scaffold, getMax(spacings), 'clamped to the plant', entered)];
+  const { legs } = scaffold.lattice;
+  const spacings = (['x', 'y'] as const).flatMap((axis) => {
+    const legOffsets = legs.map((leg) => leg[axis]);
+    const ends = [getMin(legOffsets), getMax(legOffsets)];
+    return Object.values(groupBy(positions, 'z')).map((level) =>
+      getMaxInterval(sortUnique([...ends, ...level.map((position) => position[axis])])),
+    );
+  });
+  return [compareSpacingAlong(scaffold, getMax(spacings), entered)];
 }
 
 /** The built-in area stands unless both spacings are entered. */

@@ -25,6 +25,8 @@ const TIED_TOWER = { tieType: 'anchor', width: 1200 };
 const WIDE_TIES = { maxTieSpacingUp: 12_000, maxTieSpacingAlong: 12_000 };
 const OUTDOOR_SHEET = { location: 'outdoors', ...withSheet({ location: 'outdoors' }) };
 const CLASS_B = { checkCouplers: false, couplerClass: 'B' };
+const RECESS = { lifts: 2, elevations: [{}, { join: 'inside', length: 3400 }, { join: 'inside' }] };
+const OFFSET_PLANT = { length: 9000, width: 7000, plantLength: 4000, plantHeight: 6000, plantOffsetY: -1500 };
 const TALL_PLANT = { plantLength: 1200, plantHeight: 6000 };
 const LONG_CLAMPED_PLANT = { length: 9000, plantLength: 6000, tieType: 'clamp' };
 const TALL = { boardedLifts: 'all', ...withBays(2000, 2000), ...withSheet({ maxHeight: 50_000 }) };
@@ -32,6 +34,9 @@ const TALL = { boardedLifts: 'all', ...withBays(2000, 2000), ...withSheet({ maxH
 /** Each row is a rule, a description, and the parameters that give each outcome. */
 const CASES = {
   independent: [
+    ['projectionClearance', 'an outside ladder in a recess', { fail: { ...RECESS, access: 'outsideLadder' } }],
+    ['projectionClearance', 'rakers in a recess', { fail: { ...RECESS, tieType: 'raker' } }],
+    ['freeCorner', 'two lifts above its return', { confirm: { elevations: [{}, { lifts: 1 }] } }],
     ['groundSlope', 'a well between two standards', { pass: withWell(200), confirm: withWell(201) }],
     ...[2400, 2400, 2000, 1800].map((limit, index) => [
       'bayLength',
@@ -480,6 +485,18 @@ const CASES = {
   platformOnPlant: [
     [
       'platformWidth',
+      'the widest deck beside plant',
+      {
+        fail: { ...OFFSET_PLANT, ...withDesign({ maxMainBoards: 6 }) },
+      },
+    ],
+    [
+      'tieSpacingAlong',
+      'ends far from a clamp',
+      { fail: { ...LONG_CLAMPED_PLANT, plantLength: 1000, ...withDesign({ maxTieSpacingAlong: 2000 }) } },
+    ],
+    [
+      'platformWidth',
       'a walkway around tall plant',
       { pass: { ...TALL_PLANT, length: 3600, width: 3600 }, fail: { ...TALL_PLANT, length: 2800, width: 2800 } },
     ],
@@ -561,6 +578,18 @@ describe('a platform that stands wholly on plant', () => {
   it('counts only the lifts above the plant', () => {
     expect(buildModel('platformOnPlant', { ...params, plantHeight: 6000, lifts: 4 }).measures.liftCount).toBe(1);
   });
+});
+
+it('ledger-braces the end of a corner bay that rises past its return', () => {
+  const model = buildModel('independent', { elevations: [{}, { lifts: 1 }] });
+  const endX = Math.max(...model.layout.legs.map((leg) => leg.x));
+  const braces = listParts(model, 'ledgerBrace').filter(({ shape }) => shape.start.x === endX && shape.end.x === endX);
+  expect(braces.map((part) => part.lift)).toEqual([2, 3]);
+});
+
+it.each([1600, -1600])('braces the deepest bay of a foot lift on a fall of %i mm', (groundFall) => {
+  const braces = listParts(buildModel('independent', withWall({ length: 16_000, groundFall })), 'facadeBrace');
+  expect(Math.min(...braces.map(({ shape }) => shape.start.z))).toBeLessThan(-1300);
 });
 
 it('offers to widen a narrow walkway around plant', () => {

@@ -1,5 +1,6 @@
 /** Selects the rules and limits for each type of tube-and-fitting scaffold. */
 import { checkFacadeBracing, checkFrameBracing, checkPlanBracing } from '../checks/bracing';
+import { checkFreeCorners } from '../checks/corners';
 import { checkEnteredTies, checkExposure } from '../checks/exposure';
 import { checkGroundSteps } from '../checks/groundSteps';
 import { checkLegLoad } from '../checks/legLoad';
@@ -23,6 +24,7 @@ import { isInternalLeg } from '../layout/lattice';
 import type { ScaffoldType } from '../options';
 import type { BuiltScaffold } from '../system';
 import { checkAccess } from './accessChecks';
+import { checkProjectionClearance } from './clearanceChecks';
 import { checkBoardSupports, checkDeckWidth, checkInsideBoards, checkPlatformWidth } from './deckChecks';
 import { checkLedgerBracing, checkRailClearance, checkTopCouplers, checkTowerBays } from './frameChecks';
 import { BIRDCAGE_SOURCE, CLASS_LIMITS, CLASS_SOURCE, LIMITS } from './limits';
@@ -123,6 +125,8 @@ function checkIndependent(scaffold: BuiltScaffold): Finding[] {
     checkPlatformWidth(scaffold),
     checkInsideBoards(scaffold),
     ...checkTied(scaffold),
+    ...checkFreeCorners(scaffold),
+    ...checkProjectionClearance(scaffold),
     checkLedgerBracing(scaffold),
     checkFacadeBracing(scaffold, LIMITS.baysPerBrace),
     checkCladding(scaffold, 'confirm'),
