@@ -39,6 +39,8 @@ export interface RecordDefinition {
    * deleted, and is accepted from someone since taken off the job or deactivated.
    */
   isWarning?: boolean;
+  /** A new record is accepted from someone since taken off the job, whose device may have queued it. */
+  acceptsLateCreation?: boolean;
   /** True for a record whose PDF must not be addressed to the job's client by default. */
   isConfidential?: (record: Record<string, unknown>) => boolean;
   /** Left out of sync while the job is closed with no scaffold standing; fetched when the job is opened. */

@@ -195,3 +195,31 @@ describe('a void alteration', () => {
     expect(deriveOnDay(5, { alterations }).trigger.kind).toBe('incident');
   });
 });
+
+describe('a certificate that replaces a void one', () => {
+  const history = {
+    scaffold: { handedOverAt: getInstant(20) },
+    handovers: [{ signedAt: HANDED_OVER_AT, voidedAt: getInstant(20) }, { signedAt: getInstant(20) }],
+  };
+
+  test('does not restart the clock', () => {
+    expect(deriveOnDay(20, history)).toMatchObject({ state: 'overdue', dueDate: '2027-03-08' });
+  });
+
+  test('does not clear damage', () => {
+    const inspections = [buildInspection(18, 'safe')];
+    const alterations = [{ kind: 'incident', date: getInstant(19) }];
+    expect(deriveOnDay(20, { ...history, inspections, alterations }).state).toBe('altered');
+  });
+});
+
+test('a scaffold entered as standing is not handed over once its only certificate is void', () => {
+  expect(deriveOnDay(3, { handovers: [{ signedAt: getInstant(2), voidedAt: getInstant(3) }] }).state).toBe('building');
+});
+
+test.each([
+  ['dismantle', 'altered'],
+  ['erect', 'handedOver'],
+])('after a booking to %s, what still stands is %s', (type, state) => {
+  expect(deriveOnDay(4, { bookings: [buildAlterBooking({ type })] }).state).toBe(state);
+});

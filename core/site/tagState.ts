@@ -1,5 +1,5 @@
 /** The one rule for what a tag shows and when its scaffold is next inspected. */
-import { compact, max, maxBy, min, sortBy, uniqBy } from 'lodash-es';
+import { compact, differenceBy, max, maxBy, min, sortBy } from 'lodash-es';
 import type { RecordOf } from '../records/registry';
 import type { AlterationKind } from '../records/site/alteration';
 import type { ScaffoldStatus } from '../records/site/scaffold';
@@ -61,7 +61,7 @@ function listCertificates({ handovers }: ScaffoldHistory): RecordOf<'handovers'>
   return handovers.filter((handover) => !handover.voidedAt);
 }
 
-/** Only the first handover starts the clock, so that another certificate cannot replace an inspection. */
+/** Returns the earliest of the entered date and the certificates that are not void. */
 function getHandoverTime(history: ScaffoldHistory): string | null {
   const { scaffold, handovers } = history;
   const isFromCertificate = handovers.some((handover) => handover.signedAt === scaffold.handedOverAt);
@@ -76,14 +76,27 @@ function findLatestInspection(inspections: readonly Inspection[]): Inspection | 
   return sortBy(effective, ['date', isUnsafe]).pop() ?? null;
 }
 
+/** A dismantle counts, because whatever it leaves standing has been altered. */
+export function altersScaffolds({ type }: Pick<RecordOf<'bookings'>, 'type'>): boolean {
+  return type !== 'erect';
+}
+
 /** A booking that is not marked done takes effect when its day ends, because the work may finish at any hour. */
+export function getBookingDayEnd({ date }: { date: CalendarDate }): string {
+  return getLondonIsoTime(addDays(date, 1));
+}
+
 function listBookingTriggers({ scaffold, bookings }: ScaffoldHistory): InspectionTrigger[] {
-  const copies = scaffold.plannedAlterations.map((copy) => ({ ...copy, type: 'alter', status: 'planned' }) as const);
-  return uniqBy([...bookings, ...copies], 'id').flatMap((booking): InspectionTrigger[] => {
-    if (booking.type !== 'alter' || booking.status === 'cancelled') return [];
-    if (booking.status === 'done') return [{ kind: 'alteration', date: booking.doneAt ?? booking.updatedAt }];
-    return [{ kind: 'alteration', date: getLondonIsoTime(addDays(booking.date, 1)) }];
-  });
+  const copies = differenceBy(scaffold.plannedAlterations, bookings, 'id');
+  const dates = [
+    ...copies.map((copy) => copy.doneAt ?? getBookingDayEnd(copy)),
+    ...bookings
+      .filter((booking) => altersScaffolds(booking) && booking.status !== 'cancelled')
+      .map((booking) =>
+        booking.status === 'done' ? (booking.doneAt ?? booking.updatedAt) : getBookingDayEnd(booking),
+      ),
+  ];
+  return dates.map((date) => ({ kind: 'alteration', date }));
 }
 
 /**
@@ -107,10 +120,11 @@ export function deriveTag(history: ScaffoldHistory, today: CalendarDate): Tag {
   const alterations = listAlterationTriggers(history);
   const handedOverAt = getHandoverTime(history);
   const latestInspection = findLatestInspection(history.inspections);
+  const certificate = maxBy(listCertificates(history), 'signedAt') ?? null;
   const buildTag = (state: TagState, dueDate: CalendarDate | null, trigger: InspectionTrigger | null = null): Tag => ({
     state,
     handedOverAt,
-    certificate: maxBy(listCertificates(history), 'signedAt') ?? null,
+    certificate,
     latestInspection,
     trigger,
     dueDate,
@@ -128,13 +142,16 @@ export function deriveTag(history: ScaffoldHistory, today: CalendarDate): Tag {
   if (closure) return buildTag('unsafe', getEventDate(closure), closure);
   if (latestInspection?.result === 'unsafe') return buildTag('unsafe', getEventDate(latestInspection));
 
-  if (!handedOverAt) return buildTag('building', null);
+  if (!handedOverAt || (!certificate && history.handovers.length > 0)) return buildTag('building', null);
 
+  // Only the first handover starts the clock, even if it is void, so that a new certificate cannot replace an inspection.
+  const certificateTimes = compact(history.handovers.map((handover) => handover.signedAt));
+  const [firstHandoverTime] = [handedOverAt, ...certificateTimes].sort();
   const priorInspectionTime = scaffold.priorInspectionDate && getLondonIsoTime(scaffold.priorInspectionDate);
-  const checkedAt = getLatestTime([handedOverAt, priorInspectionTime, latestInspection?.date]);
+  const checkedAt = getLatestTime([firstHandoverTime, priorInspectionTime, latestInspection?.date]);
   // An entered date can be edited, so only a signed document supersedes a recorded alteration.
-  const firstCertificate = listCertificates(history).find(({ signedAt }) => signedAt === handedOverAt);
-  const signedCheckAt = getLatestTime([firstCertificate?.signedAt, latestInspection?.date]);
+  const firstCertificateTime = certificateTimes.find((time) => time === firstHandoverTime);
+  const signedCheckAt = getLatestTime([firstCertificateTime, latestInspection?.date]);
   const bookingTriggers = listBookingTriggers(history).filter(({ date }) => date >= checkedAt);
   const activeTriggers = [
     ...alterations.filter(({ date }) => date >= signedCheckAt),

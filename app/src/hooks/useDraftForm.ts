@@ -47,12 +47,15 @@ interface DraftFormOptions<Values> {
   initialValues: NoInfer<Values>;
   /** Keeps the changed fields under this key until the form is saved. Omit it for a form that needs no draft. */
   draftKey?: string;
+  /** While this returns true the draft keeps every field, so that a signature cannot return under new initial values. */
+  hasSignature?(values: NoInfer<Values>): boolean;
 }
 
 export function useDraftForm<Values extends FieldValues>({
   schema,
   initialValues,
   draftKey,
+  hasSignature,
 }: DraftFormOptions<Values>): DraftForm<Values> {
   const [baseline, setBaseline] = useState<Values>(initialValues);
   const [draft, setDraft] = useState(() => (draftKey ? findDraft(draftKey) : undefined));
@@ -69,12 +72,13 @@ export function useDraftForm<Values extends FieldValues>({
     return methods.subscribe({
       formState: { values: true },
       callback: (state) => {
-        const changes = pickBy(state.values, (value, field) => !isEqual(value, baseline[field]));
+        const isSigned = hasSignature?.(state.values) ?? false;
+        const changes = pickBy(state.values, (value, field) => isSigned || !isEqual(value, baseline[field]));
         if (Object.keys(changes).length > 0) saveDraft(draftKey, cloneDeep(changes));
         else removeDraft(draftKey);
       },
     });
-  }, [methods, draftKey, baseline]);
+  }, [methods, draftKey, baseline, hasSignature]);
 
   const bindField: DraftForm<Values>['bindField'] = (path) => ({
     value: get(values, path),

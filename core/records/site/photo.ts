@@ -16,5 +16,6 @@ export const photoDefinition = {
   readers: ALL_ROLES,
   writers: ALL_ROLES,
   references: { jobId: jobReference },
+  acceptsLateCreation: true,
   archivesWithJob: true,
 } satisfies RecordDefinition;

@@ -37,8 +37,10 @@ export const scaffoldDefinition = {
     wasHandedOver: z.boolean().default(false),
     /** When a request last set `status` to unsafe. Each change adds an alteration of that kind. */
     markedUnsafeAt: fields.allowBlank(fields.instant),
-    /** The job's planned alter bookings, copied here for readers who are not in their gangs. */
-    plannedAlterations: z.array(z.object({ id: z.string(), date: z.string() })).default([]),
+    /** The job's alter and dismantle bookings, copied here for readers who are not in their gangs. */
+    plannedAlterations: z
+      .array(z.object({ id: z.string(), date: z.string(), doneAt: z.string().optional() }))
+      .default([]),
   }),
   readers: ALL_ROLES,
   writers: ALL_ROLES,

@@ -80,14 +80,16 @@ function registerReadRoutes(api: Api, collection: Collection): void {
   );
 }
 
-function putRecord(
+async function putRecord(
   transaction: RecordTransaction,
   user: User,
   write: RecordAddress & { body: Body; ipAddress: string },
 ): Promise<RecordOf<Collection>> {
-  const { signing, isWarning } = getDefinition(write.collection);
+  const { signing, isWarning, acceptsLateCreation } = getDefinition(write.collection);
   if (signing?.isSignedBody?.(write.body)) return signRecord(transaction, user, write);
-  return isWarning ? saveWarning(transaction, user, write) : saveRecord(transaction, { user }, write);
+  if (isWarning) return saveWarning(transaction, user, write);
+  const includesFormerJobs = acceptsLateCreation && !(await transaction.find(write.collection, write.id));
+  return saveRecord(transaction, { user, includesFormerJobs }, write);
 }
 
 function registerWriteRoutes(api: Api, collection: Collection): void {

@@ -1,10 +1,12 @@
 import type { AppNavigation } from '@/navigation/types';
+import { createId } from '@/services/ids';
 import { queueAction, saveRecord, waitForDelivery } from '@/services/recordService';
 import { askToConfirm, showToast } from '@/stores/overlayStore';
 import { useRecordStore } from '@/stores/recordStore';
 import { formatDate, type CalendarDate } from '@soleboard/core/rules/calendar';
 import { findClashes, type Booking, type Clash } from '@soleboard/core/schedule/bookings';
 import { findCancellationPeriod } from '@soleboard/core/schedule/cancellationPeriod';
+import { altersScaffolds } from '@soleboard/core/site/tagState';
 import { formatGang } from './bookingText';
 
 export function describeClash({ other, userIds }: Clash<Booking>): string {
@@ -14,8 +16,17 @@ export function describeClash({ other, userIds }: Clash<Booking>): string {
   return `${names} ${verb} also due at ${jobs.get(other.jobId)?.siteAddress} at ${other.arrivalTime}.`;
 }
 
+/** Unlike the booking's own update, these are accepted even if the office has since changed its gang or deleted it. */
+async function recordAlterations({ jobId, note }: Booking, date: string): Promise<void> {
+  for (const scaffold of useRecordStore.getState().scaffolds.values()) {
+    if (scaffold.jobId !== jobId || scaffold.struckAt) continue;
+    await saveRecord('alterations', createId(), { scaffoldId: scaffold.id, note, date }, { jobId });
+  }
+}
+
 export async function markBookingDone(booking: Booking, userId: string): Promise<void> {
   const doneAt = new Date().toISOString();
+  if (altersScaffolds(booking)) await recordAlterations(booking, doneAt);
   await queueAction('bookings', booking.id, {
     action: 'done',
     label: 'Booking marked done',

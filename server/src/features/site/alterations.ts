@@ -1,6 +1,10 @@
+import type { RecordOf } from '@soleboard/core/records/registry';
+import { formatDate } from '@soleboard/core/rules/calendar';
+import { altersScaffolds, getBookingDayEnd } from '@soleboard/core/site/tagState';
 import { compact, pick, uniq } from 'lodash-es';
 import { createRuleError } from '../../http/errors';
 import type { RecordBehaviour } from '../../records/behaviour';
+import type { RecordTransaction } from '../../records/RecordTransaction';
 import { capAtNow, refreshScaffold } from './tags';
 
 export const alterationBehaviour: RecordBehaviour<'alterations'> = {
@@ -20,18 +24,38 @@ export const alterationBehaviour: RecordBehaviour<'alterations'> = {
   },
 };
 
+/** Skips a scaffold that already has an alteration at `date`, which the gang's device records too. */
+async function alterStandingScaffolds(
+  transaction: RecordTransaction,
+  jobId: string,
+  date: string,
+  note: string,
+): Promise<void> {
+  for (const { id: scaffoldId } of await transaction.list('scaffolds', { jobId, struckAt: null })) {
+    const duplicates = await transaction.list('alterations', { scaffoldId, date });
+    if (duplicates.length === 0) await transaction.insert('alterations', { scaffoldId, jobId, note, date });
+  }
+}
+
+/** True if `previous` stood unfinished when its day ended, so that its work may have begun, and now has another date. */
+function isMovedAfterItsDay(previous: RecordOf<'bookings'>, current: RecordOf<'bookings'>, now: string): boolean {
+  const dayEnd = getBookingDayEnd(previous);
+  return (
+    previous.status === 'planned' && previous.createdAt < dayEnd && dayEnd <= now && current.date !== previous.date
+  );
+}
+
 export const alterBookingBehaviour: RecordBehaviour<'bookings'> = {
-  /** A finished alteration is copied to each standing scaffold, so that editing or deleting the booking cannot undo it. */
-  async handleChange(transaction, { previous, current }) {
-    if (previous?.type !== 'alter' && current?.type !== 'alter') return;
-    const [wasDone, isDone] = [previous, current].map(
-      (booking) => booking?.type === 'alter' && booking.status === 'done',
+  /** Work that is done or may have begun is copied to each standing scaffold, so that editing the booking cannot undo it. */
+  async handleChange(transaction, change) {
+    const [previous, current] = [change.previous, change.current].map((booking) =>
+      booking && altersScaffolds(booking) ? booking : null,
     );
-    if (current && isDone && !wasDone) {
-      const { jobId, note, doneAt } = current;
-      for (const { id: scaffoldId } of await transaction.list('scaffolds', { jobId, struckAt: null })) {
-        await transaction.insert('alterations', { scaffoldId, jobId, note, date: doneAt ?? transaction.now });
-      }
+    if (current?.status === 'done' && previous?.status !== 'done') {
+      await alterStandingScaffolds(transaction, current.jobId, current.doneAt ?? transaction.now, current.note);
+    } else if (previous && current && isMovedAfterItsDay(previous, current, transaction.now)) {
+      const note = `Work booked for ${formatDate(previous.date)} was moved after its day. It may have begun.`;
+      await alterStandingScaffolds(transaction, previous.jobId, getBookingDayEnd(previous), note);
     }
     for (const jobId of uniq(compact([previous?.jobId, current?.jobId]))) {
       for (const { id } of await transaction.list('scaffolds', { jobId })) await refreshScaffold(transaction, id);

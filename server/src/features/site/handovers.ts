@@ -6,13 +6,24 @@ import { maxBy } from 'lodash-es';
 import type { RecordBehaviour } from '../../records/behaviour';
 import type { RecordTransaction } from '../../records/RecordTransaction';
 import { assertNoFieldError, getWriter } from './assertions';
-import { refreshScaffold } from './tags';
+import { getScaffoldAsSigned, refreshScaffold } from './tags';
+
+async function findCertificateInForce(
+  transaction: RecordTransaction,
+  scaffoldId: string,
+): Promise<RecordOf<'handovers'> | undefined> {
+  return maxBy(await transaction.list('handovers', { scaffoldId, voidedAt: null }), 'signedAt');
+}
+
+async function restoreLoadClass(transaction: RecordTransaction, scaffoldId: string): Promise<void> {
+  const certificate = await findCertificateInForce(transaction, scaffoldId);
+  if (certificate) await transaction.update('scaffolds', scaffoldId, { loadClass: certificate.loadClass });
+}
 
 /** Copies a new certificate's load class and inspector to its scaffold and job, unless a later one has already synced. */
 async function applyHandover(transaction: RecordTransaction, handover: RecordOf<'handovers'>): Promise<void> {
   const { scaffoldId, loadClass, tagFitted, inspectorId } = handover;
-  const certificates = await transaction.list('handovers', { scaffoldId, voidedAt: null });
-  if (maxBy(certificates, 'signedAt')?.signedAt !== handover.signedAt) return;
+  if ((await findCertificateInForce(transaction, scaffoldId))?.signedAt !== handover.signedAt) return;
   const { jobId } = await transaction.update('scaffolds', scaffoldId, { loadClass, tagFitted });
   if (inspectorId && canSignInspections(await transaction.find('users', inspectorId))) {
     await transaction.update('jobs', jobId, { inspectorId });
@@ -20,10 +31,11 @@ async function applyHandover(transaction: RecordTransaction, handover: RecordOf<
 }
 
 export const handoverBehaviour: RecordBehaviour<'handovers'> = {
-  async prepareWrite(transaction, { input }) {
+  async prepareWrite(transaction, { input, body }) {
     assertNoFieldError('incomplete', findHandoverError(input));
     const inspector = input.inspectorId ? await transaction.find('users', input.inspectorId) : null;
-    return copyHandoverDetails(await transaction.get('scaffolds', input.scaffoldId), getWriter(transaction), inspector);
+    const scaffold = await getScaffoldAsSigned(transaction, input.scaffoldId, body);
+    return copyHandoverDetails(scaffold, getWriter(transaction), inspector);
   },
 
   async prepareSigning(_transaction, handover, { signedAt }) {
@@ -37,6 +49,7 @@ export const handoverBehaviour: RecordBehaviour<'handovers'> = {
   async handleChange(transaction, { previous, current }) {
     if (!current?.signedAt) return;
     if (!previous?.signedAt) await applyHandover(transaction, current);
+    if (current.voidedAt && !previous?.voidedAt) await restoreLoadClass(transaction, current.scaffoldId);
     await refreshScaffold(transaction, current.scaffoldId);
   },
 };

@@ -3,7 +3,7 @@ import { copyInspectionDetails, findInspectionError, isOpenDefect } from '@soleb
 import { createInspectionRequest } from '@soleboard/documents/site/requests';
 import type { RecordBehaviour, Write } from '../../records/behaviour';
 import { assertNoFieldError, getWriter } from './assertions';
-import { capAtNow, refreshScaffold } from './tags';
+import { capAtNow, getScaffoldAsSigned, refreshScaffold } from './tags';
 
 /** A request that has no `safeExplanation` field can explain each open defect in that item's note. */
 function isExplainedByNotes({ body, input }: Write<'inspections'>): boolean {
@@ -18,7 +18,7 @@ export const inspectionBehaviour: RecordBehaviour<'inspections'> = {
     const inspector =
       input.inspectorId && isOfficeRole(writer.role) ? await transaction.get('users', input.inspectorId) : writer;
     return {
-      ...copyInspectionDetails(await transaction.get('scaffolds', input.scaffoldId), inspector),
+      ...copyInspectionDetails(await getScaffoldAsSigned(transaction, input.scaffoldId, write.body), inspector),
       inspectorPosition: input.inspectorPosition || roleLabels[inspector.role],
       date: capAtNow(transaction, input.date),
     };

@@ -1,5 +1,7 @@
-import { getLondonDate } from '@soleboard/core/rules/calendar';
+import { addDays, getLondonDate } from '@soleboard/core/rules/calendar';
+import { deriveTag } from '@soleboard/core/site/tagState';
 import { describe, expect, test } from 'vitest';
+import { drawSitePhoto } from '../../../../dev/sample/pictures';
 import { bookMember, createJob, createMember, createOwner } from '../../../../test/support/fixtures';
 import {
   createScaffold,
@@ -221,5 +223,83 @@ describe('handovers', () => {
   test('a handover with nobody there needs a photo', async () => {
     const scaffold = await createScaffold(owner, await createJob(owner));
     await expect(signHandover(owner, scaffold, { clientSignature: null })).rejects.toThrow(/422.*photoKeys/);
+  });
+});
+
+describe('a scaffold’s load class', () => {
+  const getLoadClass = async ({ id }) => (await owner.getRecord('scaffolds', id)).loadClass;
+
+  test.each([5, 1])('returns to the certificate in force when a class %i one is voided', async (loadClass) => {
+    const scaffold = await createStandingScaffold();
+    await signHandover(owner, scaffold, { signedAt: getPastInstant(2), loadClass: 2 });
+    const mistake = await signHandover(owner, scaffold, { loadClass });
+    await owner.runAction('handovers', mistake.id, 'void', { reason: 'Wrong class' });
+    expect(await getLoadClass(scaffold)).toBe(2);
+  });
+
+  test('is not raised above its certificate by a late edit', async () => {
+    const scaffold = await createStandingScaffold();
+    await signHandover(owner, scaffold, { loadClass: 2 });
+    await owner.updateRecord('scaffolds', scaffold.id, { loadClass: 4 });
+    expect(await getLoadClass(scaffold)).toBe(2);
+  });
+});
+
+test.each([
+  ['certificate', signHandover],
+  ['report', signInspection],
+])('a %s keeps the scaffold’s name as it was signed', async (_label, signDocument) => {
+  const scaffold = await createStandingScaffold({ description: 'Rear elevation and loading bay' });
+  const signed = await signDocument(owner, scaffold, { scaffoldDescription: 'Rear elevation' });
+  expect(signed.scaffold.description).toBe('Rear elevation');
+});
+
+describe('an alter booking', () => {
+  const today = getLondonDate(new Date());
+  const bookAlteration = (jobId) => bookMember(owner, { id: jobId }, owner, { type: 'alter', date: today });
+  const listAlterations = async ({ jobId }) => (await owner.send('GET', `/alterations?jobId=${jobId}`)).items;
+
+  test.each([
+    [0, 0],
+    [1, 1],
+  ])('that is moved %i days after its date leaves %i alterations', async (dayCount, expectedCount) => {
+    const scaffold = await createStandingScaffold();
+    const booking = await bookAlteration(scaffold.jobId);
+    server.time = getPastInstant(-dayCount);
+    await owner.updateRecord('bookings', booking.id, { date: addDays(today, 4) });
+    expect(await listAlterations(scaffold)).toHaveLength(expectedCount);
+  });
+
+  test('does not double the alteration that the gang’s device recorded', async () => {
+    const scaffold = await createStandingScaffold();
+    const booking = await bookAlteration(scaffold.jobId);
+    const doneAt = new Date().toISOString();
+    await owner.createRecord('alterations', { scaffoldId: scaffold.id, date: doneAt });
+    await owner.runAction('bookings', booking.id, 'done', { doneAt });
+    expect(await listAlterations(scaffold)).toHaveLength(1);
+  });
+
+  test('that was done before a standing scaffold was entered shows to a lead who cannot see it', async () => {
+    const job = await createJob(owner);
+    await owner.runAction('bookings', (await bookAlteration(job.id)).id, 'done');
+    const scaffold = await createScaffold(owner, job, { handedOverAt: getPastInstant(3) });
+    const history = { scaffold, handovers: [], inspections: [], alterations: [], bookings: [] };
+    expect(deriveTag(history, today).state).toBe('altered');
+  });
+});
+
+describe('a lead who has been taken off the job', async () => {
+  const job = await createJob(owner);
+  const booking = await bookMember(owner, job, lead);
+  const photo = { jobId: job.id, fileKey: await lead.uploadMedia(await drawSitePhoto()) };
+  const storedPhoto = await lead.createRecord('photos', photo);
+  await owner.send('DELETE', `/bookings/${booking.id}`);
+
+  test('delivers a queued photo', async () => {
+    expect(await lead.createRecord('photos', photo)).toMatchObject(photo);
+  });
+
+  test('cannot edit a stored one', async () => {
+    await expect(lead.updateRecord('photos', storedPhoto.id, { caption: 'Late' })).rejects.toThrow(/404/);
   });
 });

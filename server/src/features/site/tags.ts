@@ -1,9 +1,13 @@
 import type { RecordOf } from '@soleboard/core/records/registry';
+import { scaffoldDefinition } from '@soleboard/core/records/site/scaffold';
 import { normalizeTagCode } from '@soleboard/core/site/tagCode';
-import { deriveTag, getScaffoldStatus, type ScaffoldHistory } from '@soleboard/core/site/tagState';
+import { altersScaffolds, deriveTag, getScaffoldStatus, type ScaffoldHistory } from '@soleboard/core/site/tagState';
 import { eq, sql } from 'drizzle-orm';
 import { isEqual, pick } from 'lodash-es';
+import * as z from 'zod';
 import type { Executor } from '../../database/connection';
+import { parseOrRefuse } from '../../http/errors';
+import type { Body } from '../../records/behaviour';
 import type { CompanyRecords } from '../../records/CompanyRecords';
 import type { RecordTransaction } from '../../records/RecordTransaction';
 import { buildNormalizedTagCode, scaffolds } from './tables';
@@ -27,7 +31,7 @@ export async function loadHistory(records: CompanyRecords, scaffold: RecordOf<'s
     handovers: await records.list('handovers', filter),
     inspections: await records.list('inspections', filter),
     alterations: await records.list('alterations', filter),
-    bookings: await records.list('bookings', { jobId: scaffold.jobId, type: 'alter' }),
+    bookings: await records.list('bookings', { jobId: scaffold.jobId }),
   };
 }
 
@@ -40,13 +44,29 @@ export async function refreshScaffold(transaction: RecordTransaction, scaffoldId
     status: getScaffoldStatus(tag),
     handedOverAt: tag.handedOverAt,
     wasHandedOver: scaffold.wasHandedOver || tag.handedOverAt !== null,
+    loadClass: Math.min(scaffold.loadClass, tag.certificate?.loadClass ?? Infinity),
     plannedAlterations: history.bookings
-      .filter((booking) => booking.status === 'planned')
-      .map(({ id, date }) => ({ id, date })),
+      .filter((booking) => altersScaffolds(booking) && booking.status !== 'cancelled')
+      .map(({ id, date, doneAt }) => ({ id, date, ...(doneAt && { doneAt }) })),
   };
   if (!isEqual(derived, pick(scaffold, Object.keys(derived)))) {
     await transaction.update('scaffolds', scaffoldId, derived);
   }
+}
+
+const signedNameSchema = z.object({ scaffoldDescription: scaffoldDefinition.input.shape.description.optional() });
+
+/** Returns the scaffold under the name that the signer saw, if `body` gives one. It may have been renamed since. */
+export async function getScaffoldAsSigned(
+  records: CompanyRecords,
+  scaffoldId: string,
+  body: Body,
+): Promise<RecordOf<'scaffolds'>> {
+  const scaffold = await records.get('scaffolds', scaffoldId);
+  return {
+    ...scaffold,
+    description: parseOrRefuse(signedNameSchema, body).scaffoldDescription ?? scaffold.description,
+  };
 }
 
 /** Returns `instant`, or the server's time if `instant` is later. */

@@ -23,3 +23,9 @@ export function readDrawingDetails(drawing: RecordOf<'drawings'>, job: RecordOf<
     allowsSheeting: params.cladding === 'sheeting' && compliance?.cladding === 'sheeting',
   };
 }
+
+/** Returns a warning if a certificate's `terms` allow more than its drawing was checked for. */
+export function describeExcess(terms: DrawingDetails, drawn: DrawingDetails | null): string | null {
+  if (drawn && terms.loadClass > drawn.loadClass) return `The drawing was checked for class ${drawn.loadClass} only.`;
+  return drawn && terms.allowsSheeting && !drawn.allowsSheeting ? 'The drawing was not checked for sheeting.' : null;
+}

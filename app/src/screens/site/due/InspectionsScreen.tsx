@@ -118,7 +118,7 @@ export function InspectionsScreen(): ReactElement {
             label: 'Bad weather',
             hint: 'Make every standing scaffold due now',
             icon: 'weather-windy',
-            onPress: () => confirmBadWeather(rowsInService),
+            onPress: () => confirmBadWeather(rows),
           },
       ]}
       top={

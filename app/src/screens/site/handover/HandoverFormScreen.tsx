@@ -10,10 +10,17 @@ import { useAppNavigation } from '@/navigation/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { listHandoverTerms } from '@soleboard/core/site/reportFacts';
 import type { ReactElement } from 'react';
+import { describeExcess, readDrawingDetails } from '../common/drawingDetails';
 import { FactList } from '../common/ReportParts';
 import { ScaffoldHeading } from '../common/ScaffoldHeading';
 import { HandoverChecks, HandoverLimits, HandoverSignOff } from './HandoverFields';
-import { getHandoverFormValues, handoverFormSchema, signHandover, type HandoverForm } from './handoverForm';
+import {
+  getHandoverFormValues,
+  handoverFormSchema,
+  hasSignature,
+  signHandover,
+  type HandoverForm,
+} from './handoverForm';
 
 /** Replaces the fields once anyone has signed, so that nobody's signature ends up under text they did not see. */
 function SignedLimits({ form: { values, bindField } }: { form: HandoverForm }): ReactElement {
@@ -36,13 +43,15 @@ function HandoverEditor({ row }: { row: ScaffoldRow }): ReactElement {
   const { scaffold, job, tag } = row;
   const navigation = useAppNavigation();
   const user = useUser();
-  const failCount = useFailedCheckCount(useRecord('drawings', scaffold.drawingId));
+  const drawing = useRecord('drawings', scaffold.drawingId);
+  const failCount = useFailedCheckCount(drawing);
   const form = useDraftForm({
     schema: handoverFormSchema,
     draftKey: `handover/${scaffold.id}`,
     initialValues: getHandoverFormValues(row, user),
+    hasSignature,
   });
-  const hasSignature = Boolean(form.values.signature || form.values.clientSignature);
+  const excessMessage = drawing && describeExcess(form.values, readDrawingDetails(drawing, job));
   const saveHandover = form.createSubmit(async (values) => {
     navigation.replace('Handover', { handoverId: await signHandover(scaffold, user, values) });
   });
@@ -69,7 +78,8 @@ function HandoverEditor({ row }: { row: ScaffoldRow }): ReactElement {
       <PanelColumns>
         <Stack gap="xl">
           <HandoverChecks form={form} />
-          {hasSignature ? <SignedLimits form={form} /> : <HandoverLimits form={form} />}
+          {hasSignature(form.values) ? <SignedLimits form={form} /> : <HandoverLimits form={form} />}
+          {excessMessage ? <Notice tone="warning" message={excessMessage} /> : null}
         </Stack>
         <Stack gap="xl">
           <HandoverSignOff form={form} tagCode={scaffold.tagCode} />

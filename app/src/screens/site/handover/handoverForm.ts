@@ -29,23 +29,27 @@ export const handoverFormSchema = baseSchema.superRefine((values, context) => {
   if (error) context.addIssue({ code: 'custom', path: [error.field], message: error.message });
 });
 
-/** Starts from the scaffold's previous certificate or else its drawing. */
+export function hasSignature({ signature, clientSignature }: HandoverFormValues): boolean {
+  return Boolean(signature || clientSignature);
+}
+
+/** Starts from the scaffold's drawing and previous certificate, with the stricter of their limits. */
 export function getHandoverFormValues(
   { scaffold, job, tag, inspector }: ScaffoldRow,
   user: RecordOf<'users'>,
 ): HandoverFormValues {
   const client = findRecord('clients', job.clientId);
   const drawing = findRecord('drawings', scaffold.drawingId);
-  const details = tag.certificate ?? (drawing && readDrawingDetails(drawing, job));
+  const details = (drawing && readDrawingDetails(drawing, job)) ?? tag.certificate;
   const defaultInspector = findRecord('users', findRecord('companies', user.companyId)?.defaultInspectorId);
   return {
     scaffoldId: scaffold.id,
     items: handoverChecklist.map(({ label }) => ({ label, ok: false, note: '' })),
-    loadClass: scaffold.loadClass,
+    loadClass: Math.min(scaffold.loadClass, details?.loadClass ?? Infinity),
     loadedLiftCount: tag.certificate?.loadedLiftCount ?? 1,
     designBasis: details?.designBasis ?? '',
     ties: details?.ties ?? '',
-    allowsSheeting: details?.allowsSheeting ?? false,
+    allowsSheeting: details?.allowsSheeting === true && tag.certificate?.allowsSheeting !== false,
     restrictions: tag.certificate?.restrictions ?? '',
     inspectorId: [inspector, defaultInspector, user].find(canSignInspections)?.id ?? null,
     photoKeys: [],
@@ -66,7 +70,8 @@ export async function signHandover(
   const id = createId();
   // The server does the same on receipt. Until then, the tag must already show the certificate's loading.
   await saveRecord('scaffolds', scaffold.id, { loadClass: values.loadClass, tagFitted: values.tagFitted });
-  await signRecord('handovers', id, toHandoverInput(values), {
+  const certificate = { ...toHandoverInput(values), scaffoldDescription: scaffold.description };
+  await signRecord('handovers', id, certificate, {
     ...copyHandoverDetails(scaffold, signer, findRecord('users', values.inspectorId)),
     clientSignedAt: values.isClientAbsent ? null : new Date().toISOString(),
   });

@@ -13,17 +13,21 @@ export function InspectionChecklist({
   form: InspectionForm;
   showsErrors: boolean;
 }): ReactElement {
-  const { value: items, onChange } = form.bindField('items');
+  const { items } = form.values;
   const answeredCount = items.filter((item) => item.ok !== null).length;
 
+  const setItems = (changedItems: FormItem[]): void => {
+    form.bindField('items').onChange(changedItems);
+    form.bindField('checkedAt').onChange(new Date().toISOString());
+  };
   // Reads the form rather than `items`, which is stale by the time the camera returns.
   const updateItem = (itemIndex: number, patch: Partial<FormItem>): void =>
-    onChange(
+    setItems(
       form.methods.getValues('items').map((item, index) => (index === itemIndex ? { ...item, ...patch } : item)),
     );
   const markRestLink = {
     label: answeredCount === 0 ? 'Mark all OK' : 'Mark the rest OK',
-    onPress: () => onChange(items.map((item) => ({ ...item, ok: item.ok ?? true }))),
+    onPress: () => setItems(items.map((item) => ({ ...item, ok: item.ok ?? true }))),
   };
 
   return (

@@ -1,4 +1,4 @@
-import { Notice, PanelColumns } from '@/components/common';
+import { AppText, Notice, PanelColumns } from '@/components/common';
 import { DraftNotice, SignatureSheet } from '@/components/fields';
 import { MissingRecordScreen, Screen, ScrollBody } from '@/components/frame';
 import { useUser } from '@/hooks/useAccount';
@@ -11,6 +11,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { UserError } from '@/services/errors';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { roleLabels } from '@soleboard/core/records/roles';
+import { formatInstant } from '@soleboard/core/rules/calendar';
 import { inspectionTitles, isOpenDefect } from '@soleboard/core/site/reports';
 import { alterationLabels } from '@soleboard/core/site/tagWording';
 import { joinParts } from '@soleboard/core/rules/text';
@@ -78,6 +79,12 @@ function InspectionEditor({ row }: { row: ScaffoldRow }): ReactElement {
       <ScrollBody key={isWide ? 'columns' : step}>
         <ScaffoldHeading scaffold={scaffold} siteAddress={job.siteAddress} />
         {showsChecklist && <DraftNotice form={form} />}
+        {form.isRestored && form.values.checkedAt && (
+          <AppText variant="small">
+            A safe report will be dated {formatInstant(form.values.checkedAt, 'D MMM, HH:mm')}, when this checklist was
+            last changed.
+          </AppText>
+        )}
         {showsChecklist && tag.latestInspection && <OutstandingWorkNotice inspection={tag.latestInspection} />}
         {showsChecklist && tag.trigger?.note ? (
           <Notice tone="warning" title={alterationLabels[tag.trigger.kind]} message={tag.trigger.note} />

@@ -30,6 +30,8 @@ export const inspectionFormSchema = inspectionDefinition.input
   .pick({ reason: true, photoKeys: true, actionTaken: true, actionNeeded: true, safeExplanation: true })
   .extend({
     items: z.array(itemSchema),
+    /** When the checklist was last changed. */
+    checkedAt: fields.allowBlank(fields.instant),
     result: inspectionDefinition.input.shape.result.nullable(),
     inspectorPosition: fields.requireText('Enter your position. The report must show it.'),
   })
@@ -59,6 +61,7 @@ export function getInspectionFormValues(tag: Tag, inspectorPosition: string): In
   return {
     reason: getDefaultReason(tag),
     items: inspectionChecklist.map(({ label }) => ({ label, ok: null, note: '', isFixed: false, photoKeys: [] })),
+    checkedAt: null,
     photoKeys: [],
     actionTaken: '',
     actionNeeded: '',
@@ -77,7 +80,7 @@ export function countFreePhotoSlots(values: InspectionFormValues): number {
   return limits.photosPerRecord - listPhotoKeys(values).length;
 }
 
-/** Queues the signed report and returns its id. */
+/** Queues the signed report and returns its id. A safe one is dated by its checklist, so it clears no later warning. */
 export async function signInspection(
   { scaffold, tag }: ScaffoldRow,
   inspector: RecordOf<'users'>,
@@ -89,7 +92,8 @@ export async function signInspection(
   const report = {
     ...values,
     scaffoldId: scaffold.id,
-    date: isSafe ? new Date().toISOString() : getWarningTime(tag),
+    scaffoldDescription: scaffold.description,
+    date: isSafe ? (values.checkedAt ?? new Date().toISOString()) : getWarningTime(tag),
     result: isSafe ? ('safe' as const) : ('unsafe' as const),
     items: values.items.map((item) => (item.ok ? { label: item.label, ok: true, note: '' } : { ...item, ok: false })),
     photoKeys: listPhotoKeys(values),

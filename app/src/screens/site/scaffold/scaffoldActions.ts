@@ -37,8 +37,9 @@ export async function confirmStrike({ scaffold }: ScaffoldRow): Promise<void> {
   }
 }
 
+/** `rows` includes scaffolds that show as not handed over, because a handover may still be queued on another device. */
 export async function confirmBadWeather(rows: readonly ScaffoldRow[]): Promise<void> {
-  const scaffoldCount = formatCount(rows.length, 'scaffold');
+  const scaffoldCount = formatCount(rows.filter(({ tag }) => tag.handedOverAt).length, 'scaffold');
   const isConfirmed = await askToConfirm({
     title: `Make ${scaffoldCount} due now?`,
     message: 'Each tag will tell people to keep off until that scaffold has been inspected. This cannot be undone.',
