@@ -1,8 +1,10 @@
-import { isEqual, pick, sumBy } from 'lodash-es';
-import type { Line } from '../records/lines';
+import { differenceBy, isEqual, pick, sumBy } from 'lodash-es';
+import { pickLineTax, type Line } from '../records/lines';
 import { EXTRA_USES, type PriceUse } from '../records/quotes/price';
 import { quotedDrawingSchema, type Offer, type QuotedDrawing } from '../records/quotes/quote';
 import type { InputOf } from '../records/registry';
+import { reallocateDiscounts } from '../rules/discounts';
+import { replaceMatches } from '../rules/replaceMatches';
 import { calculateLinePence } from '../rules/totals';
 import type { Measures } from '../scaffold/model';
 import { measureQuantity, priceUnits, priceUses } from './priceUses';
@@ -58,19 +60,31 @@ export function listUnpricedExtras(measures: Measures, rates: readonly Rate[]): 
   ).map((use) => priceUses[use].label);
 }
 
-/** Puts `replacements` where the first match was, or at the end. */
-function replaceMatches<Item>(items: readonly Item[], isMatch: (item: Item) => boolean, replacements: Item[]): Item[] {
-  const kept = items.filter((item) => !isMatch(item));
-  const index = items.some(isMatch) ? items.findIndex(isMatch) : kept.length;
-  return [...kept.slice(0, index), ...replacements, ...kept.slice(index)];
+function isExtraLine({ desc }: Line): boolean {
+  return EXTRA_USES.some((use) => priceUses[use].label === desc);
+}
+
+/** Finds the one of `oldLines` that `line` replaces. Its `desc` may have been edited, or changed with the drawing. */
+function findReplacedLine(line: Line, oldLines: readonly Line[], newLines: readonly Line[]): Line | undefined {
+  const renamedLines = differenceBy(oldLines, newLines, 'desc').filter((oldLine) => !isExtraLine(oldLine));
+  return (
+    oldLines.find(({ desc }) => desc === line.desc) ??
+    renamedLines.find(({ unit, unitPence }) => unit === line.unit && unitPence === line.unitPence) ??
+    (isExtraLine(line) ? undefined : renamedLines.at(0))
+  );
 }
 
 type DrawnOffer = Pick<Offer, 'lines' | 'drawings'>;
 
-/** Adds a frozen copy of `drawing` and its `lines`, replacing any from an earlier pricing. */
+/** Adds a frozen copy of `drawing` and its `lines`, replacing any from an earlier pricing but keeping their tax. */
 export function applyDrawingPrice(offer: DrawnOffer, drawing: QuotedDrawing, lines: Line[]): DrawnOffer {
+  const isFromDrawing = (line: Line): boolean => line.drawingId === drawing.id;
+  const taxedLines = lines.map((line) => {
+    const replacedLine = findReplacedLine(line, offer.lines.filter(isFromDrawing), lines);
+    return replacedLine ? { ...line, ...pickLineTax(replacedLine) } : line;
+  });
   return {
-    lines: replaceMatches(offer.lines, (line) => line.drawingId === drawing.id, lines),
+    lines: reallocateDiscounts(offer.lines, replaceMatches(offer.lines, isFromDrawing, taxedLines)),
     drawings: replaceMatches(offer.drawings, ({ id }) => id === drawing.id, [quotedDrawingSchema.parse(drawing)]),
   };
 }

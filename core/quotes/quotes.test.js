@@ -3,6 +3,7 @@ import { buildScaffold } from '../scaffold/build';
 import { offerSchema } from '../records/quotes/quote';
 import { calculateWeeklyHireRate, copyOffer, createBlankOffer } from './offer';
 import { applyDrawingPrice, hasDrawingChanged, listUnpricedExtras, priceDrawing } from './priceDrawing';
+import { priceUses } from './priceUses';
 
 const createUuid = (digit) => `00000000-0000-4000-8000-00000000000${digit}`;
 const drawing = { id: createUuid(1), name: 'Front and gable', type: 'independent', system: 'tube', params: {} };
@@ -98,6 +99,42 @@ describe('repricing', () => {
       lines: [{ desc: 'Before' }, { desc: 'New' }, { desc: 'After' }],
       drawings: [changed],
     });
+  });
+
+  const scaffoldLine = { desc: 'Front scaffold', qty: 100, unitPence: 1100, drawingId: drawing.id };
+  const nettingLine = { desc: priceUses.netting.label, qty: 100, unitPence: 150, drawingId: drawing.id };
+  const repriceLines = (lines, newLines) => applyDrawingPrice({ lines, drawings: [drawing] }, drawing, newLines).lines;
+
+  it('keeps each replaced line’s vatRate and isMaterials', () => {
+    const lines = [
+      { ...scaffoldLine, vatRate: 0 },
+      { ...nettingLine, isMaterials: true },
+    ];
+    expect(repriceLines(lines, [scaffoldLine, nettingLine])).toEqual(lines);
+  });
+
+  it('keeps the scaffold’s vatRate when it leaves the minimum charge', () => {
+    const minimumLine = { ...scaffoldLine, desc: 'Front scaffold (minimum charge)', unitPence: 45_000, vatRate: 0 };
+    expect(repriceLines([nettingLine, minimumLine], [scaffoldLine])).toEqual([{ ...scaffoldLine, vatRate: 0 }]);
+  });
+
+  it('keeps isMaterials on an extra whose description was edited', () => {
+    const lines = [scaffoldLine, { ...nettingLine, desc: 'Green net', isMaterials: true }];
+    expect(repriceLines(lines, [scaffoldLine, nettingLine])).toEqual([
+      scaffoldLine,
+      { ...nettingLine, isMaterials: true },
+    ]);
+  });
+
+  it('splits a discount between the new prices', () => {
+    const lines = [
+      { ...scaffoldLine, vatRate: 0 },
+      { desc: 'Discount', qty: 1, unitPence: -12_500, vatRate: 0 },
+    ];
+    expect(repriceLines(lines, [scaffoldLine, nettingLine]).slice(2)).toEqual([
+      { desc: 'Discount', qty: 1, unitPence: -11_000, vatRate: 0 },
+      { desc: 'Discount', qty: 1, unitPence: -1500 },
+    ]);
   });
 
   it.each([

@@ -22,6 +22,11 @@ export const lineSchema = z.object({
 
 export type Line = z.output<typeof lineSchema>;
 
+/** Returns the fields in which a line's VAT and CIS treatment differs from its document's. */
+export function pickLineTax({ vatRate, isMaterials }: Line): Pick<Line, 'vatRate' | 'isMaterials'> {
+  return { ...(typeof vatRate === 'number' && { vatRate }), ...(isMaterials && { isMaterials }) };
+}
+
 /** Null outside the Construction Industry Scheme; 0 for gross payment status. */
 export const cisRateSchema = fields.allowBlank(
   z.int().refine((rate) => [0, 20, 30].includes(rate), 'CIS is 20%, 30% or gross.'),

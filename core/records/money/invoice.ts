@@ -46,7 +46,13 @@ export const reminderTextSchema = fields.longText.trim().min(1, 'Write the remin
 export const reminderRequestSchema = z.discriminatedUnion(
   'channel',
   [
-    z.object({ channel: z.literal('email'), to: fields.email, message: reminderTextSchema }),
+    z.object({
+      channel: z.literal('email'),
+      to: fields.email,
+      message: reminderTextSchema,
+      /** The amount to pay when `message` was written. The server refuses the request if it has changed. */
+      cashDuePence: z.int().optional(),
+    }),
     z.object({ channel: z.literal('whatsApp'), message: reminderTextSchema }),
   ],
   'Choose WhatsApp or e-mail.',

@@ -1,6 +1,7 @@
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { askToConfirm } from '@/stores/overlayStore';
 import { lineSchema, type Line } from '@soleboard/core/records/lines';
+import { isDiscountLine } from '@soleboard/core/rules/discounts';
 import { formatPence } from '@soleboard/core/rules/money';
 import { calculateLinePence } from '@soleboard/core/rules/totals';
 import { isEqual } from 'lodash-es';
@@ -28,7 +29,7 @@ interface LineSheetProps {
 
 export function LineSheet({ title, submitLabel, line, tax, onSave, onClose }: LineSheetProps): ReactElement {
   // A phone's decimal pad has no minus key, so a discount is edited as a positive amount.
-  const isDiscount = line.unitPence < 0;
+  const isDiscount = isDiscountLine(line);
   const applySign = (values: Line): Line =>
     isDiscount ? { ...values, unitPence: 0 - Math.abs(values.unitPence) } : values;
   const initialValues = { ...line, unitPence: Math.abs(line.unitPence) };

@@ -1,5 +1,6 @@
 import { space } from '@/theme';
 import type { Line } from '@soleboard/core/records/lines';
+import { reallocateDiscounts } from '@soleboard/core/rules/discounts';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Button, Inline, RowCard, Stack, Touchable } from '../common';
@@ -28,8 +29,9 @@ export function LinesEditor(props: LinesEditorProps): ReactElement {
   const closeSheet = (): void => setOpenSheet(null);
   const tax = { vatRate: showsVat && isBusinessClient ? document.vatRate : null, offersMaterials: isBusinessClient };
 
+  const changeLines = (changedLines: Line[]): void => onChange(reallocateDiscounts(lines, changedLines));
   const replaceLines = (start: number, count: number, ...replacements: Line[]): void =>
-    onChange([...lines.slice(0, start), ...replacements, ...lines.slice(start + count)]);
+    changeLines([...lines.slice(0, start), ...replacements, ...lines.slice(start + count)]);
   const swapWithNext = (index: number): void => replaceLines(index, 2, lines[index + 1], lines[index]);
 
   const listMenuItems = (index: number): MenuItems => [
@@ -53,7 +55,7 @@ export function LinesEditor(props: LinesEditorProps): ReactElement {
         <Stack style={styles.buttons}>
           {lines.length === 0 && <AppText tone="neutral">Nothing is priced yet. Add the first line.</AppText>}
           <Inline wraps>
-            <AddRateButton onAdd={(line) => onChange([...lines, line])} />
+            <AddRateButton onAdd={(line) => changeLines([...lines, line])} />
             <Button variant="secondary" icon="plus" label="Add line" onPress={() => setOpenSheet('new')} />
             {lines.length > 0 && (
               <Button
@@ -73,7 +75,7 @@ export function LinesEditor(props: LinesEditorProps): ReactElement {
           submitLabel="Add"
           line={BLANK_LINE}
           tax={tax}
-          onSave={(line) => onChange([...lines, line])}
+          onSave={(line) => changeLines([...lines, line])}
           onClose={closeSheet}
         />
       )}
@@ -88,7 +90,7 @@ export function LinesEditor(props: LinesEditorProps): ReactElement {
         />
       )}
       {openSheet === 'discount' && (
-        <DiscountSheet lines={lines} onAdd={(added) => onChange([...lines, ...added])} onClose={closeSheet} />
+        <DiscountSheet lines={lines} onAdd={(added) => changeLines([...lines, ...added])} onClose={closeSheet} />
       )}
     </FieldFrame>
   );

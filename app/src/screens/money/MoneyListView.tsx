@@ -1,11 +1,14 @@
 import { AppText, Button, EmptyState, Fill, Inline } from '@/components/common';
+import { useRecords } from '@/hooks/useRecords';
 import { useAppNavigation } from '@/navigation/hooks';
 import { formatPence } from '@soleboard/core/rules/money';
 import { buildSearchText, createSearchMatcher } from '@soleboard/core/rules/search';
 import { formatCount } from '@soleboard/core/rules/text';
 import { sumBy } from 'lodash-es';
 import { useMemo, type ReactElement } from 'react';
+import { HireWarningNotice } from './hire/HireWarningNotice';
 import { invoiceAllHire } from './hire/raiseHireInvoices';
+import { useHireWarnings } from './hire/useHireWarnings';
 import { MoneyItemList } from './items/MoneyItemList';
 import type { MoneyItem } from './items/moneyItems';
 import type { MoneyListName } from './items/moneyLists';
@@ -31,6 +34,20 @@ function useMatchingItems(items: readonly MoneyItem[], query: string): readonly 
   }, [items, searchTexts, query]);
 }
 
+/** Returns the notices for a list that offers hire weeks. They include jobs that have no row because no hire is due. */
+function useHireNotices(name: MoneyListName): ReactElement[] {
+  const jobs = useRecords('jobs');
+  const listWarnings = useHireWarnings();
+  return useMemo(() => {
+    if (name !== 'todo' && name !== 'hire') return [];
+    return jobs.flatMap((job) =>
+      listWarnings(job).map((message) => (
+        <HireWarningNotice key={`${job.id}/${message}`} job={job} message={message} />
+      )),
+    );
+  }, [name, jobs, listWarnings]);
+}
+
 export function MoneyListView({
   name,
   query,
@@ -43,30 +60,36 @@ export function MoneyListView({
   const navigation = useAppNavigation();
   const allItems = useMoneyLists()[name];
   const items = useMatchingItems(allItems, query);
+  const notices = useHireNotices(name);
   const { total, empty } = moneyViews[name];
   const invoiceListedHire = (): Promise<void> =>
     invoiceAllHire(
       navigation,
       items.flatMap((item) => (item.kind === 'hire' ? item.hire : [])),
     );
+  const summary = total && items.length > 0 && (
+    <Inline>
+      <Fill>
+        <AppText variant="display" isNumeric>
+          {formatPence(sumBy(items, 'amountPence'))}
+        </AppText>
+        <AppText variant="small">{`${total.prefix} ${formatCount(items.length, total.noun)}`}</AppText>
+      </Fill>
+      {name === 'hire' && items.length > 1 && (
+        <Button label="Invoice all" icon="receipt-text-plus-outline" onPress={invoiceListedHire} />
+      )}
+    </Inline>
+  );
 
   return (
     <MoneyItemList
       items={items}
       header={
-        total &&
-        items.length > 0 && (
-          <Inline>
-            <Fill>
-              <AppText variant="display" isNumeric>
-                {formatPence(sumBy(items, 'amountPence'))}
-              </AppText>
-              <AppText variant="small">{`${total.prefix} ${formatCount(items.length, total.noun)}`}</AppText>
-            </Fill>
-            {name === 'hire' && items.length > 1 && (
-              <Button label="Invoice all" icon="receipt-text-plus-outline" onPress={invoiceListedHire} />
-            )}
-          </Inline>
+        (summary || notices.length > 0) && (
+          <>
+            {summary}
+            {notices}
+          </>
         )
       }
       empty={

@@ -1,4 +1,5 @@
 import type { ServerFeature } from '../feature';
+import { scaffoldDeletionBehaviour } from '../site/hirePeriod';
 import { invoiceBehaviour } from './invoiceBehaviour';
 import { buildCancelledInvoiceSource } from './invoiceSource';
 import { invoiceMailBehaviour } from './markInvoiceSent';
@@ -15,5 +16,6 @@ export const moneyFeature: ServerFeature = {
     payments: paymentBehaviour,
     messages: invoiceMailBehaviour,
     jobs: offHireBehaviour,
+    scaffolds: scaffoldDeletionBehaviour,
   },
 };

@@ -182,8 +182,8 @@ describe('payments', () => {
 });
 
 describe('e-mail', () => {
-  const requestReminder = (invoice, to, message = 'Please pay.') =>
-    owner.request('POST', `/invoices/${invoice.id}/remind`, { channel: 'email', to, message });
+  const requestReminder = (invoice, to, message = 'Please pay.', values = {}) =>
+    owner.request('POST', `/invoices/${invoice.id}/remind`, { channel: 'email', to, message, ...values });
 
   it('marks an invoice as sent once it is delivered', async () => {
     const { id } = await createInvoice(owner, job);
@@ -201,6 +201,25 @@ describe('e-mail', () => {
     const invoice = await createInvoice(owner, job);
     await requestPayment(owner, invoice, 120_000);
     expect((await requestReminder(invoice, createEmail())).status).toBe(422);
+  });
+
+  it('refuses a reminder whose balance has changed meanwhile', async () => {
+    const invoice = await createInvoice(owner, job);
+    await requestPayment(owner, invoice, 50_000);
+    expect(
+      await requestReminder(invoice, createEmail(), 'Please pay £1,200.', { cashDuePence: 120_000 }),
+    ).toMatchObject({
+      status: 422,
+      body: { message: expect.stringContaining('changed from £1,200.00 to £700.00') },
+    });
+  });
+
+  it('sends a reminder that names the current balance', async () => {
+    const invoice = await createInvoice(owner, job);
+    const to = createEmail();
+    await requestPayment(owner, invoice, 50_000);
+    await requestReminder(invoice, to, 'Please pay £700.', { cashDuePence: 70_000 });
+    expect((await server.inbox.waitForMail(to)).text).toContain('£700');
   });
 
   it('retries an undeliverable reminder and then logs it as failed', async () => {

@@ -1,6 +1,8 @@
+import { calculateBalance } from '@soleboard/core/money/balance';
 import { reminderRequestSchema, type ReminderRequest } from '@soleboard/core/records/money/invoice';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { OFFICE_ROLES } from '@soleboard/core/records/roles';
+import { formatPence } from '@soleboard/core/rules/money';
 import { formatInvoiceReference } from '@soleboard/core/rules/text';
 import * as z from 'zod';
 import type { Api } from '../../http/api';
@@ -17,11 +19,18 @@ const emptyBodySchema = z.object({}).nullish();
 async function queueReminderMail(
   transaction: RecordTransaction,
   invoice: RecordOf<'invoices'>,
-  { to, message }: { to: string; message: string },
+  { to, message, cashDuePence }: Extract<ReminderRequest, { channel: 'email' }>,
 ): Promise<RecordOf<'messages'>> {
   const reference = formatInvoiceReference(invoice.number);
   if (invoice.status === 'paid') {
     throw createRuleError('alreadyPaid', `${reference} has been paid, so the reminder was not sent.`);
+  }
+  const balance = calculateBalance(invoice, await transaction.list('payments', { invoiceId: invoice.id }));
+  if (cashDuePence !== undefined && cashDuePence !== balance.cashDuePence) {
+    throw createRuleError(
+      'balanceChanged',
+      `The balance of ${reference} changed from ${formatPence(cashDuePence)} to ${formatPence(balance.cashDuePence)}, so the reminder was not sent. Start a new reminder.`,
+    );
   }
   const company = await transaction.getCompany();
   return queueRequestedMail(transaction, {

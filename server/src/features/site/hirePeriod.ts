@@ -1,24 +1,71 @@
 /** Keeps a job's hire dates and status in step with its scaffolds. */
+import { getHireSpan, getJobHireSpan, hasGapBetween, type HireHistory } from '@soleboard/core/money/hireSpans';
 import type { RecordOf } from '@soleboard/core/records/registry';
-import { getLondonDate } from '@soleboard/core/rules/calendar';
+import type { CalendarDate } from '@soleboard/core/rules/calendar';
 import { canSignInspections } from '@soleboard/core/site/inspectors';
-import { compact, max, min } from 'lodash-es';
+import { compact, isMatch } from 'lodash-es';
+import type { RecordBehaviour, RecordChange } from '../../records/behaviour';
 import type { RecordTransaction } from '../../records/RecordTransaction';
 import { advanceJobStatus } from '../jobs/jobStatus';
+import { hasAutomaticOffHireDate, loadHireHistory } from '../money/offHireBehaviour';
 
+type Job = RecordOf<'jobs'>;
 type Scaffold = RecordOf<'scaffolds'>;
+type ScaffoldChange = RecordChange<'scaffolds'>;
 
-/** A handover that syncs after a later one moves the start back, unless the office has edited it. */
-async function startHire(transaction: RecordTransaction, scaffold: Scaffold, handedOverAt: string): Promise<void> {
-  const job = await transaction.get('jobs', scaffold.jobId);
-  const others = (await transaction.list('scaffolds', { jobId: job.id })).filter(({ id }) => id !== scaffold.id);
-  const otherDates = compact(others.map((other) => other.handedOverAt)).map(getLondonDate);
-  const hireStart = getLondonDate(handedOverAt);
-  if (!job.hireStart || (job.hireStart === min(otherDates) && hireStart < job.hireStart)) {
-    await transaction.update('jobs', job.id, { hireStart });
+interface HireChange extends ScaffoldChange {
+  previousHistory: HireHistory;
+  history: HireHistory;
+}
+
+function isNewHandover({ previous, current }: ScaffoldChange): boolean {
+  return Boolean(current?.handedOverAt) && !previous?.handedOverAt;
+}
+
+/** True for the handover of a standing scaffold, and for an undone strike. */
+function reopensJob({ previous, current }: ScaffoldChange): boolean {
+  if (!current || current.struckAt) return false;
+  return isNewHandover({ previous, current }) || Boolean(previous?.struckAt);
+}
+
+/** The start follows the first handover, unless the office has edited it. */
+function resolveHireStart({ hireStart }: Job, change: HireChange): CalendarDate | null {
+  const isAutomatic = hireStart ? hireStart === getJobHireSpan(change.previousHistory).start : isNewHandover(change);
+  return isAutomatic && change.current ? getJobHireSpan(change.history).start : hireStart;
+}
+
+/** An automatic date follows the last strike, but never across a gap: `listHireWarnings` refers that to the office. */
+function resolveOffHireDate(job: Job, change: HireChange): CalendarDate | null {
+  const { offHireDate } = job;
+  const { end } = getJobHireSpan(change.history);
+  if (!offHireDate) return end;
+  const previousEnd = getJobHireSpan(change.previousHistory).end;
+  if (!hasAutomaticOffHireDate(job, previousEnd)) return offHireDate;
+  if (end && end <= offHireDate) return end;
+
+  const staysFinished = job.status === 'closed' || (!previousEnd && !reopensJob(change));
+  const scaffoldStart = change.current && getHireSpan(change.current, change.history).start;
+  const followsGap = scaffoldStart !== null && hasGapBetween(offHireDate, scaffoldStart);
+  return staysFinished || followsGap ? offHireDate : end;
+}
+
+async function updateJob(transaction: RecordTransaction, jobId: string, scaffoldChange: ScaffoldChange): Promise<void> {
+  const { previous, current } = scaffoldChange;
+  const job = await transaction.get('jobs', jobId);
+  const history = await loadHireHistory(transaction, jobId);
+  const previousScaffolds = compact([previous, ...history.scaffolds.filter(({ id }) => id !== current?.id)]);
+  const change = { ...scaffoldChange, history, previousHistory: { ...history, scaffolds: previousScaffolds } };
+
+  const hireStart = resolveHireStart(job, change);
+  const reopenedStatus: Job['status'] = hireStart ? 'live' : 'booked';
+  const status = job.status === 'struck' && reopensJob(change) ? reopenedStatus : job.status;
+  const patch = { hireStart, offHireDate: resolveOffHireDate(job, change), status };
+  if (!isMatch(job, patch)) await transaction.update('jobs', jobId, patch);
+
+  if (isNewHandover(change)) await advanceJobStatus(transaction, jobId, 'live');
+  if (history.scaffolds.length > 0 && history.scaffolds.every((scaffold) => scaffold.struckAt)) {
+    await advanceJobStatus(transaction, jobId, 'struck');
   }
-  if (job.status === 'struck' && !scaffold.struckAt) await transaction.update('jobs', job.id, { status: 'live' });
-  await advanceJobStatus(transaction, job.id, 'live');
 }
 
 /** A certificate names its own inspector, so the default applies only to a scaffold entered as already standing. */
@@ -32,32 +79,20 @@ async function assignDefaultInspector(transaction: RecordTransaction, scaffold: 
   }
 }
 
-async function endHireIfAllStruck(transaction: RecordTransaction, jobId: string): Promise<void> {
-  const strikeTimes = (await transaction.list('scaffolds', { jobId })).map((scaffold) => scaffold.struckAt);
-  const lastStrikeTime = max(strikeTimes);
-  if (!lastStrikeTime || strikeTimes.includes(null)) return;
-  const job = await transaction.get('jobs', jobId);
-  if (!job.offHireDate) await transaction.update('jobs', jobId, { offHireDate: getLondonDate(lastStrikeTime) });
-  await advanceJobStatus(transaction, jobId, 'struck');
-}
-
-/** Undoes what a mistaken strike at `struckAt` did to the job. */
-async function resumeHire(transaction: RecordTransaction, jobId: string, struckAt: string): Promise<void> {
-  const job = await transaction.get('jobs', jobId);
-  if (job.status !== 'struck') return;
-  const offHireDate = job.offHireDate === getLondonDate(struckAt) ? null : job.offHireDate;
-  await transaction.update('jobs', jobId, { status: job.hireStart ? 'live' : 'booked', offHireDate });
-}
-
 export async function updateHirePeriod(
   transaction: RecordTransaction,
   previous: Scaffold | null,
   current: Scaffold,
 ): Promise<void> {
-  if (current.handedOverAt && !previous?.handedOverAt) {
-    await startHire(transaction, current, current.handedOverAt);
-    await assignDefaultInspector(transaction, current);
-  }
-  if (current.struckAt && !previous?.struckAt) await endHireIfAllStruck(transaction, current.jobId);
-  if (!current.struckAt && previous?.struckAt) await resumeHire(transaction, current.jobId, previous.struckAt);
+  const previousTimes = { handedOverAt: previous?.handedOverAt ?? null, struckAt: previous?.struckAt ?? null };
+  if (isMatch(current, previousTimes)) return;
+  await updateJob(transaction, current.jobId, { previous, current });
+  if (isNewHandover({ previous, current })) await assignDefaultInspector(transaction, current);
 }
+
+/** Deleting the only scaffold that is not struck ends the hire. */
+export const scaffoldDeletionBehaviour: RecordBehaviour<'scaffolds'> = {
+  async handleChange(transaction, { previous, current }) {
+    if (!current && previous && !previous.struckAt) await updateJob(transaction, previous.jobId, { previous, current });
+  },
+};

@@ -11,12 +11,17 @@ import { formatCount, formatInvoiceReference } from '@soleboard/core/rules/text'
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { HireSheet } from './HireSheet';
+import { HireWarningNotice } from './HireWarningNotice';
+import { useHireWarnings } from './useHireWarnings';
 
 function describeNextWeek(job: RecordOf<'jobs'>, today: CalendarDate): string {
   if (!job.hireStart) return 'Hire starts at the first handover, or on a date that you set.';
   if (job.weeklyHireRate === 0) return 'Set a weekly rate to invoice the weeks after those included.';
   const nextDate = getNextHireDueDate(job, today);
-  return nextDate ? `The next extra week can be invoiced on ${formatDate(nextDate)}.` : 'No more weeks will be added.';
+  if (nextDate) return `The next extra week can be invoiced on ${formatDate(nextDate)}.`;
+  return job.status === 'live'
+    ? 'No more weeks will be added, although the job is live. Clear the off-hire date if the hire goes on.'
+    : 'No more weeks will be added.';
 }
 
 /** A job has one weekly rate, so the office decides whether it covers every accepted quote. */
@@ -36,6 +41,7 @@ function DifferingQuotesNotice({ jobId }: { jobId: string }): ReactElement | nul
 export function HireSection({ job }: { job: RecordOf<'jobs'> }): ReactElement {
   const today = useToday();
   const invoices = useRecordsWhere('invoices', 'jobId', job.id);
+  const listWarnings = useHireWarnings();
   const [isEditing, setIsEditing] = useState(false);
   const overbilledInvoice = invoices.find((invoice) => coversUnchargeableWeek(invoice, job));
   const facts = [
@@ -57,6 +63,9 @@ export function HireSection({ job }: { job: RecordOf<'jobs'> }): ReactElement {
           ))}
         </Columns>
         <AppText variant="small">{describeNextWeek(job, today)}</AppText>
+        {listWarnings(job).map((message) => (
+          <HireWarningNotice key={message} job={job} message={message} isOnJob />
+        ))}
         <DifferingQuotesNotice jobId={job.id} />
         {overbilledInvoice && (
           <Notice

@@ -14,7 +14,7 @@ import { formatInstant } from '@soleboard/core/rules/calendar';
 import { buildReminderMessage } from '@soleboard/core/money/messages';
 import { buildWhatsAppUrl } from '@soleboard/core/rules/links';
 import { formatCount, formatInvoiceReference } from '@soleboard/core/rules/text';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import * as z from 'zod';
 import type { InvoiceView } from './useInvoiceView';
 
@@ -41,10 +41,12 @@ export function ReminderSheet({ view, onClose }: { view: InvoiceView; onClose():
   const { entry, client, current } = view;
   const { invoice } = entry;
   const lastReminder = invoice.reminders.at(-1);
+  // The text keeps the amount from when the sheet opened, even if a payment syncs while it is open.
+  const [cashDuePence] = useState(entry.cashDuePence);
   const form = useDraftForm({
     schema: formSchema,
     // The key includes the amount, so a draft that names an outdated balance is not restored.
-    draftKey: `reminder/${invoice.id}/${entry.cashDuePence}`,
+    draftKey: `reminder/${invoice.id}/${cashDuePence}`,
     initialValues: { to: client?.email ?? '', message: buildReminderMessage(entry, current.parties, current.payee) },
   });
 
@@ -58,7 +60,7 @@ export function ReminderSheet({ view, onClose }: { view: InvoiceView; onClose():
     const address = fields.email.safeParse(to);
     if (!address.success) throw new UserError(address.error.issues[0].message, { to: address.error.issues[0].message });
     const isDelivered = await waitForDelivery(
-      await queueReminder(invoice, { channel: 'email', to: address.data, message }),
+      await queueReminder(invoice, { channel: 'email', to: address.data, message, cashDuePence }),
     );
     onClose();
     showToast(isDelivered ? `Sending to ${address.data}` : 'It will be e-mailed when you have signal');

@@ -5,6 +5,7 @@ import type { DraftForm } from '@/hooks/useDraftForm';
 import { shouldShowVat, type OfferContext } from '@soleboard/core/quotes/offer';
 import { applyDrawingPrice } from '@soleboard/core/quotes/priceDrawing';
 import type { Offer, QuotedDrawing } from '@soleboard/core/records/quotes/quote';
+import { reallocateDiscounts } from '@soleboard/core/rules/discounts';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { DrawingsCard } from './DrawingsCard';
 import { useDrawingPricer } from './useDrawingPricer';
@@ -29,7 +30,8 @@ export function PriceSection({ form, context, initialDrawing }: PriceSectionProp
   };
 
   const removeDrawing = (drawingId: string): void => {
-    setLines(lines.filter((line) => line.drawingId !== drawingId));
+    const remainingLines = lines.filter((line) => line.drawingId !== drawingId);
+    setLines(reallocateDiscounts(lines, remainingLines));
     bindField('drawings').onChange(values.drawings.filter(({ id }) => id !== drawingId));
   };
 
