@@ -1,5 +1,5 @@
 /** The hire that a job's accepted quotes agree. */
-import { orderBy } from 'lodash-es';
+import { orderBy, sortBy } from 'lodash-es';
 import { getDefaultVatRate } from '../records/company/company';
 import type { Offer } from '../records/quotes/quote';
 import type { RecordOf } from '../records/registry';
@@ -24,6 +24,38 @@ export function hasHireTerms({ includedWeeks, weeklyHireRate }: Hire): boolean {
 export function listHireQuotes(jobQuotes: readonly Quote[]): Quote[] {
   const agreed = jobQuotes.filter((quote) => quote.status === 'accepted' && !quote.voidedAt && hasHireTerms(quote));
   return orderBy(agreed, ['weeklyHireRate', 'acceptedAt'], ['desc', 'desc']);
+}
+
+/** Applies a further quote to `agreed`. It never reduces `includedWeeks` or clears `weeklyHireRate`. */
+function extendHire(agreed: Hire, quote: Hire): Hire {
+  return {
+    includedWeeks: Math.max(agreed.includedWeeks, quote.includedWeeks),
+    weeklyHireRate: quote.weeklyHireRate || agreed.weeklyHireRate,
+  };
+}
+
+/** True if an accepted quote has hire terms, or hire is running at a rate that did not come from a void quote. */
+function isHireAgreed(job: RecordOf<'jobs'>, jobQuotes: readonly Quote[]): boolean {
+  if (listHireQuotes(jobQuotes).length > 0) return true;
+  const isFromVoidQuote = jobQuotes.some((quote) => quote.voidedAt && isSameHire(quote, job));
+  return job.hireStart !== null && job.weeklyHireRate > 0 && !isFromVoidQuote;
+}
+
+/** Returns the job's hire once `quote` is accepted, or null if it stays as it is. `jobQuotes` precede the acceptance. */
+export function findAcceptedHire(job: RecordOf<'jobs'>, quote: Hire, jobQuotes: readonly Quote[]): Hire | null {
+  const highestRate = listHireQuotes(jobQuotes).at(0)?.weeklyHireRate ?? 0;
+  if (!hasHireTerms(quote) || quote.weeklyHireRate < highestRate) return null;
+  const agreedWeeks = isHireAgreed(job, jobQuotes) ? job.includedWeeks : 0;
+  return extendHire({ includedWeeks: agreedWeeks, weeklyHireRate: job.weeklyHireRate }, quote);
+}
+
+/** Returns the hire that accepting `jobQuotes` in order gives a job whose hire is never edited. */
+export function combineQuotedHire(jobQuotes: readonly Quote[]): Hire {
+  let hire: Hire = { includedWeeks: 0, weeklyHireRate: 0 };
+  for (const quote of sortBy(listHireQuotes(jobQuotes), 'acceptedAt')) {
+    if (quote.weeklyHireRate >= hire.weeklyHireRate) hire = extendHire(hire, quote);
+  }
+  return hire;
 }
 
 /**

@@ -1,7 +1,11 @@
+import { isEqual } from 'lodash-es';
+import type { Parties } from '../records/parties';
 import type { RecordOf } from '../records/registry';
 import type { CalendarDate } from '../rules/calendar';
+import { pickShownParties } from '../signing/shownParties';
 
 type Quote = RecordOf<'quotes'>;
+type ClientAndSite = Pick<Parties, 'client' | 'job'>;
 
 export type QuoteState = Quote['status'] | 'expired' | 'invoiced' | 'void';
 
@@ -28,6 +32,21 @@ export function getRevisionFields(quote: Quote): Partial<Quote> {
     sentTo: null,
     openedAt: null,
   };
+}
+
+/** True if the client or site that was frozen when `quote` was sent differs from `current`. */
+export function hasOutdatedParties({ parties }: Quote, current: ClientAndSite): boolean {
+  return parties !== null && !isEqual(pickShownParties(parties), pickShownParties(current));
+}
+
+/** Returns the link that sending `quote` again reuses, or null if sending makes a new one. */
+export function findReusableUrl(quote: Quote, current: ClientAndSite): string | null {
+  return quote.status === 'sent' && !hasOutdatedParties(quote, current) ? quote.acceptUrl : null;
+}
+
+/** Returns the order number of the acceptance, or else of the first late signature that has one. */
+export function getOrderNumber({ orderNumber, lateSignatures }: Quote): string {
+  return orderNumber || (lateSignatures.find((signature) => signature.orderNumber)?.orderNumber ?? '');
 }
 
 export function canConvertQuote(quote: Quote): boolean {

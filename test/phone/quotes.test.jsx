@@ -1,21 +1,26 @@
+import { findRecord } from '@/services/recordService';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { ClientPagesStandIn } from '../support/ClientPagesStandIn';
 import { createFakeDevice, mountApp, openLink, pressButton, unmountApp } from './support';
 
+const SignaturePad = (props) => <View testID="signature-pad" {...props} />;
+
 let standIn;
+let job;
 let device;
 
 beforeEach(async () => {
   standIn = await new ClientPagesStandIn().start();
   const client = standIn.addRecord('clients', { name: 'Grace Okafor', phone: '07700 900123' });
-  const job = standIn.addRecord('jobs', { clientId: client.id, siteAddress: '14 Albion Terrace', postcode: 'LS6 2QF' });
+  job = standIn.addRecord('jobs', { clientId: client.id, siteAddress: '14 Albion Terrace', postcode: 'LS6 2QF' });
   standIn.addRecord('quotes', {
     jobId: job.id,
     number: 1042,
     lines: [{ desc: 'Edge protection', qty: 8.7, unitPence: 875 }],
   });
 
-  device = mountApp({ device: { ...createFakeDevice(), serverUrl: standIn.url } });
+  device = mountApp({ device: { ...createFakeDevice(), SignaturePad, serverUrl: standIn.url } });
   await screen.findByLabelText('E-mail address');
   await openLink(`${standIn.url}/app/sign-in?token=link-token`);
   await pressButton('Sign in');
@@ -59,4 +64,51 @@ it('shows why the client declined', async () => {
   await fetch(`${await sendByWhatsApp()}/decline`, { method: 'POST', body });
   expect(await screen.findByText('The client declined')).toBeOnTheScreen();
   expect(screen.getAllByText('The price is too high')).toHaveLength(2);
+});
+
+describe('a signature left in a draft', () => {
+  async function drawSignatureAndLeave() {
+    fireEvent.press(await screen.findByText('Tap to sign'));
+    const stroke = [0, 90].map((offset) => ({ x: offset, y: offset }));
+    const signature = { pngDataUri: 'data:image/png;base64,AAAA', strokes: [stroke] };
+    fireEvent(await screen.findByTestId('signature-pad'), 'change', signature);
+    await pressButton('Use signature');
+    await screen.findByText('Sign again');
+    await pressButton(/^(Back|Close)/);
+  }
+
+  async function updateJob(values) {
+    standIn.addRecord('jobs', { ...job, ...values }, job.id);
+    await waitFor(() => expect(findRecord('jobs', job.id)).toMatchObject(values));
+  }
+
+  async function abandonHireTerms() {
+    await openLink(`${standIn.url}/app/jobs/${job.id}?tab=terms`);
+    await pressButton('Add hire terms');
+    fireEvent.press(await screen.findByText('In person'));
+    fireEvent.changeText(await screen.findByLabelText('Your name'), 'G. A. Okafor');
+    await drawSignatureAndLeave();
+  }
+
+  it('is not offered on the quote to the job’s next client', async () => {
+    await pressButton('Sign in person');
+    await drawSignatureAndLeave();
+    await updateJob({ clientId: standIn.addRecord('clients', { name: 'Larry Landlord' }).id });
+    await pressButton('Sign in person');
+    expect(await screen.findByText('Tap to sign')).toBeOnTheScreen();
+  });
+
+  it('is cleared from hire terms at another rate, which keep the typed name', async () => {
+    await abandonHireTerms();
+    await updateJob({ weeklyHireRate: 9000 });
+    await pressButton('Add hire terms');
+    expect(await screen.findByText('Tap to sign')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('G. A. Okafor')).toBeOnTheScreen();
+  });
+
+  it('is kept on unchanged hire terms', async () => {
+    await abandonHireTerms();
+    await pressButton('Add hire terms');
+    expect(await screen.findByText('Sign again')).toBeOnTheScreen();
+  });
 });

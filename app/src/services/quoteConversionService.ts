@@ -1,3 +1,4 @@
+import { getOrderNumber } from '@soleboard/core/quotes/quoteState';
 import { definitions, type RecordOf } from '@soleboard/core/records/registry';
 import { addDays, getLondonDate } from '@soleboard/core/rules/calendar';
 import { formatQuoteReference } from '@soleboard/core/rules/text';
@@ -12,8 +13,9 @@ function buildPendingInvoice(quote: RecordOf<'quotes'>, id: string): RecordOf<'i
   const now = new Date().toISOString();
   const { input, managed } = definitions.invoices;
   const dueDate = addDays(getLondonDate(now), findRecord('companies', quote.companyId)?.paymentDays ?? 0);
+  const orderNumber = getOrderNumber(quote);
   return {
-    ...input.parse({ ...pick(quote, 'jobId', 'lines', 'vatRate', 'reverseCharge', 'cisRate', 'orderNumber'), dueDate }),
+    ...input.parse({ ...pick(quote, 'jobId', 'lines', 'vatRate', 'reverseCharge', 'cisRate'), orderNumber, dueDate }),
     ...managed.parse({ quoteId: quote.id, totalPence: calculateTotals(quote).totalPence }),
     id,
     companyId: quote.companyId,
@@ -30,7 +32,7 @@ export async function convertQuoteToInvoice(quote: RecordOf<'quotes'>): Promise<
   const item = await queueAction('quotes', quote.id, {
     action: 'convert',
     label: `${formatQuoteReference(quote.number)} converted to an invoice`,
-    body: { invoiceId },
+    body: { invoiceId, totalPence: calculateTotals(quote).totalPence },
     preview: { invoiceId },
     effects: [{ collection: 'invoices', id: invoiceId, patch: {}, fallback: buildPendingInvoice(quote, invoiceId) }],
   });

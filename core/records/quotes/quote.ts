@@ -70,6 +70,7 @@ export type QuoteContent = z.output<typeof contentSchema>;
 const lateSignatureSchema = z.object({
   evidence: evidenceSchema,
   content: contentSchema,
+  orderNumber: fields.shortText.optional(),
   pdfKey: fields.mediaKey.nullable(),
 });
 export type LateSignature = z.output<typeof lateSignatureSchema>;

@@ -14,5 +14,5 @@ export function HireTermsScreen({ route }: ScreenProps<'HireTerms'>): ReactEleme
   if (!job || !client) return <MissingRecordScreen label="job" />;
   if (!terms && !isNew) return <MissingRecordScreen label="hire agreement" />;
   if (terms && isSigned(terms)) return <SignedTermsScreen terms={terms} job={job} />;
-  return <UnsignedTermsScreen key={termsId} termsId={termsId} job={job} client={client} />;
+  return <UnsignedTermsScreen key={`${termsId}/${client.id}`} termsId={termsId} job={job} client={client} />;
 }

@@ -4,10 +4,11 @@ import { getDevice } from '@/device/current';
 import type { DraftForm } from '@/hooks/useDraftForm';
 import { useToday } from '@/hooks/useToday';
 import { importMedia } from '@/services/mediaService';
+import { showToast } from '@/stores/overlayStore';
 import { sizes } from '@/theme';
 import { formatDate, getLondonInstant, type CalendarDate } from '@soleboard/core/rules/calendar';
 import { EARLY_START_WORDING, getCancelUntil } from '@soleboard/core/signing/cancellation';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import type { TermsFormValues } from './termsForm';
 
 interface SigningFieldsProps {
@@ -19,9 +20,28 @@ function formatCancelUntil(signedOn: CalendarDate): string {
   return formatDate(getCancelUntil(getLondonInstant(signedOn, '12:00')));
 }
 
-/** Addressed to the client, who is holding the device. */
-export function DeviceSigningFields({ form: { bindField }, isPrivate }: SigningFieldsProps): ReactElement {
+/** Addressed to the client, who is holding the device. A signature drawn for another `contentHash` is cleared. */
+export function DeviceSigningFields({
+  form,
+  isPrivate,
+  contentHash,
+}: SigningFieldsProps & { contentHash: string }): ReactElement {
+  const { values, bindField, methods } = form;
   const today = useToday();
+  const isSignatureOutdated = Boolean(values.signatureKey) && values.signedContentHash !== contentHash;
+
+  useEffect(() => {
+    if (!isSignatureOutdated) return;
+    methods.setValue('signatureKey', null);
+    methods.setValue('earlyStart', false);
+    showToast('The terms have changed, so they need signing again.');
+  }, [isSignatureOutdated, methods]);
+
+  const storeSignature = (signatureKey: string): void => {
+    bindField('signedContentHash').onChange(contentHash);
+    bindField('signatureKey').onChange(signatureKey);
+  };
+
   return (
     <Section
       title="Sign"
@@ -30,7 +50,7 @@ export function DeviceSigningFields({ form: { bindField }, isPrivate }: SigningF
       <Card>
         <TextField label="Your name" kind="name" {...bindField('signerName')} />
         {isPrivate && <CheckboxField label={EARLY_START_WORDING} {...bindField('earlyStart')} />}
-        <SignatureField label="Your signature" {...bindField('signatureKey')} />
+        <SignatureField label="Your signature" {...bindField('signatureKey')} onChange={storeSignature} />
       </Card>
     </Section>
   );

@@ -14,6 +14,7 @@ import { getHireCharges } from '@soleboard/core/quotes/agreedHire';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { TERMS_DECLARATION, TERMS_METHODS, type TermsMethod } from '@soleboard/core/records/terms/hireTerms';
 import { formatInstant } from '@soleboard/core/rules/calendar';
+import { hashContent } from '@soleboard/core/signing/contentHash';
 import { pickShownParties } from '@soleboard/core/signing/shownParties';
 import { STARTER_TERMS_CAUTION } from '@soleboard/core/signing/starterTerms';
 import { listTemplatesFor, starterTemplates, type Template } from '@soleboard/core/terms/templates';
@@ -74,13 +75,14 @@ export function UnsignedTermsScreen({ termsId, job, client }: UnsignedTermsProps
   const [isSending, setIsSending] = useState(false);
   const form = useDraftForm({
     schema: termsFormSchema,
-    draftKey: `hire-terms/${job.id}`,
+    draftKey: `hire-terms/${job.id}/${client.id}`,
     initialValues: {
       method: terms?.method ?? 'online',
       templateName: terms?.templateName ?? templates[0].name,
       termsText: terms?.termsText ?? templates[0].text,
       signerName: client.isPrivate ? client.name : '',
       signatureKey: null,
+      signedContentHash: '',
       earlyStart: false,
       signedOn: null,
       scanKeys: [],
@@ -93,14 +95,13 @@ export function UnsignedTermsScreen({ termsId, job, client }: UnsignedTermsProps
   // A paper is signed as it was printed, even if the job's rates have changed since.
   const charges = method === 'paper' && terms?.method === 'paper' ? terms.charges : jobCharges;
   const content: TermsContent = { jobId: job.id, method, templateName, termsText, charges };
+  const shownParties = pickShownParties({ client, job });
   const isSaved = terms !== undefined && isMatch(terms, omit(content, 'method'));
   const templateIndex = templates.findIndex(({ name, text }) => name === templateName && text === termsText);
 
   const selectTemplate = ({ name, text }: Template): void => {
     bindField('templateName').onChange(name);
     bindField('termsText').onChange(text);
-    // A signature belongs to the wording that it was drawn under.
-    bindField('signatureKey').onChange(null);
   };
   const selectMethod = (value: TermsMethod): void => {
     bindField('method').onChange(value);
@@ -119,9 +120,7 @@ export function UnsignedTermsScreen({ termsId, job, client }: UnsignedTermsProps
     await saveRecord('hireTerms', termsId, { ...content, charges: jobCharges });
     navigation.navigate('Document', { collection: 'hireTerms', id: termsId });
   };
-  const submitSigning = form.createSubmit((input) =>
-    signTerms(termsId, content, input, pickShownParties({ client, job })),
-  );
+  const submitSigning = form.createSubmit((input) => signTerms(termsId, content, input, shownParties));
   const actions: Record<TermsMethod, ScreenAction[]> = {
     online: [
       {
@@ -167,7 +166,13 @@ export function UnsignedTermsScreen({ termsId, job, client }: UnsignedTermsProps
       <Section title="Scaffold hire terms" hint={`Between ${company.name} and ${client.name}, for ${job.siteAddress}.`}>
         <TermsWording {...content} company={company} isPrivate={client.isPrivate} isCollapsible={method !== 'device'} />
       </Section>
-      {method === 'device' && <DeviceSigningFields form={form} isPrivate={client.isPrivate} />}
+      {method === 'device' && (
+        <DeviceSigningFields
+          form={form}
+          isPrivate={client.isPrivate}
+          contentHash={hashContent({ termsText, charges, shownParties })}
+        />
+      )}
       {method === 'online' && <MessageLog recordId={termsId} />}
       {isSending && (
         <SendLinkSheet

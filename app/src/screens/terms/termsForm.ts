@@ -6,11 +6,15 @@ import { hireTermsDefinition, TERMS_DECLARATION, termsSignerSchema } from '@sole
 import { getLondonInstant } from '@soleboard/core/rules/calendar';
 import { getCancelUntil } from '@soleboard/core/signing/cancellation';
 import type { ShownParties } from '@soleboard/core/signing/shownParties';
-import type * as z from 'zod';
+import * as z from 'zod';
 
 export const termsFormSchema = hireTermsDefinition.input
   .omit({ jobId: true, charges: true })
-  .extend(termsSignerSchema.shape)
+  .extend({
+    ...termsSignerSchema.shape,
+    /** The hash of the content that was on screen when `signatureKey` was drawn. */
+    signedContentHash: z.string(),
+  })
   .superRefine((values, context) => {
     const addIssue = (field: keyof typeof values, message: string): void =>
       context.addIssue({ code: 'custom', path: [field], message });

@@ -14,6 +14,7 @@ import { applyEffects } from './applyEffects';
 import { getMediaStorageKey, MediaLibrary } from './MediaLibrary';
 import { Mutex } from './Mutex';
 import { RecordCache } from './RecordCache';
+import { redirectPayments } from './redirectPayments';
 import { RetryLoop } from './RetryLoop';
 import { fetchPage, sendItem, type RequestContext } from './syncRequests';
 import { getItemStorageKey, WriteQueue } from './WriteQueue';
@@ -217,6 +218,8 @@ export class SyncEngine {
       await this.queue.update(item.id, { state: 'delivered', ...receipt });
     } catch (error) {
       if (!(error instanceof RequestError) || !this.isRefusal(error)) throw error;
+      // This precedes the refusal, so that a restart between the two repeats both.
+      await redirectPayments(this.queue, item, error.body);
       await this.queue.update(item.id, { state: 'refused', error: error.body });
     }
     this.serverErrorCount = 0;

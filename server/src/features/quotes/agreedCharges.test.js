@@ -48,6 +48,64 @@ describe('a job’s weekly rate', () => {
   });
 });
 
+describe('a further quote', () => {
+  const getJob = ({ jobId }) => owner.getRecord('jobs', jobId);
+  const runningHire = { includedWeeks: 4, weeklyHireRate: 6000, hireStart: '2026-03-01' };
+
+  it('does not reduce the included weeks of an accepted quote', async () => {
+    const quote = await createAcceptedQuote({ includedWeeks: 6, weeklyHireRate: 6000 });
+    await createAcceptedQuote({ jobId: quote.jobId, includedWeeks: 0 });
+    expect((await getJob(quote)).includedWeeks).toBe(6);
+  });
+
+  it.each(['includedWeeks', 'weeklyHireRate'])('does not clear the typed %s of running hire', async (field) => {
+    const job = await createJob(owner, runningHire);
+    expect(await getJob(await createAcceptedQuote({ jobId: job.id, [field]: 0 }))).toMatchObject(runningHire);
+  });
+
+  it('gives its higher rate back when voided, though the job kept more included weeks', async () => {
+    const quote = await createAcceptedQuote({ includedWeeks: 6, weeklyHireRate: 6000 });
+    await voidQuote(await createAcceptedQuote({ jobId: quote.jobId, includedWeeks: 0, weeklyHireRate: 9000 }));
+    expect(await getJob(quote)).toMatchObject({ includedWeeks: 6, weeklyHireRate: 6000 });
+  });
+
+  it('replaces the included weeks of a void quote', async () => {
+    const voided = await createAcceptedQuote({ includedWeeks: 60, weeklyHireRate: 6000 });
+    await owner.updateRecord('jobs', voided.jobId, { hireStart: '2026-03-01' });
+    await voidQuote(voided);
+    await createAcceptedQuote({ jobId: voided.jobId, includedWeeks: 6 });
+    expect((await getJob(voided)).includedWeeks).toBe(6);
+  });
+});
+
+describe('hire terms sent before a quote is accepted', () => {
+  async function sendTermsThenAccept(quotedRate, jobValues) {
+    const job = await createJob(owner, { includedWeeks: 6, weeklyHireRate: 4000, ...jobValues });
+    const terms = await sendHireTerms(owner, job);
+    await createAcceptedQuote({ jobId: job.id, weeklyHireRate: quotedRate });
+    return terms;
+  }
+  const signByLink = ({ url }) => owner.request('POST', `${url}/accept`, new URLSearchParams({ name: 'Grace' }));
+
+  it('cannot be signed at the old rate', async () => {
+    expect((await signByLink(await sendTermsThenAccept(6000))).status).toBe(410);
+  });
+
+  it('cannot be sent again at the old rate', async () => {
+    const { id } = await sendTermsThenAccept(6000);
+    expect((await owner.request('POST', `/hire-terms/${id}/send`)).body.code).toBe('hireChanged');
+  });
+
+  it('are reported to the office for sending again', async () => {
+    const { id } = await sendTermsThenAccept(6000, { siteAddress: '2 Chapel Row' });
+    expect((await server.inbox.waitForMail(owner.user.email, /hire terms again for 2 Chapel Row/)).text).toContain(id);
+  });
+
+  it('can be signed if the quote has the same hire', async () => {
+    expect((await signByLink(await sendTermsThenAccept(4000))).status).toBe(200);
+  });
+});
+
 describe('VAT on extra hire', () => {
   it.each([
     [5, 6300],

@@ -1,18 +1,12 @@
 /** Keeps a job's `includedWeeks` and `weeklyHireRate` consistent with its accepted quotes. */
-import { hasHireTerms, isSameHire, listHireQuotes, pickHire } from '@soleboard/core/quotes/agreedHire';
+import { combineQuotedHire, findAcceptedHire, hasHireTerms, isSameHire } from '@soleboard/core/quotes/agreedHire';
 import type { RecordTransaction } from '../../records/RecordTransaction';
 import type { Quote } from './quoteRecord';
 
-async function findHighestHireQuote(transaction: RecordTransaction, jobId: string): Promise<Quote | undefined> {
-  return listHireQuotes(await transaction.list('quotes', { jobId })).at(0);
-}
-
-/** Copies the hire of `quote` to its job, unless another accepted quote has a higher `weeklyHireRate`. */
 export async function applyQuotedHire(transaction: RecordTransaction, quote: Quote): Promise<void> {
-  const highest = await findHighestHireQuote(transaction, quote.jobId);
-  if (hasHireTerms(quote) && quote.weeklyHireRate >= (highest?.weeklyHireRate ?? 0)) {
-    await transaction.update('jobs', quote.jobId, pickHire(quote));
-  }
+  const job = await transaction.get('jobs', quote.jobId);
+  const hire = findAcceptedHire(job, quote, await transaction.list('quotes', { jobId: job.id }));
+  if (hire) await transaction.update('jobs', job.id, hire);
 }
 
 /**
@@ -21,10 +15,12 @@ export async function applyQuotedHire(transaction: RecordTransaction, quote: Quo
  */
 export async function revertQuotedHire(transaction: RecordTransaction, voided: Quote): Promise<void> {
   const job = await transaction.get('jobs', voided.jobId);
-  if (!isSameHire(job, voided)) return;
-  const remaining = await findHighestHireQuote(transaction, job.id);
-  if (remaining) {
-    await transaction.update('jobs', job.id, pickHire(remaining));
+  const jobQuotes = await transaction.list('quotes', { jobId: job.id });
+  const hireBeforeVoid = combineQuotedHire([...jobQuotes, { ...voided, voidedAt: null }]);
+  if (!isSameHire(job, voided) && !isSameHire(job, hireBeforeVoid)) return;
+  const remainingHire = combineQuotedHire(jobQuotes);
+  if (hasHireTerms(remainingHire)) {
+    await transaction.update('jobs', job.id, remainingHire);
   } else if (voided.extraHirePercent !== null && !job.hireStart) {
     await transaction.update('jobs', job.id, { weeklyHireRate: 0 });
   }

@@ -14,11 +14,11 @@ import { appendEvent, type Quote } from './quoteRecord';
 
 const FILENAME_SUFFIX = 'signed-in-person';
 
-function buildDocumentRequest({ content, evidence }: LateSignature): DocumentRequest {
+function buildDocumentRequest({ content, evidence, orderNumber }: LateSignature): DocumentRequest {
   return {
     kind: 'quote',
     filename: getQuoteFilename(content, FILENAME_SUFFIX),
-    data: { content, acceptance: evidence },
+    data: { content, acceptance: evidence, orderNumber },
   };
 }
 
@@ -51,11 +51,11 @@ export async function keepLateSignature(
   }
 
   const signedVersion = { ...quote, ...parseOrRefuse(offerSchema, { ...quote, ...request.body }) };
-  const { evidence, content } = await readStaffAcceptance(transaction, signedVersion, request);
+  const { evidence, content, orderNumber } = await readStaffAcceptance(transaction, signedVersion, request);
   const index = quote.lateSignatures.length;
   await transaction.enqueueTask(storeLatePdfTask, { companyId: transaction.companyId, quoteId: quote.id, index });
   await transaction.update('quotes', quote.id, {
-    lateSignatures: [...quote.lateSignatures, { evidence, content, pdfKey: null }],
+    lateSignatures: [...quote.lateSignatures, { evidence, content, orderNumber, pdfKey: null }],
     history: appendEvent(quote, 'signedLate', evidence.signedAt, evidence.signerName),
   });
 }

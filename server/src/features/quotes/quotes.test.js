@@ -244,6 +244,37 @@ describe('the link', () => {
   });
 });
 
+describe('sending again after the client changes', () => {
+  async function resendToLandlord() {
+    const { id, jobId } = await createQuote(owner, { client: { name: 'Tina Tenant' } });
+    const { url } = await owner.runAction('quotes', id, 'send', { to: createEmail() });
+    const landlord = await owner.createRecord('clients', { name: 'Larry Landlord' });
+    await owner.updateRecord('jobs', jobId, { clientId: landlord.id });
+    await owner.runAction('quotes', id, 'send');
+    return { id, firstUrl: url };
+  }
+
+  it('makes a revision for the new client', async () => {
+    expect(await getQuote(await resendToLandlord())).toMatchObject({
+      revision: 2,
+      sentTo: null,
+      parties: { client: { name: 'Larry Landlord' } },
+    });
+  });
+
+  it('closes the old client’s link', async () => {
+    expect((await visitor.request('GET', (await resendToLandlord()).firstUrl)).status).toBe(410);
+  });
+
+  it('gives the right to cancel to a client corrected to private', async () => {
+    const quote = await createSentQuote(owner, { client: { isPrivate: false } });
+    const { clientId } = await owner.getRecord('jobs', quote.jobId);
+    await owner.updateRecord('clients', clientId, { isPrivate: true });
+    const { url } = await owner.runAction('quotes', quote.id, 'send');
+    expect(await visitor.send('GET', url)).toContain('You have the right to cancel');
+  });
+});
+
 describe('a decline recorded by the office', () => {
   const requestDecline = (quote, body = {}) => owner.request('POST', `/quotes/${quote.id}/decline`, body);
 

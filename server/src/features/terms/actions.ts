@@ -10,6 +10,7 @@ import { queueRequestedMail } from '../../mail/requestedMail';
 import { registerRecordAction } from '../../records/actions';
 import type { RecordTransaction } from '../../records/RecordTransaction';
 import { termsLinks, UNSENT_FIELDS } from './links';
+import { hasOutdatedCharges } from './quotedHire';
 
 type HireTerms = RecordOf<'hireTerms'>;
 
@@ -39,6 +40,9 @@ async function sendTerms(
   { to, message }: z.output<typeof sendTermsSchema>,
 ): Promise<{ url: string }> {
   assertUnsigned(terms);
+  if (await hasOutdatedCharges(transaction, terms)) {
+    throw createRuleError('hireChanged', 'The job’s hire has changed. Open the hire terms and send them from there.');
+  }
   const url = await ensureLink(transaction, terms);
   if (!to) return { url };
   const job = await transaction.get('jobs', terms.jobId);

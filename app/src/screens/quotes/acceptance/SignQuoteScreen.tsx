@@ -25,11 +25,16 @@ import { StreetPictureList } from '../StreetPictureList';
 import { useOfferContext } from '../useOfferContext';
 import { TermsCard } from './TermsCard';
 
-function SigningForm({ quote, context: { company, client, job } }: QuoteProps): ReactElement {
+function SigningForm({ quote, context }: QuoteProps): ReactElement {
   const navigation = useAppNavigation();
+  // Read once, like the quote.
+  const [{ company, client, job }] = useState(context);
   const content = getQuoteContent(quote, quote.parties ?? copyParties(company, client, job));
-  // Keyed by content, so that a signature left in a draft is never applied to a changed quote.
-  const [draftKey] = useState(() => `quote-signature/${quote.id}/${hashContent(content.offer)}`);
+  const shownParties = pickShownParties(content.parties);
+  // Keyed by content, so that a signature left in a draft is never applied to a changed quote or another client.
+  const [draftKey] = useState(
+    () => `quote-signature/${quote.id}/${client.id}/${hashContent({ offer: content.offer, shownParties })}`,
+  );
   const { bindField, createSubmit } = useDraftForm({
     schema: deviceAcceptanceSchema,
     draftKey,
@@ -43,7 +48,7 @@ function SigningForm({ quote, context: { company, client, job } }: QuoteProps): 
   });
 
   const signQuote = createSubmit(async (request) => {
-    await acceptQuote(quote, request, pickShownParties(content.parties));
+    await acceptQuote(quote, request, shownParties);
     navigation.popTo('Quote', { quoteId: quote.id });
   });
 

@@ -5,7 +5,7 @@ import { useAppNavigation } from '@/navigation/hooks';
 import { saveQuote } from '@/services/quoteService';
 import { applyCurrentTax, copyOffer, isTaxOutdated } from '@soleboard/core/quotes/offer';
 import { hasDrawingChanged } from '@soleboard/core/quotes/priceDrawing';
-import { isExpired } from '@soleboard/core/quotes/quoteState';
+import { hasOutdatedParties, isExpired } from '@soleboard/core/quotes/quoteState';
 import { describeTotal } from '@soleboard/core/quotes/wording';
 import { formatCount } from '@soleboard/core/rules/text';
 import { findLast } from 'lodash-es';
@@ -66,6 +66,13 @@ export function QuoteNotices({ quote, context }: QuoteProps): ReactElement {
         </Notice>
       )}
       {!isSigned && isTaxOutdated(quote, context) && <OutdatedTaxNotice quote={quote} context={context} />}
+      {!isSigned && hasOutdatedParties(quote, context) && (
+        <Notice
+          tone="warning"
+          title="The client or site has changed"
+          message="This quote still has the details it was sent with. Send the link again to make a revision with the new ones."
+        />
+      )}
       {hasStaleDrawing && (
         <Notice
           tone="warning"

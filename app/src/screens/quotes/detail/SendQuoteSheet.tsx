@@ -7,6 +7,7 @@ import { saveRecord } from '@/services/recordService';
 import { showToast } from '@/stores/overlayStore';
 import { listDrawingWarnings } from '@soleboard/core/quotes/drawingWarnings';
 import { createBlankOffer } from '@soleboard/core/quotes/offer';
+import { findReusableUrl, hasOutdatedParties } from '@soleboard/core/quotes/quoteState';
 import { describeHire, describeTotal } from '@soleboard/core/quotes/wording';
 import { canWrite } from '@soleboard/core/records/registry';
 import { joinParts } from '@soleboard/core/rules/text';
@@ -24,6 +25,7 @@ export function SendQuoteSheet({ quote, context, onClose }: QuoteProps & { onClo
     [isDraft, quote.drawings, rates],
   );
 
+  const lastRecipient = hasOutdatedParties(quote, context) ? null : quote.sentTo;
   const companyTerms = createBlankOffer(context).termsText;
   const hasCompanyTerms = companyTerms.trim() !== '';
 
@@ -41,11 +43,11 @@ export function SendQuoteSheet({ quote, context, onClose }: QuoteProps & { onClo
   return (
     <SendLinkSheet
       title="Send the quote"
-      recipient={{ phone: client.phone, email: quote.sentTo ?? client.email }}
+      recipient={{ phone: client.phone, email: lastRecipient ?? client.email }}
       message={`Hello ${client.name}, here is your quote from ${company.name} for ${job.siteAddress}. You can see it and accept it here:`}
-      hasLink={quote.status === 'sent' && quote.acceptUrl !== null}
-      getUrl={(channel) => shareQuoteLink(quote, channel)}
-      sendEmail={(mail) => emailQuoteLink(quote, mail)}
+      hasLink={findReusableUrl(quote, context) !== null}
+      getUrl={(channel) => shareQuoteLink(quote, context, channel)}
+      sendEmail={(mail) => emailQuoteLink(quote, context, mail)}
       onClose={onClose}
     >
       <Stack gap="xs">
