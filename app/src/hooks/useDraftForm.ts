@@ -47,18 +47,28 @@ interface DraftFormOptions<Values> {
   initialValues: NoInfer<Values>;
   /** Keeps the changed fields under this key until the form is saved. Omit it for a form that needs no draft. */
   draftKey?: string;
+  /** Identifies whom the form is filled in for. A draft that was kept under another scope is not restored. */
+  draftScope?: string;
   /** While this returns true the draft keeps every field, so that a signature cannot return under new initial values. */
   hasSignature?(values: NoInfer<Values>): boolean;
+}
+
+function findScopedDraft(key: string, scope: string | undefined): object | undefined {
+  const draft: { draftScope?: string } | undefined = findDraft(key);
+  if (!draft) return undefined;
+  const { draftScope = scope, ...values } = draft;
+  return draftScope === scope ? values : undefined;
 }
 
 export function useDraftForm<Values extends FieldValues>({
   schema,
   initialValues,
   draftKey,
+  draftScope,
   hasSignature,
 }: DraftFormOptions<Values>): DraftForm<Values> {
   const [baseline, setBaseline] = useState<Values>(initialValues);
-  const [draft, setDraft] = useState(() => (draftKey ? findDraft(draftKey) : undefined));
+  const [draft, setDraft] = useState(() => (draftKey ? findScopedDraft(draftKey, draftScope) : undefined));
   const [isSubmitted, setIsSubmitted] = useState(false);
   const methods = useForm<Values>({
     resolver: zodResolver(schema as z.ZodType<Values, Values>) as Resolver<Values>,
@@ -74,11 +84,11 @@ export function useDraftForm<Values extends FieldValues>({
       callback: (state) => {
         const isSigned = hasSignature?.(state.values) ?? false;
         const changes = pickBy(state.values, (value, field) => isSigned || !isEqual(value, baseline[field]));
-        if (Object.keys(changes).length > 0) saveDraft(draftKey, cloneDeep(changes));
+        if (Object.keys(changes).length > 0) saveDraft(draftKey, { ...cloneDeep(changes), draftScope });
         else removeDraft(draftKey);
       },
     });
-  }, [methods, draftKey, baseline, hasSignature]);
+  }, [methods, draftKey, draftScope, baseline, hasSignature]);
 
   const bindField: DraftForm<Values>['bindField'] = (path) => ({
     value: get(values, path),

@@ -11,7 +11,6 @@ import type { RecordOf } from '@soleboard/core/records/registry';
 import { calculateTotals } from '@soleboard/core/rules/totals';
 import type { ShownParties } from '@soleboard/core/signing/shownParties';
 import { findRecord, queueAction, saveRecord, signRecord, waitForDelivery } from './recordService';
-import { getEngine } from './sync/activeEngine';
 
 type Quote = RecordOf<'quotes'>;
 
@@ -70,13 +69,8 @@ export async function acceptQuote(
 ): Promise<void> {
   const acceptedAt = getAcceptedAt(request, new Date().toISOString());
   const values = { ...pickOffer(shown), ...request, revision: shown.revision, shownParties };
-  const hireEffects = buildHireEffects(shown);
-  const item = await signRecord('quotes', shown.id, values, {
-    status: 'accepted',
-    acceptedAt,
-    orderNumber: request.orderNumber,
-  });
-  await getEngine().queue.update(item.id, { effects: [...item.effects, ...hireEffects] });
+  const preview = { status: 'accepted' as const, acceptedAt, orderNumber: request.orderNumber };
+  await signRecord('quotes', shown.id, values, preview, buildHireEffects(shown));
 }
 
 export function declineQuote(quote: Quote, decline: Decline): Promise<QueueItem> {

@@ -70,8 +70,10 @@ export async function signRecord<Name extends Collection>(
   id: string,
   values: Partial<InputOf<Name>> & Record<string, unknown>,
   preview?: Preview<Name>,
+  otherEffects: readonly Effect[] = [],
 ): Promise<QueueItem> {
-  return getEngine().enqueue(buildSign(getWriteContext(), collection, id, values, preview));
+  const write = buildSign(getWriteContext(), collection, id, values, preview);
+  return getEngine().enqueue({ ...write, effects: [...write.effects, ...otherEffects] });
 }
 
 export function canDeleteRecord(collection: Collection, id: string): boolean {

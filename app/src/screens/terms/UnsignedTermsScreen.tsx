@@ -75,7 +75,8 @@ export function UnsignedTermsScreen({ termsId, job, client }: UnsignedTermsProps
   const [isSending, setIsSending] = useState(false);
   const form = useDraftForm({
     schema: termsFormSchema,
-    draftKey: `hire-terms/${job.id}/${client.id}`,
+    draftKey: `hire-terms/${job.id}`,
+    draftScope: client.id,
     initialValues: {
       method: terms?.method ?? 'online',
       templateName: terms?.templateName ?? templates[0].name,

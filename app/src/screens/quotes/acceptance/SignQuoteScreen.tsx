@@ -31,13 +31,12 @@ function SigningForm({ quote, context }: QuoteProps): ReactElement {
   const [{ company, client, job }] = useState(context);
   const content = getQuoteContent(quote, quote.parties ?? copyParties(company, client, job));
   const shownParties = pickShownParties(content.parties);
-  // Keyed by content, so that a signature left in a draft is never applied to a changed quote or another client.
-  const [draftKey] = useState(
-    () => `quote-signature/${quote.id}/${client.id}/${hashContent({ offer: content.offer, shownParties })}`,
-  );
+  const [hashes] = useState(() => ({ offer: hashContent(content.offer), parties: hashContent(shownParties) }));
   const { bindField, createSubmit } = useDraftForm({
     schema: deviceAcceptanceSchema,
-    draftKey,
+    // A signature left in a draft is never applied to a changed quote or another client.
+    draftKey: `quote-signature/${quote.id}/${hashes.offer}`,
+    draftScope: `${client.id}/${hashes.parties}`,
     initialValues: {
       method: 'device',
       signerName: client.isPrivate ? client.name : '',

@@ -1,7 +1,7 @@
 import type { DraftForm } from '@/hooks/useDraftForm';
 import type { ScaffoldRow } from '@/hooks/useScaffoldRows';
 import { createId } from '@/services/ids';
-import { findRecord, saveRecord, signRecord } from '@/services/recordService';
+import { findRecord, signRecord } from '@/services/recordService';
 import type { InputOf, RecordOf } from '@soleboard/core/records/registry';
 import { handoverDefinition } from '@soleboard/core/records/site/handover';
 import { handoverChecklist } from '@soleboard/core/site/checklists';
@@ -68,12 +68,13 @@ export async function signHandover(
   values: HandoverFormValues,
 ): Promise<string> {
   const id = createId();
-  // The server does the same on receipt. Until then, the tag must already show the certificate's loading.
-  await saveRecord('scaffolds', scaffold.id, { loadClass: values.loadClass, tagFitted: values.tagFitted });
   const certificate = { ...toHandoverInput(values), scaffoldDescription: scaffold.description };
-  await signRecord('handovers', id, certificate, {
+  const preview = {
     ...copyHandoverDetails(scaffold, signer, findRecord('users', values.inspectorId)),
     clientSignedAt: values.isClientAbsent ? null : new Date().toISOString(),
-  });
+  };
+  // The server does the same on receipt. Until then, the tag must already show the certificate's loading.
+  const patch = { loadClass: values.loadClass, tagFitted: values.tagFitted };
+  await signRecord('handovers', id, certificate, preview, [{ collection: 'scaffolds', id: scaffold.id, patch }]);
   return id;
 }
