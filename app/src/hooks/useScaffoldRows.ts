@@ -4,6 +4,7 @@ import type { CalendarDate } from '@soleboard/core/rules/calendar';
 import { memoizeLast } from '@soleboard/core/rules/memoize';
 import { findJobInspector } from '@soleboard/core/site/inspectors';
 import { deriveTag, sortByUrgency, type Tag } from '@soleboard/core/site/tagState';
+import { groupBy } from 'lodash-es';
 import { useMemo, useState } from 'react';
 import { useRecord, useRecordIndex, useRecordMap, useRecordsWhere, type RecordIndex } from './useRecords';
 import { useToday } from './useToday';
@@ -65,6 +66,13 @@ const getStandingRows = memoizeLast(buildRows);
 /** Returns every scaffold that is not struck, most urgent first. All callers share one list. */
 export function useStandingScaffolds(): readonly ScaffoldRow[] {
   return useRows(useRecordsWhere('scaffolds', 'struckAt', null), getStandingRows);
+}
+
+const groupRowsByJob = memoizeLast((rows: readonly ScaffoldRow[]) => groupBy(rows, (row) => row.job.id));
+
+/** Reads one job's share of `useStandingScaffolds`, so that a row of a list derives no tags of its own. */
+export function useStandingScaffoldsOfJob(jobId: string): readonly ScaffoldRow[] {
+  return groupRowsByJob(useStandingScaffolds())[jobId] ?? [];
 }
 
 export function useScaffoldRow(scaffoldId: string | undefined): ScaffoldRow | undefined {

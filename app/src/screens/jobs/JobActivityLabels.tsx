@@ -1,7 +1,7 @@
 import { AppText, StatusTag } from '@/components/common';
 import { getTagStatus } from '@/components/site/tagStatus';
 import { useRecordsWhere } from '@/hooks/useRecords';
-import { useScaffoldRows } from '@/hooks/useScaffoldRows';
+import { useStandingScaffoldsOfJob } from '@/hooks/useScaffoldRows';
 import { useToday } from '@/hooks/useToday';
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { formatPence } from '@soleboard/core/rules/money';
@@ -25,7 +25,7 @@ export function JobActivityLabel({ job }: { job: RecordOf<'jobs'> }): ReactEleme
   const quotes = useJobQuotes(jobId);
   const bookings = useRecordsWhere('bookings', 'jobId', jobId);
   const drawingCount = useRecordsWhere('drawings', 'jobId', jobId).length;
-  const tags = useScaffoldRows(useRecordsWhere('scaffolds', 'jobId', jobId)).map((row) => row.tag);
+  const tags = useStandingScaffoldsOfJob(jobId).map((row) => row.tag);
   const dueTag = tags.find((tag) => tag.isDue);
   if (dueTag) return <StatusTag {...getTagStatus(dueTag)} label={getDueLabel(dueTag)} />;
   const standingCount = tags.filter((tag) => tag.dueDate !== null).length;
