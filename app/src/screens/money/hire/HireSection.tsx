@@ -42,6 +42,7 @@ export function HireSection({ job }: { job: RecordOf<'jobs'> }): ReactElement {
   const today = useToday();
   const invoices = useRecordsWhere('invoices', 'jobId', job.id);
   const listWarnings = useHireWarnings();
+  const warnings = listWarnings(job);
   const [isEditing, setIsEditing] = useState(false);
   const overbilledInvoice = invoices.find((invoice) => coversUnchargeableWeek(invoice, job));
   const facts = [
@@ -62,8 +63,8 @@ export function HireSection({ job }: { job: RecordOf<'jobs'> }): ReactElement {
             </View>
           ))}
         </Columns>
-        <AppText variant="small">{describeNextWeek(job, today)}</AppText>
-        {listWarnings(job).map((message) => (
+        {warnings.length === 0 && <AppText variant="small">{describeNextWeek(job, today)}</AppText>}
+        {warnings.map((message) => (
           <HireWarningNotice key={message} job={job} message={message} isOnJob />
         ))}
         <DifferingQuotesNotice jobId={job.id} />
