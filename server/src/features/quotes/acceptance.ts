@@ -29,6 +29,7 @@ export async function applyAcceptance(
 ): Promise<Patch<'quotes'>> {
   const { signedAt, signerName } = evidence;
   const cancelUntil = content.parties.client?.isPrivate ? getCancelUntil(signedAt) : null;
+  const isAnotherClient = quote.parties !== null && quote.parties.client?.name !== content.parties.client?.name;
   await quoteLinks.close(transaction, quote.id, 'spent');
   await applyQuotedHire(transaction, quote);
   await advanceJobStatus(transaction, quote.jobId, 'quoted');
@@ -39,6 +40,8 @@ export async function applyAcceptance(
     acceptedAt: signedAt,
     acceptance: evidence,
     parties: content.parties,
+    // The signed copy must not be e-mailed to a previous client.
+    sentTo: isAnotherClient ? null : quote.sentTo,
     revision: content.revision,
     cancelUntil,
     orderNumber,

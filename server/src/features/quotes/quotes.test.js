@@ -485,6 +485,15 @@ describe('signing on a device', () => {
     });
   });
 
+  it('forgets the address that the link went to when another client signs', async () => {
+    const job = await createJob(owner);
+    const quote = await createQuote(owner, { jobId: job.id });
+    await owner.runAction('quotes', quote.id, 'send', { to: createEmail() });
+    const client = await owner.createRecord('clients', { name: 'Larry Landlord' });
+    await owner.updateRecord('jobs', job.id, { clientId: client.id });
+    expect((await signQuoteOnDevice(owner, quote, { shownParties: { client, job } })).sentTo).toBeNull();
+  });
+
   it('keeps a signature on a quote since declined, with both in the history', async () => {
     const shown = await createSentQuote(owner);
     await postForm(shown, 'decline');

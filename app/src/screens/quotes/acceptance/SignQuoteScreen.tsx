@@ -17,7 +17,7 @@ import { formatPence } from '@soleboard/core/rules/money';
 import { calculateTotals } from '@soleboard/core/rules/totals';
 import { EARLY_START_WORDING } from '@soleboard/core/signing/cancellation';
 import { hashContent } from '@soleboard/core/signing/contentHash';
-import { pickShownParties } from '@soleboard/core/signing/shownParties';
+import { applyShownParties, pickShownParties } from '@soleboard/core/signing/shownParties';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { QuoteProps } from '../quoteProps';
@@ -29,8 +29,12 @@ function SigningForm({ quote, context }: QuoteProps): ReactElement {
   const navigation = useAppNavigation();
   // Read once, like the quote.
   const [{ company, client, job }] = useState(context);
-  const content = getQuoteContent(quote, quote.parties ?? copyParties(company, client, job));
-  const shownParties = pickShownParties(content.parties);
+  // The signer is the job's current client, even if the quote was sent to an earlier one.
+  const shownParties = pickShownParties({ client, job });
+  const content = getQuoteContent(
+    quote,
+    applyShownParties(quote.parties ?? copyParties(company, client, job), shownParties),
+  );
   const [hashes] = useState(() => ({ offer: hashContent(content.offer), parties: hashContent(shownParties) }));
   const { bindField, createSubmit } = useDraftForm({
     schema: deviceAcceptanceSchema,

@@ -70,7 +70,7 @@ export function QuoteNotices({ quote, context }: QuoteProps): ReactElement {
         <Notice
           tone="warning"
           title="The client or site has changed"
-          message="This quote still has the details it was sent with. Send the link again to make a revision with the new ones."
+          message="Its link still has the details it was sent with. Send it again to make a revision with the new ones."
         />
       )}
       {hasStaleDrawing && (
