@@ -68,7 +68,7 @@ export const timesheetDefinition = {
     /** Names as they were at signing. */
     workerName: fields.allowBlank(z.string()),
     signerName: fields.allowBlank(z.string()),
-    /** By job id, as of the last write. A job may since have been renamed or deleted. */
+    /** By job id, as of the last write that gave the job hours. It may since have been renamed or deleted. */
     jobNames: z.record(z.string(), z.string()).default({}),
   }),
   readers: ALL_ROLES,

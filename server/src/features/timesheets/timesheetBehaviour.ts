@@ -24,16 +24,20 @@ async function assertSingleTimesheet(
   }
 }
 
-/** Names each job with hours, even a deleted one. Throws 404 for an added job that the writer was never booked on. */
+/**
+ * Names each job with hours, even a deleted one. Throws 404 for a job that the writer was never booked on, unless an
+ * earlier version of this person's week named it.
+ */
 async function resolveJobNames(
   transaction: RecordTransaction,
   { input, previous }: Write<'timesheets'>,
 ): Promise<Record<string, string>> {
   const { services, user } = transaction;
   const writerScope = user ? buildVisibilityFilter(services, 'jobs', { user, includesFormerJobs: true }) : undefined;
-  const jobNames: Record<string, string> = {};
+  const versions = await transaction.list('timesheets', { userId: input.userId, weekStart: input.weekStart });
+  const jobNames = { ...previous?.jobNames };
   for (const jobId of compact(listJobIds(input.days))) {
-    const where = previous?.jobNames[jobId] ? undefined : writerScope;
+    const where = versions.some((version) => version.jobNames[jobId]) ? undefined : writerScope;
     const job =
       (await transaction.find('jobs', jobId, { where })) ??
       (await transaction.find('jobs', jobId, { where, isDeleted: true }));

@@ -165,6 +165,30 @@ describe('a lead', () => {
     expect(await owner.getRecord('timesheets', id)).toMatchObject({ status: 'signed', signedBy: lead.user.id });
   });
 
+  describe('whose gang member has hours on a job that the lead was never booked on', () => {
+    async function createOtherJobTimesheet() {
+      const { path, body, userId } = await prepareTimesheet();
+      const input = { ...body, days: [createEntry(8, (await createJob(owner)).id)] };
+      await bookWith(lead, userId);
+      await owner.send('PUT', path, input);
+      return { path, input };
+    }
+
+    it('signs off those hours copied from a voided timesheet', async () => {
+      const { path, input } = await createOtherJobTimesheet();
+      await owner.send('POST', `${path}/sign`);
+      await owner.send('POST', `${path}/void`, { reason: 'Wrong hours' });
+      const replacementId = deriveTimesheetId(input.userId, MONDAY, 1);
+      expect((await lead.runAction('timesheets', replacementId, 'sign', input)).days).toEqual(input.days);
+    });
+
+    it('delivers an offline sign-off after the office removes that job’s row', async () => {
+      const { path, input } = await createOtherJobTimesheet();
+      const { createdAt } = await owner.send('PUT', path, { days: [createEntry(8)] });
+      expect((await lead.send('POST', `${path}/sign`, { ...input, signedAt: createdAt })).days).toEqual(input.days);
+    });
+  });
+
   it('cannot sign off another gang on the same job', async () => {
     const { path, userId } = await createTimesheet();
     await bookMember(owner, job, lead);
