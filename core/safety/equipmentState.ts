@@ -1,10 +1,11 @@
 import { findLast, findLastIndex, groupBy, sortBy } from 'lodash-es';
 import type { Tone } from '../brand/tokens';
 import type { RecordOf } from '../records/registry';
-import { addMonths, countDaysBetween, getLondonDate, type CalendarDate } from '../rules/calendar';
+import { addMonths, countDaysBetween, type CalendarDate } from '../rules/calendar';
 import { getAnswer } from './answers';
 import { equipmentTypes, type RegisterKind } from './equipmentTypes';
 import { hasArrestedFall } from './forms/harness';
+import { getCheckDate, sortSignedChecks } from './history';
 import { getOutcome, isIncompletePaperRecord, isOpenDefect, readSafetyDoc, type SafetyDoc } from './safetyDoc';
 
 export const DUE_SOON_DAYS = 14;
@@ -32,14 +33,12 @@ export interface RegisterRow extends EquipmentState {
 
 type Item = Pick<RecordOf<'equipmentItems'>, 'type' | 'retiredOn'>;
 
-function getCheckDate(check: SafetyDoc): CalendarDate {
-  const signedDate = getLondonDate(check.signedAt ?? check.createdAt);
-  const date = getAnswer(readSafetyDoc(check), 'date', 'date');
-  return date && date < signedDate ? date : signedDate;
+function isVoidedWhileOpen({ kind, voidedAt, followUp }: SafetyDoc): boolean {
+  return kind === 'defect' && voidedAt !== null && !followUp;
 }
 
-function isFailed(check: SafetyDoc): boolean {
-  return getOutcome(check)?.tone === 'danger';
+function isFailed(safetyDoc: SafetyDoc): boolean {
+  return isVoidedWhileOpen(safetyDoc) || getOutcome(safetyDoc)?.tone === 'danger';
 }
 
 function isValidPass(check: SafetyDoc): boolean {
@@ -56,28 +55,29 @@ function getNextDueDate(item: Item, check: SafetyDoc): CalendarDate {
 }
 
 /**
- * `safetyDocs` are the documents that name the item. Only a later pass lifts a failed check's quarantine: voiding the
- * failure does not. No pass lifts it while a standing check records an arrested fall, or a defect report is open.
+ * `safetyDocs` are the documents that name the item. Voiding a failed check, a repair deadline or an open defect does
+ * not clear it: a later pass does. No pass lifts a quarantine while a standing check records an arrested fall, or a
+ * defect report is open.
  */
 export function getEquipmentState(item: Item, safetyDocs: readonly SafetyDoc[], today: CalendarDate): EquipmentState {
   const { register } = equipmentTypes[item.type];
-  const checks = sortBy(
-    safetyDocs.filter((safetyDoc) => safetyDoc.kind === register && safetyDoc.signedAt),
-    [getCheckDate, 'signedAt'],
+  const history = sortSignedChecks(
+    safetyDocs.filter((safetyDoc) => safetyDoc.kind === register || isVoidedWhileOpen(safetyDoc)),
   );
-  const lastCheck = findLast(checks, (check) => !check.voidedAt);
+  const lastCheck = findLast(history, (check) => !check.voidedAt);
   const undated = { lastCheckDate: lastCheck ? getCheckDate(lastCheck) : null, nextDueDate: null };
   if (item.retiredOn) return { ...undated, status: 'retired' };
 
-  const passIndex = findLastIndex(checks, isValidPass);
+  const passIndex = findLastIndex(history, isValidPass);
   const isQuarantined =
-    checks.slice(passIndex + 1).some(isFailed) ||
-    checks.some((check) => !check.voidedAt && hasArrestedFall(check.data)) ||
+    history.slice(passIndex + 1).some(isFailed) ||
+    history.some((check) => !check.voidedAt && hasArrestedFall(check.data)) ||
     safetyDocs.some(isOpenDefect);
   if (isQuarantined) return { ...undated, status: 'quarantined' };
   if (passIndex < 0) return { ...undated, status: 'unchecked' };
 
-  const nextDueDate = getNextDueDate(item, checks[passIndex]);
+  const dueDates = history.slice(passIndex).map((check) => getNextDueDate(item, check));
+  const [nextDueDate] = dueDates.sort();
   const dayCount = countDaysBetween(today, nextDueDate);
   if (dayCount < 0) return { ...undated, nextDueDate, status: 'overdue' };
   return { ...undated, nextDueDate, status: dayCount <= DUE_SOON_DAYS ? 'dueSoon' : 'inDate' };

@@ -42,7 +42,7 @@ export function isIncompletePaperRecord(safetyDoc: SafetyDoc): boolean {
   return !isEmpty(findSafetyDocErrors(safetyDoc, getLondonDate(signedAt)));
 }
 
-function isWarning(outcome: Outcome | null): boolean {
+export function isWarning(outcome: Outcome | null): boolean {
   return outcome?.tone === 'danger' || outcome?.tone === 'warning';
 }
 

@@ -4,6 +4,7 @@ import type { Answers } from '@soleboard/core/safety/answers';
 import { isDisposal } from '@soleboard/core/safety/forms/defect';
 import { safetyForms } from '@soleboard/core/safety/forms/registry';
 import type { SafetyDoc } from '@soleboard/core/safety/safetyDoc';
+import { pickShownParties } from '@soleboard/core/signing/shownParties';
 import { findRecord, queueAction, signRecord } from './recordService';
 
 export type SafetyInput = Pick<SafetyDoc, 'kind' | 'jobId' | 'equipmentItemId' | 'data'>;
@@ -18,7 +19,11 @@ export async function signSafetyDoc(
     ...(findRecord('safetyDocs', id)?.signatures ?? []),
     { ...signature, signedAt: new Date().toISOString() },
   ];
-  await signRecord('safetyDocs', id, { kind, jobId, equipmentItemId, data, signatures: [signature] }, { signatures });
+  const job = findRecord('jobs', jobId);
+  const client = findRecord('clients', job?.clientId);
+  const shownParties = job && client && pickShownParties({ client, job });
+  const values = { kind, jobId, equipmentItemId, data, shownParties, signatures: [signature] };
+  await signRecord('safetyDocs', id, values, { signatures });
 }
 
 export async function addFollowUp(

@@ -2,6 +2,10 @@ import type { EquipmentType } from '../../records/safety/equipmentItem';
 import { addMonths, type CalendarDate } from '../../rules/calendar';
 import { getAnswer, type Answers } from '../answers';
 import { equipmentTypes } from '../equipmentTypes';
+import type { Question } from '../questions';
+
+/** Orders the checks of one day. It is optional, because a stored check may have no time. */
+export const checkTimeQuestion: Question = { key: 'time', type: 'time', label: 'Time' };
 
 /** Returns an `isAsked` predicate that holds when the item being checked is one of `types`. */
 export function createTypeCondition(...types: EquipmentType[]): (answers: Answers) => boolean {

@@ -4,7 +4,7 @@ import { formatEquipmentName } from '../equipmentTypes';
 import type { QuestionOf, SafetyForm } from '../questions';
 import { listFailedChecks } from '../validation';
 import { dateQuestion, formatCheckLabels, photosQuestion } from './common';
-import { createTypeCondition, getLatestDueDate } from './equipmentChecks';
+import { checkTimeQuestion, createTypeCondition, getLatestDueDate } from './equipmentChecks';
 
 const checksQuestion: QuestionOf<'checklist'> = {
   key: 'checks',
@@ -75,6 +75,7 @@ export const harnessForm: SafetyForm = {
       questions: [
         { key: 'item', type: 'equipment', register: 'harness', label: 'Item', requiredMessage: 'Choose the item.' },
         dateQuestion,
+        checkTimeQuestion,
         {
           key: 'arrestedFall',
           type: 'choice',

@@ -5,7 +5,7 @@ import { formatEquipmentName } from '../equipmentTypes';
 import type { QuestionOf, SafetyForm } from '../questions';
 import { listFailedChecks } from '../validation';
 import { dateQuestion, photosQuestion } from './common';
-import { createTypeCondition, getLatestDueDate } from './equipmentChecks';
+import { checkTimeQuestion, createTypeCondition, getLatestDueDate } from './equipmentChecks';
 
 export const examinationBases = {
   periodic: 'Periodic',
@@ -89,6 +89,7 @@ export const lolerForm: SafetyForm = {
               : 'Add this item’s safe working load in the register first.',
         },
         { ...dateQuestion, label: 'Examined on' },
+        checkTimeQuestion,
         { key: 'previousDate', type: 'date', label: 'Last examined' },
         {
           key: 'basis',

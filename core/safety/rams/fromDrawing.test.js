@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { createScaffoldFromDrawing } from './fromDrawing';
+import { createRamsScaffold } from '../../../test/support/safety';
+import { createScaffoldFromDrawing, listDrawingDifferences } from './fromDrawing';
 
 test.each([
   [{}, ['Internal ladder']],
@@ -16,4 +17,13 @@ test.each([
     params,
   };
   expect(createScaffoldFromDrawing(drawing).types).toEqual(['Independent', ...expected]);
+});
+
+test.each([
+  ['a new size in the drawing', { size: '3 lifts' }, { size: '5 lifts' }, ['5 lifts']],
+  ['a drawing that now fails', {}, { designBasis: '' }, ['Outside the standard design']],
+  ['an engineer’s design for a failing drawing', { designBasis: 'Engineer’s design' }, { designBasis: '' }, []],
+  ['an extra tick in the RAMS', { types: ['Independent', 'Tower'] }, {}, []],
+])('differences with %s', (_description, ramsValues, drawnValues, expected) => {
+  expect(listDrawingDifferences(createRamsScaffold(ramsValues), createRamsScaffold(drawnValues))).toEqual(expected);
 });

@@ -1,4 +1,4 @@
-import { compact } from 'lodash-es';
+import { compact, difference } from 'lodash-es';
 import type { RecordOf } from '../../records/registry';
 import { formatCount } from '../../rules/text';
 import { buildScaffold } from '../../scaffold/build';
@@ -79,4 +79,15 @@ export function createScaffoldFromDrawing(drawing: Drawing): RamsScaffold {
     designBasis: getDesignBasis(model),
     designReference: model.params.compliance?.reference,
   });
+}
+
+function listDrawnFacts({ system, types, size, loadClass, tieMethods }: RamsScaffold): string[] {
+  return compact([system, ...types, size, loadClass, ...tieMethods]);
+}
+
+/** Lists the facts of `drawn` that `scaffold` lacks. Extra ticks and an engineer's design are the writer's to add. */
+export function listDrawingDifferences(scaffold: RamsScaffold, drawn: RamsScaffold): string[] {
+  const differences = difference(listDrawnFacts(drawn), listDrawnFacts(scaffold));
+  const isBasisSupported = ['', designBases.engineered, drawn.designBasis].includes(scaffold.designBasis);
+  return isBasisSupported ? differences : [...differences, drawn.designBasis || 'Outside the standard design'];
 }

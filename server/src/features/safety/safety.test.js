@@ -119,6 +119,14 @@ describe('signing', () => {
     ]);
   });
 
+  test('keeps the site that the signer saw if the job is edited before the request arrives', async () => {
+    const job = await createBookedJob();
+    const shownParties = { job, client: await lead.getRecord('clients', job.clientId) };
+    await owner.updateRecord('jobs', job.id, { siteAddress: '2 Mill Lane' });
+    const { parties } = await signSafetyDoc(lead, 'powra', { jobId: job.id, shownParties });
+    expect(parties.job.siteAddress).toBe('14 Albion Terrace');
+  });
+
   test('refuses a signature made after voiding', async () => {
     const { id } = await signSafetyDoc(lead, 'toolbox');
     await owner.runAction('safetyDocs', id, 'void', { reason: 'Wrong day' });

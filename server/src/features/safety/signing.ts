@@ -7,6 +7,7 @@ import { getAnswer } from '@soleboard/core/safety/answers';
 import { NO_RESCUE_PLAN_MESSAGE } from '@soleboard/core/safety/forms/rams';
 import { findSafetyDocErrors, hasSameAnswers, readSafetyDoc, type SafetyDoc } from '@soleboard/core/safety/safetyDoc';
 import { isBlankAnswer } from '@soleboard/core/safety/validation';
+import { applyShownParties } from '@soleboard/core/signing/shownParties';
 import { compact, differenceWith, get, isEmpty, pick } from 'lodash-es';
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
@@ -66,6 +67,7 @@ export async function prepareSigning(
   }
   return {
     data,
+    parties: applyShownParties(await transaction.getParties(record.jobId), request.body.shownParties),
     number: await transaction.takeNumber(`safetyDocs/${record.kind}`),
     ...buildSignatureFields(signatures),
   };

@@ -6,8 +6,8 @@ import type { RecordOf } from '@soleboard/core/records/registry';
 import type { SafetyKind } from '@soleboard/core/records/safety/safetyDoc';
 import { workTypes } from '@soleboard/core/safety/forms/common';
 import { safetyForms } from '@soleboard/core/safety/forms/registry';
-import { getSafetyStatus, isStanding } from '@soleboard/core/safety/safetyDoc';
-import { maxBy } from 'lodash-es';
+import { findCurrentDoc } from '@soleboard/core/safety/history';
+import { getSafetyStatus } from '@soleboard/core/safety/safetyDoc';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStatus } from '../kindStyles';
@@ -25,11 +25,7 @@ function MorningFormButton({
   siteAddress: string;
 }): ReactElement {
   const navigation = useAppNavigation();
-  // A RAMS covers the whole job. The other forms are done each day.
-  const candidates = useRecordsWhere('safetyDocs', 'jobId', jobId).filter(
-    (candidate) => candidate.kind === kind && !candidate.voidedAt && (kind === 'rams' || candidate.data.date === date),
-  );
-  const safetyDoc = maxBy(candidates.filter(isStanding), 'signedAt') ?? candidates[0];
+  const safetyDoc = findCurrentDoc(useRecordsWhere('safetyDocs', 'jobId', jobId), kind, date);
   const { label, tone, icon } = safetyDoc ? createStatus(getSafetyStatus(safetyDoc)) : notStartedStatus;
   const openForm = (): void =>
     safetyDoc

@@ -1,11 +1,11 @@
-import { Columns, Section, Stack } from '@/components/common';
+import { Columns, Notice, Section, Stack } from '@/components/common';
 import { ChoiceField, MultiChoiceField, SelectField, TextField } from '@/components/fields';
 import type { DraftForm, FieldBinding } from '@/hooks/useDraftForm';
 import { useRecordsWhere } from '@/hooks/useRecords';
 import { createId } from '@/services/ids';
 import { sizes } from '@/theme';
 import { joinParts } from '@soleboard/core/rules/text';
-import { createScaffoldFromDrawing } from '@soleboard/core/safety/rams/fromDrawing';
+import { createScaffoldFromDrawing, listDrawingDifferences } from '@soleboard/core/safety/rams/fromDrawing';
 import {
   designBases,
   layherSystemGroups,
@@ -76,6 +76,19 @@ function ScaffoldFields({ form: { values, bindField } }: { form: DraftForm<RamsS
   );
 }
 
+function DrawingNotice({ scaffold, drawn }: { scaffold?: RamsScaffold; drawn: RamsScaffold }): ReactElement | null {
+  if (!scaffold) return null;
+  const differences = listDrawingDifferences(scaffold, drawn);
+  if (differences.length === 0) return null;
+  return (
+    <Notice
+      tone="warning"
+      title={`${scaffold.name} differs from its drawing`}
+      message={`The drawing says: ${differences.join('; ')}. Edit this scaffold, or remove it and add it again.`}
+    />
+  );
+}
+
 export function ScaffoldsField({
   jobId,
   ...binding
@@ -91,22 +104,27 @@ export function ScaffoldsField({
     [drawings],
   );
   return (
-    <EntryListField
-      {...binding}
-      noun="scaffold"
-      schema={scaffoldSchema}
-      presets={presets}
-      blankLabel="Add by hand"
-      createBlank={() =>
-        scaffoldSchema.parse({
-          id: createId(),
-          name: `Scaffold ${binding.value.length + 1}`,
-          system: scaffoldSystems.tube,
-        })
-      }
-      insertEntry={(scaffolds, scaffold) => [...scaffolds, scaffold]}
-      EntryCard={ScaffoldCard}
-      EntryFields={ScaffoldFields}
-    />
+    <Stack>
+      {presets.map(({ entry }) => (
+        <DrawingNotice key={entry.id} scaffold={binding.value.find(({ id }) => id === entry.id)} drawn={entry} />
+      ))}
+      <EntryListField
+        {...binding}
+        noun="scaffold"
+        schema={scaffoldSchema}
+        presets={presets}
+        blankLabel="Add by hand"
+        createBlank={() =>
+          scaffoldSchema.parse({
+            id: createId(),
+            name: `Scaffold ${binding.value.length + 1}`,
+            system: scaffoldSystems.tube,
+          })
+        }
+        insertEntry={(scaffolds, scaffold) => [...scaffolds, scaffold]}
+        EntryCard={ScaffoldCard}
+        EntryFields={ScaffoldFields}
+      />
+    </Stack>
   );
 }
