@@ -28,7 +28,7 @@ function listUsedVoidHandoverTimes(scaffold: RecordOf<'scaffolds'>, history: Hir
     const replacedAt = scaffold.handedOverAt ?? voidedAt;
     const wasInspected = history.inspections
       .filter((inspection) => inspection.scaffoldId === scaffoldId && !inspection.voidedAt)
-      .some(({ date }) => date >= signedAt && getLondonDate(date) < getLondonDate(replacedAt));
+      .some(({ date }) => date >= signedAt && (date < voidedAt || getLondonDate(date) < getLondonDate(replacedAt)));
     const wasInvoiced = history.invoices.some(
       ({ hireWeeksFrom, createdAt }) => hireWeeksFrom && createdAt >= signedAt && createdAt <= voidedAt,
     );
@@ -51,7 +51,7 @@ export function listHireSpans(history: HireHistory): HireSpan[] {
 /** Returns the first handover and the last strike. Scaffolds never handed over count only if the job has no others. */
 export function getJobHireSpan(history: HireHistory): HireSpan {
   const spans = listHireSpans(history);
-  const startedSpans = spans.filter(({ start }) => start);
+  const startedSpans = spans.filter(({ start }, index) => start || history.scaffolds[index].wasHandedOver);
   const ends = (startedSpans.length > 0 ? startedSpans : spans).map(({ end }) => end);
   return {
     start: min(startedSpans.map(({ start }) => start)) ?? null,

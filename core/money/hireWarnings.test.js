@@ -61,3 +61,10 @@ describe('a void handover before hireStart', () => {
     expect(listWarnings({ hireStart: '2027-04-19' }, { ...history, handovers })).toEqual([]);
   });
 });
+
+it('reports a scaffold with no handover once the last strike has ended the hire', () => {
+  const scaffolds = [front, { ...rear, description: 'Rear', handedOverAt: null }];
+  expect(listWarnings({ offHireDate: '2027-03-29' }, { scaffolds })).toEqual([
+    expect.stringContaining('“Rear” has no handover'),
+  ]);
+});

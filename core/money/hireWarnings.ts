@@ -33,6 +33,13 @@ function findUnchargedPhaseWarning({ offHireDate }: RecordOf<'jobs'>, spans: rea
   return `Hire ended on ${formatDate(offHireDate)}, so the scaffold handed over on ${formatDate(start)} is not being charged. Change or clear the off-hire date to charge for it.`;
 }
 
+/** The last strike ends the hire even if another scaffold has no handover, which may only be unrecorded. */
+function findUnstartedScaffoldWarning({ offHireDate }: RecordOf<'jobs'>, history: HireHistory): string | null {
+  const scaffold = history.scaffolds.find(({ handedOverAt, struckAt }) => !handedOverAt && !struckAt);
+  if (!offHireDate || !scaffold || offHireDate !== getJobHireSpan(history).end) return null;
+  return `Hire ended with the strike on ${formatDate(offHireDate)}, because “${scaffold.description}” has no handover. If it is in use, clear the off-hire date. If it was never built, delete it.`;
+}
+
 /** A certificate that was voided on the day of signing cannot have covered any hire. */
 function findVoidHandoverWarning({ hireStart }: RecordOf<'jobs'>, history: HireHistory): string | null {
   const voidDates = history.handovers.flatMap(({ signedAt, voidedAt }) =>
@@ -56,5 +63,10 @@ export function listHireWarnings(job: RecordOf<'jobs'>, history: HireHistory, to
     )
     .map(describeGap);
   if (job.status === 'closed') return gapWarnings;
-  return compact([findVoidHandoverWarning(job, history), findUnchargedPhaseWarning(job, spans), ...gapWarnings]);
+  return compact([
+    findVoidHandoverWarning(job, history),
+    findUnchargedPhaseWarning(job, spans),
+    findUnstartedScaffoldWarning(job, history),
+    ...gapWarnings,
+  ]);
 }

@@ -223,3 +223,7 @@ test.each([
 ])('after a booking to %s, what still stands is %s', (type, state) => {
   expect(deriveOnDay(4, { bookings: [buildAlterBooking({ type })] }).state).toBe(state);
 });
+
+test('a scaffold entered as standing still becomes overdue while its only certificate is void', () => {
+  expect(deriveOnDay(9, { handovers: [{ signedAt: getInstant(2), voidedAt: getInstant(3) }] }).state).toBe('overdue');
+});

@@ -81,6 +81,10 @@ export function altersScaffolds({ type }: Pick<RecordOf<'bookings'>, 'type'>): b
   return type !== 'erect';
 }
 
+export function isTriggerBooking(booking: RecordOf<'bookings'>): boolean {
+  return altersScaffolds(booking) && booking.status !== 'cancelled';
+}
+
 /** A booking that is not marked done takes effect when its day ends, because the work may finish at any hour. */
 export function getBookingDayEnd({ date }: { date: CalendarDate }): string {
   return getLondonIsoTime(addDays(date, 1));
@@ -91,7 +95,7 @@ function listBookingTriggers({ scaffold, bookings }: ScaffoldHistory): Inspectio
   const dates = [
     ...copies.map((copy) => copy.doneAt ?? getBookingDayEnd(copy)),
     ...bookings
-      .filter((booking) => altersScaffolds(booking) && booking.status !== 'cancelled')
+      .filter(isTriggerBooking)
       .map((booking) =>
         booking.status === 'done' ? (booking.doneAt ?? booking.updatedAt) : getBookingDayEnd(booking),
       ),
@@ -142,7 +146,7 @@ export function deriveTag(history: ScaffoldHistory, today: CalendarDate): Tag {
   if (closure) return buildTag('unsafe', getEventDate(closure), closure);
   if (latestInspection?.result === 'unsafe') return buildTag('unsafe', getEventDate(latestInspection));
 
-  if (!handedOverAt || (!certificate && history.handovers.length > 0)) return buildTag('building', null);
+  if (!handedOverAt) return buildTag('building', null);
 
   // Only the first handover starts the clock, even if it is void, so that a new certificate cannot replace an inspection.
   const certificateTimes = compact(history.handovers.map((handover) => handover.signedAt));
@@ -165,6 +169,8 @@ export function deriveTag(history: ScaffoldHistory, today: CalendarDate): Tag {
 
   if (activeTriggers.length > 0) return buildTag('altered', dueDate, findDecidingTrigger(activeTriggers));
   if (dueDate < today) return buildTag('overdue', dueDate);
+  // A scaffold that was entered as standing stays on the due list, but is not green while every certificate is void.
+  if (!certificate && certificateTimes.length > 0) return buildTag('building', null);
   return buildTag(latestInspection || priorInspectionTime ? 'safe' : 'handedOver', dueDate);
 }
 

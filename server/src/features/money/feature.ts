@@ -1,5 +1,4 @@
 import type { ServerFeature } from '../feature';
-import { scaffoldDeletionBehaviour } from '../site/hirePeriod';
 import { invoiceBehaviour } from './invoiceBehaviour';
 import { buildCancelledInvoiceSource } from './invoiceSource';
 import { invoiceMailBehaviour } from './markInvoiceSent';
@@ -16,6 +15,5 @@ export const moneyFeature: ServerFeature = {
     payments: paymentBehaviour,
     messages: invoiceMailBehaviour,
     jobs: offHireBehaviour,
-    scaffolds: scaffoldDeletionBehaviour,
   },
 };

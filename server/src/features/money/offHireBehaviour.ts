@@ -28,11 +28,12 @@ export function hasAutomaticOffHireDate(job: RecordOf<'jobs'>, lastStrikeDate: C
 }
 
 export const offHireBehaviour: RecordBehaviour<'jobs'> = {
-  /** Reopening a job withdraws the date that finishing it set. */
+  /** Setting a job back to live while a scaffold stands withdraws the date that finishing it set. */
   async prepareWrite(transaction, { id, input, previous }) {
-    if (!previous || !isFinished(previous) || isFinished(input) || input.offHireDate !== previous.offHireDate) return;
-    const { end } = getJobHireSpan(await loadHireHistory(transaction, id));
-    return hasAutomaticOffHireDate(previous, end) ? { offHireDate: end } : {};
+    if (input.status !== 'live' || input.offHireDate !== previous?.offHireDate) return;
+    if (!hasAutomaticOffHireDate(previous, null)) return;
+    const { start, end } = getJobHireSpan(await loadHireHistory(transaction, id));
+    return start && !end ? { offHireDate: null } : {};
   },
 
   /** Without this, a job that is marked struck or closed with no `offHireDate` would accrue hire weeks indefinitely. */

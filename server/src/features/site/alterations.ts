@@ -24,25 +24,31 @@ export const alterationBehaviour: RecordBehaviour<'alterations'> = {
   },
 };
 
-/** Skips a scaffold that already has an alteration at `date`, which the gang's device records too. */
+/** The gang's device records a finished booking too. A fast clock has its two requests capped at different times. */
+const DUPLICATE_TOLERANCE_MS = 60_000;
+
 async function alterStandingScaffolds(
   transaction: RecordTransaction,
   jobId: string,
   date: string,
   note: string,
 ): Promise<void> {
+  const isDuplicate = (alteration: RecordOf<'alterations'>): boolean =>
+    Math.abs(Date.parse(alteration.date) - Date.parse(date)) < DUPLICATE_TOLERANCE_MS;
   for (const { id: scaffoldId } of await transaction.list('scaffolds', { jobId, struckAt: null })) {
-    const duplicates = await transaction.list('alterations', { scaffoldId, date });
-    if (duplicates.length === 0) await transaction.insert('alterations', { scaffoldId, jobId, note, date });
+    const candidates = await transaction.list('alterations', { scaffoldId, kind: 'alteration', note: note.trim() });
+    if (!candidates.some(isDuplicate)) await transaction.insert('alterations', { scaffoldId, jobId, note, date });
   }
 }
 
-/** True if `previous` stood unfinished when its day ended, so that its work may have begun, and now has another date. */
-function isMovedAfterItsDay(previous: RecordOf<'bookings'>, current: RecordOf<'bookings'>, now: string): boolean {
-  const dayEnd = getBookingDayEnd(previous);
-  return (
-    previous.status === 'planned' && previous.createdAt < dayEnd && dayEnd <= now && current.date !== previous.date
-  );
+/** True if `previous` is past its day, so that its work may have begun, and stops applying other than by cancellation. */
+function isWithdrawnAfterItsDay(
+  previous: RecordOf<'bookings'>,
+  current: RecordOf<'bookings'> | null,
+  now: string,
+): boolean {
+  const isUnmoved = current?.date === previous.date && current.jobId === previous.jobId;
+  return previous.status === 'planned' && getBookingDayEnd(previous) <= now && !isUnmoved;
 }
 
 export const alterBookingBehaviour: RecordBehaviour<'bookings'> = {
@@ -53,8 +59,8 @@ export const alterBookingBehaviour: RecordBehaviour<'bookings'> = {
     );
     if (current?.status === 'done' && previous?.status !== 'done') {
       await alterStandingScaffolds(transaction, current.jobId, current.doneAt ?? transaction.now, current.note);
-    } else if (previous && current && isMovedAfterItsDay(previous, current, transaction.now)) {
-      const note = `Work booked for ${formatDate(previous.date)} was moved after its day. It may have begun.`;
+    } else if (previous && isWithdrawnAfterItsDay(previous, current, transaction.now)) {
+      const note = `Work booked for ${formatDate(previous.date)} was changed after its day. It may have begun.`;
       await alterStandingScaffolds(transaction, previous.jobId, getBookingDayEnd(previous), note);
     }
     for (const jobId of uniq(compact([previous?.jobId, current?.jobId]))) {

@@ -11,6 +11,7 @@ import { registerCountersignRoutes } from './countersignRoutes';
 import { companyDueListTask, dueListTask } from './dueListMail';
 import { handoverBehaviour } from './handovers';
 import { inspectionBehaviour } from './inspections';
+import { refreshScaffoldsTask } from './refreshTask';
 import { scaffoldBehaviour } from './scaffolds';
 import { reminderPreferences } from './tables';
 import { registerTagRoutes } from './tagRoutes';
@@ -48,7 +49,7 @@ const registerBehaviour: RecordBehaviour<'jobs'> = {
 };
 
 export const siteFeature: ServerFeature = {
-  tasks: [dueListTask, companyDueListTask],
+  tasks: [dueListTask, companyDueListTask, refreshScaffoldsTask],
   registerRoutes(api) {
     registerTagRoutes(api);
     registerCountersignRoutes(api);

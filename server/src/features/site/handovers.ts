@@ -15,9 +15,12 @@ async function findCertificateInForce(
   return maxBy(await transaction.list('handovers', { scaffoldId, voidedAt: null }), 'signedAt');
 }
 
-async function restoreLoadClass(transaction: RecordTransaction, scaffoldId: string): Promise<void> {
-  const certificate = await findCertificateInForce(transaction, scaffoldId);
-  if (certificate) await transaction.update('scaffolds', scaffoldId, { loadClass: certificate.loadClass });
+/** If `voided` was in force, the scaffold returns to the load class of the certificate before it. */
+async function restoreLoadClass(transaction: RecordTransaction, voided: RecordOf<'handovers'>): Promise<void> {
+  const certificate = await findCertificateInForce(transaction, voided.scaffoldId);
+  if (certificate && maxBy([certificate, voided], 'signedAt') === voided) {
+    await transaction.update('scaffolds', voided.scaffoldId, { loadClass: certificate.loadClass });
+  }
 }
 
 /** Copies a new certificate's load class and inspector to its scaffold and job, unless a later one has already synced. */
@@ -49,7 +52,7 @@ export const handoverBehaviour: RecordBehaviour<'handovers'> = {
   async handleChange(transaction, { previous, current }) {
     if (!current?.signedAt) return;
     if (!previous?.signedAt) await applyHandover(transaction, current);
-    if (current.voidedAt && !previous?.voidedAt) await restoreLoadClass(transaction, current.scaffoldId);
+    if (current.voidedAt && !previous?.voidedAt) await restoreLoadClass(transaction, current);
     await refreshScaffold(transaction, current.scaffoldId);
   },
 };

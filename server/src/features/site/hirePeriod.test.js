@@ -163,3 +163,23 @@ describe('the end of the hire', () => {
     expect((await fetchJob()).offHireDate).toBe(getPastDate(10));
   });
 });
+
+test('reopening a job that has no scaffolds keeps its offHireDate', async () => {
+  job = await createJob(owner, { hireStart: getPastDate(70) });
+  await updateJob({ status: 'closed', offHireDate: getPastDate(0) });
+  expect((await updateJob({ status: 'live' })).offHireDate).toBe(getPastDate(0));
+});
+
+test('voiding the certificate of the last standing scaffold does not end the hire', async () => {
+  const rearHandover = await handOverScaffold(await createScaffold(owner, job), 20);
+  await strikeScaffold(front, 14);
+  await voidHandover(rearHandover);
+  expect((await fetchJob()).offHireDate).toBeNull();
+});
+
+test('an inspection on the day of the void keeps hireStart', async () => {
+  await signInspection(owner, front);
+  await voidHandover(frontHandover);
+  await signHandover(owner, front);
+  expect((await fetchJob()).hireStart).toBe(getPastDate(98));
+});

@@ -4,7 +4,7 @@ import type { RecordOf } from '@soleboard/core/records/registry';
 import type { CalendarDate } from '@soleboard/core/rules/calendar';
 import { canSignInspections } from '@soleboard/core/site/inspectors';
 import { compact, isMatch } from 'lodash-es';
-import type { RecordBehaviour, RecordChange } from '../../records/behaviour';
+import type { RecordChange } from '../../records/behaviour';
 import type { RecordTransaction } from '../../records/RecordTransaction';
 import { advanceJobStatus } from '../jobs/jobStatus';
 import { hasAutomaticOffHireDate, loadHireHistory } from '../money/offHireBehaviour';
@@ -91,8 +91,6 @@ export async function updateHirePeriod(
 }
 
 /** Deleting the only scaffold that is not struck ends the hire. */
-export const scaffoldDeletionBehaviour: RecordBehaviour<'scaffolds'> = {
-  async handleChange(transaction, { previous, current }) {
-    if (!current && previous && !previous.struckAt) await updateJob(transaction, previous.jobId, { previous, current });
-  },
-};
+export async function updateHireAfterDeletion(transaction: RecordTransaction, deleted: Scaffold): Promise<void> {
+  if (!deleted.struckAt) await updateJob(transaction, deleted.jobId, { previous: deleted, current: null });
+}

@@ -10,7 +10,7 @@ import { parseOrRefuse } from '../../http/errors';
 import type { RecordBehaviour, Write } from '../../records/behaviour';
 import type { RecordTransaction } from '../../records/RecordTransaction';
 import { assertNoFieldError } from './assertions';
-import { updateHirePeriod } from './hirePeriod';
+import { updateHireAfterDeletion, updateHirePeriod } from './hirePeriod';
 import { alterations } from './tables';
 import { capAtNow, findScaffoldAddress, refreshScaffold } from './tags';
 
@@ -78,6 +78,7 @@ export const scaffoldBehaviour: RecordBehaviour<'scaffolds'> = {
   },
 
   async handleChange(transaction, { previous, current }) {
+    if (previous && !current) await updateHireAfterDeletion(transaction, previous);
     if (!current) return;
     if (!previous) await restoreAlterations(transaction, current.id);
     if (current.markedUnsafeAt && current.markedUnsafeAt !== previous?.markedUnsafeAt) {

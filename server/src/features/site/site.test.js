@@ -237,6 +237,15 @@ describe('a scaffold’s load class', () => {
     expect(await getLoadClass(scaffold)).toBe(2);
   });
 
+  test('is not raised by voiding a superseded certificate', async () => {
+    const scaffold = await createStandingScaffold();
+    const superseded = await signHandover(owner, scaffold, { signedAt: getPastInstant(2) });
+    await signHandover(owner, scaffold);
+    await owner.updateRecord('scaffolds', scaffold.id, { loadClass: 2 });
+    await owner.runAction('handovers', superseded.id, 'void', { reason: 'Replaced' });
+    expect(await getLoadClass(scaffold)).toBe(2);
+  });
+
   test('is not raised above its certificate by a late edit', async () => {
     const scaffold = await createStandingScaffold();
     await signHandover(owner, scaffold, { loadClass: 2 });
@@ -270,10 +279,22 @@ describe('an alter booking', () => {
     expect(await listAlterations(scaffold)).toHaveLength(expectedCount);
   });
 
-  test('does not double the alteration that the gang’s device recorded', async () => {
+  test.each([
+    ['deleted', 1, ({ id }) => owner.send('DELETE', `/bookings/${id}`)],
+    ['changed to an erect', 1, ({ id }) => owner.updateRecord('bookings', id, { type: 'erect' })],
+    ['cancelled', 0, ({ id }) => owner.updateRecord('bookings', id, { status: 'cancelled' })],
+  ])('that is %s after its day leaves %i alterations', async (_description, expectedCount, changeBooking) => {
     const scaffold = await createStandingScaffold();
     const booking = await bookAlteration(scaffold.jobId);
-    const doneAt = new Date().toISOString();
+    server.time = getPastInstant(-1);
+    await changeBooking(booking);
+    expect(await listAlterations(scaffold)).toHaveLength(expectedCount);
+  });
+
+  test('does not double the alteration that a device with a fast clock recorded', async () => {
+    const scaffold = await createStandingScaffold();
+    const booking = await bookAlteration(scaffold.jobId);
+    const doneAt = getPastInstant(-1);
     await owner.createRecord('alterations', { scaffoldId: scaffold.id, date: doneAt });
     await owner.runAction('bookings', booking.id, 'done', { doneAt });
     expect(await listAlterations(scaffold)).toHaveLength(1);
@@ -302,4 +323,18 @@ describe('a lead who has been taken off the job', async () => {
   test('cannot edit a stored one', async () => {
     await expect(lead.updateRecord('photos', storedPhoto.id, { caption: 'Late' })).rejects.toThrow(/404/);
   });
+});
+
+test.each([
+  ['without its dismantle booking', `planned_alterations = '[]'`],
+  ['above its certificate’s class', 'load_class = 5'],
+])('a scaffold stored %s is corrected at start-up', async (_description, assignment) => {
+  const scaffold = await createStandingScaffold();
+  await signHandover(owner, scaffold);
+  const { id } = await bookMember(owner, { id: scaffold.jobId }, lead, { type: 'dismantle' });
+  await server.database.$client.query(`update scaffolds set ${assignment} where id = $1`, [scaffold.id]);
+  await server.restart();
+  await expect
+    .poll(() => owner.getRecord('scaffolds', scaffold.id), { timeout: 20_000 })
+    .toMatchObject({ loadClass: 3, plannedAlterations: [{ id }] });
 });

@@ -1,7 +1,7 @@
 import type { RecordOf } from '@soleboard/core/records/registry';
 import { scaffoldDefinition } from '@soleboard/core/records/site/scaffold';
 import { normalizeTagCode } from '@soleboard/core/site/tagCode';
-import { altersScaffolds, deriveTag, getScaffoldStatus, type ScaffoldHistory } from '@soleboard/core/site/tagState';
+import { deriveTag, getScaffoldStatus, isTriggerBooking, type ScaffoldHistory } from '@soleboard/core/site/tagState';
 import { eq, sql } from 'drizzle-orm';
 import { isEqual, pick } from 'lodash-es';
 import * as z from 'zod';
@@ -46,7 +46,7 @@ export async function refreshScaffold(transaction: RecordTransaction, scaffoldId
     wasHandedOver: scaffold.wasHandedOver || tag.handedOverAt !== null,
     loadClass: Math.min(scaffold.loadClass, tag.certificate?.loadClass ?? Infinity),
     plannedAlterations: history.bookings
-      .filter((booking) => altersScaffolds(booking) && booking.status !== 'cancelled')
+      .filter(isTriggerBooking)
       .map(({ id, date, doneAt }) => ({ id, date, ...(doneAt && { doneAt }) })),
   };
   if (!isEqual(derived, pick(scaffold, Object.keys(derived)))) {

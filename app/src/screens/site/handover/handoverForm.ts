@@ -33,7 +33,7 @@ export function hasSignature({ signature, clientSignature }: HandoverFormValues)
   return Boolean(signature || clientSignature);
 }
 
-/** Starts from the scaffold's drawing and previous certificate, with the stricter of their limits. */
+/** Starts from the scaffold's drawing and previous certificate, with the stricter limits and the newer wording. */
 export function getHandoverFormValues(
   { scaffold, job, tag, inspector }: ScaffoldRow,
   user: RecordOf<'users'>,
@@ -41,14 +41,16 @@ export function getHandoverFormValues(
   const client = findRecord('clients', job.clientId);
   const drawing = findRecord('drawings', scaffold.drawingId);
   const details = (drawing && readDrawingDetails(drawing, job)) ?? tag.certificate;
+  const isDrawingNewer = drawing !== undefined && drawing.updatedAt > (tag.certificate?.signedAt ?? '');
+  const wording = isDrawingNewer ? details : tag.certificate;
   const defaultInspector = findRecord('users', findRecord('companies', user.companyId)?.defaultInspectorId);
   return {
     scaffoldId: scaffold.id,
     items: handoverChecklist.map(({ label }) => ({ label, ok: false, note: '' })),
     loadClass: Math.min(scaffold.loadClass, details?.loadClass ?? Infinity),
     loadedLiftCount: tag.certificate?.loadedLiftCount ?? 1,
-    designBasis: details?.designBasis ?? '',
-    ties: details?.ties ?? '',
+    designBasis: wording?.designBasis ?? '',
+    ties: wording?.ties ?? '',
     allowsSheeting: details?.allowsSheeting === true && tag.certificate?.allowsSheeting !== false,
     restrictions: tag.certificate?.restrictions ?? '',
     inspectorId: [inspector, defaultInspector, user].find(canSignInspections)?.id ?? null,
