@@ -3,7 +3,9 @@ import type { Line } from '../records/lines';
 import type { InvoiceContent, Payee } from '../records/money/invoice';
 import type { Parties } from '../records/parties';
 import { formatDate, getLondonDate, type CalendarDate } from '../rules/calendar';
+import { formatPence } from '../rules/money';
 import { formatInvoiceReference } from '../rules/text';
+import { calculateTotals } from '../rules/totals';
 import { formatDateRange } from './hireWeeks';
 
 export type Fact = [label: string, value: string];
@@ -38,6 +40,12 @@ export function applyTaxStatus(
     reverseCharge: company.vatRegistered && isBusiness && reverseCharge,
     cisRate: isBusiness ? cisRate : null,
   };
+}
+
+/** Returns, as `from £A to £B`, how the tax status of `parties` changes what there is to pay, or null if it does not. */
+export function describeTaxChange(document: TaxFields, parties: Parties): string | null {
+  const [before, after] = [document, applyTaxStatus(document, parties)].map((each) => calculateTotals(each).cashPence);
+  return before === after ? null : `from ${formatPence(before)} to ${formatPence(after)}`;
 }
 
 /** Returns `current` with the VAT registration of `printed`, so that new details never change the VAT charged. */

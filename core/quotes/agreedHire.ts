@@ -34,19 +34,23 @@ function extendHire(agreed: Hire, quote: Hire): Hire {
   };
 }
 
+function isFromVoidQuote(hire: Hire, jobQuotes: readonly Quote[]): boolean {
+  return jobQuotes.some((quote) => quote.voidedAt && isSameHire(quote, hire));
+}
+
 /** True if an accepted quote has hire terms, or hire is running at a rate that did not come from a void quote. */
 function isHireAgreed(job: RecordOf<'jobs'>, jobQuotes: readonly Quote[]): boolean {
   if (listHireQuotes(jobQuotes).length > 0) return true;
-  const isFromVoidQuote = jobQuotes.some((quote) => quote.voidedAt && isSameHire(quote, job));
-  return job.hireStart !== null && job.weeklyHireRate > 0 && !isFromVoidQuote;
+  return job.hireStart !== null && job.weeklyHireRate > 0 && !isFromVoidQuote(job, jobQuotes);
 }
 
 /** Returns the job's hire once `quote` is accepted, or null if it stays as it is. `jobQuotes` precede the acceptance. */
 export function findAcceptedHire(job: RecordOf<'jobs'>, quote: Hire, jobQuotes: readonly Quote[]): Hire | null {
   const highestRate = listHireQuotes(jobQuotes).at(0)?.weeklyHireRate ?? 0;
   if (!hasHireTerms(quote) || quote.weeklyHireRate < highestRate) return null;
-  const agreedWeeks = isHireAgreed(job, jobQuotes) ? job.includedWeeks : 0;
-  return extendHire({ includedWeeks: agreedWeeks, weeklyHireRate: job.weeklyHireRate }, quote);
+  if (isHireAgreed(job, jobQuotes)) return extendHire(job, quote);
+  const typedRate = isFromVoidQuote(job, jobQuotes) ? 0 : job.weeklyHireRate;
+  return extendHire({ includedWeeks: 0, weeklyHireRate: typedRate }, quote);
 }
 
 /** Returns the hire that accepting `jobQuotes` in order gives a job whose hire is never edited. */

@@ -73,6 +73,16 @@ describe('reallocateDiscounts', () => {
     expect(reallocateDiscounts([zeroRatedErection, hire, discount], lines)).toEqual(lines);
   });
 
+  it.each([
+    ['VAT rate', { vatRate: 0 }],
+    ['materials setting', { isMaterials: true }],
+    ['quantity', { qty: 4 }],
+  ])('keeps a credit whose %s was set by hand', (_description, values) => {
+    const credit = { ...discount, ...values };
+    const lines = [zeroRatedErection, hire, credit];
+    expect(reallocateDiscounts([erection, hire, credit], lines)).toEqual(lines);
+  });
+
   it('keeps a discount when the last charge is removed', () => {
     expect(reallocateDiscounts([erection, discount], [discount])).toEqual([discount]);
   });

@@ -1,4 +1,4 @@
-import { groupBy, isEqual, mapValues, partition, reject, sum, sumBy, uniq } from 'lodash-es';
+import { filter, groupBy, isEqual, mapValues, partition, reject, sum, sumBy, uniq } from 'lodash-es';
 import { pickLineTax, type Line } from '../records/lines';
 import { divideAndRound } from './money';
 import { replaceMatches } from './replaceMatches';
@@ -41,22 +41,36 @@ export function buildDiscountLines(lines: readonly Line[], desc: string, amountP
     .filter((line) => line.unitPence !== 0);
 }
 
+/** Returns the proportional shares of each discount in `lines`, by `desc`. Negative lines with one `desc` are one discount. */
+function splitDiscounts(lines: readonly Line[]): Map<string, Line[]> {
+  const [discounts, charges] = partition(lines, isDiscountLine);
+  const sharesByDesc = new Map<string, Line[]>();
+  for (const desc of uniq(discounts.map((line) => line.desc))) {
+    const amountPence = -sumBy(filter(discounts, { desc }), calculateLinePence);
+    sharesByDesc.set(desc, buildDiscountLines(charges.concat(...sharesByDesc.values()), desc, amountPence));
+  }
+  return sharesByDesc;
+}
+
 /**
- * Splits each discount in `lines` again if the charges differ from those in `previousLines`. Negative lines with the
- * same `desc` are one discount, and its amount does not change.
+ * Splits the discounts in `lines` again if the charges differ from those in `previousLines`. Their amounts do not change.
+ * A credit whose quantity or tax was set by hand, and so was not in proportion before, stays as it is.
  */
 export function reallocateDiscounts(previousLines: readonly Line[], lines: Line[]): Line[] {
-  const [discounts, charges] = partition(lines, isDiscountLine);
-  if (discounts.length === 0 || hasSameTaxSplit(reject(previousLines, isDiscountLine), charges)) return lines;
+  if (!lines.some(isDiscountLine)) return lines;
+  if (hasSameTaxSplit(reject(previousLines, isDiscountLine), reject(lines, isDiscountLine))) return lines;
+  const previousSplit = splitDiscounts(previousLines);
   let result = lines;
-  const earlierShares: Line[] = [];
-  for (const desc of uniq(discounts.map((line) => line.desc))) {
+  for (const [desc, shares] of splitDiscounts(lines)) {
     const isShare = (line: Line): boolean => isDiscountLine(line) && line.desc === desc;
     const oldShares = lines.filter(isShare);
-    const shares = buildDiscountLines([...charges, ...earlierShares], desc, -sumBy(oldShares, calculateLinePence));
-    // `shares` is empty if no charge is left. The discount then stays as it is until one is added.
-    if (shares.length > 0 && !hasSameTaxSplit(oldShares, shares)) result = replaceMatches(result, isShare, shares);
-    earlierShares.push(...shares);
+    // A split is empty while there are no charges.
+    const previousShares = previousSplit.get(desc) ?? [];
+    const wasProportional = previousShares.length === 0 || hasSameTaxSplit(oldShares, previousShares);
+    const isAutomatic = wasProportional && oldShares.every(({ qty }) => qty === 1);
+    if (isAutomatic && shares.length > 0 && !hasSameTaxSplit(oldShares, shares)) {
+      result = replaceMatches(result, isShare, shares);
+    }
   }
   return result;
 }

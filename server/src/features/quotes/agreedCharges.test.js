@@ -40,6 +40,14 @@ describe('a job’s weekly rate', () => {
     expect((await createQuote(owner, { jobId: mistyped.jobId })).weeklyHireRate).toBe(5000);
   });
 
+  it('is cleared when a void quote is replaced by one with no rate', async () => {
+    const quote = await createAcceptedQuote({ includedWeeks: 4, weeklyHireRate: 6000 });
+    await owner.updateRecord('jobs', quote.jobId, { hireStart: '2026-01-05' });
+    await voidQuote(quote);
+    await createAcceptedQuote({ jobId: quote.jobId, includedWeeks: 4, weeklyHireRate: 0 });
+    expect(await getWeeklyHireRate(quote)).toBe(0);
+  });
+
   it('survives a void once the office has edited it', async () => {
     const quote = await createAcceptedQuote();
     await owner.updateRecord('jobs', quote.jobId, { weeklyHireRate: 4000 });

@@ -4,7 +4,7 @@ import { useRecord } from '@/hooks/useRecords';
 import { useAppNavigation } from '@/navigation/hooks';
 import { queueAction } from '@/services/recordService';
 import { canWrite } from '@soleboard/core/records/registry';
-import { listBankDetails, listMissingParticulars } from '@soleboard/core/money/particulars';
+import { describeTaxChange, listBankDetails, listMissingParticulars } from '@soleboard/core/money/particulars';
 import { joinParts } from '@soleboard/core/rules/text';
 import { calculateTotals } from '@soleboard/core/rules/totals';
 import { isEqual } from 'lodash-es';
@@ -52,6 +52,7 @@ function ChangedDetailsNotice({ view }: { view: InvoiceView }): ReactElement | n
   const { entry, parties, payee, current } = view;
   const isFinal = entry.status === 'paid' && listMissingParticulars(parties).length === 0;
   if (isFinal || isEqual({ parties, payee }, current)) return null;
+  const taxChange = describeTaxChange(entry.invoice, current.parties);
   const refreshDetails = (): Promise<unknown> =>
     queueAction('invoices', entry.invoice.id, {
       action: 'refresh-details',
@@ -62,7 +63,13 @@ function ChangedDetailsNotice({ view }: { view: InvoiceView }): ReactElement | n
     <Notice
       tone="warning"
       title="This invoice shows older details"
-      message="Your company’s, the client’s or the site’s details have changed since it was raised."
+      message={joinParts(
+        [
+          'Your company’s, the client’s or the site’s details have changed since it was raised.',
+          taxChange && `The new ones change its tax, and so the amount to pay, ${taxChange}.`,
+        ],
+        ' ',
+      )}
     >
       <Button variant="secondary" label="Use the new details" onPress={refreshDetails} />
     </Notice>
@@ -84,6 +91,19 @@ function MissingVatNotice({ view }: { view: InvoiceView }): ReactElement | null 
   );
 }
 
+function ChangedTaxNotice({ view: { entry, parties } }: { view: InvoiceView }): ReactElement | null {
+  const quote = useRecord('quotes', entry.invoice.quoteId);
+  const taxChange = quote && describeTaxChange(quote, parties);
+  if (!taxChange || entry.invoice.sentAt) return null;
+  return (
+    <Notice
+      tone="warning"
+      title="Its tax differs from the quote"
+      message={`Your VAT registration or the kind of client has changed, which takes the quoted amount ${taxChange}.`}
+    />
+  );
+}
+
 export function InvoiceNotices({ view }: { view: InvoiceView }): ReactElement {
   return (
     <>
@@ -96,6 +116,7 @@ export function InvoiceNotices({ view }: { view: InvoiceView }): ReactElement {
         />
       )}
       <MissingVatNotice view={view} />
+      <ChangedTaxNotice view={view} />
       <MissingDetailsNotice view={view} />
       <ChangedDetailsNotice view={view} />
     </>

@@ -9,8 +9,8 @@ import { useRecord } from '@/hooks/useRecords';
 import { useGoBack } from '@/navigation/hooks';
 import type { ScreenProps } from '@/navigation/types';
 import { convertQuoteToInvoice } from '@/services/quoteConversionService';
-import { shouldShowVat } from '@soleboard/core/quotes/offer';
-import { canConvertQuote, isExpired } from '@soleboard/core/quotes/quoteState';
+import { isTaxOutdated, shouldShowVat } from '@soleboard/core/quotes/offer';
+import { canConvertQuote, hasOutdatedParties, isExpired } from '@soleboard/core/quotes/quoteState';
 import { formatQuoteNumber } from '@soleboard/core/quotes/wording';
 import { useState, type ReactElement } from 'react';
 import { RecordAcceptanceSheet } from '../acceptance/RecordAcceptanceSheet';
@@ -36,6 +36,8 @@ export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>): ReactE
 
   const { acceptUrl, invoiceId, jobId } = quote;
   const isUnsigned = !quote.signedAt;
+  // A new client must not sign under the previous client's tax. The quote's notice offers to update it.
+  const canSign = isUnsigned && !(hasOutdatedParties(quote, context) && isTaxOutdated(quote, context));
   const canSend = isUnsigned && !isExpired(quote, context.today);
   const closeSheet = (): void => setOpenSheet(null);
   const convertQuote = async (): Promise<void> =>
@@ -48,7 +50,7 @@ export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>): ReactE
   };
   const actions: ScreenAction[] = [
     isUnsigned && isDesk && editAction,
-    isUnsigned && {
+    canSign && {
       label: 'Sign in person',
       icon: 'draw-pen',
       onPress: () => navigation.navigate('SignQuote', { quoteId }),
