@@ -1,8 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumArguments, findChromium } from './dev/chromium';
 
-/** The files that hold an acceptance check. `npm test` runs only these, to finish in ten minutes on two cores. */
-const FLOWS_SUITE = '{drawings,money,noSignal,quotes,site,staff,tagScan,terms,timesheets,wallet}.spec.js';
+/** The acceptance checks and tap counts. `npm test` runs only these, to finish in ten minutes on two cores. */
+const FLOW_TITLES = /Acceptance check| taps\b/;
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -13,8 +13,8 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   projects: [
-    { name: 'flows', testMatch: FLOWS_SUITE },
-    { name: 'screens', testIgnore: FLOWS_SUITE },
+    { name: 'flows', grep: FLOW_TITLES },
+    { name: 'screens', grepInvert: FLOW_TITLES },
   ],
   use: {
     viewport: { width: 390, height: 844 },
